@@ -1,0 +1,27 @@
+import type { Member } from './teams';
+
+type Person = Pick<Member, 'id' | 'role' | 'managerId'>;
+
+/**
+ * The one access rule, for every read, write, photo and export: yourself, plus everyone below you.
+ * An admin stands above the whole team.
+ */
+export function visibleMemberIds(viewer: Person, members: readonly Person[]): Set<string> {
+  if (viewer.role === 'admin') return new Set([viewer.id, ...members.map(({ id }) => id)]);
+
+  const directReports = new Map<string | null, string[]>();
+  for (const { id, managerId } of members) {
+    const reports = directReports.get(managerId);
+    if (reports) reports.push(id);
+    else directReports.set(managerId, [id]);
+  }
+
+  // A Set's iterator also visits what is added along the way.
+  const visible = new Set([viewer.id]);
+  for (const id of visible) directReports.get(id)?.forEach((below) => visible.add(below));
+  return visible;
+}
+
+export function leadsPeople({ role }: Pick<Member, 'role'>): boolean {
+  return role !== 'rep';
+}

@@ -1,0 +1,25 @@
+/** The stated limits. Past one, the answer is a quick refusal that names it. */
+export const LIMITS = {
+  members: 2_000,
+  customers: 200_000,
+  products: 20_000,
+  linesPerVisit: 500,
+  displayPhotos: 6,
+  quantity: 99_999,
+  expense: '100000.00',
+  amount: '999999999999.99',
+  name: 80,
+  code: 40,
+  address: 300,
+  freeText: 4_000,
+  pushRecords: 500,
+  pushBytes: 5 * 1024 * 1024,
+  pingsPerRecord: 500,
+  photoBytes: 5 * 1024 * 1024,
+  photoPixels: 40_000_000,
+} as const;
+
+/** How many days of the user's own records a phone carries. */
+export const LOCAL_HISTORY_DAYS = 90;
+
+export const PHOTO_LONG_SIDE = 1_280;
