@@ -1,0 +1,57 @@
+import type {
+  Account,
+  PasswordChange,
+  ProfileChange,
+  SignedIn,
+  SignIn,
+  SignUp,
+  Verification,
+} from '../domain/accounts';
+import type { PullPage, PullQuery } from '../domain/feed';
+import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
+import type { Push, PushAnswer } from '../domain/operations';
+import type { DailyReport } from '../domain/reports';
+import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
+import type { Visit } from '../domain/visits';
+
+export interface AccountCalls {
+  /** Resolves if a Roundbook server answers at this address. */
+  checkHealth(): Promise<void>;
+  signUp(details: SignUp): Promise<void>;
+  verify(details: Verification): Promise<SignedIn>;
+  signIn(details: SignIn): Promise<SignedIn>;
+  /** Mails a code, which `resetPassword` takes. */
+  forgotPassword(email: string): Promise<void>;
+  resetPassword(details: Verification): Promise<SignedIn>;
+  /** Ends every token of the account, and answers with a new one. */
+  changePassword(change: PasswordChange): Promise<SignedIn>;
+  changeProfile(change: ProfileChange): Promise<Account>;
+  signOut(): Promise<void>;
+  createTeam(team: NewTeam): Promise<Membership>;
+  createInvite(invite: NewInvite): Promise<Invite>;
+  redeemInvite(code: string): Promise<Membership>;
+}
+
+export interface SyncCalls {
+  push(push: Push): Promise<PushAnswer>;
+  pull(query: PullQuery): Promise<PullPage>;
+  uploadPhoto(id: string, jpeg: Uint8Array): Promise<void>;
+  downloadPhoto(id: string): Promise<Uint8Array>;
+}
+
+export interface HistoryCalls {
+  visits(query: VisitQuery): Promise<VisitPage>;
+  visit(id: string): Promise<Visit>;
+  report(id: string): Promise<DailyReport>;
+  workedMonth(query: WorkedMonthQuery): Promise<WorkedMonth>;
+}
+
+/** The server as the app sees it. A call that fails rejects with a `BackendError`. */
+export type Backend = AccountCalls & SyncCalls & HistoryCalls;
+
+export interface Connection {
+  serverUrl: string;
+  token?: string;
+}
+
+export type Connect = (connection: Connection) => Backend;

@@ -1,0 +1,94 @@
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { SECOND, type Clock } from '../domain/clock';
+import { toInstant } from '../domain/days';
+import { errorBodySchema, SERVER_HEADER } from '../domain/problems';
+import type { Backend, Connect } from './backend';
+import { BackendError, failureOf } from './backendError';
+
+/** How long someone watching a spinner waits. */
+const CALL_TIMEOUT_MS = 15 * SECOND;
+const SYNC_TIMEOUT_MS = 30 * SECOND;
+/** A photo is a few hundred kilobytes, which takes a minute on thin signal. */
+const PHOTO_TIMEOUT_MS = 120 * SECOND;
+
+function bodyOf(response: AxiosResponse): unknown {
+  const isOurs = response.headers[SERVER_HEADER] !== undefined;
+  if (isOurs && response.status < 300) {
+    // axios hands over as text what it cannot parse, as when an answer is cut off.
+    if (typeof response.data === 'string' && response.data !== '')
+      throw new BackendError('unreachable');
+    return response.data;
+  }
+  const body = isOurs ? errorBodySchema.safeParse(response.data).data : undefined;
+  throw new BackendError(failureOf(response.status, body), body);
+}
+
+function unanswered(error: unknown): never {
+  if (!isAxiosError(error)) throw error;
+  throw new BackendError(error.code === 'ETIMEDOUT' ? 'timed_out' : 'unreachable');
+}
+
+/** Reaches a Roundbook server over HTTP. */
+export function httpConnector(clock: Clock): Connect {
+  return ({ serverUrl, token }): Backend => {
+    const client = create({
+      baseURL: serverUrl,
+      timeout: CALL_TIMEOUT_MS,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      validateStatus: null,
+      transitional: { clarifyTimeoutError: true },
+    });
+    const call = <T>(request: AxiosRequestConfig): Promise<T> =>
+      client.request(request).then(bodyOf, unanswered) as Promise<T>;
+    const get = <T>(url: string, params?: object): Promise<T> => call({ url, params });
+    const post = <T>(url: string, data: object = {}): Promise<T> =>
+      call({ method: 'POST', url, data });
+
+    return {
+      checkHealth: () => get('/health'),
+      signUp: (details) => post('/auth/signup', details),
+      verify: (details) => post('/auth/verify', details),
+      signIn: (details) => post('/auth/login', details),
+      forgotPassword: (email) => post('/auth/forgot', { email }),
+      resetPassword: (details) => post('/auth/reset', details),
+      changePassword: (change) => post('/auth/password', change),
+      changeProfile: (data) => call({ method: 'PATCH', url: '/me', data }),
+      signOut: () => post('/auth/logout'),
+      createTeam: (team) => post('/teams', team),
+      createInvite: (invite) => post('/invites', invite),
+      redeemInvite: (code) => post('/invites/redeem', { code }),
+
+      push: (data) =>
+        call({
+          method: 'POST',
+          url: '/sync',
+          data,
+          timeout: SYNC_TIMEOUT_MS,
+          headers: { 'Device-Time': toInstant(clock.now()) },
+        }),
+      pull: (params) => call({ url: '/sync', params, timeout: SYNC_TIMEOUT_MS }),
+      uploadPhoto: (id, jpeg) =>
+        call({
+          method: 'PUT',
+          url: `/photos/${id}`,
+          // axios sends a view's whole buffer, so it gets a copy of just these bytes.
+          data: new Uint8Array(jpeg).buffer,
+          timeout: PHOTO_TIMEOUT_MS,
+          headers: { 'Content-Type': 'image/jpeg' },
+        }),
+      downloadPhoto: async (id) =>
+        new Uint8Array(
+          await call<ArrayBuffer>({
+            url: `/photos/${id}`,
+            responseType: 'arraybuffer',
+            timeout: PHOTO_TIMEOUT_MS,
+          }),
+        ),
+
+      visits: (query) => get('/visits', query),
+      visit: (id) => get(`/visits/${encodeURIComponent(id)}`),
+      report: (id) => get(`/reports/${encodeURIComponent(id)}`),
+      workedMonth: (query) => get('/attendance', query),
+    };
+  };
+}
