@@ -1,0 +1,72 @@
+import type { Backend, Connection } from '../api/backend';
+import type { Clock } from '../domain/clock';
+import { dayOf, toInstant, type Day, type Instant } from '../domain/days';
+import type { Membership } from '../domain/teams';
+import { readIdentity, type Identity } from './identity';
+import { enqueue, type Outgoing } from './outbox/enqueue';
+import type { Device, PhotoFolder } from './platform';
+import type { LocalDatabase, Transaction } from './store/database';
+import { storeChanges } from './store/serverCopies';
+import { Syncer } from './sync/syncer';
+
+/** What an action works with, inside its transaction. */
+export interface Action extends Identity {
+  tx: Transaction;
+  now: Instant;
+  /** The date in the member's zone. */
+  today: Day;
+  /** Puts an operation in the outbox. */
+  send(outgoing: Outgoing): Promise<void>;
+}
+
+/** Everything that one user has on this device for one server: records, outbox, photos, and their sync. */
+export class Book {
+  readonly clock: Clock;
+  readonly sync: Syncer;
+  backend: Backend;
+
+  constructor(
+    private readonly device: Device,
+    readonly userId: string,
+    readonly db: LocalDatabase,
+    readonly photos: PhotoFolder,
+    private connection: Connection,
+  ) {
+    this.clock = device.clock;
+    this.backend = device.connect(connection);
+    this.sync = new Syncer(this);
+  }
+
+  newId(): string {
+    return this.device.newId();
+  }
+
+  /** Runs something that the user did as one transaction, and starts a sync if it sent anything. */
+  async act<T>(work: (action: Action) => Promise<T>): Promise<T> {
+    let sent = false;
+    const result = await this.db.write(async (tx) => {
+      const identity = await readIdentity(tx, this.userId);
+      const now = toInstant(this.clock.now());
+      const send = (outgoing: Outgoing): Promise<void> => {
+        sent = true;
+        return enqueue(tx, outgoing, { id: this.newId(), now });
+      };
+      return work({ ...identity, tx, now, today: dayOf(now, identity.zone), send });
+    });
+    if (sent) void this.sync.run();
+    return result;
+  }
+
+  /** Stores the user and their team from an answer of the server, ahead of the next pull. */
+  remember({ user, team }: Membership): Promise<void> {
+    return this.db.write((tx) => storeChanges(tx, { members: [user], teams: [team] }));
+  }
+
+  /** Takes up the token of a new sign-in. */
+  connectAs(connection: Connection): void {
+    if (connection.token === this.connection.token) return;
+    this.connection = connection;
+    this.backend = this.device.connect(connection);
+    this.sync.reset();
+  }
+}

@@ -1,0 +1,58 @@
+import { MINUTE, SECOND, type Clock } from '../domain/clock';
+import { isInaccurate, type Fix } from '../domain/geo';
+import type { Locator, Sighting } from './platform';
+
+/** Why there is no fix: permission can be asked again or only in settings, location is off, or nothing came. */
+export type NoFix = 'denied' | 'blocked' | 'switched_off' | 'no_position';
+
+const TIME_ALLOWED_MS = 30 * SECOND;
+/** The end of the time allowed is kept for asking after the last known position. */
+const LAST_RESORT_MS = 2 * SECOND;
+const ATTEMPTS = 4;
+/** A receiver that is asked again at once repeats itself. */
+const PAUSE_MS = SECOND;
+const STALE_MS = 2 * MINUTE;
+
+/** Answers null if `work` fails or is not done after `ms`. */
+function within<T>(clock: Clock, ms: number, work: Promise<T>): Promise<T | null> {
+  return new Promise((resolve) => {
+    const cancel = clock.after(ms, () => resolve(null));
+    work.then(resolve, () => resolve(null)).finally(cancel);
+  });
+}
+
+/**
+ * Takes a fix in at most 30 seconds, not counting the permission prompt. One that is inaccurate or
+ * old is tried three more times; after that the best or last known position comes back as weak.
+ */
+export async function takeFix(locator: Locator, clock: Clock): Promise<Fix | NoFix> {
+  const permission = await locator.requestPermission();
+  if (permission !== 'granted') return permission === 'blocked' ? 'blocked' : 'denied';
+
+  const deadline = clock.now() + TIME_ALLOWED_MS - LAST_RESORT_MS;
+  const timeLeft = (): number => deadline - clock.now();
+  if ((await within(clock, timeLeft(), locator.isEnabled())) === false) return 'switched_off';
+
+  const isStale = ({ at }: Sighting): boolean => clock.now() - Date.parse(at) > STALE_MS;
+  const seen: Sighting[] = [];
+  for (let attempt = 0; attempt < ATTEMPTS && timeLeft() > PAUSE_MS; attempt++) {
+    if (attempt > 0) await new Promise<void>((resume) => clock.after(PAUSE_MS, resume));
+    const sighting = await within(clock, timeLeft(), locator.current());
+    if (!sighting) continue;
+    if (!isStale(sighting) && !isInaccurate(sighting.accuracyM)) return fixOf(sighting, false);
+    seen.push(sighting);
+  }
+
+  const lastKnown = await within(clock, LAST_RESORT_MS / 2, locator.lastKnown());
+  if (lastKnown) seen.push(lastKnown);
+  const [mostAccurate] = seen
+    .filter((one) => !isStale(one))
+    .sort((a, b) => (a.accuracyM ?? 0) - (b.accuracyM ?? 0));
+  const [newest] = seen.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+  const best = mostAccurate ?? newest;
+  return best ? fixOf(best, true) : 'no_position';
+}
+
+function fixOf({ lat, lng, accuracyM, mocked }: Sighting, weak: boolean): Fix {
+  return { lat, lng, accuracyM, mocked, weak };
+}

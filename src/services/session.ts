@@ -1,0 +1,38 @@
+import type { SignedIn } from '../domain/accounts';
+import type { Vault } from './platform';
+
+/** Who is signed in, and where. `user` and `team` are as of signing in; the book has them as they are now. */
+export interface Session extends SignedIn {
+  serverUrl: string;
+}
+
+/** What the Sign in screen starts with. */
+export interface LastSignIn {
+  serverUrl: string;
+  email: string;
+}
+
+const SESSION = 'session';
+const LAST_SIGN_IN = 'lastSignIn';
+
+async function load<T>(vault: Vault, key: string): Promise<T | null> {
+  return JSON.parse((await vault.get(key)) ?? 'null') as T | null;
+}
+
+export const loadSession = (vault: Vault): Promise<Session | null> => load(vault, SESSION);
+export const loadLastSignIn = (vault: Vault): Promise<LastSignIn | null> =>
+  load(vault, LAST_SIGN_IN);
+
+export function saveLastSignIn(vault: Vault, last: LastSignIn): Promise<void> {
+  return vault.set(LAST_SIGN_IN, JSON.stringify(last));
+}
+
+export async function saveSession(vault: Vault, session: Session): Promise<void> {
+  await vault.set(SESSION, JSON.stringify(session));
+  await saveLastSignIn(vault, { serverUrl: session.serverUrl, email: session.user.email });
+}
+
+/** Forgets the token. The user's book stays, unsent work included, for when they return. */
+export function forgetSession(vault: Vault): Promise<void> {
+  return vault.remove(SESSION);
+}

@@ -1,0 +1,50 @@
+import { BackendError } from '../../api/backendError';
+import { toInstant } from '../../domain/days';
+import type { ErrorBody } from '../../domain/problems';
+import { UNSENT } from '../outbox/entries';
+import type { RestList } from './backoff';
+import type { SyncLink } from './link';
+
+/** The error of a photo whose file is gone from this device. The app puts it into words. */
+export const PHOTO_MISSING: ErrorBody = { code: 'photo_missing', message: '' };
+
+/** Uploads, one at a time, each waiting photo whose record is on the server. */
+export async function uploadPhotos(link: SyncLink, resting: RestList): Promise<void> {
+  const due = await link.db.read((sql) =>
+    sql.all<{ id: string }>(
+      `SELECT id FROM photos WHERE state = 'waiting'
+       AND subject NOT IN (SELECT subject FROM outbox WHERE ${UNSENT}) ORDER BY rowid`,
+    ),
+  );
+  for (const { id } of due) {
+    if (resting.has(id)) continue;
+    const { state, error } = await upload(link, id);
+    if (state === 'waiting') resting.add(id);
+    await link.db.write((tx) =>
+      tx.run(
+        "UPDATE photos SET state = ?, error = ?, kept_at = ? WHERE state = 'waiting' AND id = ?",
+        [state, error ? JSON.stringify(error) : null, toInstant(link.clock.now()), id],
+      ),
+    );
+  }
+}
+
+async function upload(
+  link: SyncLink,
+  id: string,
+): Promise<{ state: 'sent' | 'waiting' | 'failed'; error?: ErrorBody }> {
+  const jpeg = await link.photos.read(id);
+  if (!jpeg) return { state: 'failed', error: PHOTO_MISSING };
+  try {
+    await link.backend.uploadPhoto(id, jpeg);
+    return { state: 'sent' };
+  } catch (error) {
+    if (
+      !(error instanceof BackendError) ||
+      error.failure === 'unreachable' ||
+      error.failure === 'signed_out'
+    )
+      throw error;
+    return { state: error.failure === 'refused' ? 'failed' : 'waiting', error: error.body };
+  }
+}

@@ -1,0 +1,86 @@
+import { BackendError } from '../../api/backendError';
+import { PULL_PAGE_RECORDS, type PullPage } from '../../domain/feed';
+import type { Transaction } from '../store/database';
+import { readEpoch, readNote, writeNote } from '../store/notes';
+import { dropOverlays } from '../store/overlays';
+import { getServerCopy, storeChanges, sweepEarlierEpochs } from '../store/serverCopies';
+import { periodKey } from '../store/tables';
+import type { SyncLink } from './link';
+
+const SMALLEST_PAGE = 25;
+
+/** Reads the feed to its end. Each page and its cursor are stored together, so a cut pull resumes. */
+export class Puller {
+  private pageSize = PULL_PAGE_RECORDS;
+
+  constructor(private readonly link: SyncLink) {}
+
+  /** Answers with the server's clock. */
+  async pullAll(onPage: (records: number) => void): Promise<number> {
+    const { db } = this.link;
+    let [since, mark] = await db.read(async (sql) => [
+      await readNote(sql, 'cursor'),
+      await readNote(sql, 'mark'),
+    ]);
+    let storing: Promise<void> = Promise.resolve();
+    for (;;) {
+      // The next page travels while the last one is stored.
+      const [fetched, stored] = await Promise.allSettled([this.fetchPage(since, mark), storing]);
+      if (stored.status === 'rejected') throw stored.reason;
+      if (fetched.status === 'rejected') throw fetched.reason;
+
+      const page = fetched.value;
+      const moved = page.cursor !== since || page.mark !== mark;
+      storing = db
+        .write((tx) => this.storePage(tx, page, moved))
+        .then(() =>
+          onPage(Object.values(page.changes).reduce((sum, { length }) => sum + length, 0)),
+        );
+      if (!page.hasMore) return storing.then(() => Date.parse(page.now));
+      ({ cursor: since, mark } = page);
+    }
+  }
+
+  private async fetchPage(since?: string, mark?: string): Promise<PullPage> {
+    try {
+      const page = await this.link.backend.pull({ since, mark, limit: this.pageSize });
+      this.pageSize = Math.min(PULL_PAGE_RECORDS, Math.ceil(this.pageSize * 1.25));
+      return page;
+    } catch (error) {
+      if (error instanceof BackendError && error.failure === 'timed_out')
+        this.pageSize = Math.max(SMALLEST_PAGE, Math.ceil(this.pageSize / 2));
+      throw error;
+    }
+  }
+
+  /** A poll that brings nothing writes nothing. */
+  private async storePage(tx: Transaction, page: PullPage, moved: boolean): Promise<void> {
+    if (moved) {
+      await storeChanges(tx, page.changes);
+      await writeNote(tx, 'cursor', page.cursor);
+      await writeNote(tx, 'mark', page.mark);
+    }
+    if (page.hasMore) return;
+
+    // Pushes and pulls take turns, so the feed's end holds the effect of everything sent.
+    await dropOverlays(tx, "state = 'sent'");
+    await this.storeTravel(tx, page.travel);
+    if (!(await readNote(tx, 'filled'))) await writeNote(tx, 'filled', 'yes');
+    const epoch = await readEpoch(tx);
+    if (epoch > Number((await readNote(tx, 'sweptEpoch')) ?? 0)) {
+      await sweepEarlierEpochs(tx, epoch);
+      await writeNote(tx, 'sweptEpoch', String(epoch));
+    }
+  }
+
+  private async storeTravel(tx: Transaction, travel: PullPage['travel']): Promise<void> {
+    const day =
+      travel && (await getServerCopy(tx, 'attendance', periodKey(this.link.userId, travel.date)));
+    if (
+      !day ||
+      (day.distanceKm === travel.distanceKm && day.trackingStopped === travel.trackingStopped)
+    )
+      return;
+    await storeChanges(tx, { attendance: [{ ...day, ...travel }] });
+  }
+}

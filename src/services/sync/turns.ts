@@ -1,0 +1,14 @@
+/**
+ * Wraps a job so that it never overlaps itself. A call settles after a run that began no earlier
+ * than the call, and all calls made during one run share the next.
+ */
+export function takingTurns(job: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> = Promise.resolve();
+  let next: Promise<void> | null = null;
+  const begin = (): Promise<void> => {
+    next = null;
+    running = job();
+    return running;
+  };
+  return () => (next ??= running.then(begin, begin));
+}
