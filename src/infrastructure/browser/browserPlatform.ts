@@ -1,0 +1,34 @@
+import type { AppPlatform } from '../../services/platform';
+import { receiveSightings } from '../../services/tracking';
+import { createBasics } from '../common/basics';
+import { openDatabase } from './database';
+import { handoff } from './handoff';
+import { createLocator } from './locator';
+import { network } from './network';
+import { openPhotoFolder } from './photoFolder';
+import { pictures } from './pictures';
+import { createTracker } from './tracker';
+import { vault } from './vault';
+
+/** `parts` replace adapters. The tracker follows whichever locator is in use. */
+export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlatform {
+  const basics = createBasics(parts.clock);
+  const locator = parts.locator ?? createLocator(basics.clock);
+  const platform: AppPlatform = {
+    ...basics,
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin,
+    openDatabase,
+    openPhotoFolder,
+    vault,
+    locator,
+    tracker: createTracker(locator, basics.clock, (sightings) =>
+      receiveSightings(platform, sightings),
+    ),
+    pictures,
+    network,
+    handoff,
+    haptic: () => undefined,
+    ...parts,
+  };
+  return platform;
+}

@@ -1,0 +1,67 @@
+// In a browser, expo-sqlite has room for six files, journals included, and a shared desk may see
+// more users than that. So the databases opened longest ago are parked whole in IndexedDB. While a
+// parked copy exists it is the true one, which makes every step safe to cut short.
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
+import { del, get, set, update } from 'idb-keyval';
+import type { SqlConnection } from '../../services/platform';
+import { createQueue } from '../common/queue';
+import { sqlConnection } from '../common/sqlConnection';
+import { durableStore } from './storage';
+
+const MOST_IN_PLACE = 3;
+/** The key of the list of files that SQLite holds, newest first. Every other key is a parked file. */
+const IN_PLACE = 'inPlace';
+
+const parking = durableStore('databases');
+const opened = new Map<string, SQLiteDatabase>();
+const inTurn = createQueue();
+
+const without = (file: string, files: string[] = []): string[] =>
+  files.filter((other) => other !== file);
+
+async function unpark(file: string): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync(file);
+  // A temporary file would take one of the six places.
+  await database.execAsync('PRAGMA temp_store = MEMORY');
+  const parked = await get<Uint8Array>(file, parking);
+  if (parked) {
+    const copy = await deserializeDatabaseAsync(parked);
+    await backupDatabaseAsync({ sourceDatabase: copy, destDatabase: database });
+    await copy.closeAsync();
+    await del(file, parking);
+  }
+  opened.set(file, database);
+  return database;
+}
+
+async function park(file: string): Promise<void> {
+  const database = opened.get(file) ?? (await unpark(file));
+  if (await database.isInTransactionAsync()) return;
+  await set(file, await database.serializeAsync(), parking);
+  opened.delete(file);
+  await database.closeAsync();
+  await deleteDatabaseAsync(file);
+  await update<string[]>(IN_PLACE, (files) => without(file, files), parking);
+}
+
+async function makeRoomAndOpen(file: string): Promise<SQLiteDatabase> {
+  const others = without(file, await get(IN_PLACE, parking));
+  for (const other of others.slice(MOST_IN_PLACE - 1)) await park(other);
+  await update<string[]>(IN_PLACE, (files) => [file, ...without(file, files)], parking);
+  return unpark(file);
+}
+
+export async function openDatabase(name: string): Promise<SqlConnection> {
+  // Asks the browser not to clear unsent work when space runs low. Firefox asks the user, so don't wait.
+  void navigator.storage.persist();
+  const file = `${name}.db`;
+  return sqlConnection((work) =>
+    inTurn(async () => work(opened.get(file) ?? (await makeRoomAndOpen(file)))),
+  );
+}

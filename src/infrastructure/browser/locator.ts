@@ -1,0 +1,37 @@
+import { SECOND, type Clock } from '../../domain/clock';
+import type { Locator, Sighting } from '../../services/platform';
+import { sightingOf } from '../common/sightings';
+import { browserPermission } from './permissions';
+
+const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0, timeout: 25 * SECOND };
+/** The time spent on the permission prompt does not count towards a timeout. */
+const ANY: PositionOptions = { maximumAge: Infinity, timeout: SECOND };
+
+function position(options: PositionOptions): Promise<GeolocationPosition> {
+  return new Promise((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, options),
+  );
+}
+
+function mayLocate(): Promise<boolean> {
+  return position(ANY).then(
+    () => true,
+    (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
+  );
+}
+
+export function createLocator(clock: Clock): Locator {
+  let last: Sighting | null = null;
+  return {
+    ...browserPermission('geolocation', mayLocate),
+    // A page cannot tell; with location off it just gets no position.
+    isEnabled: async () => true,
+    async current() {
+      const { coords } = await position(FRESH);
+      // It is current by request, though a computer that has not moved repeats its first timestamp.
+      last = sightingOf({ coords, timestamp: clock.now() });
+      return last;
+    },
+    lastKnown: async () => last,
+  };
+}

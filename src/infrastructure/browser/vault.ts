@@ -1,0 +1,10 @@
+import type { Vault } from '../../services/platform';
+
+const itemOf = (key: string): string => `roundbook.${key}`;
+
+/** A browser has no keychain. Only pages of this origin can read its local storage. */
+export const vault: Vault = {
+  get: async (key) => localStorage.getItem(itemOf(key)),
+  set: async (key, value) => localStorage.setItem(itemOf(key), value),
+  remove: async (key) => localStorage.removeItem(itemOf(key)),
+};

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+import type { Vault } from '../../services/platform';
+
+/** Readable by the background task while the phone is locked, and never restored to another phone. */
+const OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const vault: Vault = {
+  get: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  set: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

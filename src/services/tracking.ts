@@ -1,0 +1,81 @@
+import { withinHours, type Attendance } from '../domain/attendance';
+import { dayOf, toInstant, type Day } from '../domain/days';
+import { GOOD_ACCURACY_M, isInaccurate } from '../domain/geo';
+import { isPingDue, type Ping } from '../domain/trail';
+import type { Book } from './book';
+import { readIdentity } from './identity';
+import type { Device, Sighting } from './platform';
+import { loadSession } from './session';
+import { openBook } from './shelf';
+import type { Reader } from './store/database';
+import { readAttendance } from './workday';
+
+/**
+ * Takes what the tracker has seen, with or without a screen. Each ping that is kept starts a sync,
+ * which sends any waiting work along with it. Tracking ends here once nobody is clocked in.
+ */
+export async function receiveSightings(device: Device, sightings: Sighting[]): Promise<void> {
+  try {
+    const book = await signedInBook(device);
+    if (book) {
+      const kept = await keepPings(book, sightings);
+      // The day's last sync comes before the stop, after which the system may suspend the app.
+      if (kept > 0 || !(await isClockedIn(book))) await book.sync.run();
+      else return;
+    }
+    // Asked afresh, since someone may have signed in or clocked in or out during the sync.
+    if (!(await isClockedIn(await signedInBook(device)))) await device.tracker.stop();
+  } catch (error) {
+    console.warn('Positions could not be kept', error);
+  }
+}
+
+async function signedInBook(device: Device): Promise<Book | null> {
+  const session = await loadSession(device.vault);
+  return session && openBook(device, session);
+}
+
+async function readToday(sql: Reader, { userId, clock }: Book): Promise<Attendance | null> {
+  const now = toInstant(clock.now());
+  const { zone } = await readIdentity(sql, userId);
+  return readAttendance(sql, userId, dayOf(now, zone), now);
+}
+
+async function isClockedIn(book: Book | null): Promise<boolean> {
+  const today = await book?.db.read((sql) => readToday(sql, book));
+  return today?.state === 'in';
+}
+
+/** Stores the sightings within today's hours that are due as pings, and answers with how many. */
+function keepPings(book: Book, sightings: readonly Sighting[]): Promise<number> {
+  return book.db.write(async (tx) => {
+    const today = await readToday(tx, book);
+    if (!today) return 0;
+    const isWorkTime = withinHours(today);
+    const atWork = sightings
+      .filter(({ at }) => isWorkTime(at))
+      .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+
+    let kept = 0;
+    for (const sighting of atWork) {
+      if (!isPingDue(await pingBefore(tx, today.date, sighting), sighting)) continue;
+      await tx.run('INSERT OR REPLACE INTO pings (at, date, data) VALUES (?, ?, ?)', [
+        sighting.at,
+        today.date,
+        JSON.stringify(sighting),
+      ]);
+      kept += 1;
+    }
+    return kept;
+  });
+}
+
+/** A good sighting is measured from the last good ping, because the day's distance skips the others. */
+async function pingBefore(sql: Reader, date: Day, sighting: Sighting): Promise<Ping | null> {
+  const [row] = await sql.all<{ data: string }>(
+    `SELECT data FROM pings WHERE date = ? AND at <= ?
+     AND (? OR coalesce(json_extract(data, '$.accuracyM'), 0) <= ?) ORDER BY at DESC LIMIT 1`,
+    [date, sighting.at, Number(isInaccurate(sighting.accuracyM)), GOOD_ACCURACY_M],
+  );
+  return row ? (JSON.parse(row.data) as Ping) : null;
+}
