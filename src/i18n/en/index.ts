@@ -1,0 +1,29 @@
+import { problems, rules } from '../../domain/wording/en';
+import { attendance } from './attendance';
+import { auth } from './auth';
+import { common } from './common';
+import { customers } from './customers';
+import { device } from './device';
+import { home } from './home';
+import { products } from './products';
+import { report } from './report';
+import { settings } from './settings';
+import { sync } from './sync';
+import { visit } from './visit';
+
+/** One namespace for each area of the app. */
+export const en = {
+  attendance,
+  auth,
+  common,
+  customers,
+  device,
+  home,
+  problems,
+  products,
+  report,
+  rules,
+  settings,
+  sync,
+  visit,
+};
