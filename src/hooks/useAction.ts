@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+import { errorText } from '../feedback/errorText';
+import { toastFailure } from '../feedback/toast';
+import { usePlatform } from './contexts';
+
+export interface Task<Args extends unknown[] = []> {
+  /** Never rejects, and does nothing while an earlier call is running. */
+  run(...args: Args): Promise<void>;
+  busy: boolean;
+}
+
+/** Something that the user starts: fast taps run it once, and a failure is shown, as a toast by default. */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  onFailure: (message: string, error: unknown) => void = toastFailure,
+): Task<Args> {
+  const { haptic } = usePlatform();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    try {
+      await work(...args);
+    } catch (error) {
+      haptic('warning');
+      onFailure(errorText(error), error);
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy };
+}
