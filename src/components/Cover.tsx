@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+interface CoverProps {
+  /** Its accessible name. */
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * Lies over the whole app while it is mounted. Its children are drawn at the portal's host, a
+ * render later: they see the app's contexts but not a screen's, and an input among them must keep
+ * its text in a component that is inside the cover too.
+ */
+export function Cover(props: CoverProps): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      {Platform.OS === 'web' ? <BrowserCover {...props} /> : <PhoneCover {...props} />}
+    </Portal>
+  );
+}
+
+/** The browser's Modal traps the focus and closes on Escape. */
+function BrowserCover({ label, onClose, children }: CoverProps): ReactNode {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+/** No native modal here: iOS shows only one at a time, and a sheet may open the camera. */
+function PhoneCover({ label, onClose, children }: CoverProps): ReactNode {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}

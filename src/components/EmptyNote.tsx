@@ -1,0 +1,49 @@
+import type { Icon } from 'iconsax-react-nativejs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/tokens';
+import { MainButton } from './buttons';
+import { IconWell } from './IconWell';
+import { Words } from './Words';
+
+export interface EmptyNoteProps {
+  icon: Icon;
+  tone?: Tone;
+  title: string;
+  body: string;
+  action?: { label: string; icon?: Icon; onPress(): void };
+}
+
+/** An empty or failed state: an icon tile, a title, one sentence, one action. */
+export function EmptyNote({ icon, tone, title, body, action }: EmptyNoteProps): ReactNode {
+  return (
+    <View style={styles.note}>
+      <IconWell icon={icon} tone={tone} size={72} />
+      <View style={styles.words}>
+        <Words type="stat" color="heading" centered>
+          {title}
+        </Words>
+        <Words color="secondary" centered>
+          {body}
+        </Words>
+      </View>
+      {action && (
+        <View style={styles.action}>
+          <MainButton {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 18,
+    paddingVertical: 28,
+  },
+  words: { gap: 6, maxWidth: 330 },
+  action: { width: '100%', maxWidth: 260 },
+});

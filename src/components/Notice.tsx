@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme/tokens';
+import { EmptyNote, type EmptyNoteProps } from './EmptyNote';
+import { Ground } from './Ground';
+
+/** A whole page that says why the app cannot go on, and what to do. */
+export function Notice(props: EmptyNoteProps): ReactNode {
+  return (
+    <Ground>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyNote {...props} />
+      </ScrollView>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: space.gutter } });

@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, space } from '../theme/tokens';
+import { Ground } from './Ground';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { Rise } from './Rise';
+
+/** The room that scrolling content leaves at its end, to clear the tab bar or the home bar. */
+const Clearance = createContext(0);
+
+interface PageProps extends PageHeaderProps {
+  /** Stays under the header while the content scrolls: a search field, chips, a step rail. */
+  pinned?: ReactNode;
+  /** A row at the bottom, above the keyboard: the main button and its neighbours. */
+  dock?: ReactNode;
+  /** The content is a <PageList>, which scrolls by itself. */
+  list?: boolean;
+  children?: ReactNode;
+}
+
+/** A screen: the glowing ground, our header, content that scrolls clear of everything, and a dock. */
+export function Page({ pinned, dock, list, children, ...header }: PageProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const underTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const edge = Math.max(insets.bottom, sizes.tabBarInset);
+  const clearance = space.cards + (dock ? 0 : edge) + (underTabBar ? sizes.tabBar : 0);
+
+  return (
+    <Ground>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[
+            styles.column,
+            styles.top,
+            { paddingTop: Math.max(insets.top + 8, space.sections) },
+          ]}
+        >
+          <PageHeader {...(underTabBar && { leading: null })} {...header} />
+          {pinned}
+        </View>
+        <Rise style={styles.fill}>
+          {list ? (
+            <Clearance value={clearance}>{children}</Clearance>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Rise>
+        {dock ? (
+          <View style={[styles.column, styles.dock, { paddingBottom: edge }]}>{dock}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}
+
+/** The virtualised content of a <Page list>. */
+export function PageList<Item>({ contentContainerStyle, ...rest }: FlatListProps<Item>): ReactNode {
+  const paddingBottom = useContext(Clearance);
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      contentContainerStyle={[
+        styles.column,
+        styles.listContent,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+  },
+  top: { gap: space.cards, paddingBottom: 12 },
+  content: { flexGrow: 1, gap: space.cards },
+  listContent: { flexGrow: 1 },
+  dock: { flexDirection: 'row', alignItems: 'center', gap: space.cards, paddingTop: space.cards },
+});

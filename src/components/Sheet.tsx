@@ -1,0 +1,81 @@
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, space } from '../theme/tokens';
+import { Cover } from './Cover';
+import { Rise } from './Rise';
+import { RoundButton } from './RoundButton';
+import { Words } from './Words';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** The content is a list that scrolls by itself, and the sheet stands at its full height. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. See <Cover> for where its children are drawn. */
+export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const content = [styles.content, { paddingBottom: Math.max(insets.bottom, space.gutter) }];
+  return (
+    <Cover label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: insets.top + 48 }]}
+      >
+        <Rise distance={80} duration={320} style={[styles.sheet, list && styles.fill]}>
+          <View style={styles.titleRow}>
+            <Words
+              role="heading"
+              aria-level={2}
+              type="sheetTitle"
+              color="heading"
+              style={styles.fill}
+            >
+              {title}
+            </Words>
+            <RoundButton look="bare" icon={CloseCircle} label={t('close')} onPress={onClose} />
+          </View>
+          {list ? (
+            <View style={[styles.fill, content]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+              {children}
+            </ScrollView>
+          )}
+        </Rise>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      </KeyboardAvoidingView>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingTop: 14,
+    paddingBottom: 4,
+    paddingLeft: space.gutter,
+    paddingRight: space.gutter - 10,
+  },
+  content: { gap: 12, paddingHorizontal: space.gutter },
+  fill: { flex: 1 },
+});

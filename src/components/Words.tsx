@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { colors, type ColorName } from '../theme/tokens';
+import { typeScale, type TypeName } from '../theme/typography';
+
+export interface WordsProps extends TextProps {
+  type?: TypeName;
+  color?: ColorName;
+  /** Digits of equal width, for amounts and counts. */
+  figures?: boolean;
+  centered?: boolean;
+}
+
+/** All text in the app, in one of the theme's sizes and colours. */
+export function Words({
+  type = 'body',
+  color = 'ink',
+  figures,
+  centered,
+  style,
+  ...rest
+}: WordsProps): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      style={[
+        typeScale[type],
+        { color: colors[color] },
+        figures && styles.figures,
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

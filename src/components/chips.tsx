@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space, tones, type Tone } from '../theme/tokens';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+/** A state in a word or two. */
+export function StateChip({ label, tone }: { label: string; tone: Tone }): ReactNode {
+  return (
+    <View style={[styles.state, { backgroundColor: tones[tone].wash }]}>
+      <Words type="chip" numberOfLines={1} style={{ color: tones[tone].text }}>
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+interface ChoiceChipProps {
+  label: string;
+  selected?: boolean;
+  /** `button` for a chip that opens a sheet. */
+  role?: 'button' | 'radio' | 'checkbox';
+  'aria-label'?: string;
+  /** On a white card, where a white chip would not show. */
+  onCard?: boolean;
+  onPress(): void;
+}
+
+export function ChoiceChip({
+  label,
+  selected = false,
+  role = 'button',
+  onCard,
+  ...touch
+}: ChoiceChipProps): ReactNode {
+  return (
+    <Touch
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+      {...touch}
+    >
+      <View style={[styles.choice, onCard && styles.onCard, selected && styles.selected]}>
+        <Words type="section" color={selected ? 'onAction' : 'ink'} numberOfLines={1}>
+          {label}
+        </Words>
+      </View>
+    </Touch>
+  );
+}
+
+/** A line of chips on the page, which scrolls sideways to the screen's edges. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: 4 },
+  target: { minHeight: sizes.touch, justifyContent: 'center' },
+  choice: {
+    backgroundColor: colors.card,
+    borderRadius: radii.pill,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    minWidth: sizes.touch,
+    maxWidth: 220,
+    alignItems: 'center',
+  },
+  onCard: { backgroundColor: colors.field },
+  selected: { backgroundColor: colors.action },
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -5 },
+  stripContent: { gap: 8, paddingHorizontal: space.gutter },
+});

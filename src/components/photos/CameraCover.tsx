@@ -1,0 +1,139 @@
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlatform } from '../../hooks/contexts';
+import { useAction } from '../../hooks/useAction';
+import { useKeepPictures } from '../../hooks/useKeepPictures';
+import type { Shutter } from '../../services/platform';
+import { colors, radii, space } from '../../theme/tokens';
+import { MainButton, SideButton } from '../buttons';
+import { Cover } from '../Cover';
+import { RoundButton } from '../RoundButton';
+import { Sheet } from '../Sheet';
+import { Spinner } from '../Spinner';
+import { Touch } from '../Touch';
+import { Words } from '../Words';
+
+interface CameraCoverProps {
+  facing: 'front' | 'back';
+  /** How many photos may come from the library when there is no camera; none by default. */
+  libraryLimit?: number;
+  /** Gets the ids of photos that are now kept on this device. */
+  onPhotos(ids: string[]): void;
+  onClose(): void;
+}
+
+/** Takes one photo, then closes. Without a camera it says so, and offers the library where that is allowed. */
+export function CameraCover({
+  facing,
+  libraryLimit = 0,
+  onPhotos,
+  onClose,
+}: CameraCoverProps): ReactNode {
+  const { t } = useTranslation();
+  const {
+    pictures,
+    handoff: { openSettings },
+  } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const keepPictures = useKeepPictures();
+  const shutter = useRef<Shutter>(null);
+  const [camera, setCamera] = useState<'asking' | 'starting' | 'ready' | 'unavailable'>('asking');
+
+  useEffect(() => {
+    pictures.requestPermission().then(
+      (permission) => setCamera(permission === 'granted' ? 'starting' : 'unavailable'),
+      () => setCamera('unavailable'),
+    );
+  }, [pictures]);
+
+  const take = useAction(async () => {
+    const uris = shutter.current
+      ? [await shutter.current.capture()]
+      : await pictures.pickFromLibrary(libraryLimit);
+    const ids = await keepPictures(uris);
+    if (ids.length === 0) return;
+    onPhotos(ids);
+    onClose();
+  });
+
+  if (camera === 'unavailable') {
+    return (
+      <Sheet title={t('photos.noCamera')} onClose={onClose}>
+        <Words color="secondary">
+          {t(libraryLimit > 0 ? 'photos.noCameraLibrary' : 'photos.noCameraBody')}
+        </Words>
+        {libraryLimit > 0 && (
+          <MainButton
+            label={t('photos.library')}
+            icon={Gallery}
+            busy={take.busy}
+            onPress={take.run}
+          />
+        )}
+        {openSettings && (
+          <SideButton
+            onCard
+            label={t('openSettings')}
+            onPress={() => void openSettings().then(onClose)}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  const waiting = camera !== 'ready' || take.busy;
+  return (
+    <Cover label={t('photos.camera')} onClose={onClose}>
+      <View
+        style={[styles.stage, { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 24 }]}
+      >
+        <View style={styles.close}>
+          <RoundButton look="onDark" icon={CloseCircle} label={t('close')} onPress={onClose} />
+        </View>
+        <View style={styles.finder}>
+          {camera !== 'asking' && (
+            <pictures.Viewfinder
+              ref={shutter}
+              facing={facing}
+              onReady={() => setCamera('ready')}
+              onUnavailable={() => setCamera('unavailable')}
+            />
+          )}
+        </View>
+        <Touch
+          aria-label={t('photos.shutter')}
+          disabled={waiting}
+          onPress={take.run}
+          style={styles.shutterRing}
+        >
+          <View style={styles.shutter}>{waiting && <Spinner />}</View>
+        </Touch>
+      </View>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.sections,
+    paddingHorizontal: 8,
+    backgroundColor: colors.ink,
+  },
+  close: { alignSelf: 'flex-end', paddingRight: 8 },
+  finder: { flex: 1, width: '100%', maxWidth: 640, borderRadius: radii.sheet, overflow: 'hidden' },
+  shutterRing: { padding: 4, borderWidth: 3, borderColor: colors.card, borderRadius: radii.pill },
+  shutter: {
+    width: 62,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,122 @@
+import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { colors, radii, sizes, space } from '../../theme/tokens';
+import { Cover } from '../Cover';
+import { RoundButton } from '../RoundButton';
+import { Spinner } from '../Spinner';
+import { Touch } from '../Touch';
+import { Words } from '../Words';
+
+interface PhotoGridProps {
+  ids: readonly string[];
+  /** Shows a dashed tile that adds a photo. */
+  add?: { label: string; onPress(): void };
+  onRemove?: (id: string) => void;
+}
+
+/** Photo tiles that open large. */
+export function PhotoGrid({ ids, add, onRemove }: PhotoGridProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {ids.map((id, index) => (
+        <PhotoTile key={id} id={id} number={index + 1} onRemove={onRemove} />
+      ))}
+      {add && (
+        <Touch onPress={add.onPress} style={[styles.tile, styles.addTile]}>
+          <Camera size={26} color={colors.accent} />
+          <Words type="chip" color="accentText" centered>
+            {add.label}
+          </Words>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+function PhotoTile({
+  id,
+  number,
+  onRemove,
+}: {
+  id: string;
+  number: number;
+  onRemove?: (id: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const uri = usePhotoUri(id);
+  const [large, setLarge] = useState(false);
+  const label = t('photos.photo', { number });
+  return (
+    <View>
+      <Touch aria-label={label} disabled={!uri} onPress={() => setLarge(true)} style={styles.tile}>
+        {uri === undefined && <Spinner />}
+        {uri === null && <GallerySlash size={24} color={colors.secondary} />}
+        {uri === null && (
+          <Words type="caption" color="secondary" centered>
+            {t('photos.unavailable')}
+          </Words>
+        )}
+        {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+      </Touch>
+      {onRemove && (
+        <Touch
+          aria-label={t('photos.remove', { number })}
+          onPress={() => onRemove(id)}
+          style={styles.remove}
+        >
+          <View style={styles.removeDisc}>
+            <CloseCircle variant="Bold" size={24} color={colors.action} />
+          </View>
+        </Touch>
+      )}
+      {large && uri ? (
+        <Cover label={label} onClose={() => setLarge(false)}>
+          <Image aria-label={label} source={{ uri }} resizeMode="contain" style={styles.large} />
+          <View style={[styles.closeLarge, { top: insets.top + 12 }]}>
+            <RoundButton icon={CloseCircle} label={t('close')} onPress={() => setLarge(false)} />
+          </View>
+        </Cover>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 7 },
+  tile: {
+    width: sizes.photo,
+    height: sizes.photo,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.field,
+  },
+  addTile: {
+    padding: 6,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.accentWash,
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'flex-end',
+    padding: 5,
+  },
+  removeDisc: { borderRadius: radii.pill, backgroundColor: colors.card },
+  large: { flex: 1, backgroundColor: colors.ink },
+  closeLarge: { position: 'absolute', right: space.gutter },
+});
