@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { Appearance } from './src/components/Appearance';
+import { ToastHost } from './src/components/ToastHost';
+import { PlatformContext } from './src/hooks/contexts';
+import { createAppStore } from './src/redux/createAppStore';
+import { RootRoutes } from './src/routes/RootRoutes';
+import type { AppPlatform } from './src/services/platform';
+
+export function App({ platform }: { platform: AppPlatform }): ReactNode {
+  const [appStore] = useState(() => createAppStore(platform));
+  return (
+    <GestureHandlerRootView>
+      <PlatformContext value={platform}>
+        <Provider store={appStore}>
+          <Appearance>
+            <RootRoutes />
+            <ToastHost />
+          </Appearance>
+        </Provider>
+      </PlatformContext>
+    </GestureHandlerRootView>
+  );
+}

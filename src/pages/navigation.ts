@@ -1,0 +1,40 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Day } from '../domain/days';
+
+export type TabParams = {
+  Home: undefined;
+  Customers: undefined;
+};
+
+/** The screens of a signed-in member, with what each is opened with. */
+export type ScreenParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** With `clockIn`, clocking starts as the screen opens. */
+  Attendance: { clockIn?: boolean } | undefined;
+  Customer: { customerId: string };
+  /** Without an id, a new customer. */
+  CustomerForm: { customerId?: string } | undefined;
+  /** Starts a visit to the customer, or resumes the open one. */
+  Visit: { customerId: string };
+  /** A visit as it was recorded, read-only. */
+  VisitRecord: { visitId: string };
+  /** The user's own report; today's by default. */
+  DailyReport: { date?: Day } | undefined;
+  Sync: undefined;
+  Settings: undefined;
+  Products: undefined;
+  /** Without an id, a new product. */
+  ProductForm: { productId?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProps<
+  ScreenParams,
+  Name
+>;
+
+export const useScreens = (): NativeStackNavigationProp<ScreenParams> =>
+  useNavigation<NativeStackNavigationProp<ScreenParams>>();

@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
+import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
+import { CustomerScreen } from '../pages/customers/CustomerScreen';
+import type { ScreenParams, ScreenProps } from '../pages/navigation';
+import { ProductFormScreen } from '../pages/products/ProductFormScreen';
+import { ProductListScreen } from '../pages/products/ProductListScreen';
+import { DailyReportScreen } from '../pages/report/DailyReportScreen';
+import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { SyncScreen } from '../pages/sync/SyncScreen';
+import { VisitRecordScreen } from '../pages/visit/VisitRecordScreen';
+import { VisitScreen } from '../pages/visit/VisitScreen';
+
+export type StackedName = Exclude<keyof ScreenParams, 'Tabs'>;
+
+/** Each screen that opens over the tabs, with its address. */
+export const STACKED_SCREENS: {
+  [Name in StackedName]: { path: string; component: ComponentType<ScreenProps<Name>> };
+} = {
+  Attendance: { path: 'attendance', component: AttendanceScreen },
+  Customer: { path: 'customers/:customerId', component: CustomerScreen },
+  CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },
+  Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
+  VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
+  DailyReport: { path: 'report/:date?', component: DailyReportScreen },
+  Sync: { path: 'sync', component: SyncScreen },
+  Settings: { path: 'settings', component: SettingsScreen },
+  Products: { path: 'products', component: ProductListScreen },
+  ProductForm: { path: 'product-form/:productId?', component: ProductFormScreen },
+};

@@ -1,0 +1,48 @@
+import type { Icon } from 'iconsax-react-nativejs';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
+import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import type { common } from '../i18n/en/common';
+import type { TabParams } from '../pages/navigation';
+import type { StackedName } from './screens';
+
+export interface AppSection {
+  screen: keyof TabParams | StackedName;
+  name: keyof typeof common.sections;
+  icon: Icon;
+  /** It is on the tab bar as well as in the drawer. */
+  tab?: boolean;
+}
+
+/** The drawer's entries, in order. */
+export const SECTIONS: readonly AppSection[] = [
+  { screen: 'Home', name: 'home', icon: Home2, tab: true },
+  { screen: 'Customers', name: 'customers', icon: Shop, tab: true },
+  { screen: 'Attendance', name: 'attendance', icon: Clock },
+  { screen: 'DailyReport', name: 'report', icon: DocumentText },
+  { screen: 'Sync', name: 'sync', icon: Refresh2 },
+  { screen: 'Settings', name: 'settings', icon: Setting2 },
+];
+
+interface NestedState {
+  index?: number;
+  routes: readonly { name: string; state?: NestedState }[];
+}
+
+/** The names of the screens up to and including the one in view, outermost first. */
+function trailOfScreens({ routes, index = routes.length - 1 }: NestedState): string[] {
+  return routes
+    .slice(0, index + 1)
+    .flatMap(({ name, state }) => [name, ...(state ? trailOfScreens(state) : [])]);
+}
+
+/** The section of the screen in view, or the one that it was opened from. */
+export function sectionInView(state: NestedState): AppSection | undefined {
+  const passed = trailOfScreens(state).flatMap((name) =>
+    SECTIONS.filter(({ screen }) => screen === name),
+  );
+  return passed.at(-1) ?? SECTIONS[0];
+}
