@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './test/support/chromium';
+import { launchOptions } from '../support/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  outputDir: '../../test-results',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
