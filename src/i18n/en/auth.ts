@@ -1,1 +1,9 @@
-export const auth = {} as const;
+export const auth = {
+  email: 'Email',
+  password: 'Password',
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  signIn: {
+    lead: 'Sign in to start your round.',
+    action: 'Sign in',
+  },
+} as const;
