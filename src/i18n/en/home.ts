@@ -1,1 +1,3 @@
-export const home = {} as const;
+export const home = {
+  guidance: { title: 'Guidance', someone: 'Manager' },
+} as const;
