@@ -1,0 +1,24 @@
+import { MINUTE } from '../../domain/clock';
+import type { Outcome, Visit } from '../../domain/visits';
+import { i18n } from '../../i18n';
+import { dotted, type Formats } from '../../i18n/formats';
+
+export const outcomeName = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}.name`);
+
+/** From check-in to check-out, and never less than a minute. Null until the visit is finished. */
+export function visitLength({ checkInAt, checkOutAt }: Visit, format: Formats): string | null {
+  if (checkOutAt === null) return null;
+  const ms = Date.parse(checkOutAt) - Date.parse(checkInAt);
+  return format.minutes(Math.max(1, Math.round(ms / MINUTE)));
+}
+
+/** A stored visit in one line: "Display 4/5 · 22 min", "Shop closed". */
+export function visitLine(visit: Visit, format: Formats): string {
+  if (visit.status !== 'submitted') return i18n.t(`visit:status.${visit.status}`);
+  if (visit.outcome !== 'visited') return outcomeName(visit.outcome);
+  const score = visit.displayScore;
+  return dotted(
+    score !== null && i18n.t('visit:display.line', { score }),
+    visitLength(visit, format),
+  );
+}
