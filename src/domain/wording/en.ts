@@ -64,3 +64,28 @@ export const problems = {
   unavailable: 'The server cannot reach its database. Try again shortly.',
   server_error: 'Something went wrong on the server. Try again shortly.',
 } as const;
+
+/** What the server mails. Nothing that a stranger typed goes into a mail. */
+export const mails = {
+  signup: {
+    subject: 'Your Roundbook code',
+    text: 'Your Roundbook code is {{code}}.\n\nIt works for {{minutes}} minutes. If you did not sign up, ignore this email.',
+  },
+  signupNotice: {
+    subject: 'You already have a Roundbook account',
+    text: 'Someone tried to sign up with this address, which already has an account.\n\nIf it was you, sign in, or reset your password from the Sign in screen. Otherwise ignore this email.',
+  },
+  reset: {
+    subject: 'Reset your Roundbook password',
+    text: 'Your code to reset your Roundbook password is {{code}}.\n\nIt works for {{minutes}} minutes. If you did not ask for it, ignore this email: your password stays as it is.',
+  },
+  resetNotice: {
+    subject: 'No Roundbook account has this address',
+    text: 'Someone asked to reset the password for this address, which has no account.\n\nIf it was you, try the address that you signed up with, or sign up. Otherwise ignore this email.',
+  },
+} as const;
+
+/** What the server adds to a customer's notes. */
+export const remarks = {
+  codeTaken: 'Code {{code}} was entered for this customer, but another customer has it.',
+} as const;

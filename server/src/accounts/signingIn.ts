@@ -1,0 +1,97 @@
+// The four ways to get a token.
+import { randomUUID } from 'node:crypto';
+import type { PasswordChange, SignedIn, SignIn, Verification } from '../../../src/domain/accounts';
+import type { Instant } from '../../../src/domain/days';
+import { Problem } from '../../../src/domain/problems';
+import type { Database } from '../database/tables';
+import { redeemCode } from './mailedCodes';
+import { lockAccount, profileOf, readAccount, type AccountRow } from './profiles';
+import { hashSecret, matchesSecret } from './secrets';
+import { forgetTries, refundTry, spendTry, type Throttle } from './throttles';
+import { endAllTokens, issueToken } from './tokens';
+
+async function admit(tx: Database, account: AccountRow, now: Instant): Promise<SignedIn> {
+  const profile = await profileOf(tx, account);
+  if (!profile.user.active) throw new Problem('deactivated');
+  return { token: await issueToken(tx, account.id, now), ...profile };
+}
+
+/** Sets the password of the account that fits `match`, and ends its tokens. */
+async function replacePassword(
+  tx: Database,
+  match: Partial<AccountRow>,
+  passwordHash: string,
+): Promise<AccountRow | undefined> {
+  const account = await tx
+    .updateTable('accounts')
+    .set({ passwordHash })
+    .where((where) => where.and(match))
+    .returningAll()
+    .executeTakeFirst();
+  if (account) {
+    await endAllTokens(tx, account.id);
+    await forgetTries(tx, { action: 'login', subject: account.email });
+  }
+  return account;
+}
+
+export function finishSignUp(db: Database, given: Verification, now: Instant): Promise<SignedIn> {
+  return redeemCode(db, { ...given, purpose: 'signup' }, now, async (tx, proven) => {
+    const account = await tx
+      .insertInto('accounts')
+      .values({ id: randomUUID(), email: given.email, ...proven, createdAt: now })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Problem('wrong_code'));
+    return admit(tx, account, now);
+  });
+}
+
+export function finishReset(db: Database, given: Verification, now: Instant): Promise<SignedIn> {
+  return redeemCode(db, { ...given, purpose: 'reset' }, now, async (tx, { passwordHash }) => {
+    const account = await replacePassword(tx, { email: given.email }, passwordHash);
+    if (!account) throw new Problem('wrong_code');
+    return admit(tx, account, now);
+  });
+}
+
+export async function signInWithPassword(
+  db: Database,
+  { email, password }: SignIn,
+  now: Instant,
+): Promise<SignedIn> {
+  const throttle: Throttle = { action: 'login', subject: email };
+  await spendTry(db, throttle, now);
+  const [known] = await db.selectFrom('accounts').selectAll().where('email', '=', email).execute();
+  if (!(await matchesSecret(known?.passwordHash, password)) || !known)
+    throw new Problem('wrong_login');
+  await refundTry(db, throttle);
+
+  return db.transaction().execute(async (tx) => {
+    const account = await lockAccount(tx, known.id);
+    // The password may have been changed while the old one was being checked.
+    if (account.passwordHash !== known.passwordHash) throw new Problem('wrong_login');
+    return admit(tx, account, now);
+  });
+}
+
+export async function changeOwnPassword(
+  db: Database,
+  id: string,
+  change: PasswordChange,
+  now: Instant,
+): Promise<SignedIn> {
+  const throttle: Throttle = { action: 'password', subject: id };
+  await spendTry(db, throttle, now);
+  const { passwordHash } = await readAccount(db, id);
+  if (!(await matchesSecret(passwordHash, change.currentPassword)))
+    throw new Problem('wrong_password');
+  await refundTry(db, throttle);
+
+  const newHash = await hashSecret(change.password);
+  return db.transaction().execute(async (tx) => {
+    const account = await replacePassword(tx, { id, passwordHash }, newHash);
+    if (!account) throw new Problem('wrong_password');
+    return admit(tx, account, now);
+  });
+}

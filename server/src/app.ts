@@ -1,0 +1,95 @@
+import { constants as zlib } from 'node:zlib';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import fastify, {
+  type FastifyInstance,
+  type FastifyPluginAsync,
+  type FastifyServerOptions,
+} from 'fastify';
+import { DAY, MINUTE, SECOND } from '../../src/domain/clock';
+import { Problem, SERVER_HEADER } from '../../src/domain/problems';
+import { requireTokens } from './accounts/callers';
+import { accountRoutes } from './accounts/routes';
+import { attendanceRoutes } from './attendance/routes';
+import { BROWSER_BUILD_PATH, browserBuild } from './http/browserBuild';
+import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
+import { describeRoutes, serviceRoutes } from './http/service';
+import { checkRequestPart } from './http/validation';
+import type { Parts } from './parts';
+import { photoRoutes } from './photos/routes';
+import { reportRoutes } from './reports/routes';
+import { syncRoutes } from './sync/routes';
+import { teamRoutes } from './teams/routes';
+import { visitRoutes } from './visits/routes';
+
+export interface AppOptions extends Parts, Pick<FastifyServerOptions, 'trustProxy' | 'logger'> {
+  /** The folder of the browser build. Without it only the API is served. */
+  webDir?: string;
+}
+
+/** Routes that take records or photos raise this. */
+const SMALL_BODY_BYTES = 64 * 1024;
+
+const SUBJECTS = [
+  serviceRoutes,
+  accountRoutes,
+  teamRoutes,
+  syncRoutes,
+  photoRoutes,
+  visitRoutes,
+  attendanceRoutes,
+  reportRoutes,
+];
+
+const apiRoutes: FastifyPluginAsync<Parts> = async (app, parts) => {
+  await describeRoutes(app);
+  requireTokens(app, parts);
+  for (const routes of SUBJECTS) await app.register(routes, parts);
+};
+
+/** The whole server, not yet listening. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { webDir, trustProxy, logger, ...parts } = options;
+  const app = fastify({
+    logger,
+    trustProxy,
+    bodyLimit: SMALL_BODY_BYTES,
+    requestTimeout: 5 * MINUTE,
+    // Fastify's own answers in these three cases would lack our header and our form of error.
+    return503OnClosing: false,
+    frameworkErrors: refuse,
+    clientErrorHandler: refuseConnection,
+  });
+  app.setValidatorCompiler(checkRequestPart);
+  // The schemas of answers describe them and check their types; running them would only cost time.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(new Problem('no_such_route'), request, reply));
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(OWN_HEADERS).header('cache-control', 'no-store');
+    done();
+  });
+
+  // Any origin may call: a token is sent on purpose, and there are no cookies to borrow.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH'],
+    allowedHeaders: ['Authorization', 'Content-Type', 'Device-Time', 'Idempotency-Key'],
+    exposedHeaders: [SERVER_HEADER],
+    maxAge: DAY / SECOND,
+    strictPreflight: false,
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 3 },
+    threshold: 8 * 1024,
+    globalDecompression: false,
+  });
+
+  await app.register(apiRoutes, parts);
+  if (webDir) {
+    await app.register(browserBuild, { webDir, prefix: BROWSER_BUILD_PATH });
+    app.get('/', (_request, reply) => reply.redirect(`${BROWSER_BUILD_PATH}/`));
+  }
+  return app;
+}

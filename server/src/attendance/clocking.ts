@@ -1,0 +1,54 @@
+import {
+  applyAttendance,
+  attendanceDay,
+  closedIfForgotten,
+  withinHours,
+  type Attendance,
+} from '../../../src/domain/attendance';
+import { withHoursFlag } from '../../../src/domain/visitRecord';
+import type { Ledger } from '../ledger/ledger';
+import { claimPhotos } from '../photos/claims';
+import { requireOwn, unusedId, type Handler } from '../sync/work';
+import { visitsOn } from '../visits/rows';
+import { daysAround } from './workdays';
+
+/** Judges a day's visits by its new hours, and drops the pings that now lie outside them. */
+async function applyNewHours(ledger: Ledger, day: Attendance): Promise<void> {
+  for (const visit of await visitsOn(ledger, day))
+    ledger.visits.put({ ...visit, flags: withHoursFlag(visit.checkInAt, day, visit.flags) });
+  const isWorkTime = withinHours(day);
+  for (const ping of await ledger.pings.find({ userId: day.userId, date: day.date }))
+    if (!isWorkTime(ping.at)) ledger.pings.remove(ping);
+}
+
+export const attendanceHandler: Handler<'attendance'> = {
+  summary: 'Clock in, or send the same day again with its clock-out',
+
+  async preload(inputs, batch) {
+    await daysAround(
+      batch,
+      inputs.map(({ inAt }) => inAt),
+    );
+  },
+
+  async apply(input, work) {
+    const { ledger, sender, zone, now } = work;
+    requireOwn(input, work);
+    const days = await daysAround(work, [input.inAt]);
+    // The same clock-in is the same day, even if the member's zone has changed since.
+    const stored =
+      days.find(({ inAt }) => inAt === input.inAt) ??
+      days.find(({ date }) => date === attendanceDay(input, zone));
+
+    const id = stored?.id ?? (await unusedId(ledger.attendance, input.id));
+    const clockFlags = work.clockFlags(input.outAt ?? input.inAt);
+    const by = { newId: id, userId: sender.id, memberZone: zone, clockFlags };
+    const day = closedIfForgotten(applyAttendance(stored ?? null, { ...input, id }, by), now);
+
+    ledger.attendance.put(day);
+    await claimPhotos(work, [input.inPhoto, input.outPhoto]);
+    if (stored) await applyNewHours(ledger, day);
+    work.movedDays.add(day.date);
+    return day;
+  },
+};

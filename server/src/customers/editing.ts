@@ -1,0 +1,89 @@
+import { applyCustomer, type CustomerInput } from '../../../src/domain/customers';
+import { pinOf } from '../../../src/domain/geo';
+import { Problem } from '../../../src/domain/problems';
+import { requireRoom, type Ledger } from '../ledger/ledger';
+import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
+import { withPinMoveNoted } from './pins';
+import { newCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
+
+async function removeCustomer(customer: CustomerRow, work: Work): Promise<void> {
+  const { ledger } = work;
+  if (Object.values(customer.editTimes).some((editedAt) => isOutdated(work, editedAt))) return;
+  const living = { customerId: customer.id, deleted: false };
+  if (await ledger.visits.one(living)) {
+    // The delete once succeeded, so these visits came after it and brought the customer back.
+    if (work.replay) return;
+    throw new Problem('customer_has_visits');
+  }
+  for (const stop of await ledger.plans.find(living)) ledger.plans.put({ ...stop, deleted: true });
+  ledger.customers.put({ ...customer, deleted: true, codeKey: null });
+}
+
+/** A category or a grade may have been removed while the phone was offline. */
+async function withKnownLabels(ledger: Ledger, input: CustomerInput): Promise<CustomerInput> {
+  const known = { ...input };
+  const labels = [
+    ['categoryId', ledger.categories],
+    ['gradeId', ledger.grades],
+  ] as const;
+  for (const [field, sheet] of labels) {
+    const id = input[field];
+    if (id && !(await sheet.one({ id, deleted: false }))) known[field] = null;
+  }
+  return known;
+}
+
+/** A customer can be handed only from and to people whom the sender may see. */
+async function checkHandOver(
+  from: string | undefined,
+  to: string | undefined,
+  { sight }: Work,
+): Promise<void> {
+  if (to === undefined || to === from) return;
+  await sight.require({ userId: to }, 'ownerId');
+  if (from !== undefined && !(await sight.memberIds()).has(from))
+    throw new Problem('managers_only');
+}
+
+async function editCustomer(
+  stored: CustomerRow | null,
+  input: CustomerInput,
+  work: Work,
+): Promise<void> {
+  const { ledger, sender, now } = work;
+  const editor = { teamId: ledger.teamId, userId: sender.id, now };
+  const known = await withKnownLabels(ledger, input);
+  const { edit, editTimes } = currentEdit(known, stored?.editTimes, work);
+  const customer = applyCustomer(stored, edit, editor);
+  let row = { ...(stored ?? newCustomerRow(customer)), ...customer, editTimes };
+  let ownerBefore = stored?.ownerId;
+
+  if (!stored) requireRoom(ledger, 'customers');
+  else if (stored.fromVisit && input.name !== undefined && pinOf(input)) {
+    // The customer's own record has caught up with the visit, and says whose shop it is.
+    const { ownerId, createdBy, createdAt } = applyCustomer(null, input, editor);
+    row = { ...row, createdBy, createdAt, fromVisit: false };
+    if (!stored.editTimes.ownerId) [row.ownerId, ownerBefore] = [ownerId, undefined];
+  } else row = withPinMoveNoted(stored, row, work);
+
+  await checkHandOver(ownerBefore, edit.ownerId, work);
+  ledger.customers.put(row.deleted ? row : await withCodeClaimed(ledger, row, stored?.code));
+}
+
+export const customerHandler: Handler<'customers'> = {
+  summary: 'Add, change or delete a customer',
+
+  async preload(inputs, { ledger }) {
+    await ledger.customers.preload(inputs.map(({ id }) => ({ id })));
+    await ledger.customers.preload(
+      inputs.flatMap(({ code }) => (code ? [{ codeKey: uniqueKey(code) }] : [])),
+    );
+  },
+
+  async apply(input, work) {
+    const stored = await work.ledger.customers.one({ id: input.id });
+    if (!input.deleted) await editCustomer(stored, input, work);
+    else if (stored) await removeCustomer(stored, work);
+    return input;
+  },
+};

@@ -1,0 +1,37 @@
+import type { Customer } from '../../../src/domain/customers';
+import type { Rows } from '../database/tables';
+import type { Ledger } from '../ledger/ledger';
+import { uniqueKey } from '../sync/work';
+import { say } from '../wording';
+
+export type CustomerRow = Rows['customers'];
+
+/** The row of a customer that has no past. */
+export function newCustomerRow(customer: Customer): CustomerRow {
+  return {
+    ...customer,
+    codeKey: uniqueKey(customer.code),
+    editTimes: {},
+    earlierPins: [],
+    fromVisit: false,
+    deleted: false,
+  };
+}
+
+/**
+ * Takes the row's code for it. A rep cannot know offline that another shop has the code, so the shop
+ * is then kept with the code that it had, and the clash goes into its notes.
+ */
+export async function withCodeClaimed(
+  ledger: Ledger,
+  row: CustomerRow,
+  codeBefore = '',
+): Promise<CustomerRow> {
+  const [codeKey, keyBefore] = [uniqueKey(row.code), uniqueKey(codeBefore)];
+  if (codeKey === null || codeKey === keyBefore || !(await ledger.customers.one({ codeKey })))
+    return { ...row, codeKey };
+
+  const remark = say('remarks:codeTaken', { code: row.code });
+  const notes = row.notes.includes(remark) ? row.notes : `${row.notes}\n${remark}`.trimStart();
+  return { ...row, code: codeBefore, codeKey: keyBefore, notes };
+}

@@ -1,0 +1,100 @@
+import type { Generated, Kysely } from 'kysely';
+import type { Day, Instant } from '../../../src/domain/days';
+import type { Collection, Records } from '../../../src/domain/feed';
+import type { Point } from '../../../src/domain/geo';
+import type { Invite } from '../../../src/domain/teams';
+import type { Ping } from '../../../src/domain/trail';
+import type { Visit } from '../../../src/domain/visits';
+
+/** A removed record stays as a tombstone, so that the feed can tell the phones. */
+type Removable = { deleted: boolean };
+
+/** When each field was last set, by the editor's own account. */
+export type EditTimes = Record<string, Instant>;
+
+export type LineTable = 'orderLines' | 'expenseLines' | 'stockLines';
+type LineRows = { [T in LineTable]: Visit[T][number] & { visitId: string; seq: number } };
+
+/** The rows of the tables that a team's ledger writes. */
+export interface Rows extends LineRows {
+  teams: Records['teams'];
+  members: Records['members'];
+  categories: Records['categories'] & Removable;
+  grades: Records['grades'] & Removable;
+  products: Records['products'] & { skuKey: string | null; editTimes: EditTimes };
+  customers: Records['customers'] &
+    Removable & {
+      codeKey: string | null;
+      editTimes: EditTimes;
+      /** Oldest first. */
+      earlierPins: (Point & { until: Instant })[];
+      /** Made from the name and pin that a visit carried; its own record has not arrived yet. */
+      fromVisit: boolean;
+    };
+  attendance: Records['attendance'];
+  visits: Omit<Visit, LineTable> &
+    Removable & {
+      orderLineCount: number;
+      /** The characters that its lines take as JSON; 0 when it has none. */
+      linesLength: number;
+    };
+  reports: Records['reports'];
+  plans: Records['plans'] & Removable & { editedAt: Instant };
+  targets: Records['targets'] & { editedAt: Instant };
+  guidance: Records['guidance'] & { updatedAt: Instant };
+  pinMoves: Records['pinMoves'];
+  pings: Ping & { userId: string; date: Day };
+  photos: { id: string; userId: string };
+  operations: {
+    userId: string;
+    id: string;
+    collection: Collection;
+    recordId: string;
+    receivedAt: Instant;
+  };
+  marks: { version: number; tag: string };
+  /** The version of the latest change to each member's own records. */
+  memberHeads: { userId: string; ownVersion: number };
+}
+
+/** The row that every write of a team locks first. */
+export interface TeamHead {
+  version: number;
+  tag: string;
+  /** The version of the latest change that every member receives. */
+  sharedVersion: number;
+  customers: number;
+  products: number;
+}
+
+type LedgerTables = {
+  [T in keyof Rows]: Rows[T] & { teamId: string } & (T extends Collection
+      ? { version: number }
+      : unknown);
+};
+
+export interface Tables extends Omit<LedgerTables, 'teams'> {
+  teams: Rows['teams'] & { version: number };
+  teamHeads: { teamId: string } & { [K in keyof TeamHead]: Generated<TeamHead[K]> };
+  invites: Invite;
+  accounts: {
+    id: string;
+    email: string;
+    name: string;
+    passwordHash: string;
+    teamId: string | null;
+    createdAt: Instant;
+  };
+  tokens: { hash: string; accountId: string; usedAt: Instant };
+  mailedCodes: {
+    email: string;
+    purpose: 'signup' | 'reset';
+    hash: string;
+    name: string;
+    tries: number;
+    expiresAt: Instant;
+  };
+  throttles: { action: string; subject: string; tries: number; expiresAt: Instant };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,53 @@
+import type { Socket } from 'node:net';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+import {
+  Problem,
+  PROBLEM_STATUS,
+  problemMessage,
+  SERVER_HEADER,
+  type ErrorBody,
+} from '../../../src/domain/problems';
+import { DatabaseUnavailable } from '../database/connect';
+import { say } from '../wording';
+
+export const OWN_HEADERS = { [SERVER_HEADER]: '1', 'x-content-type-options': 'nosniff' };
+
+export function refusalOf(problem: Problem): { status: number; error: ErrorBody } {
+  const { code } = problem;
+  return { status: PROBLEM_STATUS[code], error: { code, message: problemMessage(problem, say) } };
+}
+
+/** Logs only the stack: the other fields of a database error quote the row, positions and all. */
+export function logFault(log: FastifyBaseLogger, error: unknown, during: string): void {
+  log.error({ fault: error instanceof Error ? error.stack : String(error) }, `Failed: ${during}`);
+}
+
+function sizeInWords(bytes: number): string {
+  return bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
+}
+
+function problemOf(error: Error & { statusCode?: number }, request: FastifyRequest): Problem {
+  if (error instanceof Problem) return error;
+  const { bodyLimit, url } = request.routeOptions;
+  if (error.statusCode === 413) return new Problem('too_large', { limit: sizeInWords(bodyLimit) });
+  if (error.statusCode && error.statusCode < 500) return new Problem('malformed');
+  logFault(request.log, error, `${request.method} ${url}`);
+  return new Problem(error instanceof DatabaseUnavailable ? 'unavailable' : 'server_error');
+}
+
+export function refuse(thrown: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, error } = refusalOf(problemOf(thrown, request));
+  void reply.status(status).headers(OWN_HEADERS).send(error);
+}
+
+/** Answers what is not HTTP at all, or has headers too large to read. */
+export function refuseConnection(error: NodeJS.ErrnoException, socket: Socket): void {
+  if (socket.writable && error.code?.startsWith('HPE_')) {
+    const body = JSON.stringify(refusalOf(new Problem('malformed')).error);
+    socket.write(
+      `HTTP/1.1 400 Bad Request\r\n${SERVER_HEADER}: 1\r\nconnection: close\r\n` +
+        `content-type: application/json\r\ncontent-length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}

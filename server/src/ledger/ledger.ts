@@ -1,0 +1,157 @@
+// Every write to a team's data goes through a ledger. It locks the team's head row, gathers the
+// changes in memory, numbers them from the team's counter and saves them in one statement. Because
+// the lock lasts until the commit, readers see versions appear in order and never miss one.
+import { randomBytes } from 'node:crypto';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { COLLECTIONS } from '../../../src/domain/feed';
+import { LIMITS } from '../../../src/domain/limits';
+import { Problem } from '../../../src/domain/problems';
+import { runPrepared } from '../database/prepared';
+import type { Database, Rows, TeamHead } from '../database/tables';
+import { STATEMENTS, TABLE_NAMES } from './layouts';
+import { openSheets, type Journal, type Sheets } from './sheet';
+
+/** A point in a team's history. The tag is random, so a history that was rewritten shows. */
+export type Mark = Rows['marks'];
+
+export interface Ledger extends Sheets {
+  /** For statements of one's own. They do not see the sheets' unsaved changes. */
+  tx: Database;
+  teamId: string;
+  /** As it was when the ledger was opened. */
+  head: TeamHead;
+  /** Runs one step, and takes its changes to the sheets back if it throws. */
+  attempt<T>(step: () => Promise<T>): Promise<T>;
+}
+
+export async function readHead(tx: Database, teamId: string, lock: boolean): Promise<TeamHead> {
+  const [head] = await runPrepared<TeamHead>(
+    tx,
+    `select version, tag, shared_version, customers, products
+     from team_heads where team_id = $1 ${lock ? 'for update' : ''}`,
+    [teamId],
+  );
+  if (!head) throw new Problem('no_team');
+  return head;
+}
+
+/** Opens a ledger in a transaction that also does other things. Most callers want `writeTeam`. */
+export async function openLedger(tx: Database, teamId: string, lock = true): Promise<Ledger> {
+  const head = await readHead(tx, teamId, lock);
+  const journal: Journal = [];
+  return {
+    ...openSheets(tx, teamId, journal),
+    tx,
+    teamId,
+    head,
+    async attempt(step) {
+      const start = journal.length;
+      try {
+        return await step();
+      } catch (error) {
+        for (const undo of journal.splice(start).reverse()) undo();
+        throw error;
+      }
+    },
+  };
+}
+
+/** Refuses one more of these in a team that has reached its limit. */
+export function requireRoom(ledger: Ledger, field: 'customers' | 'products'): void {
+  if (ledger.head[field] + ledger[field].growth() >= LIMITS[field])
+    throw new Problem('team_full', { field, limit: LIMITS[field] });
+}
+
+function feedRows(ledger: Ledger): object[] {
+  return COLLECTIONS.flatMap((name) =>
+    ledger[name].changes().flatMap(({ action, row }): object[] => (action === 'put' ? [row] : [])),
+  );
+}
+
+/** Gives each changed row of the feed its own version, and notes whom the changes concern. */
+function numberChanges(ledger: Ledger): { head: TeamHead; versions: Map<object, number> } {
+  const head = { ...ledger.head };
+  const versions = new Map<object, number>();
+  for (const row of feedRows(ledger)) {
+    versions.set(row, ++head.version);
+    if (!('userId' in row)) head.sharedVersion = head.version;
+    else ledger.memberHeads.put({ userId: String(row.userId), ownVersion: head.version });
+  }
+  if (versions.size > 0) {
+    head.tag = randomBytes(8).toString('hex');
+    head.customers += ledger.customers.growth();
+    head.products += ledger.products.growth();
+    ledger.marks.put({ version: head.version, tag: head.tag });
+  }
+  return { head, versions };
+}
+
+/** Writes the ledger's changes. It is the last thing done with a ledger. */
+export async function saveLedger(ledger: Ledger): Promise<Mark> {
+  const { head, versions } = numberChanges(ledger);
+  const values: unknown[] = [ledger.teamId];
+  const bind = (value: unknown): string => `$${values.push(value)}`;
+
+  const steps: string[] = [];
+  for (const name of TABLE_NAMES) {
+    const { encode, upsert, remove } = STATEMENTS[name];
+    const [written, removed]: [object[], object[]] = [[], []];
+    for (const { action, row } of ledger[name].changes())
+      (action === 'remove' ? removed : written).push(encode(row, versions.get(row) ?? 0));
+    if (written.length > 0) steps.push(upsert(bind(JSON.stringify(written))));
+    if (removed.length > 0) steps.push(remove(bind(JSON.stringify(removed))));
+  }
+  if (versions.size > 0) {
+    const { version, tag, sharedVersion, customers, products } = head;
+    steps.push(
+      `update team_heads set (version, tag, shared_version, customers, products)
+       = (${[version, tag, sharedVersion, customers, products].map(bind)}) where team_id = $1`,
+    );
+  }
+
+  if (steps.length > 0) {
+    const text = `with ${steps.map((step, index) => `step${index} as (${step})`)} select`;
+    await runPrepared(ledger.tx, text, values);
+  }
+  return head;
+}
+
+/** One holds the lock and one stands ready. More would only keep connections from other teams. */
+const CONNECTIONS_PER_TEAM = 2;
+
+const queues = new Map<string, { limit: LimitFunction; writers: number }>();
+
+/** Runs a transaction that will take the team's lock, once the team has a connection to spare. */
+export async function inTeamsTurn<T>(
+  db: Database,
+  teamId: string,
+  transaction: (tx: Database) => Promise<T>,
+): Promise<T> {
+  const queue = queues.get(teamId) ?? { limit: pLimit(CONNECTIONS_PER_TEAM), writers: 0 };
+  queues.set(teamId, queue);
+  queue.writers++;
+  try {
+    return await queue.limit(() => db.transaction().execute(transaction));
+  } finally {
+    if (--queue.writers === 0) queues.delete(teamId);
+  }
+}
+
+/**
+ * Runs `write` and saves what it changed, in one transaction under the team's lock. Without `lock`,
+ * a write that leaves the feed alone never takes it, and any other is run again with it.
+ */
+export async function writeTeam<T>(
+  db: Database,
+  teamId: string,
+  write: (ledger: Ledger) => T | Promise<T>,
+  { lock = true }: { lock?: boolean } = {},
+): Promise<{ result: T; mark: Mark }> {
+  const written = await inTeamsTurn(db, teamId, async (tx) => {
+    const ledger = await openLedger(tx, teamId, lock);
+    const result = await write(ledger);
+    if (!lock && feedRows(ledger).length > 0) return null;
+    return { result, mark: await saveLedger(ledger) };
+  });
+  return written ?? writeTeam(db, teamId, write);
+}

@@ -1,0 +1,31 @@
+import { fileURLToPath } from 'node:url';
+import { systemClock } from '../../src/domain/clock';
+import { connectDatabase } from './database/connect';
+import { smtpMailer } from './mail/smtpMailer';
+import { serve } from './serve';
+import { readSettings } from './settings';
+
+try {
+  const settings = readSettings(process.env);
+  const db = connectDatabase(settings.DATABASE_URL);
+  const server = await serve({
+    db,
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: systemClock,
+    photoDir: settings.PHOTO_DIR,
+    webDir: fileURLToPath(new URL('../../dist/web', import.meta.url)),
+    trustProxy: settings.TRUST_PROXY,
+    logger: { level: 'warn' },
+    host: settings.HOST,
+    port: settings.PORT,
+  });
+  const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  console.log(`Roundbook is listening on ${server.url}`);
+
+  await toldToStop;
+  await server.close();
+  await db.destroy();
+} catch (error) {
+  console.error(`Roundbook cannot run: ${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}

@@ -1,0 +1,53 @@
+import { LIMITS } from '../../../src/domain/limits';
+import { Problem } from '../../../src/domain/problems';
+import { inTeam } from '../accounts/callers';
+import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
+import { openSheets } from '../ledger/sheet';
+import type { SubjectRoutes } from '../parts';
+import { Sight } from '../teams/access';
+import { photoPath, readPhotoFile, writePhotoFile } from './files';
+import { toStoredJpeg } from './pictures';
+
+export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
+  // The bytes say what they are, whatever the sender calls them.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  app.put(
+    '/photos/:id',
+    {
+      bodyLimit: LIMITS.photoBytes,
+      schema: {
+        summary: 'Upload a photo that one of your records names',
+        description: 'The body is the JPEG, PNG or WebP file itself.',
+        params: idParamsSchema,
+        response: { 200: emptyAnswerSchema },
+      },
+    },
+    async ({ caller, params: { id }, body }) => {
+      const { teamId, userId } = inTeam(caller);
+      if (!(await openSheets(db, teamId).photos.one({ id, userId })))
+        throw new Problem('not_found', { field: 'id' });
+      if (!Buffer.isBuffer(body)) throw new Problem('not_an_image');
+
+      const jpeg = await toStoredJpeg(body);
+      const path = photoPath(photoDir, teamId, id);
+      // A photo is evidence, so the first one stays.
+      if (!(await readPhotoFile(path))) await writePhotoFile(path, jpeg);
+      return {};
+    },
+  );
+
+  app.get(
+    '/photos/:id',
+    { schema: { summary: 'Download a photo as a JPEG', params: idParamsSchema } },
+    async ({ caller, params: { id } }, reply) => {
+      const viewer = inTeam(caller);
+      const photo = await openSheets(db, viewer.teamId).photos.one({ id });
+      await new Sight(db, viewer).require(photo, 'id');
+      const jpeg = await readPhotoFile(photoPath(photoDir, viewer.teamId, id));
+      if (!jpeg) throw new Problem('not_found', { field: 'id' });
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
+};

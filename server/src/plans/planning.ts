@@ -1,0 +1,71 @@
+import type { CheckedRecords } from '../../../src/domain/operations';
+import { applyPlanItem, type PlanInput } from '../../../src/domain/plans';
+import { Problem } from '../../../src/domain/problems';
+import { byIds } from '../ledger/sheet';
+import { isOutdated, unusedId, type Handler, type Receipt, type Work } from '../sync/work';
+import { visitsOn } from '../visits/rows';
+
+type StopRemoval = Extract<CheckedRecords['plans'], { deleted: true }>;
+
+async function removeStop(
+  { id, date, customerId }: StopRemoval,
+  userId: string,
+  work: Work,
+): Promise<Receipt> {
+  const { ledger, sight, at } = work;
+  const stop = await ledger.plans.one(date && customerId ? { userId, date, customerId } : { id });
+  // Someone else's stop gets the same answer as one that does not exist.
+  if (!stop || (stop.userId !== userId && !(await sight.memberIds()).has(stop.userId)))
+    return { id };
+  if (stop.status !== 'visited' && !isOutdated(work, stop.editedAt))
+    ledger.plans.put({ ...stop, deleted: true, editedAt: at });
+  return stop;
+}
+
+async function setStop(input: PlanInput, userId: string, work: Work): Promise<Receipt> {
+  const { ledger, sender, at } = work;
+  const { date, customerId } = input;
+  const customer = await ledger.customers.one({ id: customerId });
+  if (!customer) throw new Problem('not_found', { field: 'customerId' });
+
+  const stops = await ledger.plans.find({ userId, date });
+  const stored = stops.find((stop) => stop.customerId === customerId);
+  if (stored && isOutdated(work, stored.editedAt)) return stored;
+
+  const id = stored?.id ?? (await unusedId(ledger.plans, input.id));
+  const visits = await visitsOn(ledger, { userId, date });
+  const stop = applyPlanItem(
+    stored && !stored.deleted ? stored : null,
+    { ...input, id },
+    {
+      newId: id,
+      userId,
+      editorId: sender.id,
+      nextSeq: stops.reduce((last, one) => (one.deleted ? last : Math.max(last, one.seq)), 0) + 1,
+      visited: visits.some((one) => one.customerId === customerId && one.status === 'submitted'),
+    },
+  );
+  // The planner could not know offline that the customer is gone, and its stops with it.
+  ledger.plans.put({ ...stop, deleted: customer.deleted, editedAt: at });
+  return stop;
+}
+
+export const planHandler: Handler<'plans'> = {
+  summary: 'Add, change or remove a stop in your plan, or in that of someone below you',
+
+  async preload(records, { ledger, sender }) {
+    const days = records.flatMap(({ userId = sender.id, date }) =>
+      date ? [{ userId, date }] : [],
+    );
+    await ledger.plans.preload(days);
+    await ledger.visits.preload(days);
+    await ledger.plans.preload(byIds(records.map(({ id }) => id)));
+    await ledger.customers.preload(byIds(records.map(({ customerId }) => customerId)));
+  },
+
+  async apply(record, work) {
+    const userId = record.userId ?? work.sender.id;
+    await work.sight.require({ userId }, 'userId');
+    return record.deleted ? removeStop(record, userId, work) : setStop(record, userId, work);
+  },
+};

@@ -1,0 +1,31 @@
+import { applyProduct } from '../../../src/domain/catalogue';
+import { Problem } from '../../../src/domain/problems';
+import { requireRoom } from '../ledger/ledger';
+import { currentEdit, uniqueKey, type Handler } from '../sync/work';
+import { requireAdmin } from '../teams/access';
+
+export const productHandler: Handler<'products'> = {
+  summary: 'Add or change a product (admins)',
+
+  async preload(inputs, { ledger }) {
+    await ledger.products.preload(inputs.map(({ id }) => ({ id })));
+    await ledger.products.preload(
+      inputs.flatMap(({ sku }) => (sku ? [{ skuKey: uniqueKey(sku) }] : [])),
+    );
+  },
+
+  async apply(input, work) {
+    const { ledger, sender } = work;
+    requireAdmin(sender);
+    const stored = await ledger.products.one({ id: input.id });
+    const { edit, editTimes } = currentEdit(input, stored?.editTimes, work);
+    const product = applyProduct(stored, edit, ledger.teamId);
+    if (!stored) requireRoom(ledger, 'products');
+
+    const skuKey = uniqueKey(product.sku);
+    if (skuKey !== null && skuKey !== stored?.skuKey && (await ledger.products.one({ skuKey })))
+      throw new Problem('taken', { field: 'sku', value: product.sku });
+    ledger.products.put({ ...product, skuKey, editTimes });
+    return product;
+  },
+};

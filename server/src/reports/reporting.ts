@@ -1,0 +1,52 @@
+import type { Attendance } from '../../../src/domain/attendance';
+import { countDay, type DayCounts } from '../../../src/domain/counts';
+import type { Instant } from '../../../src/domain/days';
+import { applyReport, type ReportInput } from '../../../src/domain/reports';
+import { travelAlong } from '../../../src/domain/trail';
+import { readTrail } from '../attendance/travel';
+import { notAfter, requireOwn, unusedId, type Handler, type Work } from '../sync/work';
+import { asCounted, visitsOn } from '../visits/rows';
+
+/** The day's counts as they stood when the report was written, even if later work got here first. */
+async function countsFor(
+  { date, countedAt }: ReportInput,
+  { ledger, sender, now }: Work,
+): Promise<DayCounts> {
+  // The day's records are compared with the report by the phone's own clock, which may be fast.
+  const hadHappened = (at: Instant): boolean => countedAt === undefined || at <= countedAt;
+  const whose = { userId: sender.id, date };
+  const visits = (await visitsOn(ledger, whose)).filter(({ checkInAt }) => hadHappened(checkInAt));
+
+  let day: Attendance | null = await ledger.attendance.one(whose);
+  if (day) {
+    const trail = (await readTrail(ledger, day)).filter(({ at }) => hadHappened(at));
+    day = { ...day, ...travelAlong(trail) };
+    if (day.outAt !== null && !hadHappened(day.outAt))
+      day = { ...day, state: 'in', outAt: null, autoClosed: false };
+  }
+  return countDay(day, visits.map(asCounted), notAfter(now, countedAt));
+}
+
+export const reportHandler: Handler<'reports'> = {
+  summary: 'Save or submit a daily report',
+
+  async apply(input, work) {
+    const { ledger, sender, now } = work;
+    requireOwn(input, work);
+    const stored = await ledger.reports.one({ userId: sender.id, date: input.date });
+    const id = stored?.id ?? (await unusedId(ledger.reports, input.id));
+    const report = applyReport(
+      stored,
+      { ...input, id },
+      {
+        newId: id,
+        userId: sender.id,
+        counts: await countsFor(input, work),
+        countedAt: notAfter(now, input.countedAt),
+        clockFlags: work.clockFlags(input.countedAt),
+      },
+    );
+    ledger.reports.put(report);
+    return report;
+  },
+};

@@ -1,0 +1,24 @@
+import { reportSchema } from '../../../src/domain/reports';
+import { inTeam } from '../accounts/callers';
+import { idParamsSchema } from '../http/validation';
+import { openSheets } from '../ledger/sheet';
+import type { SubjectRoutes } from '../parts';
+import { Sight } from '../teams/access';
+
+export const reportRoutes: SubjectRoutes = async (app, { db }) => {
+  app.get(
+    '/reports/:id',
+    {
+      schema: {
+        summary: 'Read a daily report',
+        params: idParamsSchema,
+        response: { 200: reportSchema },
+      },
+    },
+    async ({ caller, params }) => {
+      const viewer = inTeam(caller);
+      const report = await openSheets(db, viewer.teamId).reports.one({ id: params.id });
+      return new Sight(db, viewer).require(report, 'id');
+    },
+  );
+};

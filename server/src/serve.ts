@@ -1,0 +1,28 @@
+import { mkdir } from 'node:fs/promises';
+import { buildApp, type AppOptions } from './app';
+import { migrate } from './database/migrate';
+import { startSchedule } from './schedule';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes open requests and scheduled work. The database stays open: it is the caller's. */
+  close(): Promise<void>;
+}
+
+export async function serve({
+  host,
+  port,
+  ...options
+}: AppOptions & { host: string; port: number }): Promise<RunningServer> {
+  await mkdir(options.photoDir, { recursive: true });
+  await migrate(options.db);
+  const app = await buildApp(options);
+  const url = await app.listen({ host, port });
+  const stopSchedule = await startSchedule(options, app.log);
+  return {
+    url,
+    async close() {
+      await Promise.all([stopSchedule(), app.close()]);
+    },
+  };
+}

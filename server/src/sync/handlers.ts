@@ -1,0 +1,26 @@
+import type { OperationKind } from '../../../src/domain/operations';
+import { attendanceHandler } from '../attendance/clocking';
+import { pingsHandler } from '../attendance/pings';
+import { customerHandler } from '../customers/editing';
+import { guidanceHandler } from '../guidance/commenting';
+import { planHandler } from '../plans/planning';
+import { productHandler } from '../products/editing';
+import { reportHandler } from '../reports/reporting';
+import { targetHandler } from '../targets/setting';
+import { visitHandler } from '../visits/registering';
+import type { Handler } from './work';
+
+/** Serves both the single-record routes and a push. */
+export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
+  customers: customerHandler,
+  products: productHandler,
+  attendance: attendanceHandler,
+  visits: visitHandler,
+  reports: reportHandler,
+  plans: planHandler,
+  targets: targetHandler,
+  guidance: guidanceHandler,
+  pings: pingsHandler,
+};
+
+export const OPERATION_KINDS = Object.keys(HANDLERS) as OperationKind[];

@@ -1,0 +1,80 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { pullPageSchema, pullQuerySchema, RECORD_SCHEMAS } from '../../../src/domain/feed';
+import * as field from '../../../src/domain/fields';
+import { LIMITS } from '../../../src/domain/limits';
+import { INPUT_SCHEMAS, pushAnswerSchema, pushSchema } from '../../../src/domain/operations';
+import { pingsKeptSchema } from '../../../src/domain/trail';
+import { inTeam } from '../accounts/callers';
+import type { SubjectRoutes } from '../parts';
+import type { Delivery } from './batches';
+import { HANDLERS, OPERATION_KINDS } from './handlers';
+import { pullChanges } from './pull';
+import { pushBacklog, pushRecord } from './push';
+
+const pushHeaders = z.object({
+  'device-time': field.instant.optional().describe("The sender's clock."),
+});
+const recordHeaders = pushHeaders.extend({
+  'idempotency-key': field.id.optional().describe("The operation's id."),
+});
+
+function deliveryOf({
+  caller,
+  now,
+  headers,
+}: Pick<FastifyRequest, 'caller' | 'now'> & { headers: z.infer<typeof pushHeaders> }): Delivery {
+  return { ...inTeam(caller), now, deviceTime: headers['device-time'] };
+}
+
+export const syncRoutes: SubjectRoutes = async (app, { db }) => {
+  app.get(
+    '/sync',
+    {
+      config: { access: 'own check' },
+      schema: {
+        summary: 'Pull a page of changes',
+        querystring: pullQuerySchema,
+        response: { 200: pullPageSchema },
+      },
+    },
+    (request) => pullChanges(db, request, request.query),
+  );
+
+  app.post(
+    '/sync',
+    {
+      bodyLimit: LIMITS.pushBytes,
+      schema: {
+        summary: 'Push a backlog of operations, in order',
+        headers: pushHeaders,
+        body: pushSchema,
+        response: { 200: pushAnswerSchema },
+      },
+    },
+    (request) => pushBacklog(db, deliveryOf(request), request.body, request.log),
+  );
+
+  for (const kind of OPERATION_KINDS) {
+    const answer: z.ZodType =
+      kind === 'pings' ? pingsKeptSchema : z.union([RECORD_SCHEMAS[kind], field.removalSchema]);
+    app.post(
+      `/${kind}`,
+      {
+        bodyLimit: LIMITS.pushBytes,
+        schema: {
+          summary: HANDLERS[kind].summary,
+          headers: recordHeaders,
+          body: INPUT_SCHEMAS[kind],
+          response: { 200: answer },
+        },
+      },
+      (request) =>
+        pushRecord(db, deliveryOf(request), {
+          id: request.headers['idempotency-key'],
+          kind,
+          record: request.body,
+        }),
+    );
+  }
+};

@@ -1,0 +1,83 @@
+// What the handler of an operation is given, and the rules that all handlers share.
+import { randomUUID } from 'node:crypto';
+import type { Day, Instant } from '../../../src/domain/days';
+import type { Flag } from '../../../src/domain/flags';
+import type { CheckedRecords, OperationKind } from '../../../src/domain/operations';
+import { Problem } from '../../../src/domain/problems';
+import type { Member } from '../../../src/domain/teams';
+import type { EditTimes } from '../database/tables';
+import type { Ledger } from '../ledger/ledger';
+import type { Sight } from '../teams/access';
+
+/** What the operations of one push have in common. */
+export interface Batch {
+  ledger: Ledger;
+  sender: Member;
+  /** The sender's time zone. */
+  zone: string;
+  sight: Sight;
+  now: Instant;
+  /** The sender's days whose distance must be worked out again before saving. */
+  movedDays: Set<Day>;
+}
+
+export interface Work extends Batch {
+  /** When the user did it; never later than `now`. */
+  at: Instant;
+  replay: boolean;
+  /** What is wrong with the phone's clock, given the latest time in the record. */
+  clockFlags(recordedAt?: Instant): Flag[];
+}
+
+/** The record that an operation was about, or how many pings it kept. */
+export type Receipt = { id: string } | { kept: number };
+
+export interface Handler<K extends OperationKind> {
+  summary: string;
+  /** Reads at once what these records will need, so that a backlog takes few statements. */
+  preload?(records: CheckedRecords[K][], batch: Batch): Promise<void>;
+  /** Changes only the ledger's sheets, so that a refusal can be taken back. */
+  apply(record: CheckedRecords[K], work: Work): Promise<Receipt>;
+}
+
+/** A time that a phone stated, unless it lies in the future. */
+export function notAfter(now: Instant, stated: Instant = now): Instant {
+  return stated < now ? stated : now;
+}
+
+/** Nobody clocks in, visits or reports in another's name. */
+export function requireOwn({ userId }: { userId?: string }, { sender }: Batch): void {
+  if (userId !== undefined && userId !== sender.id)
+    throw new Problem('not_found', { field: 'userId' });
+}
+
+/** The id for a new record that is matched by what it is: the phone's, unless another record has it. */
+export async function unusedId(
+  sheet: { one(match: { id: string }): Promise<object | null> },
+  id?: string,
+): Promise<string> {
+  return id !== undefined && !(await sheet.one({ id })) ? id : randomUUID();
+}
+
+/** Whether this is a replay of something older than the edit that the server has. */
+export function isOutdated({ replay, at }: Work, editedAt?: Instant): boolean {
+  return replay && editedAt !== undefined && editedAt > at;
+}
+
+/** The part of an edit that still counts, and the record's edit times once it is applied. */
+export function currentEdit<Input extends { id: string }>(
+  { id, ...fields }: Input,
+  editTimes: EditTimes | undefined,
+  work: Work,
+): { edit: Input; editTimes: EditTimes } {
+  const current = Object.entries(fields).filter(([name]) => !isOutdated(work, editTimes?.[name]));
+  return {
+    edit: { id, ...Object.fromEntries(current) } as Input,
+    editTimes: { ...editTimes, ...Object.fromEntries(current.map(([name]) => [name, work.at])) },
+  };
+}
+
+/** What makes a customer's code or a product's SKU unique. An empty one clashes with nothing. */
+export function uniqueKey(code: string): string | null {
+  return code === '' ? null : code.toLowerCase();
+}

@@ -1,0 +1,53 @@
+import { visibleMemberIds } from '../../../src/domain/access';
+import { Problem } from '../../../src/domain/problems';
+import type { Member } from '../../../src/domain/teams';
+import type { TeamCaller } from '../accounts/callers';
+import type { Database } from '../database/tables';
+import type { Ledger } from '../ledger/ledger';
+
+export type Roster = Pick<Member, 'id' | 'role' | 'managerId' | 'active'>[];
+
+export function readRoster(db: Database, teamId: string): Promise<Roster> {
+  return db
+    .selectFrom('members')
+    .select(['id', 'role', 'managerId', 'active'])
+    .where('teamId', '=', teamId)
+    .execute();
+}
+
+/** The access rule for one caller, during one request. The roster is read only when it is needed. */
+export class Sight {
+  private visible?: Set<string>;
+
+  constructor(
+    private readonly db: Database,
+    private readonly viewer: TeamCaller,
+  ) {}
+
+  async memberIds(): Promise<Set<string>> {
+    if (!this.visible) {
+      const roster = await readRoster(this.db, this.viewer.teamId);
+      const viewer = roster.find(({ id }) => id === this.viewer.userId);
+      this.visible = viewer ? visibleMemberIds(viewer, roster) : new Set();
+    }
+    return this.visible;
+  }
+
+  /** The record, if it is the viewer's or of someone below. Any other is refused like one that does not exist. */
+  async require<T extends { userId: string }>(record: T | null, field: string): Promise<T> {
+    if (record?.userId === this.viewer.userId) return record;
+    if (record && (await this.memberIds()).has(record.userId)) return record;
+    throw new Problem('not_found', { field });
+  }
+}
+
+/** The caller as they are now that the team's lock is held. */
+export async function currentMember(ledger: Ledger, id: string): Promise<Member> {
+  const member = await ledger.members.one({ id });
+  if (!member?.active) throw new Problem('unauthorized');
+  return member;
+}
+
+export function requireAdmin({ role }: Member): void {
+  if (role !== 'admin') throw new Problem('admins_only');
+}

@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import * as field from '../../../src/domain/fields';
+import {
+  visitPageSchema,
+  visitQuerySchema,
+  type VisitPage,
+  type VisitQuery,
+} from '../../../src/domain/history';
+import { FieldProblem } from '../../../src/domain/problems';
+import { visitSchema, type Visit } from '../../../src/domain/visits';
+import { inTeam, type TeamCaller } from '../accounts/callers';
+import type { Database } from '../database/tables';
+import { idParamsSchema } from '../http/validation';
+import { withLines } from '../ledger/records';
+import { openSheets } from '../ledger/sheet';
+import type { SubjectRoutes } from '../parts';
+import { Sight } from '../teams/access';
+
+const PAGE_VISITS = 50;
+
+/** The check-in time and id of the last visit of the page before. */
+const placeSchema = z.tuple([field.instant, field.id]);
+
+async function listVisits(
+  db: Database,
+  viewer: TeamCaller,
+  { userId, customerId, from, to, after }: VisitQuery,
+): Promise<VisitPage> {
+  const sight = new Sight(db, viewer);
+  if (userId) await sight.require({ userId }, 'userId');
+  const people = userId ? [userId] : [...(await sight.memberIds())];
+
+  let query = db
+    .selectFrom('visits')
+    .selectAll()
+    .where((where) => where.and({ teamId: viewer.teamId, deleted: false }))
+    .where(sql<boolean>`user_id = any(${people})`)
+    // Admits the partial index on check-in times.
+    .where('checkInAt', '<', 'infinity')
+    .orderBy('checkInAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_VISITS + 1);
+  if (customerId) query = query.where('customerId', '=', customerId);
+  if (from) query = query.where('date', '>=', from);
+  if (to) query = query.where('date', '<=', to);
+  if (after) {
+    const place = placeSchema.safeParse(after.split('_')).data;
+    if (!place) throw new FieldProblem('after', { rule: 'invalid' });
+    query = query.where(sql<boolean>`(check_in_at, id) < (${sql.join(place)})`);
+  }
+
+  const rows = await query.execute();
+  const last = rows.length > PAGE_VISITS ? rows[PAGE_VISITS - 1] : undefined;
+  return {
+    items: await withLines(openSheets(db, viewer.teamId), rows.slice(0, PAGE_VISITS)),
+    next: last ? `${last.checkInAt}_${last.id}` : null,
+  };
+}
+
+export const visitRoutes: SubjectRoutes = async (app, { db }) => {
+  app.get(
+    '/visits',
+    {
+      schema: {
+        summary: 'List the visits that you may see, newest first',
+        querystring: visitQuerySchema,
+        response: { 200: visitPageSchema },
+      },
+    },
+    ({ caller, query }) => listVisits(db, inTeam(caller), query),
+  );
+
+  app.get(
+    '/visits/:id',
+    { schema: { summary: 'Read a visit', params: idParamsSchema, response: { 200: visitSchema } } },
+    async ({ caller, params }) => {
+      const viewer = inTeam(caller);
+      const sheets = openSheets(db, viewer.teamId);
+      const row = await sheets.visits.one({ id: params.id, deleted: false });
+      const [visit] = await withLines(sheets, [await new Sight(db, viewer).require(row, 'id')]);
+      return visit as Visit;
+    },
+  );
+};

@@ -1,0 +1,50 @@
+import type { CountedVisit } from '../../../src/domain/counts';
+import type { Day } from '../../../src/domain/days';
+import type { Visit } from '../../../src/domain/visits';
+import type { LineTable, Rows } from '../database/tables';
+import { LINE_TABLES } from '../ledger/layouts';
+import type { Sheets } from '../ledger/sheet';
+
+export type VisitRow = Rows['visits'];
+
+/** One person's visits of one day, without the discarded ones. */
+export async function visitsOn(
+  sheets: Sheets,
+  { userId, date }: { userId: string; date: Day },
+): Promise<VisitRow[]> {
+  return (await sheets.visits.find({ userId, date })).filter(({ deleted }) => !deleted);
+}
+
+export function asCounted(
+  row: Pick<VisitRow, 'status' | 'orderTotal' | 'orderLineCount'>,
+): CountedVisit {
+  return { ...row, orderLines: { length: row.orderLineCount } };
+}
+
+async function replaceLines<T extends LineTable>(
+  sheet: Sheets[T],
+  visitId: string,
+  lines: readonly object[],
+  hadLines: boolean,
+): Promise<void> {
+  if (hadLines) {
+    for (const line of await sheet.find({ visitId } as object))
+      if (line.seq >= lines.length) sheet.remove(line);
+  }
+  lines.forEach((line, seq) => sheet.put({ ...line, visitId, seq } as Rows[T]));
+}
+
+/** Writes a visit and its lines in place of `stored`. */
+export async function storeVisit(
+  sheets: Sheets,
+  visit: Visit & { deleted: boolean },
+  stored: VisitRow | null,
+): Promise<void> {
+  let linesLength = 0;
+  for (const table of LINE_TABLES) {
+    const lines = visit[table];
+    await replaceLines(sheets[table], visit.id, lines, Boolean(stored?.linesLength));
+    if (lines.length > 0) linesLength += JSON.stringify(lines).length;
+  }
+  sheets.visits.put({ ...visit, orderLineCount: visit.orderLines.length, linesLength });
+}
