@@ -21,6 +21,11 @@ export class BackendError extends Error {
   ) {
     super(body?.message ?? failure);
   }
+
+  /** Whether sending the same thing again is pointless. A proxy's size limit can be raised; the server's cannot. */
+  get isFinal(): boolean {
+    return this.failure === 'refused' || (this.failure === 'too_large' && this.body !== undefined);
+  }
 }
 
 /** Reads an error status. `body` is missing when something in between answered instead of the server. */

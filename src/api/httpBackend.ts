@@ -1,7 +1,7 @@
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { SECOND, type Clock } from '../domain/clock';
 import { toInstant } from '../domain/days';
-import { errorBodySchema, SERVER_HEADER } from '../domain/problems';
+import { errorBodySchema, SERVER_HEADER, type ErrorBody } from '../domain/problems';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
 
@@ -19,13 +19,25 @@ function bodyOf(response: AxiosResponse): unknown {
       throw new BackendError('unreachable');
     return response.data;
   }
-  const body = isOurs ? errorBodySchema.safeParse(response.data).data : undefined;
+  const body = isOurs ? errorBodyOf(response) : undefined;
   throw new BackendError(failureOf(response.status, body), body);
 }
 
-function unanswered(error: unknown): never {
+/** A call that asks for bytes gets its error as bytes too. */
+function errorBodyOf({ config, data }: AxiosResponse): ErrorBody | undefined {
+  try {
+    const inBytes = config.responseType === 'arraybuffer';
+    return errorBodySchema.parse(inBytes ? JSON.parse(new TextDecoder().decode(data)) : data);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Android reports a call that ran out of time as a plain network error, so the wait tells too. */
+function unanswered(error: unknown, waitedMs: number): never {
   if (!isAxiosError(error)) throw error;
-  throw new BackendError(error.code === 'ETIMEDOUT' ? 'timed_out' : 'unreachable');
+  const timedOut = error.code === 'ETIMEDOUT' || waitedMs >= (error.config?.timeout ?? Infinity);
+  throw new BackendError(timedOut ? 'timed_out' : 'unreachable');
 }
 
 /** Reaches a Roundbook server over HTTP. */
@@ -38,8 +50,12 @@ export function httpConnector(clock: Clock): Connect {
       validateStatus: null,
       transitional: { clarifyTimeoutError: true },
     });
-    const call = <T>(request: AxiosRequestConfig): Promise<T> =>
-      client.request(request).then(bodyOf, unanswered) as Promise<T>;
+    const call = <T>(request: AxiosRequestConfig): Promise<T> => {
+      const startedAt = clock.now();
+      return client
+        .request(request)
+        .then(bodyOf, (error) => unanswered(error, clock.now() - startedAt)) as Promise<T>;
+    };
     const get = <T>(url: string, params?: object): Promise<T> => call({ url, params });
     const post = <T>(url: string, data: object = {}): Promise<T> =>
       call({ method: 'POST', url, data });

@@ -6,7 +6,7 @@ import { isInaccurate, metresBetween } from './geo';
 import { LIMITS } from './limits';
 import type { Visit } from './visits';
 
-const pingSchema = z.object({
+export const pingSchema = z.object({
   lat: field.latitude,
   lng: field.longitude,
   at: field.instant,

@@ -7,6 +7,7 @@ import { enqueue, type Outgoing } from './outbox/enqueue';
 import type { Device, PhotoFolder } from './platform';
 import type { LocalDatabase, Transaction } from './store/database';
 import { storeChanges } from './store/serverCopies';
+import { queuePings } from './sync/pingBatches';
 import { Syncer } from './sync/syncer';
 
 /** What an action works with, inside its transaction. */
@@ -47,9 +48,11 @@ export class Book {
     const result = await this.db.write(async (tx) => {
       const identity = await readIdentity(tx, this.userId);
       const now = toInstant(this.clock.now());
-      const send = (outgoing: Outgoing): Promise<void> => {
+      const send = async (outgoing: Outgoing): Promise<void> => {
         sent = true;
-        return enqueue(tx, outgoing, { id: this.newId(), now });
+        // The server counts a report's distance from the pings that reach it first.
+        await queuePings(tx, this);
+        await enqueue(tx, outgoing, { id: this.newId(), now });
       };
       return work({ ...identity, tx, now, today: dayOf(now, identity.zone), send });
     });

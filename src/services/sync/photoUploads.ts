@@ -10,15 +10,24 @@ export const PHOTO_MISSING: ErrorBody = { code: 'photo_missing', message: '' };
 
 /** Uploads, one at a time, each waiting photo whose record is on the server. */
 export async function uploadPhotos(link: SyncLink, resting: RestList): Promise<void> {
-  const due = await link.db.read((sql) =>
-    sql.all<{ id: string }>(
-      `SELECT id FROM photos WHERE state = 'waiting'
-       AND subject NOT IN (SELECT subject FROM outbox WHERE ${UNSENT}) ORDER BY rowid`,
-    ),
-  );
-  for (const { id } of due) {
-    if (resting.has(id)) continue;
-    const { state, error } = await upload(link, id);
+  const tried = new Set<string>();
+  for (;;) {
+    // An upload can take minutes, in which the next photo's record may be discarded or queued again.
+    const due = await link.db.read((sql) =>
+      sql.all<{ id: string }>(
+        `SELECT id FROM photos WHERE state = 'waiting'
+         AND subject NOT IN (SELECT subject FROM outbox WHERE ${UNSENT}) ORDER BY rowid`,
+      ),
+    );
+    const id = due.map((photo) => photo.id).find((one) => !tried.has(one) && !resting.has(one));
+    if (!id) return;
+    tried.add(id);
+
+    const { state, error } = await upload(link, id).catch((obstacle: unknown) => {
+      // The fault may be this photo's own, so the next round starts with another.
+      resting.add(id);
+      throw obstacle;
+    });
     if (state === 'waiting') resting.add(id);
     await link.db.write((tx) =>
       tx.run(
@@ -45,6 +54,6 @@ async function upload(
       error.failure === 'signed_out'
     )
       throw error;
-    return { state: error.failure === 'refused' ? 'failed' : 'waiting', error: error.body };
+    return { state: error.isFinal ? 'failed' : 'waiting', error: error.body };
   }
 }

@@ -2,7 +2,6 @@ import { BackendError, failureOf } from '../../api/backendError';
 import { toInstant } from '../../domain/days';
 import { LIMITS } from '../../domain/limits';
 import { HELD_STATUS, type Operation, type OperationResult } from '../../domain/operations';
-import type { ErrorBody } from '../../domain/problems';
 import { dependenciesOf, heldBack } from '../outbox/dependencies';
 import { readUnsent, type OutboxEntry } from '../outbox/entries';
 import { IN_LIST, type Transaction } from '../store/database';
@@ -22,25 +21,25 @@ export class Pusher {
     private readonly resting: RestList,
   ) {}
 
-  /** Offers each operation that can go once, and answers with how many the server took. */
-  async pushAll(): Promise<number> {
+  /** Offers each operation that can go once, and reports how many of each batch the server took. */
+  async pushAll(onBatch: (accepted: number) => void): Promise<void> {
     const { db, backend } = this.link;
     const offered = new Set<string>();
-    let accepted = 0;
     for (;;) {
       const [entries, mark] = await db.read(
         async (sql) => [await readUnsent(sql), await readNote(sql, 'mark')] as const,
       );
       const operations = this.nextBatch(entries, offered);
       const [first] = operations;
-      if (!first) return accepted;
+      if (!first) return;
 
       try {
         const answer = await backend.push({ operations, mark });
-        await db.write(async (tx) => {
+        const accepted = await db.write(async (tx) => {
           await writeNote(tx, 'mark', answer.mark);
-          accepted += await this.storeResults(tx, answer.results);
+          return this.storeResults(tx, answer.results);
         });
+        onBatch(accepted);
         operations.forEach(({ id }) => offered.add(id));
         this.batchSize = Math.min(LIMITS.pushRecords, Math.ceil(this.batchSize * 1.25));
       } catch (error) {
@@ -48,9 +47,7 @@ export class Pusher {
         if (operations.length > 1) this.batchSize = Math.ceil(operations.length / 2);
         else {
           offered.add(first.id);
-          await db.write((tx) =>
-            this.storeFailure(tx, first.id, error.failure === 'refused', error.body),
-          );
+          await db.write((tx) => this.storeFailure(tx, first.id, error));
         }
         if (error.failure === 'timed_out' || error.failure === 'busy') throw error;
       }
@@ -91,7 +88,7 @@ export class Pusher {
     for (const { id, status, error } of results) {
       if (status < 300) sent.push(id);
       else if (status !== HELD_STATUS)
-        await this.storeFailure(tx, id, failureOf(status, error) === 'refused', error);
+        await this.storeFailure(tx, id, new BackendError(failureOf(status, error), error));
     }
     await tx.run(
       `UPDATE outbox SET state = 'sent', error = NULL, sent_at = ? WHERE id IN ${IN_LIST}`,
@@ -103,13 +100,12 @@ export class Pusher {
   private storeFailure(
     tx: Transaction,
     id: string,
-    refused: boolean,
-    error?: ErrorBody,
+    { isFinal, body }: BackendError,
   ): Promise<void> {
-    if (!refused) this.resting.add(id);
+    if (!isFinal) this.resting.add(id);
     return tx.run('UPDATE outbox SET state = ?, error = ? WHERE id = ?', [
-      refused ? 'failed' : 'waiting',
-      error ? JSON.stringify(error) : null,
+      isFinal ? 'failed' : 'waiting',
+      body ? JSON.stringify(body) : null,
       id,
     ]);
   }

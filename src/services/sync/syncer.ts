@@ -76,7 +76,9 @@ export class Syncer {
 
   /** Forgets what stood in the way of the token before this one. */
   reset(): void {
+    this.resting.clear();
     this.report({ obstacle: null });
+    if (this.polling) void this.run();
   }
 
   onStatus(listener: (status: SyncStatus) => void): () => void {
@@ -118,9 +120,10 @@ export class Syncer {
   }
 
   private async exchange(): Promise<void> {
-    await queuePings(this.link);
-    const accepted = await this.pusher.pushAll();
-    if (accepted > 0) this.report({ accepted: this.status.accepted + accepted });
+    await this.link.db.write((tx) => queuePings(tx, this.link));
+    await this.pusher.pushAll((accepted) => {
+      if (accepted > 0) this.report({ accepted: this.status.accepted + accepted });
+    });
     const serverNow = await this.puller.pullAll((records) => {
       if (records > 0) this.report({ pulled: this.status.pulled + records });
     });

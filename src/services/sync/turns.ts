@@ -3,12 +3,11 @@
  * than the call, and all calls made during one run share the next.
  */
 export function takingTurns(job: () => Promise<void>): () => Promise<void> {
-  let running: Promise<void> = Promise.resolve();
+  let last: Promise<void> = Promise.resolve();
   let next: Promise<void> | null = null;
   const begin = (): Promise<void> => {
     next = null;
-    running = job();
-    return running;
+    return job();
   };
-  return () => (next ??= running.then(begin, begin));
+  return () => (next ??= last = last.then(begin, begin));
 }
