@@ -1,4 +1,5 @@
 import type { Instant } from '../../domain/days';
+import { isRemoval } from '../../domain/fields';
 import type { OperationKind, SentRecords } from '../../domain/operations';
 import { IN_LIST, type Transaction } from '../store/database';
 import { readNote, writeNote } from '../store/notes';
@@ -36,29 +37,30 @@ export async function enqueue(
 ): Promise<void> {
   const subject = subjectOf(outgoing.kind, outgoing.key);
   const earlier = await readUnsent(tx, 'subject = ?', [subject]);
-  const refused = earlier.find(({ state }) => state === 'failed');
-  const corrected =
-    refused && !outgoing.supersedes ? earlier.filter(({ seq }) => seq >= refused.seq) : [];
-  if (outgoing.supersedes) await discardOperations(tx, earlier);
-  else if (refused) await foldInto(tx, refused.seq, corrected);
+  const { dropped, merged } = replacedBy(outgoing, earlier);
+  const replaced = [...dropped, ...merged];
+  // What waits for a replaced operation must stay behind its replacement.
+  const place = replaced.find(({ state, prerequisite }) => state === 'failed' || prerequisite)?.seq;
+  await discardOperations(tx, dropped);
+  if (place !== undefined) await foldInto(tx, place, merged);
 
-  const parts = [...corrected, outgoing];
-  const replaced = outgoing.supersedes ? earlier : corrected;
+  const parts = [...merged, outgoing];
+  const record = JSON.stringify(Object.assign({}, ...parts.map((part) => part.record)));
   // Pings are queued whenever a sync runs, so they say nothing of when the user last made a record.
   const ranBackMs = outgoing.kind === 'pings' ? 0 : await noteClock(tx, by.now);
   await tx.run(
     `INSERT INTO outbox (seq, id, kind, subject, needs, prerequisite, at, ran_back_ms, record)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
-      refused?.seq ?? null,
+      place ?? null,
       by.id,
       outgoing.kind,
       subject,
-      JSON.stringify(parts.flatMap(({ needs }) => needs ?? [])),
-      Number(parts.some(({ prerequisite }) => prerequisite)),
+      JSON.stringify([...new Set(parts.flatMap(({ needs }) => needs ?? []))]),
+      Number([...replaced, outgoing].some(({ prerequisite }) => prerequisite)),
       by.now,
       Math.max(ranBackMs, ...replaced.map((entry) => entry.ranBackMs)),
-      JSON.stringify(Object.assign({}, ...parts.map(({ record }) => record))),
+      record,
     ],
   );
 
@@ -67,12 +69,34 @@ export async function enqueue(
   ])) {
     for (const overlay of outgoing.overlays ?? []) await addOverlay(tx, seq, overlay);
   }
+  if (outgoing.supersedes || isRemoval(outgoing.record)) {
+    await tx.run(
+      "UPDATE photos SET state = 'taken', error = NULL WHERE subject = ? AND instr(?, id) = 0",
+      [subject, record],
+    );
+  }
   if (outgoing.photoIds?.length) {
     await tx.run(
       `UPDATE photos SET state = 'waiting', subject = ? WHERE state = 'taken' AND id IN ${IN_LIST}`,
       [subject, JSON.stringify(outgoing.photoIds)],
     );
   }
+}
+
+/** Which of the record's unsent operations a new one makes void, and which it takes in. */
+function replacedBy(
+  outgoing: Outgoing,
+  earlier: OutboxEntry[],
+): { dropped: OutboxEntry[]; merged: OutboxEntry[] } {
+  if (outgoing.supersedes) return { dropped: earlier, merged: [] };
+  const refusedAt = earlier.findIndex(({ state }) => state === 'failed');
+  // Batches of pings add up: a later one corrects nothing.
+  const corrected = refusedAt < 0 || outgoing.kind === 'pings' ? [] : earlier.slice(refusedAt);
+  // A removal and an edit do not blend: archiving after a refused deletion must not delete again.
+  const voided = isRemoval(outgoing.record)
+    ? corrected.length
+    : corrected.map(({ record }) => isRemoval(record)).lastIndexOf(true) + 1;
+  return { dropped: corrected.slice(0, voided), merged: corrected.slice(voided) };
 }
 
 /** Removes operations and hands their overlays to the one that will take place `seq`. */
