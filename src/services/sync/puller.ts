@@ -1,5 +1,6 @@
 import { BackendError } from '../../api/backendError';
 import { PULL_PAGE_RECORDS, type PullPage } from '../../domain/feed';
+import { readUnsent } from '../outbox/entries';
 import type { Transaction } from '../store/database';
 import { readEpoch, readNote, writeNote } from '../store/notes';
 import { dropOverlays } from '../store/overlays';
@@ -66,11 +67,16 @@ export class Puller {
     await dropOverlays(tx, "state = 'sent'");
     await this.storeTravel(tx, page.travel);
     if (!(await readNote(tx, 'filled'))) await writeNote(tx, 'filled', 'yes');
+    await this.sweepAfterRestore(tx);
+  }
+
+  /** What the server lost stays on show until this phone has given its own part back. */
+  private async sweepAfterRestore(tx: Transaction): Promise<void> {
     const epoch = await readEpoch(tx);
-    if (epoch > Number((await readNote(tx, 'sweptEpoch')) ?? 0)) {
-      await sweepEarlierEpochs(tx, epoch);
-      await writeNote(tx, 'sweptEpoch', String(epoch));
-    }
+    if (epoch <= Number((await readNote(tx, 'sweptEpoch')) ?? 0)) return;
+    if ((await readUnsent(tx, 'replay = 1')).length > 0) return;
+    await sweepEarlierEpochs(tx, epoch);
+    await writeNote(tx, 'sweptEpoch', String(epoch));
   }
 
   private async storeTravel(tx: Transaction, travel: PullPage['travel']): Promise<void> {
