@@ -29,19 +29,26 @@ export async function takeFix(locator: Locator, clock: Clock): Promise<Fix | NoF
   const permission = await locator.requestPermission();
   if (permission !== 'granted') return permission === 'blocked' ? 'blocked' : 'denied';
 
-  const deadline = clock.now() + TIME_ALLOWED_MS - LAST_RESORT_MS;
-  const timeLeft = (): number => deadline - clock.now();
-  if ((await within(clock, timeLeft(), locator.isEnabled())) === false) return 'switched_off';
-
   const isStale = ({ at }: Sighting): boolean => clock.now() - Date.parse(at) > STALE_MS;
   const seen: Sighting[] = [];
-  for (let attempt = 0; attempt < ATTEMPTS && timeLeft() > PAUSE_MS; attempt++) {
-    if (attempt > 0) await new Promise<void>((resume) => clock.after(PAUSE_MS, resume));
-    const sighting = await within(clock, timeLeft(), locator.current());
-    if (!sighting) continue;
-    if (!isStale(sighting) && !isInaccurate(sighting.accuracyM)) return fixOf(sighting, false);
-    seen.push(sighting);
-  }
+  let timeIsUp = false;
+  const search = async (): Promise<Fix | 'switched_off' | null> => {
+    if (!(await locator.isEnabled().catch(() => true))) return 'switched_off';
+    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+      if (attempt > 0) await new Promise<void>((resume) => clock.after(PAUSE_MS, resume));
+      if (timeIsUp) break;
+      const sighting = await locator.current().catch(() => null);
+      if (!sighting) continue;
+      if (!isStale(sighting) && !isInaccurate(sighting.accuracyM)) return fixOf(sighting, false);
+      seen.push(sighting);
+    }
+    return null;
+  };
+
+  // One timer bounds the search: the time of day can jump meanwhile, when the phone finds a network.
+  const found = await within(clock, TIME_ALLOWED_MS - LAST_RESORT_MS, search());
+  timeIsUp = true;
+  if (found) return found;
 
   const lastKnown = await within(clock, LAST_RESORT_MS / 2, locator.lastKnown());
   if (lastKnown) seen.push(lastKnown);
