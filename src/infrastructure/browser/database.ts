@@ -57,9 +57,26 @@ async function makeRoomAndOpen(file: string): Promise<SQLiteDatabase> {
   return unpark(file);
 }
 
+/**
+ * After a reload in mid-write, the last page's SQLite worker holds its files for a second or two,
+ * and if expo-sqlite meets one that is held it fails until the next reload.
+ */
+function untilFilesAreFree(): Promise<void> {
+  const worker = new Worker(new URL('./freeFiles.worker', window.location.href));
+  return new Promise((resolve) => {
+    worker.onmessage = worker.onerror = () => {
+      worker.terminate();
+      resolve();
+    };
+  });
+}
+
+let filesFree: Promise<void> | undefined;
+
 export async function openDatabase(name: string): Promise<SqlConnection> {
   // Asks the browser not to clear unsent work when space runs low. Firefox asks the user, so don't wait.
   void navigator.storage.persist();
+  await (filesFree ??= untilFilesAreFree());
   const file = `${name}.db`;
   return sqlConnection((work) =>
     inTurn(async () => work(opened.get(file) ?? (await makeRoomAndOpen(file)))),

@@ -7,9 +7,14 @@ const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0, timeou
 /** The time spent on the permission prompt does not count towards a timeout. */
 const ANY: PositionOptions = { maximumAge: Infinity, timeout: SECOND };
 
+/** Answers in a later task: Chromium leaves a request made during its callback waiting for a move. */
 function position(options: PositionOptions): Promise<GeolocationPosition> {
   return new Promise((resolve, reject) =>
-    navigator.geolocation.getCurrentPosition(resolve, reject, options),
+    navigator.geolocation.getCurrentPosition(
+      (found) => setTimeout(resolve, 0, found),
+      reject,
+      options,
+    ),
   );
 }
 
