@@ -40,8 +40,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT,
     },
-    // Positions reach the background task as persisted jobs, which crash the app without this.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // For the notice that tracking is on.
+      'android.permission.POST_NOTIFICATIONS',
+      // Positions reach the background task as persisted jobs, which crash the app without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

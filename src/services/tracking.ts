@@ -19,9 +19,9 @@ export async function receiveSightings(device: Device, sightings: Sighting[]): P
     const book = await signedInBook(device);
     if (book) {
       const kept = await keepPings(book, sightings);
+      if (kept === 0 && (await isClockedIn(book))) return;
       // The day's last sync comes before the stop, after which the system may suspend the app.
-      if (kept > 0 || !(await isClockedIn(book))) await book.sync.run();
-      else return;
+      await book.sync.run();
     }
     // Asked afresh, since someone may have signed in or clocked in or out during the sync.
     if (!(await isClockedIn(await signedInBook(device)))) await device.tracker.stop();

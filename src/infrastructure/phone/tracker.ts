@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { SECOND } from '../../domain/clock';
 import type { SightingReceiver, Tracker } from '../../services/platform';
 import { createQueue } from '../common/queue';
@@ -22,6 +23,12 @@ const UPDATES: Location.LocationTaskOptions = {
 
 /** iOS ignores `timeInterval`, and reports every second. */
 const SHORTEST_GAP_MS = 3 * SECOND;
+
+/** From Android 13 the notice that tracking is on stays hidden without this. Tracking works either way. */
+async function askToShowNotice(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= 33)
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+}
 
 /**
  * Must be called while the entry loads: the system also starts the app with no screen, only to
@@ -49,8 +56,10 @@ export function createTracker(receive: SightingReceiver): Tracker {
   return {
     background: {
       permission: async () => permissionOf(await Location.getBackgroundPermissionsAsync()),
-      requestPermission: async () =>
-        permissionOf(await Location.requestBackgroundPermissionsAsync()),
+      async requestPermission() {
+        await askToShowNotice();
+        return permissionOf(await Location.requestBackgroundPermissionsAsync());
+      },
     },
 
     // The task stays registered when battery saving kills its service, so it is always started anew.

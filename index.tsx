@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { createPhonePlatform } from './src/infrastructure/phone/phonePlatform';
+
+const platform = createPhonePlatform();
+
+registerRootComponent(() => <App platform={platform} />);
