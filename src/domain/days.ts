@@ -23,6 +23,11 @@ export function knownZone(name: string): string | null {
   return /^[A-Za-z][\w+/-]*$/.test(name) ? (moment.tz.zone(name)?.name ?? null) : null;
 }
 
+/** The ISO codes of the countries that keep this zone's time. */
+export function zoneCountries(zone: string): string[] {
+  return moment.tz.zone(zone)?.countries() ?? [];
+}
+
 /** A date whose UTC fields show what a wall clock in the zone shows. */
 export function wallClock(at: Instant | number, zone: string): Date {
   const ms = new Date(at).getTime();

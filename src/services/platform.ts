@@ -101,6 +101,8 @@ export interface Handoff {
   call(phone: string): Promise<void>;
   /** Opens this app's page in the system's settings; null where an app cannot. */
   openSettings: (() => Promise<void>) | null;
+  /** Leaves for another server's own page; null where the app can talk to any server itself. */
+  openServer: ((serverUrl: string) => void) | null;
 }
 
 export type Haptic = 'tap' | 'success' | 'warning';

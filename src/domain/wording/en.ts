@@ -18,6 +18,7 @@ export const rules = {
   phone: 'Use only digits, spaces, + and -.',
   mailedCode: 'Enter the 6 digits from the email.',
   inviteCode: 'An invite code has 8 letters and digits.',
+  serverAddress: 'Enter a web address, such as sales.example.com.',
   id: 'This must be a UUID.',
   day: 'This must be a date, such as 2027-01-31.',
   month: 'This must be a month, such as 2027-01.',

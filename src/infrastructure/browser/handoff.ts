@@ -15,4 +15,6 @@ export const handoff: Handoff = {
   },
   call: async (phone) => window.location.assign(telAddress(phone)),
   openSettings: null,
+  // The page's content security policy lets it reach only the server that it came from.
+  openServer: (serverUrl) => window.location.assign(serverUrl),
 };

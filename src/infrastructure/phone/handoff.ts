@@ -9,4 +9,5 @@ export const handoff: Handoff = {
   },
   call: (phone) => Linking.openURL(telAddress(phone)),
   openSettings: () => Linking.openSettings(),
+  openServer: null,
 };
