@@ -1,8 +1,66 @@
-import type { ReactNode } from 'react';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { StyleSheet, View } from 'react-native';
+import { Page, PageList } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { useFormats } from '../../hooks/contexts';
+import { useToday } from '../../hooks/useNow';
+import { dotted } from '../../i18n/formats';
+import { space } from '../../theme/tokens';
+import { useScreens } from '../navigation';
+import { CustomerFilterBar } from './CustomerFilterBar';
+import { CustomerRow } from './CustomerRow';
+import { NoCustomers } from './NoCustomers';
+import { useCustomerSearch } from './useCustomerSearch';
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
 
 export function CustomerListScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('sections.customers')} />;
+  const { t } = useTranslation(['customers', 'common']);
+  const format = useFormats();
+  const screens = useScreens();
+  const today = useToday();
+  const search = useCustomerSearch();
+  const { found, filter, labels, position, order } = search;
+
+  const add = (): void => screens.navigate('CustomerForm');
+  const open = useCallback(
+    (customerId: string) => screens.navigate('Customer', { customerId }),
+    [screens],
+  );
+  const count = found?.count ?? 0;
+  const counted = filter.archived ? t('list.archivedCount', { count }) : format.number(count);
+
+  return (
+    <Page
+      list
+      title={t('common:sections.customers')}
+      status={found ? dotted(counted, t(`list.orders.${order}`)) : ''}
+      actions={<RoundButton look="accent" icon={Add} label={t('add')} onPress={add} />}
+      pinned={<CustomerFilterBar search={search} />}
+    >
+      <PageList
+        // Another question starts at the top of its answer.
+        key={JSON.stringify([filter, order])}
+        data={found?.customers}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <CustomerRow
+            customer={item}
+            labels={labels}
+            position={position}
+            today={today}
+            onPress={open}
+          />
+        )}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={found && <NoCustomers search={search} onAdd={add} />}
+        onEndReached={search.showMore}
+        onEndReachedThreshold={2}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ gap: { height: space.cards } });

@@ -1,8 +1,65 @@
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MainButton } from '../../components/buttons';
 import { Page } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { useFormats } from '../../hooks/contexts';
+import { useLocal } from '../../hooks/useLocal';
+import { usePosition } from '../../hooks/usePosition';
+import { dotted } from '../../i18n/formats';
+import { readCustomerDetails } from '../../services/customers/details';
+import { readLabels } from '../../services/customers/labels';
+import { readOpenVisit } from '../../services/visits/openVisit';
+import type { ScreenProps } from '../navigation';
+import { useStartVisit } from '../visit/useStartVisit';
+import { CustomerProfile } from './CustomerProfile';
+import { distanceTo } from './distanceTo';
+import { MissingCustomer } from './MissingCustomer';
 
-export function CustomerScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('sections.customers')} />;
+export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): ReactNode {
+  const { customerId } = route.params;
+  const { t } = useTranslation('customers');
+  const format = useFormats();
+  const position = usePosition();
+  const startVisit = useStartVisit();
+  const labels = useLocal(readLabels);
+  const openVisit = useLocal(readOpenVisit);
+  const details = useLocal(readCustomerDetails, customerId);
+  if (typeof details !== 'object') return <MissingCustomer absence={details} />;
+
+  const { customer } = details;
+  const grade = labels?.grades.get(customer.gradeId);
+  const distance = distanceTo(customer, position, format);
+  return (
+    <Page
+      title={customer.name}
+      status={dotted(
+        labels?.categories.get(customer.categoryId)?.name,
+        grade && t('detail.grade', { code: grade.code }),
+        distance && t('detail.away', { distance }),
+      )}
+      actions={
+        <RoundButton
+          icon={Edit2}
+          label={t('detail.edit')}
+          onPress={() => navigation.push('CustomerForm', { customerId })}
+        />
+      }
+      dock={
+        <MainButton
+          fill
+          label={t(openVisit?.customerId === customerId ? 'resumeVisit' : 'startVisit')}
+          onPress={() => startVisit(customerId)}
+        />
+      }
+    >
+      <CustomerProfile
+        key={customer.id}
+        details={details}
+        labels={labels}
+        onDeleted={navigation.goBack}
+      />
+    </Page>
+  );
 }

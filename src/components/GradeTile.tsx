@@ -1,0 +1,22 @@
+import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Grade } from '../domain/catalogue';
+import { IconWell, Well } from './IconWell';
+import { Words } from './Words';
+
+/** A customer's grade as its letter on a wash of its colour, or a shop where there is none. */
+export function GradeTile({ grade }: { grade: Grade | null | undefined }): ReactNode {
+  const { t } = useTranslation('customers');
+  if (!grade) return <IconWell icon={Shop} tone="neutral" />;
+  return (
+    <View role="img" aria-label={t('grade', { code: grade.code })}>
+      <Well color={grade.color}>
+        <Words type="strong" style={{ color: grade.color }}>
+          {grade.code}
+        </Words>
+      </Well>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import Call from 'iconsax-react-nativejs/dist/esm/Call';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import NoteText from 'iconsax-react-nativejs/dist/esm/NoteText';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import User from 'iconsax-react-nativejs/dist/esm/User';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../components/buttons';
+import { RowGroup } from '../../components/Card';
+import { GradeTile } from '../../components/GradeTile';
+import { IconWell } from '../../components/IconWell';
+import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
+import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
+import { useAction } from '../../hooks/useAction';
+import { dotted } from '../../i18n/formats';
+import type { CustomerDetails } from '../../services/customers/details';
+import type { Labels } from '../../services/customers/labels';
+import { subjectOf } from '../../services/outbox/entries';
+
+/** A customer's fields. The name is here in full, since a header has room for only one line. */
+export function CustomerFacts({
+  details: { customer, pinMoves },
+  labels,
+}: {
+  details: CustomerDetails;
+  labels: Labels | undefined;
+}): ReactNode {
+  const { t } = useTranslation('customers');
+  const format = useFormats();
+  const { user } = useIdentity();
+  const { handoff } = usePlatform();
+  const { name, address, code, contact, phone, notes } = customer;
+  const call = useAction(() => handoff.call(phone));
+  const owner = labels?.members.get(customer.ownerId);
+
+  return (
+    <RowGroup>
+      <Row
+        leading={<GradeTile grade={labels?.grades.get(customer.gradeId)} />}
+        title={name}
+        body={
+          owner && t(owner.id === user.id ? 'detail.yours' : 'detail.owner', { name: owner.name })
+        }
+      >
+        <View style={styles.chip}>
+          <SyncChip subject={subjectOf('customers', customer.id)} />
+        </View>
+      </Row>
+      <Row
+        leading={<IconWell icon={Location} />}
+        title={address || t('detail.noAddress')}
+        titleColor={address ? 'ink' : 'secondary'}
+        body={code && t('detail.code', { code })}
+      />
+      {Boolean(contact || phone) && (
+        <Row
+          leading={<IconWell icon={phone ? Call : User} />}
+          title={contact || phone}
+          body={contact && phone}
+          trailing={phone !== '' && <LinkButton label={t('detail.call')} onPress={call.run} />}
+        />
+      )}
+      {notes !== '' && (
+        <Row leading={<IconWell icon={NoteText} />} title={t('fields.notes')} body={notes} />
+      )}
+      {pinMoves.map(({ id, date, distanceM }) => (
+        <Row
+          key={id}
+          leading={<IconWell icon={Routing} tone="warning" />}
+          title={t('detail.pinMoved', { distance: format.distance(distanceM) })}
+          body={dotted(format.day(date, 'short'), t('detail.pinMoveSeen'))}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

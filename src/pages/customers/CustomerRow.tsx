@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StateChip } from '../../components/chips';
+import { GradeTile } from '../../components/GradeTile';
+import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
+import { Words } from '../../components/Words';
+import type { Customer } from '../../domain/customers';
+import { dayOf, type Day } from '../../domain/days';
+import { pinOf, type Point } from '../../domain/geo';
+import { useFormats, useIdentity } from '../../hooks/contexts';
+import { dotted } from '../../i18n/formats';
+import type { Labels } from '../../services/customers/labels';
+import { subjectOf } from '../../services/outbox/entries';
+import { distanceTo } from './distanceTo';
+
+interface CustomerRowProps {
+  customer: Customer;
+  labels: Labels | undefined;
+  position: Point | null;
+  today: Day;
+  onPress(customerId: string): void;
+}
+
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  labels,
+  position,
+  today,
+  onPress,
+}: CustomerRowProps): ReactNode {
+  const { t } = useTranslation('customers');
+  const format = useFormats();
+  const { zone } = useIdentity();
+  const { id, lastVisitAt } = customer;
+  const distance = distanceTo(customer, position, format);
+  const visitedToday = lastVisitAt !== null && dayOf(lastVisitAt, zone) >= today;
+
+  return (
+    <Row
+      card
+      lines={1}
+      title={customer.name}
+      body={dotted(labels?.categories.get(customer.categoryId)?.name, customer.address)}
+      leading={<GradeTile grade={labels?.grades.get(customer.gradeId)} />}
+      trailing={
+        distance !== null && (
+          <Words type="section" figures>
+            {distance}
+          </Words>
+        )
+      }
+      onPress={() => onPress(id)}
+    >
+      <View style={styles.states}>
+        <Words type="caption" color={visitedToday ? 'good' : 'secondary'}>
+          {lastVisitAt
+            ? t('visited', { when: format.daysAgo(lastVisitAt, today) })
+            : t('neverVisited')}
+        </Words>
+        {!pinOf(customer) && <StateChip tone="warning" label={t('needsPin')} />}
+        <SyncChip subject={subjectOf('customers', id)} />
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  states: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
+});

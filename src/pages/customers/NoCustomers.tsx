@@ -1,0 +1,65 @@
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyNote } from '../../components/EmptyNote';
+import { Spinner } from '../../components/Spinner';
+import { Words } from '../../components/Words';
+import { useLocal } from '../../hooks/useLocal';
+import { useStoreState } from '../../redux/storeHooks';
+import { NO_FILTER, readCustomerStock } from '../../services/customers/search';
+import type { CustomerSearch } from './useCustomerSearch';
+
+/** Says why a list of customers is empty, and offers the way on. */
+export function NoCustomers({
+  search: { filter, narrow },
+  onAdd,
+}: {
+  search: CustomerSearch;
+  onAdd(): void;
+}): ReactNode {
+  const { t } = useTranslation('customers');
+  const stock = useLocal(readCustomerStock);
+  if (!stock) return null;
+  if (!stock.filled) return <AwaitingCustomers />;
+
+  const notes = {
+    empty: { icon: Shop, action: { icon: Add, onPress: onAdd } },
+    noMatch: { icon: SearchNormal1, action: { onPress: () => narrow(NO_FILTER) } },
+    allArchived: {
+      icon: Archive,
+      action: { onPress: () => narrow({ ...NO_FILTER, archived: true }) },
+    },
+  };
+  let reason: keyof typeof notes = 'noMatch';
+  if (!stock.anyInUse && !filter.archived) reason = stock.anyArchived ? 'allArchived' : 'empty';
+  return (
+    <EmptyNote
+      icon={notes[reason].icon}
+      title={t(`${reason}.title`)}
+      body={t(`${reason}.body`)}
+      action={{ label: t(`${reason}.action`), ...notes[reason].action }}
+    />
+  );
+}
+
+/** Stands in for customers until the first pull has brought them. */
+export function AwaitingCustomers(): ReactNode {
+  const { t } = useTranslation('customers');
+  const hindered = useStoreState(({ sync }) => sync.status.obstacle !== null);
+  return (
+    <View style={styles.awaiting}>
+      <Spinner />
+      <Words color="secondary" centered>
+        {t(hindered ? 'list.waitingForSignal' : 'list.filling')}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  awaiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 14 },
+});
