@@ -20,7 +20,7 @@ export type OutboxEntry = {
   prerequisite: boolean;
   at: Instant;
   ranBackMs: number;
-  /** `failed` waits for the user; `waiting` is sent without a tap, even when it has an error. */
+  /** `failed` waits for the user, unless it is a replay; `waiting` is sent without a tap, even when it has an error. */
   state: 'waiting' | 'failed';
   replay: boolean;
   error: ErrorBody | null;

@@ -37,7 +37,7 @@ export class Pusher {
         const answer = await backend.push({ operations, mark });
         const accepted = await db.write(async (tx) => {
           await writeNote(tx, 'mark', answer.mark);
-          return this.storeResults(tx, answer.results);
+          return this.storeResults(tx, operations, answer.results);
         });
         onBatch(accepted);
         operations.forEach(({ id }) => offered.add(id));
@@ -47,7 +47,7 @@ export class Pusher {
         if (operations.length > 1) this.batchSize = Math.ceil(operations.length / 2);
         else {
           offered.add(first.id);
-          await db.write((tx) => this.storeFailure(tx, first.id, error));
+          await db.write((tx) => this.storeFailure(tx, first, error));
         }
         if (error.failure === 'timed_out' || error.failure === 'busy') throw error;
       }
@@ -55,8 +55,9 @@ export class Pusher {
   }
 
   private nextBatch(entries: readonly OutboxEntry[], offered: ReadonlySet<string>): Operation[] {
-    const isStuck = ({ id, state }: OutboxEntry): boolean =>
-      state === 'failed' || offered.has(id) || this.resting.has(id);
+    // A refused replay was accepted once, and may only lack what a colleague's phone has yet to give back.
+    const isStuck = ({ id, state, replay }: OutboxEntry): boolean =>
+      (state === 'failed' && !replay) || offered.has(id) || this.resting.has(id);
     const stuck = new Set(entries.filter(isStuck));
     const held = heldBack(entries, (entry) => stuck.has(entry));
     const batch: Operation[] = [];
@@ -82,13 +83,16 @@ export class Pusher {
 
   private async storeResults(
     tx: Transaction,
+    operations: readonly Operation[],
     results: readonly OperationResult[],
   ): Promise<number> {
+    const resultsById = new Map(results.map((result) => [result.id, result]));
     const sent: string[] = [];
-    for (const { id, status, error } of results) {
-      if (status < 300) sent.push(id);
+    for (const operation of operations) {
+      const { status = HELD_STATUS, error } = resultsById.get(operation.id) ?? {};
+      if (status < 300) sent.push(operation.id);
       else if (status !== HELD_STATUS)
-        await this.storeFailure(tx, id, new BackendError(failureOf(status, error), error));
+        await this.storeFailure(tx, operation, new BackendError(failureOf(status, error), error));
     }
     await tx.run(
       `UPDATE outbox SET state = 'sent', error = NULL, sent_at = ? WHERE id IN ${IN_LIST}`,
@@ -99,10 +103,10 @@ export class Pusher {
 
   private storeFailure(
     tx: Transaction,
-    id: string,
+    { id, replay }: Operation,
     { isFinal, body }: BackendError,
   ): Promise<void> {
-    if (!isFinal) this.resting.add(id);
+    if (!isFinal || replay) this.resting.add(id);
     return tx.run('UPDATE outbox SET state = ?, error = ? WHERE id = ?', [
       isFinal ? 'failed' : 'waiting',
       body ? JSON.stringify(body) : null,
