@@ -17,7 +17,7 @@ import { trailOf, travelAlong } from '../../../src/domain/trail';
 import { visitDay, withHoursFlag, workOutVisit } from '../../../src/domain/visitRecord';
 import type { Visit, VisitInput } from '../../../src/domain/visits';
 import type { Ledger } from './ledger';
-import { mustBeOwn, type Write } from './write';
+import { claimPhotos, mustBeOwn, type Write } from './write';
 
 export function travelOf(ledger: Ledger, day: Attendance) {
   const kept = [...(ledger.pings.get(day.id)?.values() ?? [])];
@@ -50,6 +50,7 @@ export function attendance(write: Write, input: CheckedRecords['attendance']) {
     clockFlags: write.clockFlags(input.outAt ?? input.inAt),
   });
   const day = putDay(ledger, closedIfForgotten(clocked, now));
+  claimPhotos(write, [input.inPhoto, input.outPhoto]);
   for (const visit of visitsOn(ledger, day)) {
     const flags = withHoursFlag(visit.checkInAt, day, visit.flags);
     if (flags.length !== visit.flags.length) ledger.put('visits', { ...visit, flags });
@@ -68,7 +69,7 @@ export function pings({ ledger, user }: Write, input: CheckedRecords['pings']) {
   }
 }
 
-/** A customer that is gone comes back archived, from what the visit carries if need be. */
+/** A deleted customer comes back archived. One that never arrived is made from what the visit carries. */
 function customerOf({ ledger, user, now }: Write, input: VisitInput) {
   const { customerId: id, customerName: name, customerLat: lat, customerLng: lng } = input;
   const stored = ledger.get('customers', id);
@@ -114,6 +115,7 @@ export function visits(write: Write, input: CheckedRecords['visits']) {
   }
 
   ledger.put('visits', visit);
+  claimPhotos(write, [visit.checkInPhoto, ...visit.displayPhotos]);
   const open = ledger.all('visits', { userId: user.id, status: 'in_progress' });
   for (const older of open.sort((a, b) => a.checkInAt.localeCompare(b.checkInAt)).slice(0, -1))
     ledger.put('visits', { ...older, status: 'draft' });

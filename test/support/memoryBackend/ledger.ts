@@ -26,7 +26,7 @@ export class Ledger {
   readonly done = new Set<string>();
   /** By attendance id, then by time. */
   readonly pings = new Map<string, Map<Instant, Ping>>();
-  readonly photos = new Map<string, Uint8Array>();
+  readonly photos = new Map<string, { userId: string; jpeg?: Uint8Array }>();
   /** When each field was last set, as `<record>/<field>`. */
   readonly editedAt = new Map<string, Instant>();
   private readonly rows = new Map<string, Row>();

@@ -23,11 +23,12 @@ export function customers(write: Write, input: CheckedRecords['customers']) {
   const before = stored ?? ledger.get('customers', input.id, { removed: true });
   const editor = { teamId: user.teamId, userId: user.id, now };
   const customer = applyCustomer(before, standingFields(write, input), editor);
-  ledger.put('customers', {
-    ...customer,
-    categoryId: ledger.get('categories', customer.categoryId ?? '')?.id ?? null,
-    gradeId: ledger.get('grades', customer.gradeId ?? '')?.id ?? null,
-  });
+  customer.categoryId = ledger.get('categories', customer.categoryId ?? '')?.id ?? null;
+  customer.gradeId = ledger.get('grades', customer.gradeId ?? '')?.id ?? null;
+  // A customer that a visit brought in gets its author when its own record catches up.
+  if (customer.createdBy === null && input.name && input.lat !== undefined)
+    Object.assign(customer, { createdBy: user.id, ownerId: input.ownerId ?? user.id });
+  ledger.put('customers', customer, { removed: before !== stored });
 
   const distanceM = before && notablePinMoveM(before, customer);
   if (!distanceM) return;

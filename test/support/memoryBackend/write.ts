@@ -29,6 +29,12 @@ export function mustBeOwn({ user }: Write, userId = user.id, field = 'userId') {
   if (userId !== user.id) throw new Problem('not_found', { field });
 }
 
+/** A photo belongs to whoever first names it in a record. */
+export function claimPhotos({ ledger, user }: Write, ids: (string | null)[]) {
+  for (const id of ids)
+    if (id && !ledger.photos.has(id)) ledger.photos.set(id, { userId: user.id });
+}
+
 /** The fields of an edit that take effect: all of them, but in a replay none that were set later. */
 export function standingFields<T extends { id: string }>({ ledger, at, replay }: Write, edit: T) {
   const standing = Object.entries(edit).filter(
