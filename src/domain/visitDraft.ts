@@ -2,6 +2,7 @@
 // survives a restart; `visitChecks.ts` reads them.
 import { dayOf, type Day, type Instant } from './days';
 import { metresBetween, type Point } from './geo';
+import { LIMITS } from './limits';
 import type { Money } from './money';
 import { CHECK_IN_RANGE_M, type ExpenseType, type Outcome, type VisitInput } from './visits';
 
@@ -49,6 +50,10 @@ export interface VisitDraft extends Required<Omit<VisitInput, Retyped>> {
   expenseLines: DraftExpense[];
   stockLines: DraftCount[];
   step: VisitStep;
+  /** Still true after a restart if the app was closed in the middle of the visit. */
+  onScreen: boolean;
+  /** The unusual quantities that the rep has been asked about, by product id. */
+  queried: Record<string, number>;
 }
 
 export type DraftChange = (draft: VisitDraft) => VisitDraft;
@@ -67,6 +72,8 @@ export function draftOf({ status: _status, ...visit }: WrittenVisit): VisitDraft
     orderLines: visit.orderLines.map((line) => ({ ...line, qty: String(line.qty) })),
     stockLines: visit.stockLines.map((line) => ({ ...line, qty: String(line.qty) })),
     step: 'checkIn',
+    onScreen: false,
+    queried: {},
   };
 }
 
@@ -83,8 +90,22 @@ export function checkInDistanceM(draft: VisitDraft): number {
 export const isOutOfRange = (draft: VisitDraft): boolean =>
   checkInDistanceM(draft) > CHECK_IN_RANGE_M;
 
-/** The step before or after the current one, among those that the outcome has. */
-export function stepBeside({ outcome, step }: VisitDraft, way: 1 | -1): VisitStep | undefined {
+/** The step after the current one, among those that the outcome has. */
+export function nextStep({ outcome, step }: VisitDraft): VisitStep {
   const steps = STEPS_OF[outcome];
-  return steps[steps.indexOf(step) + way];
+  return steps[steps.indexOf(step) + 1] ?? 'summary';
+}
+
+/** A phone order is its own reason for being away from the shop: `byPhone` is that reason in words. */
+export function withOutcome(draft: VisitDraft, outcome: Outcome, byPhone: string): VisitDraft {
+  const typed = draft.outOfRangeReason === byPhone ? '' : draft.outOfRangeReason;
+  const outOfRangeReason = outcome === 'phone_order' && typed.trim() === '' ? byPhone : typed;
+  return { ...draft, outcome, outOfRangeReason };
+}
+
+export function withDisplayPhotos(draft: VisitDraft, ids: readonly string[]): VisitDraft {
+  return {
+    ...draft,
+    displayPhotos: [...draft.displayPhotos, ...ids].slice(0, LIMITS.displayPhotos),
+  };
 }

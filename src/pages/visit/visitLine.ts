@@ -3,7 +3,7 @@ import type { Outcome, Visit } from '../../domain/visits';
 import { i18n } from '../../i18n';
 import { dotted, type Formats } from '../../i18n/formats';
 
-export const outcomeName = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}.name`);
+export const outcomeName = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}`);
 
 /** From check-in to check-out, and never less than a minute. Null until the visit is finished. */
 export function visitLength({ checkInAt, checkOutAt }: Visit, format: Formats): string | null {
@@ -21,4 +21,10 @@ export function visitLine(visit: Visit, format: Formats): string {
     score !== null && i18n.t('visit:display.line', { score }),
     visitLength(visit, format),
   );
+}
+
+export function accuracyText(accuracyM: number | null, format: Formats): string | null {
+  return accuracyM === null
+    ? null
+    : i18n.t('visit:checkIn.accuracy', { distance: format.distance(accuracyM) });
 }

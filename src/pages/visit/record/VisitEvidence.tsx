@@ -1,0 +1,127 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import LocationCross from 'iconsax-react-nativejs/dist/esm/LocationCross';
+import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, RowGroup } from '../../../components/Card';
+import { StateChip } from '../../../components/chips';
+import { FlagList } from '../../../components/FlagList';
+import { IconWell } from '../../../components/IconWell';
+import { PhotoGrid } from '../../../components/photos/PhotoGrid';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { SyncChip } from '../../../components/SyncChip';
+import { Words } from '../../../components/Words';
+import { isOrder, type Visit } from '../../../domain/visits';
+import { useFormats } from '../../../hooks/contexts';
+import { dotted } from '../../../i18n/formats';
+import { subjectOf } from '../../../services/outbox/entries';
+import { space } from '../../../theme/tokens';
+import { GuidanceNotes } from '../../guidance/GuidanceNotes';
+import { accuracyText, outcomeName, visitLength } from '../visitLine';
+
+/** Everything of a visit but its lines: what came of it, when and where, and what the rep saw. */
+export function VisitEvidence({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation('visit');
+  const format = useFormats();
+  const { status, displayPhotos, displayScore: score, checkInPhoto } = visit;
+  return (
+    <View style={styles.cards}>
+      <Card headline style={styles.headline}>
+        <View style={styles.outcome}>
+          <Words type="section" color="secondary">
+            {outcomeName(visit.outcome)}
+          </Words>
+          <SyncChip
+            subject={subjectOf('visits', visit.id)}
+            otherwise={
+              <StateChip
+                tone={status === 'submitted' ? 'good' : 'neutral'}
+                label={t(`status.${status}`)}
+              />
+            }
+          />
+        </View>
+        <Words type="figure" figures>
+          {isOrder(visit)
+            ? format.money(visit.orderTotal)
+            : t(status === 'submitted' ? 'order.none' : 'record.open')}
+        </Words>
+      </Card>
+      <GuidanceNotes refId={visit.id} />
+      <FlagList flags={visit.flags} />
+      <WhenAndWhere visit={visit} />
+      {visit.summary ? (
+        <Section title={t('steps.summary')}>
+          <Card>
+            <Words selectable>{visit.summary}</Words>
+          </Card>
+        </Section>
+      ) : null}
+      {checkInPhoto ? <Photos title={t('record.checkInPhoto')} ids={[checkInPhoto]} /> : null}
+      {(score !== null || displayPhotos.length > 0) && (
+        <Photos
+          title={score === null ? t('steps.display') : t('display.line', { score })}
+          ids={displayPhotos}
+        />
+      )}
+    </View>
+  );
+}
+
+function WhenAndWhere({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation('visit');
+  const format = useFormats();
+  const { checkOutAt, outOfRange, outOfRangeReason: reason } = visit;
+  const time = format.time(visit.checkInAt);
+  return (
+    <RowGroup>
+      <Row
+        leading={<IconWell icon={Clock} />}
+        title={
+          checkOutAt
+            ? t('record.span', { from: time, to: format.time(checkOutAt) })
+            : t('checkIn.at', { time })
+        }
+        body={visitLength(visit, format) ?? undefined}
+      />
+      <Row
+        leading={
+          <IconWell
+            icon={outOfRange ? LocationCross : LocationTick}
+            tone={outOfRange ? 'warning' : 'good'}
+          />
+        }
+        title={t('checkIn.distance', { distance: format.distance(visit.checkInDistanceM) })}
+        body={dotted(
+          `${visit.checkInLat.toFixed(5)}, ${visit.checkInLng.toFixed(5)}`,
+          accuracyText(visit.checkInAccuracyM, format),
+        )}
+      >
+        {reason ? <Words type="status">{t('record.reason', { reason })}</Words> : null}
+      </Row>
+    </RowGroup>
+  );
+}
+
+function Photos({ title, ids }: { title: string; ids: readonly string[] }): ReactNode {
+  const { t } = useTranslation('visit');
+  return (
+    <Section title={title}>
+      <Card>
+        {ids.length > 0 ? (
+          <PhotoGrid ids={ids} />
+        ) : (
+          <Words color="secondary">{t('summary.photos', { count: 0 })}</Words>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.cards },
+  headline: { gap: 2 },
+  outcome: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,58 @@
+import LocationCross from 'iconsax-react-nativejs/dist/esm/LocationCross';
+import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { StateChip } from '../../../components/chips';
+import { FlagList } from '../../../components/FlagList';
+import { IconWell } from '../../../components/IconWell';
+import { Words } from '../../../components/Words';
+import { fixFlags } from '../../../domain/flags';
+import {
+  checkInDay,
+  checkInDistanceM,
+  isOutOfRange,
+  type VisitDraft,
+} from '../../../domain/visitDraft';
+import { useFormats } from '../../../hooks/contexts';
+import { useToday } from '../../../hooks/useNow';
+import { dotted } from '../../../i18n/formats';
+import { accuracyText } from '../visitLine';
+
+/** Where and when the rep checked in, with what the manager will see flagged. */
+export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
+  const { t } = useTranslation('visit');
+  const format = useFormats();
+  const today = useToday();
+  const { checkInAccuracyM: accuracyM, checkInMocked: mocked, checkInWeak: weak } = draft;
+  const day = checkInDay(draft);
+  const away = isOutOfRange(draft);
+  const tone = away ? 'warning' : 'good';
+  return (
+    <>
+      <Card headline style={styles.card}>
+        <View style={styles.words}>
+          <StateChip tone={tone} label={t(away ? 'checkIn.outOfRange' : 'checkIn.inRange')} />
+          <Words type="headline">
+            {t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) })}
+          </Words>
+          <Words type="detail" color="secondary">
+            {dotted(
+              t('checkIn.at', { time: format.time(draft.checkInAt) }),
+              day !== today && format.day(day, 'short'),
+              accuracyText(accuracyM, format),
+            )}
+          </Words>
+        </View>
+        <IconWell round size={56} tone={tone} icon={away ? LocationCross : LocationTick} />
+      </Card>
+      <FlagList flags={fixFlags({ accuracyM, mocked, weak })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, alignItems: 'flex-start', gap: 5 },
+});

@@ -1,0 +1,83 @@
+import Bag2 from 'iconsax-react-nativejs/dist/esm/Bag2';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
+import EmptyWallet from 'iconsax-react-nativejs/dist/esm/EmptyWallet';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MainButton } from '../../../components/buttons';
+import { Card, RowGroup } from '../../../components/Card';
+import { StateChip } from '../../../components/chips';
+import { TextField } from '../../../components/fields/TextField';
+import { IconWell } from '../../../components/IconWell';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { Words } from '../../../components/Words';
+import { LIMITS } from '../../../domain/limits';
+import type { StepProps } from '../useOpenVisit';
+import { StepPage } from './StepPage';
+import { useCheckOut } from './useCheckOut';
+import { useRecap } from './useRecap';
+
+const STEP_ICONS = {
+  checkIn: Location,
+  display: Camera,
+  expenses: EmptyWallet,
+  order: Bag2,
+  inventory: Box,
+};
+
+export function SummaryStep({ visit }: StepProps): ReactNode {
+  const { t } = useTranslation('visit');
+  const recap = useRecap(visit.draft);
+  const checkOut = useCheckOut(visit);
+  return (
+    <StepPage
+      visit={visit}
+      dock={
+        <MainButton
+          fill
+          label={t('summary.checkOut')}
+          icon={TickCircle}
+          disabled={!checkOut.ready}
+          busy={checkOut.busy}
+          onPress={checkOut.run}
+        />
+      }
+    >
+      <Card>
+        <TextField
+          multiline
+          label={t('steps.summary')}
+          placeholder={t('summary.placeholder')}
+          value={visit.draft.summary}
+          maxLength={LIMITS.freeText}
+          hint={
+            visit.draft.summary.length >= LIMITS.freeText
+              ? t('summary.full', { limit: LIMITS.freeText })
+              : undefined
+          }
+          onChangeText={(summary) => visit.set({ summary })}
+        />
+      </Card>
+      <Section title={t('summary.recap')}>
+        <RowGroup>
+          {recap.map(({ step, complete, body }) => (
+            <Row
+              key={step}
+              leading={<IconWell icon={STEP_ICONS[step]} />}
+              title={t(`steps.${step}`)}
+              body={body}
+              trailing={!complete && <StateChip tone="error" label={t('summary.unfinished')} />}
+              onPress={() => (complete ? visit.goTo(step) : visit.holdBack(step))}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <Words type="detail" color="secondary" centered>
+        {t('summary.final')}
+      </Words>
+    </StepPage>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '../../../components/Words';
+import type { Tally } from '../../../domain/visitChecks';
+import { useFormats } from '../../../hooks/contexts';
+import { colors, radii, shadows } from '../../../theme/tokens';
+import type { StepProps } from '../useOpenVisit';
+import { NextButton } from './StepPage';
+
+/** An amount of more characters than this is set smaller, to stay beside the button. */
+const LARGE_FIGURE_LENGTH = 9;
+
+/** The running total beside the way on. */
+export function TotalDock({ visit, count, total }: StepProps & Tally): ReactNode {
+  const { t } = useTranslation('visit');
+  const amount = useFormats().money(total);
+  return (
+    <View style={styles.dock}>
+      <View accessible role="status" style={styles.total}>
+        <Words type="detail" color="secondary">
+          {t('totalOf', { count })}
+        </Words>
+        <Words type={amount.length > LARGE_FIGURE_LENGTH ? 'stat' : 'figure'} figures>
+          {amount}
+        </Words>
+      </View>
+      <View style={styles.next}>
+        <NextButton visit={visit} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    padding: 10,
+    borderRadius: radii.headline,
+    backgroundColor: colors.card,
+    boxShadow: shadows.dock,
+  },
+  total: { flexGrow: 1, flexShrink: 1, paddingLeft: 6 },
+  next: { flexGrow: 1, flexBasis: 156, flexDirection: 'row' },
+});
