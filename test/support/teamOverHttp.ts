@@ -13,8 +13,8 @@ export const metresNorth = (metres, from = SHOP) => ({
 
 export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
 
-/** A zone in which it is now about noon, so that no test on the real clock runs into midnight. */
-function zoneAtNoon() {
+/** A time zone in which it is now about noon, so that no test on the real clock crosses midnight. */
+export function getTimeZoneAtNoon() {
   const hoursWest = new Date().getUTCHours() - 12;
   return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 }
@@ -74,7 +74,7 @@ export async function signUpOverHttp(server, name) {
 /** A new team with its admin. `join` adds a member by invite. */
 export async function teamOverHttp(server) {
   const admin = await signUpOverHttp(server, 'Sinta Dewanti');
-  const timeZone = zoneAtNoon();
+  const timeZone = getTimeZoneAtNoon();
   await admin.post('/teams', { name: 'Sinar Trading', timeZone, currency: 'USD' });
   return {
     admin,
