@@ -1,0 +1,69 @@
+import type { Icon } from 'iconsax-react-nativejs';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import type { ReactNode } from 'react';
+import { IconWell } from '../../components/IconWell';
+import { Row } from '../../components/Row';
+import { useFormats } from '../../hooks/contexts';
+import { dotted } from '../../i18n/formats';
+import type { ChangeSummary, ChangeType } from '../../services/queue/summaries';
+import type { Tone } from '../../theme/tokens';
+import { formatChangeType } from './queueText';
+
+const ICONS: Record<ChangeType, Icon> = {
+  customerAdded: Shop,
+  customerEdited: Shop,
+  customerArchived: Shop,
+  customerRestored: Shop,
+  customerDeleted: Shop,
+  productAdded: Box,
+  productEdited: Box,
+  clockIn: Clock,
+  clockOut: Clock,
+  checkIn: ClipboardTick,
+  visit: ClipboardTick,
+  visitDiscarded: ClipboardTick,
+  report: DocumentText,
+  plan: Calendar,
+  target: Flag,
+  guidance: Message,
+  guidanceRead: Message,
+  pings: Routing,
+  photos: Gallery,
+};
+
+interface ChangeRowProps {
+  summary: ChangeSummary;
+  tone?: Tone;
+  children?: ReactNode;
+}
+
+/** One unsent change. The title is the record's name, or the change type if it has no name. */
+export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNode {
+  const format = useFormats();
+  const { type, name, date, month, at, orderTotal } = summary;
+  const typeText = formatChangeType(summary);
+  return (
+    <Row
+      leading={<IconWell icon={ICONS[type]} tone={tone} />}
+      title={name ?? typeText}
+      body={dotted(
+        name && typeText,
+        orderTotal && format.money(orderTotal),
+        month && format.day(month, 'monthAndYear'),
+        date && format.day(date, 'short'),
+        at && format.time(at),
+      )}
+    >
+      {children}
+    </Row>
+  );
+}

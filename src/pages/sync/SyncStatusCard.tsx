@@ -1,0 +1,43 @@
+import type { Icon } from 'iconsax-react-nativejs';
+import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconWell } from '../../components/IconWell';
+import { Words } from '../../components/Words';
+import { space, type Tone } from '../../theme/tokens';
+import type { OverallState } from './useSyncScreen';
+
+const ICONS: Record<OverallState, { icon: Icon; tone: Tone }> = {
+  offline: { icon: CloudCross, tone: 'warning' },
+  server: { icon: CloudCross, tone: 'warning' },
+  device: { icon: Danger, tone: 'error' },
+  failed: { icon: Danger, tone: 'error' },
+  syncing: { icon: Refresh2, tone: 'accent' },
+  synced: { icon: TickCircle, tone: 'good' },
+};
+
+export function SyncStatusCard({ state }: { state: OverallState }): ReactNode {
+  const { t } = useTranslation('sync');
+  return (
+    <Card headline role="status" style={styles.card}>
+      <View style={styles.titleRow}>
+        <IconWell round size={48} {...ICONS[state]} />
+        <Words type="headline" style={styles.title}>
+          {t(`states.${state}.title`)}
+        </Words>
+      </View>
+      <Words color="secondary">{t(`states.${state}.body`)}</Words>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.cards },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+});

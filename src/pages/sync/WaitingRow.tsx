@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StateChip } from '../../components/chips';
+import { Words } from '../../components/Words';
+import { useFormats } from '../../hooks/contexts';
+import type { QueueItem } from '../../services/queue/items';
+import { ChangeRow } from './ChangeRow';
+import { formatChangeLabel, formatQueueError } from './queueText';
+
+/** An item that is sent automatically, with the operation or the transient error that delays it. */
+export function WaitingRow({
+  item: { summary, blockedBy, error },
+}: {
+  item: QueueItem;
+}): ReactNode {
+  const { t } = useTranslation(['sync', 'common']);
+  const format = useFormats();
+  const delayReason = blockedBy
+    ? t('blockedBy', { change: formatChangeLabel(blockedBy, format) })
+    : error && formatQueueError(error);
+  return (
+    <ChangeRow summary={summary}>
+      <View style={styles.state}>
+        {delayReason ? (
+          <Words type="detail" color="warning">
+            {delayReason}
+          </Words>
+        ) : null}
+        <StateChip tone="warning" label={t('common:syncState.pending')} />
+      </View>
+    </ChangeRow>
+  );
+}
+
+const styles = StyleSheet.create({ state: { alignItems: 'flex-start', gap: 4, marginTop: 2 } });

@@ -1,0 +1,48 @@
+import { test as base } from 'vitest';
+import { saveCustomer } from '../../../src/services/customers/actions';
+import { getRecord } from '../../../src/services/store/records';
+import { fakeClock } from '../../support/fakeClock';
+import { memoryBackend } from '../../support/memoryBackend';
+import { openPhone, startTeam } from '../../support/people';
+import { at, SHOP } from '../../support/samples';
+
+/** Provides a team on the in-memory backend, and a rep whose `phone` has completed its first sync. */
+export const test = base.extend({
+  backend: ({}, provide) => provide(memoryBackend(fakeClock(at('08:00')))),
+  team: async ({ backend }, provide) => provide(await startTeam(backend)),
+  rep: async ({ team }, provide) => provide(await team.join()),
+  phone: async ({ rep }, provide) => provide(await openPhone(rep)),
+});
+
+const DEFAULT_FORM_VALUES = {
+  name: 'Toko Sari',
+  code: '',
+  contact: '',
+  phone: '',
+  address: '',
+  notes: '',
+  categoryId: null,
+  gradeId: null,
+  ...SHOP,
+};
+
+/** Saves a new customer as the form does, and returns its id. */
+export async function createCustomer({ book }, fields = {}) {
+  const id = book.newId();
+  await saveCustomer(book, id, { ...DEFAULT_FORM_VALUES, ...fields }, null);
+  return id;
+}
+
+export const readCustomer = ({ book }, id) =>
+  book.db.read((sql) => getRecord(sql, 'customers', id));
+
+export async function updateCustomer(phone, id, fields) {
+  const customer = await readCustomer(phone, id);
+  await saveCustomer(phone.book, id, { ...customer, ...fields }, customer);
+}
+
+/** Reads the server's copy of a record through a newly synced phone of `person`. */
+export async function readServerRecord(person, collection, id) {
+  const { book } = await openPhone(person);
+  return book.db.read((sql) => getRecord(sql, collection, id));
+}
