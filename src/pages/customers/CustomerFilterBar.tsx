@@ -1,7 +1,6 @@
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
@@ -9,7 +8,6 @@ import { SearchField } from '../../components/fields/SearchField';
 import { LocationPrompt } from '../../components/LocationPrompt';
 import { useAction } from '../../hooks/useAction';
 import { useFix } from '../../hooks/useFix';
-import { colors } from '../../theme/tokens';
 import type { CustomerSearch, Sort } from './useCustomerSearch';
 import { useLabelChoices, type LabelField } from './useLabelChoices';
 
@@ -21,7 +19,9 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
   const { t } = useTranslation('customers');
   const { filter, narrow } = search;
   const choices = useLabelChoices(search.labels);
-  const [asking, setAsking] = useState<LabelField | null>(null);
+  const [openSheet, setOpenSheet] = useState<LabelField | 'sort' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const sortLabel = t(`list.sorts.${search.sort}`);
 
   return (
     <>
@@ -31,28 +31,22 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
         onChangeText={(text) => narrow({ search: text })}
       />
       <ChipStrip>
-        <View role="radiogroup" aria-label={t('list.sortBy')} style={styles.sorts}>
-          {SORTS.map((sort) => (
-            <ChoiceChip
-              key={sort}
-              role="radio"
-              label={t(`list.sorts.${sort}`)}
-              selected={search.sort === sort}
-              onPress={() => search.sortBy(sort)}
-            />
-          ))}
-        </View>
-        <View style={styles.divider} />
+        <ChoiceChip
+          selected
+          label={sortLabel}
+          aria-label={`${t('list.sortBy')}: ${sortLabel}`}
+          onPress={() => setOpenSheet('sort')}
+        />
         {FILTERS.map((field) => {
           const name = t(`fields.${field}`);
-          const chosen = choices[field].find(({ value }) => value === filter[field])?.label;
+          const selectedLabel = choices[field].find(({ value }) => value === filter[field])?.label;
           return (
             <ChoiceChip
               key={field}
-              label={chosen ?? name}
-              aria-label={chosen ? `${name}: ${chosen}` : name}
+              label={selectedLabel ?? name}
+              aria-label={selectedLabel ? `${name}: ${selectedLabel}` : name}
               selected={filter[field] !== null}
-              onPress={() => setAsking(field)}
+              onPress={() => setOpenSheet(field)}
             />
           );
         })}
@@ -64,13 +58,22 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
         />
       </ChipStrip>
       {search.sort !== search.order && <NoPosition />}
-      {asking && (
+      {openSheet === 'sort' && (
         <ChoiceSheet
-          title={t(`fields.${asking}`)}
-          options={[{ value: null, label: t(`list.any.${asking}`) }, ...choices[asking]]}
-          value={filter[asking]}
-          onChange={(value) => narrow({ [asking]: value })}
-          onClose={() => setAsking(null)}
+          title={t('list.sortBy')}
+          options={SORTS.map((sort) => ({ value: sort, label: t(`list.sorts.${sort}`) }))}
+          value={search.sort}
+          onChange={search.sortBy}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet !== null && openSheet !== 'sort' && (
+        <ChoiceSheet
+          title={t(`fields.${openSheet}`)}
+          options={[{ value: null, label: t(`list.any.${openSheet}`) }, ...choices[openSheet]]}
+          value={filter[openSheet]}
+          onChange={(value) => narrow({ [openSheet]: value })}
+          onClose={closeSheet}
         />
       )}
     </>
@@ -93,8 +96,3 @@ function NoPosition(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sorts: { flexDirection: 'row', gap: 6 },
-  divider: { alignSelf: 'center', width: 1, height: 22, backgroundColor: colors.hairline },
-});
