@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dayCountsSchema, type DayCounts } from './counts';
-import type { Instant } from './days';
+import { addDays, type Day, type Instant } from './days';
 import * as field from './fields';
 import { carriedClockFlags, flagSchema, type Flag } from './flags';
 import { Problem } from './problems';
@@ -68,4 +68,9 @@ export function applyReport(
     countedAt: by.countedAt,
     flags: carriedClockFlags(stored?.flags, by.clockFlags),
   };
+}
+
+/** Whether `date` is `today` or the day before, the dates for which the app accepts a report. */
+export function isWithinReportWindow(date: Day, today: Day): boolean {
+  return date === today || date === addDays(today, -1);
 }

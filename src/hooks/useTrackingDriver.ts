@@ -1,22 +1,57 @@
-import { useEffect } from 'react';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readNote, writeNote } from '../services/store/notes';
 import { readAttendance } from '../services/workday';
 import { useBook, usePlatform } from './contexts';
+import { useConfirm } from './useConfirm';
 import { useInFront } from './useInFront';
 import { useLocal } from './useLocal';
 import { useNow, useToday } from './useNow';
 
-/** Tracks exactly while clocked in. Each return to the front starts it again, in case the system stopped it. */
-export function useTrackingDriver(): void {
+function useStartTracker(): () => Promise<void> {
   const { t } = useTranslation();
   const { tracker } = usePlatform();
-  const inFront = useInFront();
+  return useCallback(
+    () => tracker.start({ title: t('tracking.title'), body: t('tracking.body') }),
+    [tracker, t],
+  );
+}
+
+/** Runs the tracker while clocked in, and restarts it on each foregrounding in case the OS stopped it. */
+export function useTrackingDriver(): void {
+  const { tracker } = usePlatform();
+  const startTracker = useStartTracker();
+  const isForeground = useInFront();
   const attendance = useLocal(readAttendance, useBook().userId, useToday(), useNow());
-  const clockedIn = attendance === undefined ? undefined : attendance?.state === 'in';
+  const isClockedIn = attendance === undefined ? undefined : attendance?.state === 'in';
 
   useEffect(() => {
-    if (clockedIn === false) tracker.stop().catch(console.warn);
-    else if (clockedIn && inFront)
-      tracker.start({ title: t('tracking.title'), body: t('tracking.body') }).catch(console.warn);
-  }, [clockedIn, inFront, tracker, t]);
+    if (isClockedIn === false) tracker.stop().catch(console.warn);
+    else if (isClockedIn && isForeground) startTracker().catch(console.warn);
+  }, [isClockedIn, isForeground, tracker, startTracker]);
+}
+
+/** Returns a function to call after clock-in: it shows the rationale once, then requests the permission. */
+export function useOfferBackgroundTracking(): () => Promise<void> {
+  const { t } = useTranslation('attendance');
+  const { background } = usePlatform().tracker;
+  const { db } = useBook();
+  const confirm = useConfirm();
+  const startTracker = useStartTracker();
+
+  return async () => {
+    if (!background || (await db.read((sql) => readNote(sql, 'trackingExplained')))) return;
+    const permission = await background.permission();
+    if (permission === 'granted' || permission === 'blocked') return;
+    const hasAgreed = await confirm({
+      title: t('background.title'),
+      body: t('background.body'),
+      confirm: t('background.agree'),
+      decline: t('background.decline'),
+      icon: Location,
+    });
+    await db.write((tx) => writeNote(tx, 'trackingExplained', 'yes'));
+    if (hasAgreed && (await background.requestPermission()) === 'granted') await startTracker();
+  };
 }

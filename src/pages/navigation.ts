@@ -22,8 +22,8 @@ export type ScreenParams = {
   Visit: { customerId: string };
   /** A visit as it was recorded, read-only. */
   VisitRecord: { visitId: string };
-  /** The user's own report; today's by default. */
-  DailyReport: { date?: Day } | undefined;
+  /** The user's report for `date` (default: today), or the report `reportId` from the server. */
+  DailyReport: { date?: Day; reportId?: string } | undefined;
   Sync: undefined;
   Settings: undefined;
   Products: undefined;

@@ -1,1 +1,55 @@
-export const attendance = {} as const;
+export const attendance = {
+  clockIn: 'Clock in',
+  clockOut: 'Clock out',
+  notIn: 'Not clocked in',
+  inAt: 'Clocked in {{time}}',
+  outAt: 'Clocked out {{time}}',
+  closedAt: 'Closed at {{time}}',
+  noClockOut: 'No clock-out',
+  notShared: 'Location is not being shared',
+  locating: 'Finding your position…',
+  noPosition: 'Your position is taken when you clock',
+  weakFix: 'Weak position fix',
+  near: 'Near {{shop}}',
+  accuracy: '±{{distance}}',
+  today: 'Today',
+  selfie: {
+    take: 'Add a selfie',
+    retake: 'Take the selfie again',
+    ready: 'This selfie is saved when you clock.',
+  },
+  trackingStopped: {
+    own: 'Tracking stopped for part of this day, so its distance may be short. In your phone’s settings, set Roundbook’s battery use to Unrestricted and allow location all the time.',
+    other: 'Tracking stopped for part of this day, so its distance may be short.',
+  },
+  background: {
+    title: 'Keep counting your distance',
+    body: 'From clock-in to clock-out, Roundbook records your location and shares it with your managers, even when the app is closed. It never does so outside those hours. On the next screen, allow location all the time. You can work as usual if you don’t.',
+    agree: 'Continue',
+    decline: 'Not now',
+  },
+  clockOutSheet: {
+    title: 'End your day?',
+    body: 'After this you cannot clock in or start a visit until tomorrow.',
+    slide: 'Slide to clock out',
+    waiting_one:
+      '{{count}} record is not sent yet. It is safe here and goes when there is a connection.',
+    waiting_other:
+      '{{count, number}} records are not sent yet. They are safe here and go when there is a connection.',
+    failed_one: 'The server refused {{count}} record.',
+    failed_other: 'The server refused {{count, number}} records.',
+    review: 'Review',
+    openVisit: 'Your visit to {{shop}} is still open. Finish or discard it first.',
+    finishVisit: 'Finish the visit',
+    discardVisit: 'Discard the visit',
+    discardTitle: 'Discard the visit to {{shop}}?',
+    discardBody: 'Everything that you entered since you opened it is lost, its order too.',
+  },
+  calendar: {
+    previous: 'Previous month',
+    next: 'Next month',
+    worked: 'Worked',
+    unconfirmed: 'Unconfirmed hours',
+  },
+  report: { open: 'Open the report', write: 'Write the report' },
+} as const;

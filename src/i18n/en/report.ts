@@ -1,1 +1,30 @@
-export const report = {} as const;
+export const report = {
+  draft: 'saved as you type',
+  submitted: 'Submitted',
+  locked: 'It can no longer be changed.',
+  countedAt: 'Counted at {{time}}, {{day}}',
+  visits: 'The day’s visits',
+  fields: { summary: 'Summary', problems: 'Problems', tomorrow: 'Tomorrow’s plan' },
+  prompts: {
+    summary: 'How did the day go?',
+    problems: 'What got in the way?',
+    tomorrow: 'Who will you see, and why?',
+  },
+  blank: 'Nothing written',
+  submit: 'Submit',
+  done: 'Report submitted',
+  confirm: {
+    title: 'Submit this report?',
+    locks: 'Its words and counts cannot be changed afterwards.',
+    action: 'Submit and lock',
+  },
+  visitOpen: 'Your visit to {{shop}} is still open, and is not counted until you check out.',
+  stillIn: 'You are still clocked in. Work after you submit is not counted in this report.',
+  refused: 'The server refused this report. {{reason}}',
+  neverSubmitted: 'This draft was never submitted. A report can be written on its day or the next.',
+  none: {
+    title: 'No report for this day',
+    body: 'A report can be written on its day or the next.',
+  },
+  unavailable: 'The report could not be opened',
+} as const;

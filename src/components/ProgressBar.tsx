@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '../theme/tokens';
+import { NATIVE_DRIVER } from './motion';
+import { Words } from './Words';
+
+interface ProgressBarProps {
+  label: string;
+  /** Shown beside `label` and announced by screen readers, such as "96 / 160". */
+  valueText: string;
+  /** From 0 to 1. Omit it for an indeterminate bar. */
+  progress?: number;
+}
+
+export function ProgressBar({ label, valueText, progress }: ProgressBarProps): ReactNode {
+  const isAnimated = !useReducedMotion();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={progress === undefined ? undefined : Math.round(progress * 100)}
+      aria-valuetext={valueText}
+      style={styles.container}
+    >
+      <View style={styles.labelRow}>
+        <Words type="detail" color="secondary">
+          {label}
+        </Words>
+        <Words type="link" figures style={styles.valueText}>
+          {valueText}
+        </Words>
+      </View>
+      <Bar
+        progress={progress ?? 0}
+        indeterminate={progress === undefined && isAnimated}
+        animated={isAnimated}
+        useNativeDriver={NATIVE_DRIVER}
+        width={null}
+        height={8}
+        borderWidth={0}
+        color={colors.accent}
+        unfilledColor={colors.hairline}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 4 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  valueText: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
+import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { IconWell } from '../../components/IconWell';
+import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
+import type { Attendance } from '../../domain/attendance';
+import { pinOf } from '../../domain/geo';
+import { useFormats } from '../../hooks/contexts';
+import { subjectOf } from '../../services/outbox/entries';
+import { periodKey } from '../../services/store/tables';
+import { formatAttendanceState, getAttendanceTone } from './attendanceLabels';
+import { useLocationLabel } from './useLocationLabel';
+
+/** The clock-in and clock-out times and locations of any member's `attendance`. */
+export function ClockEventRows({ attendance }: { attendance: Attendance }): ReactNode {
+  const { t } = useTranslation('attendance');
+  const format = useFormats();
+  const inLocation = useLocationLabel(
+    { lat: attendance.inLat, lng: attendance.inLng },
+    attendance.inAccuracyM,
+  );
+  const outLocation = useLocationLabel(
+    pinOf({ lat: attendance.outLat, lng: attendance.outLng }),
+    attendance.outAccuracyM,
+  );
+  const syncChip = (
+    <SyncChip subject={subjectOf('attendance', periodKey(attendance.userId, attendance.date))} />
+  );
+  return (
+    <View>
+      <Row
+        leading={<IconWell icon={LoginCurve} tone="good" />}
+        title={t('inAt', { time: format.time(attendance.inAt, attendance.timeZone) })}
+        body={inLocation ?? undefined}
+        lines={2}
+        trailing={attendance.state === 'in' && syncChip}
+      />
+      {attendance.state === 'out' && (
+        <>
+          <Divider />
+          <Row
+            leading={<IconWell icon={LogoutCurve} tone={getAttendanceTone(attendance)} />}
+            title={formatAttendanceState(attendance, t, format)}
+            body={attendance.autoClosed ? t('noClockOut') : (outLocation ?? undefined)}
+            lines={2}
+            trailing={syncChip}
+          />
+        </>
+      )}
+    </View>
+  );
+}

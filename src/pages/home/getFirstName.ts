@@ -1,0 +1,1 @@
+export const getFirstName = (name: string): string => name.replace(/\s.*/, '');

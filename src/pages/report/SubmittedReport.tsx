@@ -1,0 +1,51 @@
+import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { DayFigures } from '../../components/DayFigures';
+import { FlagList } from '../../components/FlagList';
+import { IconWell } from '../../components/IconWell';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { SyncChip } from '../../components/SyncChip';
+import { dayOf } from '../../domain/days';
+import type { DailyReport } from '../../domain/reports';
+import { useFormats, useIdentity } from '../../hooks/contexts';
+import { subjectOf } from '../../services/outbox/entries';
+import { periodKey } from '../../services/store/tables';
+import { GuidanceNotes } from '../guidance/GuidanceNotes';
+import { DayVisitList } from './DayVisitList';
+import { ReportTextCard } from './ReportTextCard';
+
+/** A locked report, with the counts that it was submitted with. */
+export function SubmittedReport({ report }: { report: DailyReport }): ReactNode {
+  const { t } = useTranslation(['report', 'common']);
+  const format = useFormats();
+  const { user, zone } = useIdentity();
+  const { id, userId, date, countedAt, flags } = report;
+  return (
+    <Page title={t('common:sections.report')} status={format.day(date, 'long')}>
+      <RowGroup>
+        <Row
+          leading={<IconWell icon={Lock1} tone="good" />}
+          title={t('submitted')}
+          body={t('locked')}
+          trailing={<SyncChip subject={subjectOf('reports', periodKey(userId, date))} />}
+        />
+      </RowGroup>
+      <FlagList flags={flags} />
+      <GuidanceNotes refId={id} />
+      <Section
+        title={t('countedAt', {
+          time: format.time(countedAt),
+          day: format.day(dayOf(countedAt, zone), 'short'),
+        })}
+      >
+        <DayFigures counts={report} />
+      </Section>
+      <ReportTextCard text={report} />
+      {userId === user.id && <DayVisitList date={date} />}
+    </Page>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Reader } from '../store/database';
+import { readNote } from '../store/notes';
+
+export type SetupSteps = Record<'product' | 'customer' | 'clockIn', boolean>;
+
+export interface SetupStatus {
+  /** Until the first pull completes, an empty table does not imply an empty team. */
+  isFirstSyncComplete: boolean;
+  /** Completion of each step; null before the first sync and after setup is complete. */
+  steps: SetupSteps | null;
+}
+
+export async function readSetupStatus(sql: Reader): Promise<SetupStatus> {
+  if (!(await readNote(sql, 'filled'))) return { isFirstSyncComplete: false, steps: null };
+  const hasRows = async (table: string, minRowCount = 1): Promise<boolean> =>
+    (await sql.all(`SELECT 1 FROM ${table} LIMIT ?`, [minRowCount])).length === minRowCount;
+  const steps = {
+    product: await hasRows('products'),
+    customer: await hasRows('customers'),
+    clockIn: await hasRows('attendance'),
+  };
+  // An office-based admin may never clock in, so a second member also completes the setup.
+  const isSetupComplete =
+    steps.product && steps.customer && (steps.clockIn || (await hasRows('members', 2)));
+  return { isFirstSyncComplete: true, steps: isSetupComplete ? null : steps };
+}
