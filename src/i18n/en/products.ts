@@ -1,1 +1,40 @@
-export const products = {} as const;
+export const products = {
+  title: 'Products',
+  search: 'Name or SKU',
+  add: 'Add product',
+  count_one: '{{count}} product',
+  count_other: '{{count, number}} products',
+  inactiveCount: '{{count, number}} inactive',
+  inactive: 'Inactive',
+  empty: {
+    title: 'No products yet',
+    body: 'Add what your team sells, so that reps can take orders.',
+  },
+  noMatch: { title: 'No product matches', body: 'Try fewer letters, or a part of the SKU.' },
+  adminsOnly: {
+    title: 'Only admins keep the product list',
+    body: 'Ask your admin to add a product or change a price.',
+  },
+  missing: {
+    title: 'This product is not here',
+    body: 'It was discarded, or has not reached this device yet.',
+  },
+  form: {
+    new: 'New product',
+    edit: 'Edit product',
+    name: 'Name',
+    sku: 'SKU',
+    optional: 'Optional',
+    skuTaken: '{{name}} already has this SKU.',
+    unit: 'Unit',
+    unitExample: 'Optional, such as case of 24',
+    price: 'Price',
+    priceHint: 'For one unit, in {{currency}}',
+    active: 'Active',
+    activeBody: 'Reps can order it.',
+    inactiveBody: 'Left out of new orders. Past orders keep it.',
+    another: 'Save and add another',
+    saved: '{{name}} saved',
+    refused: 'The server refused this product. {{message}}',
+  },
+} as const;

@@ -1,8 +1,147 @@
+import Barcode from 'iconsax-react-nativejs/dist/esm/Barcode';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Box1 from 'iconsax-react-nativejs/dist/esm/Box1';
+import Money from 'iconsax-react-nativejs/dist/esm/Money';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native-paper';
+import { Banner } from '../../components/Banner';
+import { MainButton, SideButton } from '../../components/buttons';
+import { Card, RowGroup } from '../../components/Card';
+import { EmptyNote } from '../../components/EmptyNote';
+import { FormField } from '../../components/fields/TextField';
 import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { useIdentity } from '../../hooks/contexts';
+import { useLocal } from '../../hooks/useLocal';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { dotted } from '../../i18n/formats';
+import { readProduct, type ProductState } from '../../services/products/reads';
+import type { ProductDetails } from '../../services/products/saveProduct';
+import type { ScreenProps } from '../navigation';
+import { AdminGuard } from './AdminGuard';
+import { useProductForm } from './useProductForm';
 
-export function ProductFormScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('appName')} />;
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactNode {
+  const id = route.params?.productId;
+  return (
+    <AdminGuard>
+      {id ? (
+        <ExistingProductForm key={id} id={id} />
+      ) : (
+        <ProductForm product={null} failedOperation={null} />
+      )}
+    </AdminGuard>
+  );
+}
+
+function ExistingProductForm({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation('products');
+  const productState = useLocal(readProduct, id);
+  if (productState?.product) return <ProductForm {...productState} />;
+  return (
+    <Page title={t('form.edit')}>
+      {productState && <EmptyNote icon={Box} title={t('missing.title')} body={t('missing.body')} />}
+    </Page>
+  );
+}
+
+function ProductForm({ product, failedOperation }: ProductState): ReactNode {
+  const { t } = useTranslation(['products', 'common']);
+  const { currency } = useIdentity().team;
+  const sync = useSyncSummary();
+  const { form, save } = useProductForm(product);
+  const { control } = form;
+  const active = useController({ control, name: 'active' }).field;
+  const getNextFieldProps = (nextField: keyof ProductDetails) =>
+    ({
+      control,
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextField),
+    }) as const;
+  const saveAndClose = (): void => void save.run('close');
+
+  return (
+    <Page
+      title={t(product ? 'form.edit' : 'form.new')}
+      status={dotted(t('title'), sync.text)}
+      dock={
+        <>
+          {!product && (
+            <SideButton fill label={t('form.another')} onPress={() => save.run('addAnother')} />
+          )}
+          <MainButton
+            fill
+            label={t('common:save')}
+            icon={TickCircle}
+            busy={save.busy}
+            onPress={saveAndClose}
+          />
+        </>
+      }
+    >
+      {failedOperation && (
+        <Banner
+          tone="error"
+          message={t('form.refused', { message: failedOperation.error?.message ?? '' })}
+        />
+      )}
+      <Card>
+        <FormField
+          name="name"
+          label={t('form.name')}
+          icon={Box}
+          autoFocus={!product}
+          autoComplete="off"
+          {...getNextFieldProps('sku')}
+        />
+        <FormField
+          name="sku"
+          label={t('form.sku')}
+          icon={Barcode}
+          placeholder={t('form.optional')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          {...getNextFieldProps('unit')}
+        />
+        <FormField
+          name="unit"
+          label={t('form.unit')}
+          icon={Box1}
+          placeholder={t('form.unitExample')}
+          autoCapitalize="none"
+          {...getNextFieldProps('unitPrice')}
+        />
+        <FormField
+          control={control}
+          name="unitPrice"
+          label={t('form.price')}
+          icon={Money}
+          hint={t('form.priceHint', { currency })}
+          inputMode="decimal"
+          autoComplete="off"
+          selectTextOnFocus
+          enterKeyHint="done"
+          onSubmitEditing={saveAndClose}
+        />
+      </Card>
+      <RowGroup>
+        <Row
+          title={t('form.active')}
+          body={t(active.value ? 'form.activeBody' : 'form.inactiveBody')}
+          trailing={
+            <Switch
+              aria-label={t('form.active')}
+              value={active.value}
+              onValueChange={active.onChange}
+            />
+          }
+        />
+      </RowGroup>
+    </Page>
+  );
 }

@@ -1,8 +1,69 @@
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { RowSlice } from '../../components/Card';
+import { EmptyNote } from '../../components/EmptyNote';
+import { SearchField } from '../../components/fields/SearchField';
+import { Page, PageList } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { useScreens } from '../navigation';
+import { AdminGuard } from './AdminGuard';
+import { ProductRow } from './ProductRow';
+import { useProductList } from './useProductList';
 
 export function ProductListScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('appName')} />;
+  return (
+    <AdminGuard>
+      <ProductList />
+    </AdminGuard>
+  );
+}
+
+function ProductList(): ReactNode {
+  const { t } = useTranslation('products');
+  const screens = useScreens();
+  const { catalogue, status, search, setSearch, loadMore } = useProductList();
+  const addAction = { icon: Add, label: t('add'), onPress: () => screens.navigate('ProductForm') };
+
+  if (!catalogue?.totalCount) {
+    return (
+      <Page title={t('title')} status={status}>
+        {catalogue && (
+          <EmptyNote
+            icon={Box}
+            title={t('empty.title')}
+            body={t('empty.body')}
+            action={addAction}
+          />
+        )}
+      </Page>
+    );
+  }
+  const { products } = catalogue;
+  return (
+    <Page
+      list
+      title={t('title')}
+      status={status}
+      actions={<RoundButton look="accent" {...addAction} />}
+      pinned={<SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />}
+    >
+      <PageList
+        data={products}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <RowSlice first={index === 0} last={index === products.length - 1}>
+            <ProductRow product={item} />
+          </RowSlice>
+        )}
+        initialNumToRender={14}
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyNote icon={SearchNormal1} title={t('noMatch.title')} body={t('noMatch.body')} />
+        }
+      />
+    </Page>
+  );
 }
