@@ -1,6 +1,17 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Backend } from '../api/backend';
+import { BackendError } from '../api/backendError';
+import type { PasswordChange } from '../domain/accounts';
+import type { Membership } from '../domain/teams';
 import type { Device } from '../services/platform';
-import { forgetSession, loadSession, saveSession, type Session } from '../services/session';
+import {
+  forgetSession,
+  loadSession,
+  replacePassword,
+  saveSession,
+  type Session,
+} from '../services/session';
+import { openBook } from '../services/shelf';
 import { sessionBegan, sessionEnded } from './sessionSlice';
 
 type SessionThunk = ThunkAction<
@@ -35,10 +46,15 @@ const endSession =
     await tracker.stop();
   };
 
-/** Follows a 401, unless `token` has been replaced meanwhile. */
+/** In-flight password changes, keyed by the token that each one revokes. */
+const pendingRenewals = new Map<string, Promise<unknown>>();
+
+/** Ends the session after a 401, unless `token` has already been replaced. */
 export const expireSession =
   (token: string): SessionThunk =>
   async (dispatch, getState) => {
+    // A sync can receive its 401 before the response of the password change that revoked `token`.
+    await pendingRenewals.get(token)?.catch(() => undefined);
     if (getState().session.current?.token === token) await dispatch(endSession(true));
   };
 
@@ -53,3 +69,48 @@ export const signOut =
         .signOut()
         .catch(() => undefined);
   };
+
+/** Runs `sendRequest` and stores the membership that it returns. A null result changes nothing. */
+export const updateMembership =
+  (sendRequest: (backend: Backend, session: Session) => Promise<Membership | null>): SessionThunk =>
+  async (dispatch, getState, device) => {
+    const session = getState().session.current;
+    if (!session) return;
+    try {
+      const membership = await sendRequest(device.connect(session), session);
+      // A late response must not restore a session that has ended.
+      const isCurrent = (): boolean => getState().session.current?.token === session.token;
+      if (!membership || !isCurrent()) return;
+      const updated = { ...session, ...membership };
+      await (await openBook(device, updated))?.remember(membership);
+      if (isCurrent()) await dispatch(beginSession(updated));
+    } catch (error) {
+      if (isUnauthorized(error)) await dispatch(expireSession(session.token));
+      throw error;
+    }
+  };
+
+/** Changes the password, which revokes all tokens of the account, and stores the new token. */
+export const changePassword =
+  (change: PasswordChange): SessionThunk =>
+  async (dispatch, getState, { connect }) => {
+    const session = getState().session.current;
+    if (!session) return;
+    const renewal = replacePassword(connect, session, change).then(async (renewed) => {
+      if (getState().session.current?.token === session.token)
+        await dispatch(beginSession(renewed));
+    });
+    pendingRenewals.set(session.token, renewal);
+    try {
+      await renewal;
+    } catch (error) {
+      if (isUnauthorized(error)) await dispatch(expireSession(session.token));
+      throw error;
+    } finally {
+      pendingRenewals.delete(session.token);
+    }
+  };
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof BackendError && error.failure === 'signed_out';
+}

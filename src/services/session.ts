@@ -1,4 +1,6 @@
-import type { SignedIn } from '../domain/accounts';
+import type { Connect } from '../api/backend';
+import { BackendError } from '../api/backendError';
+import type { PasswordChange, SignedIn } from '../domain/accounts';
 import type { Vault } from './platform';
 
 /** Who is signed in, and where. `user` and `team` are as of signing in; the book has them as they are now. */
@@ -35,4 +37,23 @@ export async function saveSession(vault: Vault, session: Session): Promise<void>
 /** Forgets the token. The user's book stays, unsent work included, for when they return. */
 export function forgetSession(vault: Vault): Promise<void> {
   return vault.remove(SESSION);
+}
+
+/** Changes the password and returns the session that replaces `session`. */
+export async function replacePassword(
+  connect: Connect,
+  session: Session,
+  change: PasswordChange,
+): Promise<Session> {
+  const { serverUrl, user } = session;
+  try {
+    return { ...(await connect(session).changePassword(change)), serverUrl };
+  } catch (error) {
+    if (!(error instanceof BackendError) || error.body) throw error;
+    // If only the response was lost, the old token is revoked and the new password is valid.
+    const signedIn = await connect({ serverUrl })
+      .signIn({ email: user.email, password: change.password })
+      .catch(() => Promise.reject(error));
+    return { ...signedIn, serverUrl };
+  }
 }

@@ -1,47 +1,85 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
-import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton } from '../../components/buttons';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { LinkButton, MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
-import { FormField } from '../../components/fields/TextField';
-import { Page } from '../../components/Page';
 import { signInSchema } from '../../domain/accounts';
-import { usePlatform } from '../../hooks/contexts';
-import { useAction } from '../../hooks/useAction';
-import { beginSession } from '../../redux/sessionThunks';
-import { useStoreDispatch } from '../../redux/storeHooks';
+import type { Instant } from '../../domain/days';
+import { formatServerUrl } from '../../domain/serverAddress';
+import { useNow } from '../../hooks/useNow';
+import { useStoreState } from '../../redux/storeHooks';
+import { EmailField, PasswordField } from './accountFields';
+import { useAuth } from './authContext';
+import type { GuestProps } from './navigation';
+import { RequestErrorBanner } from './RequestErrorBanner';
+import { LinkPrompt, GuestPage } from './GuestPage';
+import { ServerSheet } from './ServerAddressForm';
+import { useRequestForm } from './useRequestForm';
 
-export function SignInScreen(): ReactNode {
+/** Uses the device time zone, because no member is signed in. */
+function getDayPeriod(now: Instant): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(now).getHours();
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function SignInScreen({ navigation }: GuestProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');
-  const { connect, defaultServerUrl: serverUrl } = usePlatform();
-  const dispatch = useStoreDispatch();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+  const { server, serverUrl, email, setEmail, startSession } = useAuth();
+  const isSessionExpired = useStoreState(({ session }) => session.expired);
+  const now = useNow();
+  const [isServerSheetOpen, setServerSheetOpen] = useState(false);
+  const form = useRequestForm({
+    schema: signInSchema,
+    defaultValues: { email, password: '' },
+    send: (details) => server.signIn(details).then(startSession),
   });
-  const signIn = useAction(() =>
-    handleSubmit(async (details) => {
-      const signedIn = await connect({ serverUrl }).signIn(details);
-      await dispatch(beginSession({ ...signedIn, serverUrl }));
-    })(),
-  );
+
   return (
-    <Page title={t('signIn.action')} status={t('signIn.lead')} leading={null}>
-      <Card headline>
-        <FormField control={control} name="email" label={t('email')} icon={Sms} />
-        <FormField
-          control={control}
-          name="password"
-          label={t('password')}
-          icon={Lock}
-          secureTextEntry
-          onSubmitEditing={signIn.run}
+    <GuestPage
+      title={t(`greeting.${getDayPeriod(now)}`)}
+      subtitle={t('signIn.subtitle')}
+      footer={
+        <LinkPrompt
+          text={`${formatServerUrl(serverUrl)} ·`}
+          label={t('server.change')}
+          onPress={() => setServerSheetOpen(true)}
         />
-        <MainButton label={t('signIn.action')} busy={signIn.busy} onPress={signIn.run} />
+      }
+    >
+      {isSessionExpired && <Banner tone="warning" message={t('signIn.expired')} />}
+      <Card headline>
+        <RequestErrorBanner request={form} />
+        <EmailField
+          control={form.control}
+          name="email"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
+        <View style={styles.forgotPasswordLink}>
+          <LinkButton
+            label={t('signIn.forgot')}
+            onPress={() => {
+              setEmail(form.getValues('email'));
+              navigation.navigate('ForgotPassword');
+            }}
+          />
+        </View>
+        <MainButton label={t('signIn.action')} busy={form.busy} onPress={form.submit} />
       </Card>
-    </Page>
+      <LinkPrompt
+        text={t('signIn.newHere')}
+        label={t('signIn.signUp')}
+        onPress={() => navigation.navigate('SignUp')}
+      />
+      {isServerSheetOpen && <ServerSheet onClose={() => setServerSheetOpen(false)} />}
+    </GuestPage>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPasswordLink: { alignSelf: 'flex-end', marginVertical: -11, paddingRight: 2 },
+});

@@ -1,8 +1,139 @@
-import type { ReactNode } from 'react';
+import Constants from 'expo-constants';
+import Box from 'iconsax-react-nativejs/dist/esm/Box';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SideButton } from '../../components/buttons';
+import { RowGroup } from '../../components/Card';
 import { Page } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { Words } from '../../components/Words';
+import { formatServerUrl } from '../../domain/serverAddress';
+import { useIdentity } from '../../hooks/contexts';
+import { useLocal } from '../../hooks/useLocal';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { dotted } from '../../i18n/formats';
+import { useStoreState } from '../../redux/storeHooks';
+import { readTeamSummary, type TeamSummary } from '../../services/membership';
+import { InviteForm } from '../auth/InviteForm';
+import { useScreens } from '../navigation';
+import { NameForm, PasswordForm } from './accountForms';
+import { ProfileCard } from './ProfileCard';
+import { ValueRow, SettingRow } from './rows';
+import { useSignOut } from './useSignOut';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('sections.settings')} />;
+  const { t } = useTranslation(['settings', 'common']);
+  const { user, team } = useIdentity();
+  const summary = useLocal(readTeamSummary, user.managerId);
+  const sync = useSyncSummary();
+  const signOut = useSignOut();
+  return (
+    <Page title={t('common:sections.settings')} status={dotted(team.name, sync.text)}>
+      {summary && (
+        <>
+          <ProfileCard summary={summary} />
+          <AccountGroup />
+          <TeamGroup summary={summary} />
+          <DeviceGroup />
+          <SideButton destructive icon={Logout} label={t('signOut.action')} onPress={signOut.run} />
+        </>
+      )}
+    </Page>
+  );
+}
+
+function AccountGroup(): ReactNode {
+  const { t } = useTranslation('settings');
+  const [openForm, setOpenForm] = useState<'name' | 'password' | null>(null);
+  const closeForm = (): void => setOpenForm(null);
+  return (
+    <Section title={t('account.title')}>
+      <RowGroup>
+        <SettingRow icon={Edit2} title={t('account.name')} onPress={() => setOpenForm('name')} />
+        <SettingRow
+          icon={Lock}
+          title={t('account.password')}
+          onPress={() => setOpenForm('password')}
+        />
+      </RowGroup>
+      {openForm && (
+        <Sheet title={t(`account.${openForm}`)} onClose={closeForm}>
+          {openForm === 'name' ? (
+            <NameForm onDone={closeForm} />
+          ) : (
+            <PasswordForm onDone={closeForm} />
+          )}
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+function TeamGroup({ summary }: { summary: TeamSummary }): ReactNode {
+  const { t } = useTranslation('settings');
+  const { user, team, zone } = useIdentity();
+  const screens = useScreens();
+  const [isInviteSheetOpen, setInviteSheetOpen] = useState(false);
+  return (
+    <Section title={t('team.title')}>
+      <RowGroup>
+        {user.role === 'admin' && (
+          <SettingRow
+            icon={Box}
+            aria-label={t('team.products')}
+            title={t('team.products')}
+            body={t('team.productsBody')}
+            onPress={() => screens.navigate('Products')}
+          />
+        )}
+        {summary.isEmpty && (
+          <SettingRow
+            icon={Ticket}
+            aria-label={t('team.join')}
+            title={t('team.join')}
+            body={t('team.joinBody')}
+            onPress={() => setInviteSheetOpen(true)}
+          />
+        )}
+        <ValueRow label={t('team.name')} value={team.name} />
+        <ValueRow label={t('team.manager')} value={summary.managerName ?? t('team.noManager')} />
+        <ValueRow label={t('team.zone')} value={zone.replaceAll('_', ' ')} />
+        <ValueRow label={t('team.currency')} value={team.currency} />
+      </RowGroup>
+      {isInviteSheetOpen && (
+        <Sheet title={t('team.join')} onClose={() => setInviteSheetOpen(false)}>
+          <Words color="secondary">{t('team.joinDescription', { team: team.name })}</Words>
+          <InviteForm />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+function DeviceGroup(): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const screens = useScreens();
+  const sync = useSyncSummary();
+  const serverUrl = useStoreState(({ session }) => session.current?.serverUrl ?? '');
+  return (
+    <Section title={t('app.title')}>
+      <RowGroup>
+        <SettingRow
+          icon={Refresh2}
+          tone={sync.failed > 0 ? 'error' : 'accent'}
+          title={t('common:sections.sync')}
+          body={sync.text}
+          onPress={() => screens.navigate('Sync')}
+        />
+        <ValueRow label={t('app.server')} value={formatServerUrl(serverUrl)} />
+        <ValueRow label={t('app.version')} value={Constants.expoConfig?.version ?? ''} />
+      </RowGroup>
+    </Section>
+  );
 }

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LinkButton } from '../../components/buttons';
+import { Ground } from '../../components/Ground';
+import { Mark } from '../../components/Mark';
+import { BackButton } from '../../components/PageHeader';
+import { Rise } from '../../components/Rise';
+import { Words } from '../../components/Words';
+import { sizes, space } from '../../theme/tokens';
+
+interface GuestPageProps {
+  title: string;
+  subtitle: string;
+  /** If set, a back button replaces the logo and the app name. */
+  onBack?: () => void;
+  /** Rendered at the bottom of the screen. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Layout of the account screens: one narrow, scrollable column that avoids the keyboard. */
+export function GuestPage({
+  title,
+  subtitle,
+  onBack,
+  footer,
+  children,
+}: GuestPageProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Ground>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, { paddingBottom: Math.max(insets.bottom, 8) }]}
+        >
+          <Rise style={styles.column}>
+            {onBack ? <BackButton onPress={onBack} /> : <Brand />}
+            <View style={styles.heading}>
+              <Words role="heading" type="greeting">
+                {title}
+              </Words>
+              <Words color="secondary">{subtitle}</Words>
+            </View>
+            <View style={styles.content}>{children}</View>
+            {footer}
+          </Rise>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}
+
+/** Logo and app name, between spacers that collapse on short screens. */
+function Brand(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.topSpacer} />
+      <View style={styles.brand}>
+        <Mark size={76} />
+        <Words type="brand" color="heading" maxFontSizeMultiplier={1}>
+          {t('appName')}
+        </Words>
+      </View>
+      <View style={styles.bottomSpacer} />
+    </>
+  );
+}
+
+/** One line of secondary `text` followed by a link. */
+export function LinkPrompt({
+  text,
+  ...link
+}: {
+  text: string;
+  label: string;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <View style={styles.prompt}>
+      <Words type="detail" color="secondary" numberOfLines={1} style={styles.promptText}>
+        {text}
+      </Words>
+      <LinkButton {...link} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.sections },
+  column: { flexGrow: 1, width: '100%', maxWidth: sizes.form, alignSelf: 'center' },
+  topSpacer: { flexGrow: 1, maxHeight: 82 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  bottomSpacer: { flexGrow: 1, maxHeight: 22 },
+  heading: { gap: 4, paddingTop: 22, paddingBottom: space.sections },
+  content: { flexGrow: 1, gap: space.cards },
+  prompt: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+  promptText: { flexShrink: 1 },
+});

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { BackendError } from '../../api/backendError';
+import type { ProblemCode } from '../../domain/problems';
+import { useAction } from '../../hooks/useAction';
+
+export interface RequestState {
+  submit(): void;
+  busy: boolean;
+  /** Error of the last request; null if it succeeded or was assigned to a field. */
+  requestError: { message: string; isRetryable: boolean } | null;
+}
+
+export type RequestForm<Values extends FieldValues> = RequestState &
+  UseFormReturn<Values, unknown, Values>;
+
+interface RequestFormOptions<Values extends FieldValues> {
+  schema: z.ZodType<Values, Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  send(values: Values): Promise<unknown>;
+  /** Maps a server error code to the field that shows its message. */
+  fieldByErrorCode?: Partial<Record<ProblemCode, NoInfer<FieldPath<Values>>>>;
+  /** Overrides the default message for an unreachable server. */
+  unreachableMessage?: string;
+}
+
+/** A form that submits its validated values with `send`, and keeps them if the request fails. */
+export function useRequestForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  send,
+  fieldByErrorCode,
+  unreachableMessage,
+}: RequestFormOptions<Values>): RequestForm<Values> {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [requestError, setRequestError] = useState<RequestState['requestError']>(null);
+
+  const { run, busy } = useAction(
+    () => {
+      setRequestError(null);
+      return form.handleSubmit((values) => send(values))();
+    },
+    (message, error) => {
+      const backendError = error instanceof BackendError ? error : undefined;
+      const errorCode = backendError?.body?.code as ProblemCode | undefined;
+      const fieldName = errorCode && fieldByErrorCode?.[errorCode];
+      if (fieldName) return form.setError(fieldName, { message }, { shouldFocus: true });
+      const isUnreachable = backendError?.failure === 'unreachable';
+      setRequestError({
+        message: isUnreachable && unreachableMessage ? unreachableMessage : message,
+        isRetryable: !backendError?.isFinal,
+      });
+    },
+  );
+  return { ...form, submit: () => void run(), busy, requestError };
+}
