@@ -1,5 +1,5 @@
 import { Camera } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { PictureSource } from '../../services/platform';
@@ -17,6 +17,11 @@ async function encode(image: ImageRef, compress: number): Promise<Uint8Array> {
   const jpeg = await file.bytes();
   file.delete();
   return jpeg;
+}
+
+/** The camera and the picker each leave a full-size copy of several megabytes in the cache directory. */
+function deleteCachedCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
 
 export const pictures: PictureSource = {
@@ -40,18 +45,21 @@ export const pictures: PictureSource = {
   },
 
   async toPhoto(uri) {
-    // Loading turns the picture upright, so its true size is known only once it is rendered.
+    // The EXIF orientation is applied on load, so the upright size is known only after a render.
     const context = ImageManipulator.manipulate(uri);
-    let upright: ImageRef | undefined;
-    let resized: ImageRef | undefined;
+    const renderedImages: ImageRef[] = [];
     try {
-      upright = await context.renderAsync();
-      const photo = await context.resize(photoSize(upright)).renderAsync();
-      resized = photo;
-      return await compactJpeg((quality) => encode(photo, quality));
+      const uprightImage = await context.renderAsync();
+      renderedImages.push(uprightImage);
+      const resizedImage = await context.resize(photoSize(uprightImage)).renderAsync();
+      renderedImages.push(resizedImage);
+      const jpeg = await compactJpeg((quality) => encode(resizedImage, quality));
+      deleteCachedCopy(uri);
+      return jpeg;
     } finally {
-      // A camera's bitmap is some 50 MB, too much to leave to the garbage collector.
-      for (const held of [context, upright, resized]) held?.release();
+      // A 12-megapixel bitmap takes about 50 MB, so it is released before garbage collection.
+      context.release();
+      for (const image of renderedImages) image.release();
     }
   },
 };
