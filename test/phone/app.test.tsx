@@ -1,0 +1,41 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { phone } from './support/fakePhone';
+import { createBackend, createClockedInRep } from './support/fixtures';
+import { setAppState } from './support/native/appState';
+import { renderApp } from './support/renderApp';
+
+const waitForTracking = () => waitFor(() => expect(phone.locationTask?.isRunning).toBe(true));
+
+test('the entry module defines the background task before any screen is mounted', () => {
+  jest.requireActual('../../index');
+  expect([...phone.process.tasksByName.keys()]).toEqual(['roundbook.trail']);
+});
+
+test('a fresh install reaches Sign in without a permission prompt', async () => {
+  await renderApp(createBackend());
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(Object.values(phone.permissions).filter(({ promptCount }) => promptCount > 0)).toEqual([]);
+});
+
+test('a signed-in member reaches Home after an offline restart', async () => {
+  const { backend, session } = await createClockedInRep();
+  await renderApp(backend, session);
+  await screen.findByRole('tab', { name: /Home/ });
+
+  phone.connectivity = 'offline';
+  await renderApp(backend);
+  expect(await screen.findByRole('tab', { name: /Home/, selected: true })).toBeTruthy();
+});
+
+test('tracking that the system stopped restarts when the app enters the foreground', async () => {
+  phone.permissions.location.isGranted = true;
+  const { backend, session } = await createClockedInRep();
+  await renderApp(backend, session);
+  await waitForTracking();
+
+  await act(async () => setAppState('background'));
+  phone.locationTask!.isRunning = false;
+  await act(async () => setAppState('active'));
+  await waitForTracking();
+});

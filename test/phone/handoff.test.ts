@@ -1,0 +1,22 @@
+import { expect, jest, test } from '@jest/globals';
+import { Linking, Share } from 'react-native';
+import { handoff } from '../../src/infrastructure/phone/handoff';
+
+test('shareText passes the text to the system share sheet', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await handoff.shareText('Total 45.50');
+  expect(shareSpy).toHaveBeenCalledWith({ message: 'Total 45.50' });
+});
+
+test.each([
+  ['shared', Share.sharedAction],
+  ['cancelled', Share.dismissedAction],
+])('shareText returns %s for %s', async (expectedResult, action) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action });
+  expect(await handoff.shareText('Total 45.50')).toBe(expectedResult);
+});
+
+test('call opens a tel: URL without spaces and dashes', async () => {
+  await handoff.call('+62 812-5550 0142');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+6281255500142');
+});

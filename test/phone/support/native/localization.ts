@@ -1,0 +1,2 @@
+export const getLocales = () => [{ languageTag: 'en-US', currencyCode: 'USD' }];
+export const getCalendars = () => [{ timeZone: 'Asia/Jakarta' }];

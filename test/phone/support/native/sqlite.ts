@@ -1,0 +1,21 @@
+import Database from 'better-sqlite3';
+import { sqlConnection } from '../../../support/nodeDevice';
+import { createPendingPromise, phone } from '../fakePhone';
+
+export async function openDatabaseAsync(name: string) {
+  const { databasesByName, process } = phone;
+  if (!databasesByName.has(name)) databasesByName.set(name, new Database(':memory:'));
+  const { exec, run, all } = sqlConnection(databasesByName.get(name));
+
+  /** After the process is killed, calls to `method` neither execute nor settle. */
+  function bindToProcess<Args extends unknown[]>(method: (...args: Args) => Promise<unknown>) {
+    return (...args: Args) =>
+      phone.process === process ? method(...args) : createPendingPromise();
+  }
+
+  return {
+    execAsync: bindToProcess(exec),
+    runAsync: bindToProcess(run),
+    getAllAsync: bindToProcess(all),
+  };
+}
