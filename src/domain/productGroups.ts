@@ -2,49 +2,50 @@
 import type { Product } from './catalogue';
 import { NO_MONEY, type Money } from './money';
 import { foldText } from './text';
-import type { DraftCount } from './visitDraft';
+import type { DraftProductLine } from './visitDraft';
 
-/** `search` is its name and SKU, folded. */
-export type ListedProduct = Omit<Product, 'teamId'> & { search: string };
+/** `search` is the product's name and SKU, normalised by `foldText`. */
+export type SearchableProduct = Omit<Product, 'teamId'> & { search: string };
 
-/** Every product by id, in the order of their names. */
-export type Catalogue = ReadonlyMap<string, ListedProduct>;
+/** All products keyed by id, sorted by name. */
+export type Catalogue = ReadonlyMap<string, SearchableProduct>;
 
-/** What the visit holds, what the shop is known to carry, and everything else on sale. */
-export type ProductGroup = 'held' | 'familiar' | 'rest';
+/** `selected`: has a line in the draft. `previous`: in the shop's history. `other`: the remainder. */
+export type ProductGroup = 'selected' | 'previous' | 'other';
 
-/** A product, and whether it opens or closes its group's card. */
+/** `first` and `last` give the row's position within its group. */
 export interface ProductRow {
-  product: ListedProduct;
+  product: SearchableProduct;
   first: boolean;
   last: boolean;
 }
 
 export type ProductEntry = { key: ProductGroup } | { key: string; row: ProductRow };
 
-/** A line stays in reach even if its product has left this phone. */
-function standIn(line: DraftCount & { listPrice?: Money }): ListedProduct {
+/** Keeps `line` editable when its product is missing from the local catalogue. */
+function createProductFromLine(line: DraftProductLine & { listPrice?: Money }): SearchableProduct {
   const { productId: id, productName: name, listPrice: unitPrice = NO_MONEY } = line;
   return { id, name, sku: '', unit: '', unitPrice, active: false, search: foldText(name) };
 }
 
-/** Each product once, under its group's heading, narrowed to those that have every one of `words`. */
+/** Returns group headings and product rows, without duplicates, filtered by all `searchTerms`. */
 export function groupProducts(
   catalogue: Catalogue,
-  held: readonly DraftCount[],
-  familiarIds: readonly string[],
-  words: readonly string[],
+  selectedLines: readonly DraftProductLine[],
+  previousProductIds: readonly string[],
+  searchTerms: readonly string[],
 ): ProductEntry[] {
-  const placed = new Set<string>();
-  const group = (
+  const groupedIds = new Set<string>();
+  const buildGroup = (
     key: ProductGroup,
-    candidates: Iterable<ListedProduct | undefined>,
+    candidates: Iterable<SearchableProduct | undefined>,
   ): ProductEntry[] => {
-    const products: ListedProduct[] = [];
+    const products: SearchableProduct[] = [];
     for (const product of candidates) {
-      if (!product || placed.has(product.id) || !(product.active || key === 'held')) continue;
-      placed.add(product.id);
-      if (words.every((word) => product.search.includes(word))) products.push(product);
+      if (!product || groupedIds.has(product.id) || !(product.active || key === 'selected'))
+        continue;
+      groupedIds.add(product.id);
+      if (searchTerms.every((word) => product.search.includes(word))) products.push(product);
     }
     const rows = products.map((product, index) => ({
       key: product.id,
@@ -54,14 +55,14 @@ export function groupProducts(
   };
 
   return [
-    ...group(
-      'held',
-      held.map((line) => catalogue.get(line.productId) ?? standIn(line)),
+    ...buildGroup(
+      'selected',
+      selectedLines.map((line) => catalogue.get(line.productId) ?? createProductFromLine(line)),
     ),
-    ...group(
-      'familiar',
-      familiarIds.map((id) => catalogue.get(id)),
+    ...buildGroup(
+      'previous',
+      previousProductIds.map((id) => catalogue.get(id)),
     ),
-    ...group('rest', catalogue.values()),
+    ...buildGroup('other', catalogue.values()),
   ];
 }

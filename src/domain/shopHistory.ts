@@ -1,32 +1,39 @@
-import { readOrderLine, withoutSkippedSteps } from './visitChecks';
+import { parseOrderLine, clearSkippedSteps } from './visitValidation';
 import type { VisitDraft } from './visitDraft';
 import type { OrderLine, Visit } from './visits';
 
-/** What earlier visits say about one shop, by product id, the most recent first. */
+/** Quantities from a shop's earlier visits. Maps are keyed by product id, most recent first. */
 export interface ShopHistory {
   lastOrder: readonly OrderLine[];
-  lastOrdered: ReadonlyMap<string, number>;
-  lastCounted: ReadonlyMap<string, number>;
+  lastOrderQuantities: ReadonlyMap<string, number>;
+  lastStockCounts: ReadonlyMap<string, number>;
 }
 
-function firstOfEach(lines: readonly { productId: string; qty: number }[]): Map<string, number> {
-  const found = new Map<string, number>();
-  for (const { productId, qty } of lines) if (!found.has(productId)) found.set(productId, qty);
-  return found;
+function indexLatestQuantities(
+  lines: readonly { productId: string; qty: number }[],
+): Map<string, number> {
+  const quantities = new Map<string, number>();
+  for (const { productId, qty } of lines)
+    if (!quantities.has(productId)) quantities.set(productId, qty);
+  return quantities;
 }
 
-export function shopHistory(
-  newestFirst: readonly Pick<Visit, 'orderLines' | 'stockLines'>[],
+export function buildShopHistory(
+  visitsNewestFirst: readonly Pick<Visit, 'orderLines' | 'stockLines'>[],
 ): ShopHistory {
   return {
-    lastOrder: newestFirst.find(({ orderLines }) => orderLines.length > 0)?.orderLines ?? [],
-    lastOrdered: firstOfEach(newestFirst.flatMap(({ orderLines }) => orderLines)),
-    lastCounted: firstOfEach(newestFirst.flatMap(({ stockLines }) => stockLines)),
+    lastOrder: visitsNewestFirst.find(({ orderLines }) => orderLines.length > 0)?.orderLines ?? [],
+    lastOrderQuantities: indexLatestQuantities(
+      visitsNewestFirst.flatMap(({ orderLines }) => orderLines),
+    ),
+    lastStockCounts: indexLatestQuantities(
+      visitsNewestFirst.flatMap(({ stockLines }) => stockLines),
+    ),
   };
 }
 
-/** One digit too many. */
-const UNUSUAL_FACTOR = 10;
+/** A ratio of 10 or more suggests that an extra digit was typed. */
+const UNUSUAL_QUANTITY_FACTOR = 10;
 
 interface UnusualQuantity {
   productId: string;
@@ -35,16 +42,19 @@ interface UnusualQuantity {
   lastQty: number;
 }
 
-/** The lines to ask about before checking out. Each quantity is asked about once. */
-export function unusualQuantities(
+/** Returns the order lines that need confirmation, except those in `draft.promptedQuantities`. */
+export function findUnusualQuantities(
   draft: VisitDraft,
-  { lastOrdered }: ShopHistory,
+  { lastOrderQuantities }: ShopHistory,
 ): UnusualQuantity[] {
-  return withoutSkippedSteps(draft).orderLines.flatMap((line) => {
+  return clearSkippedSteps(draft).orderLines.flatMap((line) => {
     const { productId, productName } = line;
-    const { qty = 0 } = readOrderLine(line);
-    const lastQty = lastOrdered.get(productId);
-    const unusual = lastQty && qty >= lastQty * UNUSUAL_FACTOR && qty !== draft.queried[productId];
-    return unusual ? { productId, productName, qty, lastQty } : [];
+    const { qty = 0 } = parseOrderLine(line);
+    const lastQty = lastOrderQuantities.get(productId);
+    const isUnusual =
+      lastQty &&
+      qty >= lastQty * UNUSUAL_QUANTITY_FACTOR &&
+      qty !== draft.promptedQuantities[productId];
+    return isUnusual ? { productId, productName, qty, lastQty } : [];
   });
 }

@@ -1,5 +1,5 @@
-// A visit while it is being written. Figures are kept as they were typed, so that half a number
-// survives a restart; `visitChecks.ts` reads them.
+// The editable state of a visit. Numbers are stored as raw input text, so that partial input
+// survives a restart; `visitValidation.ts` parses them.
 import { dayOf, type Day, type Instant } from './days';
 import { metresBetween, type Point } from './geo';
 import { LIMITS } from './limits';
@@ -16,20 +16,20 @@ export const VISIT_STEPS = [
 ] as const;
 export type VisitStep = (typeof VISIT_STEPS)[number];
 
-/** A closed shop and a phone order have no shelf to see. */
-export const STEPS_OF: Record<Outcome, readonly VisitStep[]> = {
+/** `shop_closed` and `phone_order` skip the steps that need access to the shop. */
+export const STEPS_BY_OUTCOME: Record<Outcome, readonly VisitStep[]> = {
   visited: VISIT_STEPS,
   shop_closed: ['checkIn', 'summary'],
   phone_order: ['checkIn', 'order', 'summary'],
 };
 
-export interface DraftCount {
+export interface DraftProductLine {
   productId: string;
   productName: string;
   qty: string;
 }
 
-export interface DraftOrderLine extends DraftCount {
+export interface DraftOrderLine extends DraftProductLine {
   listPrice: Money;
   unitPrice: string;
 }
@@ -41,39 +41,40 @@ export interface DraftExpense {
   note: string;
 }
 
-type Retyped = 'status' | 'deleted' | 'userId' | 'orderLines' | 'expenseLines' | 'stockLines';
+type OverriddenField =
+  'status' | 'deleted' | 'userId' | 'orderLines' | 'expenseLines' | 'stockLines';
 
-export interface VisitDraft extends Required<Omit<VisitInput, Retyped>> {
+export interface VisitDraft extends Required<Omit<VisitInput, OverriddenField>> {
   /** Set only while a visit that the server refused is being corrected. */
   checkOutAt: Instant | null;
   orderLines: DraftOrderLine[];
   expenseLines: DraftExpense[];
-  stockLines: DraftCount[];
+  stockLines: DraftProductLine[];
   step: VisitStep;
-  /** Still true after a restart if the app was closed in the middle of the visit. */
-  onScreen: boolean;
-  /** The unusual quantities that the rep has been asked about, by product id. */
-  queried: Record<string, number>;
+  /** True at startup if the process ended while the visit screen was mounted. */
+  isScreenOpen: boolean;
+  /** Unusual quantities for which the confirmation was already shown, keyed by product id. */
+  promptedQuantities: Record<string, number>;
 }
 
-export type DraftChange = (draft: VisitDraft) => VisitDraft;
+export type DraftUpdater = (draft: VisitDraft) => VisitDraft;
 
-/** A visit as this app writes it, which always carries the names and the pin that the rep saw. */
-export interface WrittenVisit extends Required<Omit<VisitInput, Retyped>> {
+/** The visit record sent to the server, including the names and the pin known at check-in. */
+export interface VisitPayload extends Required<Omit<VisitInput, OverriddenField>> {
   status: VisitInput['status'];
   orderLines: (Omit<DraftOrderLine, 'qty'> & { qty: number })[];
   expenseLines: DraftExpense[];
-  stockLines: (Omit<DraftCount, 'qty'> & { qty: number })[];
+  stockLines: (Omit<DraftProductLine, 'qty'> & { qty: number })[];
 }
 
-export function draftOf({ status: _status, ...visit }: WrittenVisit): VisitDraft {
+export function createDraft({ status: _status, ...visit }: VisitPayload): VisitDraft {
   return {
     ...visit,
     orderLines: visit.orderLines.map((line) => ({ ...line, qty: String(line.qty) })),
     stockLines: visit.stockLines.map((line) => ({ ...line, qty: String(line.qty) })),
     step: 'checkIn',
-    onScreen: false,
-    queried: {},
+    isScreenOpen: false,
+    promptedQuantities: {},
   };
 }
 
@@ -90,20 +91,25 @@ export function checkInDistanceM(draft: VisitDraft): number {
 export const isOutOfRange = (draft: VisitDraft): boolean =>
   checkInDistanceM(draft) > CHECK_IN_RANGE_M;
 
-/** The step after the current one, among those that the outcome has. */
-export function nextStep({ outcome, step }: VisitDraft): VisitStep {
-  const steps = STEPS_OF[outcome];
+/** Returns the step after `draft.step` among the steps of `draft.outcome`. */
+export function getNextStep({ outcome, step }: VisitDraft): VisitStep {
+  const steps = STEPS_BY_OUTCOME[outcome];
   return steps[steps.indexOf(step) + 1] ?? 'summary';
 }
 
-/** A phone order is its own reason for being away from the shop: `byPhone` is that reason in words. */
-export function withOutcome(draft: VisitDraft, outcome: Outcome, byPhone: string): VisitDraft {
-  const typed = draft.outOfRangeReason === byPhone ? '' : draft.outOfRangeReason;
-  const outOfRangeReason = outcome === 'phone_order' && typed.trim() === '' ? byPhone : typed;
+/** Sets `outcome`. For `phone_order`, a blank out-of-range reason defaults to `phoneOrderReason`. */
+export function setOutcome(
+  draft: VisitDraft,
+  outcome: Outcome,
+  phoneOrderReason: string,
+): VisitDraft {
+  const enteredReason = draft.outOfRangeReason === phoneOrderReason ? '' : draft.outOfRangeReason;
+  const outOfRangeReason =
+    outcome === 'phone_order' && enteredReason.trim() === '' ? phoneOrderReason : enteredReason;
   return { ...draft, outcome, outOfRangeReason };
 }
 
-export function withDisplayPhotos(draft: VisitDraft, ids: readonly string[]): VisitDraft {
+export function addDisplayPhotos(draft: VisitDraft, ids: readonly string[]): VisitDraft {
   return {
     ...draft,
     displayPhotos: [...draft.displayPhotos, ...ids].slice(0, LIMITS.displayPhotos),

@@ -1,73 +1,81 @@
-// Changes to a draft's order and shelf counts. Lines that are not touched keep their identity.
+// Immutable updates of a draft's order and stock lines. Unchanged lines keep their object identity.
 import type { Product } from './catalogue';
 import { LIMITS } from './limits';
-import { readOrderLine } from './visitChecks';
-import type { DraftCount, DraftOrderLine, VisitDraft } from './visitDraft';
+import { parseOrderLine } from './visitValidation';
+import type { DraftProductLine, DraftOrderLine, VisitDraft } from './visitDraft';
 import type { OrderLine } from './visits';
 
-type Sold = Pick<Product, 'id' | 'name' | 'unitPrice'>;
+type PricedProduct = Pick<Product, 'id' | 'name' | 'unitPrice'>;
 
-export function lineFor<Line extends DraftCount>(
+export function findLine<Line extends DraftProductLine>(
   lines: readonly Line[],
   productId: string,
 ): Line | undefined {
   return lines.find((line) => line.productId === productId);
 }
 
-/** Replaces the product's line where it stands, or adds it if there is room. */
-function put<Line extends DraftCount>(lines: Line[], line: Line): Line[] {
-  const held = lineFor(lines, line.productId);
-  if (held) return lines.map((one) => (one === held ? line : one));
+/** Replaces the line with the same `productId`, or appends `line` if below `LIMITS.linesPerVisit`. */
+function upsertLine<Line extends DraftProductLine>(lines: Line[], line: Line): Line[] {
+  const existing = findLine(lines, line.productId);
+  if (existing) return lines.map((candidate) => (candidate === existing ? line : candidate));
   return lines.length < LIMITS.linesPerVisit ? [...lines, line] : lines;
 }
 
-/** A new line starts at today's list price. */
-export function withOrderLine(
+/** Merges `fields` into the product's line. A new line gets the current list price. */
+export function updateOrderLine(
   draft: VisitDraft,
-  { id, name, unitPrice }: Sold,
-  typed: Partial<Pick<DraftOrderLine, 'qty' | 'unitPrice'>>,
+  { id, name, unitPrice }: PricedProduct,
+  fields: Partial<Pick<DraftOrderLine, 'qty' | 'unitPrice'>>,
 ): VisitDraft {
-  const line = lineFor(draft.orderLines, id) ?? {
+  const line = findLine(draft.orderLines, id) ?? {
     productId: id,
     productName: name,
     qty: '',
     listPrice: unitPrice,
     unitPrice,
   };
-  return { ...draft, orderLines: put(draft.orderLines, { ...line, ...typed }) };
+  return { ...draft, orderLines: upsertLine(draft.orderLines, { ...line, ...fields }) };
 }
 
-export function withoutOrderLine(draft: VisitDraft, productId: string): VisitDraft {
+export function removeOrderLine(draft: VisitDraft, productId: string): VisitDraft {
   return { ...draft, orderLines: draft.orderLines.filter((line) => line.productId !== productId) };
 }
 
-/** One more or one fewer. The last one takes the line with it. */
-export function withQuantityStepped(draft: VisitDraft, product: Sold, by: 1 | -1): VisitDraft {
-  const line = lineFor(draft.orderLines, product.id);
-  const qty = Math.min(LIMITS.quantity, ((line && readOrderLine(line).qty) ?? 0) + by);
+/** Adds `delta` to the product's quantity, and removes the line at zero. */
+export function adjustQuantity(
+  draft: VisitDraft,
+  product: PricedProduct,
+  delta: 1 | -1,
+): VisitDraft {
+  const line = findLine(draft.orderLines, product.id);
+  const qty = Math.min(LIMITS.quantity, ((line && parseOrderLine(line).qty) ?? 0) + delta);
   return qty > 0
-    ? withOrderLine(draft, product, { qty: String(qty) })
-    : withoutOrderLine(draft, product.id);
+    ? updateOrderLine(draft, product, { qty: String(qty) })
+    : removeOrderLine(draft, product.id);
 }
 
-/** Adds an earlier order's lines, of those products that are still sold. What is in the order already stays as typed. */
-export function withOrderRepeated(
+/** Adds `previousLines` of active products at current prices. Existing quantities are kept. */
+export function repeatOrder(
   draft: VisitDraft,
-  earlier: readonly OrderLine[],
-  products: ReadonlyMap<string, Sold & Pick<Product, 'active'>>,
+  previousLines: readonly OrderLine[],
+  products: ReadonlyMap<string, PricedProduct & Pick<Product, 'active'>>,
 ): VisitDraft {
-  return earlier.reduce((next, { productId, qty }) => {
+  return previousLines.reduce((next, { productId, qty }) => {
     const product = products.get(productId);
-    const held = lineFor(next.orderLines, productId);
-    const wanted = product?.active && !(held && readOrderLine(held).ordered);
-    return wanted ? withOrderLine(next, product, { qty: String(qty) }) : next;
+    const existing = findLine(next.orderLines, productId);
+    const shouldAdd = product?.active && !(existing && parseOrderLine(existing).isOrdered);
+    return shouldAdd ? updateOrderLine(next, product, { qty: String(qty) }) : next;
   }, draft);
 }
 
-export function withShelfCount(draft: VisitDraft, { id, name }: Sold, qty: string): VisitDraft {
+export function setStockCount(
+  draft: VisitDraft,
+  { id, name }: PricedProduct,
+  qty: string,
+): VisitDraft {
   const stockLines =
     qty === ''
       ? draft.stockLines.filter(({ productId }) => productId !== id)
-      : put(draft.stockLines, { productId: id, productName: name, qty });
+      : upsertLine(draft.stockLines, { productId: id, productName: name, qty });
   return { ...draft, stockLines };
 }

@@ -1,6 +1,6 @@
 export const visit = {
   title: 'Visit',
-  place: 'Step {{number}} of {{total}}',
+  progress: 'Step {{number}} of {{total}}',
   saved: 'saved on this phone',
   notSaved: 'not saved',
   addPhoto: 'Add photo',
@@ -16,10 +16,10 @@ export const visit = {
     inventory: 'Inventory',
     summary: 'Summary',
   },
-  rail: { label: 'Steps', lacking: '{{name}}, unfinished' },
+  rail: { label: 'Steps', invalid: '{{name}}, unfinished' },
   outcomes: { visited: 'Shop visit', shop_closed: 'Shop closed', phone_order: 'Phone order' },
   status: { draft: 'Not finished', in_progress: 'In progress', submitted: 'Submitted' },
-  hindrance: {
+  blocker: {
     not_in: {
       title: 'Clock in first',
       body: 'A visit belongs to a working day. Clock in, then start it.',
@@ -36,14 +36,14 @@ export const visit = {
       action: 'Resume that visit',
     },
   },
-  arrival: {
+  gate: {
     status: 'Not checked in yet',
     locating: {
       title: 'Finding your position',
       body: 'Indoors this can take up to 30 seconds.',
       action: 'Checking in',
     },
-    stalled: {
+    failed: {
       title: 'Not checked in',
       body: 'A visit starts with your position at the shop.',
       action: 'Check in',
@@ -53,7 +53,7 @@ export const visit = {
       body: 'Stand at the shop and set its pin. Later check-ins are measured from there.',
       action: 'Set the pin here',
     },
-    gone: {
+    not_found: {
       title: 'This customer is not here',
       body: 'It was deleted, or has not reached this device yet.',
     },
@@ -86,7 +86,7 @@ export const visit = {
     line: 'Display {{score}}/5',
     photos: 'Shelf photos · {{taken}} of {{limit}}',
     score: 'Display score',
-    scores: { 1: 'Poor', 2: 'Weak', 3: 'Fair', 4: 'Good', 5: 'Great' },
+    scores: { poor: 'Poor', weak: 'Weak', fair: 'Fair', good: 'Good', great: 'Great' },
     needsPhoto: 'Add at least one photo of the display.',
     needsScore: 'Give the display a score.',
   },
@@ -104,7 +104,7 @@ export const visit = {
   },
   products: {
     search: 'Product or SKU',
-    unsold: 'no longer sold',
+    inactive: 'no longer sold',
     noMatch: { title: 'No product matches', body: 'Try part of the name, or the SKU.' },
     none: {
       title: 'No products yet',
@@ -113,10 +113,10 @@ export const visit = {
   },
   order: {
     none: 'No order',
-    groups: { held: 'In this order', familiar: 'Bought before', rest: 'Catalogue' },
+    groups: { selected: 'In this order', previous: 'Bought before', other: 'Catalogue' },
     repeat: 'Repeat last order',
-    leftOut: 'No longer sold, so left out: {{names}}',
-    leftOutMore: 'No longer sold, so left out: {{names}} and {{unnamed}} more',
+    omitted: 'No longer sold, so left out: {{names}}',
+    omittedMore: 'No longer sold, so left out: {{names}} and {{remainingCount}} more',
     lastTime: 'last time {{qty, number}}',
     onShelf_zero: 'sold out',
     onShelf_one: '{{count}} on shelf',
@@ -128,23 +128,23 @@ export const visit = {
     price: 'Unit price',
     priceOf: 'Unit price of {{name}}',
     listPrice: 'Listed at {{price}}. A change is shown to your manager.',
-    faulty: 'Check the quantity and the price of {{name}}.',
-    full: 'An order can have at most {{limit}} lines.',
+    invalid: 'Check the quantity and the price of {{name}}.',
+    limitReached: 'An order can have at most {{limit}} lines.',
   },
   inventory: {
     hint: 'Blank is not counted. 0 is sold out.',
-    groups: { held: 'Counted', familiar: 'This shop’s products', rest: 'Catalogue' },
+    groups: { selected: 'Counted', previous: 'This shop’s products', other: 'Catalogue' },
     countOf: 'Shelf count of {{name}}',
     soldOut: 'Sold out',
     lastCount_zero: 'none last time',
     lastCount_one: '{{count}} last time',
     lastCount_other: '{{count, number}} last time',
-    faulty: 'Check the count of {{name}}.',
-    full: 'A visit can count at most {{limit}} products.',
+    invalid: 'Check the count of {{name}}.',
+    limitReached: 'A visit can count at most {{limit}} products.',
   },
   summary: {
     placeholder: 'How did it go? What is next? (optional)',
-    full: 'That is the limit of {{limit, number}} characters.',
+    limitReached: 'That is the limit of {{limit, number}} characters.',
     recap: 'This visit',
     photos_zero: 'No photo',
     photos_one: '{{count}} photo',
@@ -188,7 +188,7 @@ export const visit = {
     total: 'Total',
     stock: 'On the shelf',
     notHere: 'This visit is not on this device',
-    gone: { title: 'No such visit', body: 'It was discarded, or it is not yours to see.' },
+    not_found: { title: 'No such visit', body: 'It was discarded, or it is not yours to see.' },
   },
   share: {
     action: 'Share order',

@@ -5,14 +5,14 @@ import { useConfirm } from '../../hooks/useConfirm';
 import type { OutboxEntry } from '../../services/outbox/entries';
 import { reopenRefusedVisit } from '../../services/visits/actions';
 import { useScreens } from '../navigation';
-import { useWayRound } from '../visit/useWayRound';
+import { useBlockerPrompt } from '../visit/useBlockerPrompt';
 
 /** Returns a handler that opens the form for the failed `entry`, or null if its record has no form. */
 export function useEditHandler(entry: OutboxEntry | null): (() => void) | null {
   const book = useBook();
   const screens = useScreens();
   const confirm = useConfirm();
-  const getPrompt = useWayRound();
+  const getPrompt = useBlockerPrompt();
 
   const editVisit = useAction(async (visitEntry: OutboxEntry & { kind: 'visits' }) => {
     const draft = await reopenRefusedVisit(book, visitEntry);

@@ -12,24 +12,26 @@ import { readVisit } from '../../services/visits/reads';
 import type { ScreenProps } from '../navigation';
 import { VisitRecord } from './record/VisitRecord';
 
-/** A visit from this phone, or else from the server. */
+/** Shows a visit read-only, from the local database or else from the server. */
 export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
   const { visitId } = route.params;
-  const local = useLocal(readVisit, visitId);
+  const localVisit = useLocal(readVisit, visitId);
   const { currentData, error, isFetching, refetch } = useVisitQuery(visitId, {
-    skip: local !== null,
+    skip: localVisit !== null,
   });
-  // A visit that the server no longer shows to this user must not linger from an earlier read.
-  const gone = error?.code === 'not_found' || error?.code === 'invalid';
-  const visit = local ?? (gone ? undefined : currentData);
+  // After access is lost, the cached response must not be displayed.
+  const isNotFound = error?.code === 'not_found' || error?.code === 'invalid';
+  const visit = localVisit ?? (isNotFound ? undefined : currentData);
   if (visit) return <VisitRecord visit={visit} />;
 
-  const failed = error && !gone && !isFetching;
+  const hasFailed = error && !isNotFound && !isFetching;
   return (
     <Page title={t('title')}>
-      {gone && <EmptyNote icon={ShopRemove} {...t('record.gone', { returnObjects: true })} />}
-      {failed && (
+      {isNotFound && (
+        <EmptyNote icon={ShopRemove} {...t('record.not_found', { returnObjects: true })} />
+      )}
+      {hasFailed && (
         <EmptyNote
           icon={CloudCross}
           tone="warning"
@@ -38,7 +40,7 @@ export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactN
           action={{ label: t('common:retry'), icon: Refresh, onPress: refetch }}
         />
       )}
-      {!gone && !failed && <Spinner />}
+      {!isNotFound && !hasFailed && <Spinner />}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { VisitDraft, VisitStep } from '../../domain/visitDraft';
 import type { ScreenProps } from '../navigation';
-import { Arrival } from './Arrival';
+import { CheckInGate } from './CheckInGate';
 import { CheckInStep } from './steps/CheckInStep';
 import { DisplayStep } from './steps/DisplayStep';
 import { ExpensesStep } from './steps/ExpensesStep';
@@ -21,22 +21,22 @@ const STEP_SCREENS: Record<VisitStep, (props: StepProps) => ReactNode> = {
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactNode {
   const { customerId } = route.params;
-  return <VisitTo key={customerId} customerId={customerId} />;
+  return <CustomerVisit key={customerId} customerId={customerId} />;
 }
 
-/** Checks in, or finds the visit that is open, and then takes the rep through its steps. */
-function VisitTo({ customerId }: { customerId: string }): ReactNode {
-  const [opened, setOpened] = useState<VisitDraft>();
-  return opened ? (
-    <CurrentStep opened={opened} />
+/** Renders the check-in gate until a draft exists, then the draft's current step. */
+function CustomerVisit({ customerId }: { customerId: string }): ReactNode {
+  const [initialDraft, setInitialDraft] = useState<VisitDraft>();
+  return initialDraft ? (
+    <CurrentStep initialDraft={initialDraft} />
   ) : (
-    <Arrival customerId={customerId} onOpen={setOpened} />
+    <CheckInGate customerId={customerId} onOpen={setInitialDraft} />
   );
 }
 
-function CurrentStep({ opened }: { opened: VisitDraft }): ReactNode {
-  const visit = useOpenVisit(opened);
+function CurrentStep({ initialDraft }: { initialDraft: VisitDraft }): ReactNode {
+  const visit = useOpenVisit(initialDraft);
   const Step = STEP_SCREENS[visit.draft.step];
-  // A step that holds the rep back starts afresh, which brings what is wrong into view.
-  return <Step key={visit.timesHeldBack} visit={visit} />;
+  // The key remounts the step after a validation failure, which scrolls its errors into view.
+  return <Step key={visit.validationFailureCount} visit={visit} />;
 }

@@ -4,16 +4,16 @@ import { useAction } from '../../hooks/useAction';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import { useScreens } from '../navigation';
 
-/** When the app starts, returns to the visit that was on the screen when it was closed. */
+/** At startup, navigates to the open visit if its screen was mounted when the process ended. */
 export function useReopenVisit(): void {
   const { db } = useBook();
   const screens = useScreens();
-  const reopen = useAction(async () => {
+  const reopenTask = useAction(async () => {
     const draft = await db.read(readOpenVisit);
-    const addressOpenedScreen = screens.getState().routes.length > 1;
-    if (draft?.onScreen && !addressOpenedScreen)
+    const isDeepLinked = screens.getState().routes.length > 1;
+    if (draft?.isScreenOpen && !isDeepLinked)
       screens.navigate('Visit', { customerId: draft.customerId });
   });
-  const start = useEffectEvent(() => void reopen.run());
-  useEffect(() => start(), []);
+  const reopenVisit = useEffectEvent(() => void reopenTask.run());
+  useEffect(() => reopenVisit(), []);
 }

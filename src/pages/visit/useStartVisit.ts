@@ -2,24 +2,24 @@ import { toInstant } from '../../domain/days';
 import { useBook } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { readHindrance } from '../../services/visits/openVisit';
+import { readVisitBlocker } from '../../services/visits/openVisit';
 import { useScreens } from '../navigation';
-import { useWayRound } from './useWayRound';
+import { useBlockerPrompt } from './useBlockerPrompt';
 
-/** Starts or resumes the visit to a customer. If something stands in the way, it offers the way round. */
+/** Returns a function that starts or resumes a visit, or shows the prompt for its blocker. */
 export function useStartVisit(): (customerId: string) => void {
   const book = useBook();
   const screens = useScreens();
   const confirm = useConfirm();
-  const wayRound = useWayRound();
+  const getBlockerPrompt = useBlockerPrompt();
 
-  const start = useAction(async (customerId: string) => {
-    const hindrance = await book.db.read((sql) =>
-      readHindrance(sql, book.userId, customerId, toInstant(book.clock.now())),
+  const startTask = useAction(async (customerId: string) => {
+    const blocker = await book.db.read((sql) =>
+      readVisitBlocker(sql, book.userId, customerId, toInstant(book.clock.now())),
     );
-    if (!hindrance) return screens.navigate('Visit', { customerId });
-    const { action, ...question } = wayRound(hindrance);
-    if (await confirm({ ...question, confirm: action.label })) action.onPress();
+    if (!blocker) return screens.navigate('Visit', { customerId });
+    const { action, ...prompt } = getBlockerPrompt(blocker);
+    if (await confirm({ ...prompt, confirm: action.label })) action.onPress();
   });
-  return (customerId) => void start.run(customerId);
+  return (customerId) => void startTask.run(customerId);
 }

@@ -3,10 +3,13 @@ import type { Outcome, Visit } from '../../domain/visits';
 import { i18n } from '../../i18n';
 import { dotted, type Formats } from '../../i18n/formats';
 
-export const outcomeName = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}`);
+export const formatOutcome = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}`);
 
-/** From check-in to check-out, and never less than a minute. Null until the visit is finished. */
-export function visitLength({ checkInAt, checkOutAt }: Visit, format: Formats): string | null {
+/** Formats the time from check-in to check-out, at least 1 minute. Null without `checkOutAt`. */
+export function formatVisitDuration(
+  { checkInAt, checkOutAt }: Visit,
+  format: Formats,
+): string | null {
   if (checkOutAt === null) return null;
   const ms = Date.parse(checkOutAt) - Date.parse(checkInAt);
   return format.minutes(Math.max(1, Math.round(ms / MINUTE)));
@@ -15,15 +18,15 @@ export function visitLength({ checkInAt, checkOutAt }: Visit, format: Formats): 
 /** A stored visit in one line: "Display 4/5 · 22 min", "Shop closed". */
 export function visitLine(visit: Visit, format: Formats): string {
   if (visit.status !== 'submitted') return i18n.t(`visit:status.${visit.status}`);
-  if (visit.outcome !== 'visited') return outcomeName(visit.outcome);
+  if (visit.outcome !== 'visited') return formatOutcome(visit.outcome);
   const score = visit.displayScore;
   return dotted(
     score !== null && i18n.t('visit:display.line', { score }),
-    visitLength(visit, format),
+    formatVisitDuration(visit, format),
   );
 }
 
-export function accuracyText(accuracyM: number | null, format: Formats): string | null {
+export function formatAccuracy(accuracyM: number | null, format: Formats): string | null {
   return accuracyM === null
     ? null
     : i18n.t('visit:checkIn.accuracy', { distance: format.distance(accuracyM) });

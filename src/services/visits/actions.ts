@@ -2,13 +2,13 @@ import { lastVisitAfter } from '../../domain/customers';
 import { isRemoval } from '../../domain/fields';
 import { pinOf, type Fix, type Point } from '../../domain/geo';
 import { Problem } from '../../domain/problems';
-import { finishedVisit } from '../../domain/visitChecks';
+import { buildSubmittedVisit } from '../../domain/visitValidation';
 import {
   checkInDay,
-  draftOf,
+  createDraft,
   isCorrection,
   type VisitDraft,
-  type WrittenVisit,
+  type VisitPayload,
 } from '../../domain/visitDraft';
 import { workOutVisit } from '../../domain/visitRecord';
 import { visitInputSchema } from '../../domain/visits';
@@ -22,21 +22,21 @@ import { readAttendance } from '../workday';
 import { readOpenVisit } from './openVisit';
 
 /**
- * Opens a visit and tells the server. A customer with no pin gets one where the rep stands.
- * Answers with the open visit, which is the earlier one if one was open already.
+ * Creates the draft and enqueues the check-in. A customer without a pin gets one at `fix`.
+ * If a visit is already open, returns its draft and changes nothing.
  */
 export function checkIn(book: Book, customerId: string, fix: Fix): Promise<VisitDraft> {
   return book.act(async (action) => {
     const { tx, now, today } = action;
-    const open = await readOpenVisit(tx);
-    if (open) return open;
+    const openVisit = await readOpenVisit(tx);
+    if (openVisit) return openVisit;
     const day = await readAttendance(tx, book.userId, today, now);
     if (day?.state !== 'in') throw new Problem('not_clocked_in', { date: today });
     const customer = await getRecord(tx, 'customers', customerId);
     if (!customer) throw new Problem('not_found', { field: 'customerId' });
 
     const pin = pinOf(customer) ?? (await setPin(action, customerId, fix));
-    const visit: WrittenVisit = {
+    const visit: VisitPayload = {
       id: book.newId(),
       customerId,
       customerName: customer.name,
@@ -61,25 +61,25 @@ export function checkIn(book: Book, customerId: string, fix: Fix): Promise<Visit
       expenseLines: [],
       stockLines: [],
     };
-    const draft = draftOf(visit);
+    const draft = createDraft(visit);
     await writeDraft(tx, 'visit', draft.id, draft);
-    await sendVisit(action, visit);
+    await enqueueVisit(action, visit);
     return draft;
   });
 }
 
-/** Submits the open visit. A repeat finds no draft, and does nothing. */
+/** Enqueues the submitted visit and deletes its draft. Idempotent: without a draft it does nothing. */
 export function checkOut(book: Book, draft: VisitDraft): Promise<void> {
   return book.act(async (action) => {
     if (!(await readDraft(action.tx, 'visit', draft.id))) return;
-    await sendVisit(action, finishedVisit(draft, action.now));
+    await enqueueVisit(action, buildSubmittedVisit(draft, action.now));
     await removeDraft(action.tx, 'visit', draft.id);
   });
 }
 
 /**
- * Throws away a visit that is open or was refused, here and on the server. Of a refused visit that
- * is being corrected, only the corrections go.
+ * Deletes an open or rejected visit, locally and on the server. If the draft is a correction of a
+ * rejected visit, only the draft is deleted.
  */
 export function discardVisit(book: Book, id: string): Promise<void> {
   return book.act(async ({ tx, send }) => {
@@ -88,11 +88,11 @@ export function discardVisit(book: Book, id: string): Promise<void> {
     if (draft && isCorrection(draft)) return;
 
     const stored = await getRecord(tx, 'visits', id);
-    const refusals = await readUnsent(tx, "state = 'failed' AND subject = ?", [
+    const failedEntries = await readUnsent(tx, "state = 'failed' AND subject = ?", [
       subjectOf('visits', id),
     ]);
-    const unfinished = draft !== null || (stored !== null && stored.status !== 'submitted');
-    if (!unfinished && refusals.length === 0) return;
+    const isUnsubmitted = draft !== null || (stored !== null && stored.status !== 'submitted');
+    if (!isUnsubmitted && failedEntries.length === 0) return;
     await send({
       kind: 'visits',
       key: id,
@@ -104,14 +104,14 @@ export function discardVisit(book: Book, id: string): Promise<void> {
 }
 
 /**
- * Makes a refused visit the open one again, with its own times; the refused operation stays until
- * it is submitted anew. Answers with the open visit, which is another if one was open already.
+ * Creates a draft from the rejected `entry`, keeping its timestamps. The entry stays in the outbox
+ * until the draft is submitted. If a visit is already open, returns its draft instead.
  */
 export function reopenRefusedVisit(book: Book, entry: OutboxEntry): Promise<VisitDraft | null> {
   return book.act(async ({ tx }) => {
-    const open = await readOpenVisit(tx);
-    if (open || entry.kind !== 'visits' || isRemoval(entry.record)) return open;
-    const draft = draftOf(entry.record as WrittenVisit);
+    const openVisit = await readOpenVisit(tx);
+    if (openVisit || entry.kind !== 'visits' || isRemoval(entry.record)) return openVisit;
+    const draft = createDraft(entry.record as VisitPayload);
     await writeDraft(tx, 'visit', draft.id, draft);
     return draft;
   });
@@ -127,37 +127,37 @@ async function setPin({ send }: Action, id: string, { lat, lng }: Point): Promis
   return { lat, lng };
 }
 
-async function sendVisit({ tx, send, user, now }: Action, visit: WrittenVisit): Promise<void> {
+async function enqueueVisit({ tx, send, user, now }: Action, visit: VisitPayload): Promise<void> {
   const record = visitInputSchema.parse(visit);
   const { id, customerId } = record;
   const date = checkInDay(visit);
-  const stopOfDay = stopKey({ userId: user.id, date, customerId });
+  const planItemKey = stopKey({ userId: user.id, date, customerId });
   const day = await readAttendance(tx, user.id, date, now);
   const customer = await getRecord(tx, 'customers', customerId);
-  const stop = await getRecord(tx, 'plans', stopOfDay);
+  const planItem = await getRecord(tx, 'plans', planItemKey);
   const productIds = [...record.orderLines, ...record.stockLines].map(({ productId }) => productId);
 
-  // The day or the customer may have left this phone since the check-in. The work is sent all the same.
+  // The attendance record or the customer may have been deleted locally; the visit is still sent.
   const overlays: Overlay[] = [];
   if (day) {
     const put = workOutVisit(record, {
       day,
       customer: customer ?? { name: visit.customerName, lat: null, lng: null },
       products: await recordsById(tx, 'products', productIds),
-      planItemId: stop?.id ?? null,
+      planItemId: planItem?.id ?? null,
       now,
     });
     overlays.push({ collection: 'visits', key: id, put });
   }
-  const submitted = record.status === 'submitted';
-  if (submitted && customer) {
+  const isSubmitted = record.status === 'submitted';
+  if (isSubmitted && customer) {
     const lastVisitAt = lastVisitAfter(customer.lastVisitAt, record.checkInAt, now);
     overlays.push({ collection: 'customers', key: customerId, patch: { lastVisitAt } });
   }
-  if (submitted && stop)
+  if (isSubmitted && planItem)
     overlays.push({
       collection: 'plans',
-      key: stopOfDay,
+      key: planItemKey,
       patch: { status: 'visited', skipReason: '' },
     });
 
@@ -168,7 +168,7 @@ async function sendVisit({ tx, send, user, now }: Action, visit: WrittenVisit): 
     overlays,
     needs: [subjectOf('attendance', periodKey(user.id, date)), subjectOf('customers', customerId)],
     supersedes: true,
-    prerequisite: submitted,
+    prerequisite: isSubmitted,
     photoIds: [record.checkInPhoto ?? [], record.displayPhotos].flat(),
   });
 }

@@ -12,22 +12,26 @@ export async function readOpenVisit(sql: Reader): Promise<VisitDraft | null> {
   return draft ?? null;
 }
 
-/** Why a visit cannot start. */
-export type Hindrance =
+/** The reason that a visit cannot start. */
+export type VisitBlocker =
   { kind: 'not_in' | 'out' } | { kind: 'other_visit'; customerId: string; customerName: string };
 
-/** What stands in the way of a visit to this customer. Nothing stops an open one from being finished. */
-export async function readHindrance(
+/** Returns what prevents a visit to `customerId`, or null. An open visit can always be resumed. */
+export async function readVisitBlocker(
   sql: Reader,
   userId: string,
   customerId: string,
   now: Instant,
-): Promise<Hindrance | null> {
-  const open = await readOpenVisit(sql);
-  if (open) {
-    return open.customerId === customerId
+): Promise<VisitBlocker | null> {
+  const openVisit = await readOpenVisit(sql);
+  if (openVisit) {
+    return openVisit.customerId === customerId
       ? null
-      : { kind: 'other_visit', customerId: open.customerId, customerName: open.customerName };
+      : {
+          kind: 'other_visit',
+          customerId: openVisit.customerId,
+          customerName: openVisit.customerName,
+        };
   }
   const { zone } = await readIdentity(sql, userId);
   const state = attendanceState(await readAttendance(sql, userId, dayOf(now, zone), now));

@@ -2,25 +2,25 @@ import type { Product } from '../../domain/catalogue';
 import type { Customer } from '../../domain/customers';
 import type { Instant } from '../../domain/days';
 import type { Catalogue } from '../../domain/productGroups';
-import { shopHistory, type ShopHistory } from '../../domain/shopHistory';
+import { buildShopHistory, type ShopHistory } from '../../domain/shopHistory';
 import type { VisitDraft } from '../../domain/visitDraft';
 import type { Visit } from '../../domain/visits';
 import type { Reader } from '../store/database';
 import { findRecords, getRecord, recordsById } from '../store/records';
-import { readHindrance, readOpenVisit, type Hindrance } from './openVisit';
+import { readVisitBlocker, readOpenVisit, type VisitBlocker } from './openVisit';
 
-/** How things stand as a rep comes to a shop's door. */
-export async function readArrival(
+/** Reads the state that decides whether a visit to `customerId` is started, resumed or blocked. */
+export async function readCheckInContext(
   sql: Reader,
   userId: string,
   customerId: string,
   now: Instant,
-): Promise<{ customer: Customer | null; hindrance: Hindrance | null; draft: VisitDraft | null }> {
-  const hindrance = await readHindrance(sql, userId, customerId, now);
+): Promise<{ customer: Customer | null; blocker: VisitBlocker | null; draft: VisitDraft | null }> {
+  const blocker = await readVisitBlocker(sql, userId, customerId, now);
   return {
     customer: await getRecord(sql, 'customers', customerId),
-    hindrance,
-    draft: hindrance ? null : await readOpenVisit(sql),
+    blocker,
+    draft: blocker ? null : await readOpenVisit(sql),
   };
 }
 
@@ -33,13 +33,13 @@ export async function readCatalogue(sql: Reader): Promise<Catalogue> {
   );
 }
 
-/** Leaves out the visit in hand, which is among the submitted ones while it is being corrected. */
+/** Excludes `visitId`, which has the status `submitted` while it is being corrected. */
 export async function readShopHistory(
   sql: Reader,
   customerId: string,
   visitId: string,
 ): Promise<ShopHistory> {
-  return shopHistory(
+  return buildShopHistory(
     await findRecords(
       sql,
       'visits',
@@ -53,18 +53,18 @@ export const readVisit = (sql: Reader, id: string): Promise<Visit | null> =>
   getRecord(sql, 'visits', id);
 
 export interface VisitNames {
-  rep?: string;
+  repName?: string;
   products: ReadonlyMap<string, Product>;
 }
 
-/** What a visit names only by id: its rep, and its products with their units. */
+/** Resolves `userId` to a member name and `productIds` to products. */
 export async function readVisitNames(
   sql: Reader,
   userId: string,
   productIds: string[],
 ): Promise<VisitNames> {
   return {
-    rep: (await getRecord(sql, 'members', userId))?.name,
+    repName: (await getRecord(sql, 'members', userId))?.name,
     products: await recordsById(sql, 'products', productIds),
   };
 }

@@ -13,17 +13,17 @@ import { useFormats } from '../../../hooks/contexts';
 import { dotted } from '../../../i18n/formats';
 import { space } from '../../../theme/tokens';
 import { useVisitRecord, type RecordEntry } from './useVisitRecord';
-import { VisitEvidence } from './VisitEvidence';
+import { VisitDetails } from './VisitDetails';
 
 export function VisitRecord({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
-  const { rep, entries, share } = useVisitRecord(visit);
+  const { repName, entries, share } = useVisitRecord(visit);
   return (
     <Page
       list
       title={visit.customerName}
-      status={dotted(format.day(visit.date, 'dated'), rep)}
+      status={dotted(format.day(visit.date, 'dated'), repName)}
       dock={
         isOrder(visit) && (
           <MainButton
@@ -38,7 +38,7 @@ export function VisitRecord({ visit }: { visit: Visit }): ReactNode {
     >
       <PageList
         data={entries}
-        ListHeaderComponent={<VisitEvidence visit={visit} />}
+        ListHeaderComponent={<VisitDetails visit={visit} />}
         renderItem={({ item }) => <Entry entry={item} />}
       />
     </Page>
@@ -59,8 +59,8 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
         title={entry.title}
         body={entry.body}
         trailing={
-          <Words type="strong" figures style={styles.figure}>
-            {entry.figure}
+          <Words type="strong" figures style={styles.value}>
+            {entry.value}
           </Words>
         }
       />
@@ -70,5 +70,5 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { marginTop: space.cards },
-  figure: { maxWidth: '62%', textAlign: 'right' },
+  value: { maxWidth: '62%', textAlign: 'right' },
 });

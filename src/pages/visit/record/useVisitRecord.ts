@@ -7,16 +7,16 @@ import { useLocal } from '../../../hooks/useLocal';
 import { dotted } from '../../../i18n/formats';
 import { readVisitNames } from '../../../services/visits/reads';
 
-interface FigureLine {
+interface RecordRow {
   title: string;
   body?: string;
-  figure: string;
+  value: string;
 }
 
-/** A heading, or a line of the card under it. */
-export type RecordEntry = { heading: string } | (FigureLine & { first: boolean; last: boolean });
+/** A section heading or one of its rows. */
+export type RecordEntry = { heading: string } | (RecordRow & { first: boolean; last: boolean });
 
-function card(heading: string, lines: readonly FigureLine[]): RecordEntry[] {
+function buildSection(heading: string, lines: readonly RecordRow[]): RecordEntry[] {
   const rows = lines.map((line, index) => ({
     ...line,
     first: index === 0,
@@ -25,9 +25,9 @@ function card(heading: string, lines: readonly FigureLine[]): RecordEntry[] {
   return rows.length > 0 ? [{ heading }, ...rows] : [];
 }
 
-/** A visit's order, expenses and stock as one list, and its order as text for the shop. */
+/** Returns the order, expense and stock rows of `visit`, and a task that shares the order as text. */
 export function useVisitRecord(visit: Visit): {
-  rep?: string;
+  repName?: string;
   entries: RecordEntry[];
   share: Task;
 } {
@@ -43,21 +43,21 @@ export function useVisitRecord(visit: Visit): {
   const reference = t('record.order', { reference: orderReference(visit) });
   const total = format.money(visit.orderTotal);
 
-  const ordered = ({
+  const toOrderRow = ({
     productId,
     productName,
     qty,
     unitPrice,
     lineTotal,
-  }: OrderLine): FigureLine => ({
+  }: OrderLine): RecordRow => ({
     title: productName,
     body: dotted(
       t('record.times', { qty, price: format.money(unitPrice) }),
       names?.products.get(productId)?.unit,
     ),
-    figure: format.money(lineTotal),
+    value: format.money(lineTotal),
   });
-  const order = visit.orderLines.map(ordered);
+  const orderRows = visit.orderLines.map(toOrderRow);
 
   const share = useAction(async () => {
     const lines = visit.orderLines.map(({ productId, productName, qty, unitPrice, lineTotal }) => {
@@ -70,32 +70,32 @@ export function useVisitRecord(visit: Visit): {
         total: format.money(lineTotal),
       });
     });
-    const head = [reference, dotted(visit.customerName, format.day(visit.date, 'dated'))];
-    const foot = [t('share.total', { total }), dotted(names?.rep, team.name)];
-    const text = [head, lines, foot].map((part) => part.join('\n')).join('\n\n');
+    const header = [reference, dotted(visit.customerName, format.day(visit.date, 'dated'))];
+    const footer = [t('share.total', { total }), dotted(names?.repName, team.name)];
+    const text = [header, lines, footer].map((part) => part.join('\n')).join('\n\n');
     if ((await handoff.shareText(text)) === 'copied') toastDone(t('share.copied'));
   });
 
   const entries = [
-    ...card(
+    ...buildSection(
       reference,
-      order.length > 0 ? [...order, { title: t('record.total'), figure: total }] : [],
+      orderRows.length > 0 ? [...orderRows, { title: t('record.total'), value: total }] : [],
     ),
-    ...card(
+    ...buildSection(
       t('steps.expenses'),
       visit.expenseLines.map(({ type, note, amount }) => ({
         title: t(`expenses.types.${type}`),
         body: note,
-        figure: format.money(amount),
+        value: format.money(amount),
       })),
     ),
-    ...card(
+    ...buildSection(
       t('record.stock'),
       visit.stockLines.map(({ productName, qty }) => ({
         title: productName,
-        figure: qty === 0 ? t('inventory.soldOut') : format.number(qty),
+        value: qty === 0 ? t('inventory.soldOut') : format.number(qty),
       })),
     ),
   ];
-  return { rep: names?.rep, entries, share };
+  return { repName: names?.repName, entries, share };
 }

@@ -18,22 +18,25 @@ import {
 import { useFormats } from '../../../hooks/contexts';
 import { useToday } from '../../../hooks/useNow';
 import { dotted } from '../../../i18n/formats';
-import { accuracyText } from '../visitLine';
+import { formatAccuracy } from '../visitLine';
 
-/** Where and when the rep checked in, with what the manager will see flagged. */
+/** The check-in's time and distance, with the flags of its fix. */
 export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
   const today = useToday();
   const { checkInAccuracyM: accuracyM, checkInMocked: mocked, checkInWeak: weak } = draft;
   const day = checkInDay(draft);
-  const away = isOutOfRange(draft);
-  const tone = away ? 'warning' : 'good';
+  const isBeyondRange = isOutOfRange(draft);
+  const tone = isBeyondRange ? 'warning' : 'good';
   return (
     <>
       <Card headline style={styles.card}>
-        <View style={styles.words}>
-          <StateChip tone={tone} label={t(away ? 'checkIn.outOfRange' : 'checkIn.inRange')} />
+        <View style={styles.text}>
+          <StateChip
+            tone={tone}
+            label={t(isBeyondRange ? 'checkIn.outOfRange' : 'checkIn.inRange')}
+          />
           <Words type="headline">
             {t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) })}
           </Words>
@@ -41,11 +44,11 @@ export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
             {dotted(
               t('checkIn.at', { time: format.time(draft.checkInAt) }),
               day !== today && format.day(day, 'short'),
-              accuracyText(accuracyM, format),
+              formatAccuracy(accuracyM, format),
             )}
           </Words>
         </View>
-        <IconWell round size={56} tone={tone} icon={away ? LocationCross : LocationTick} />
+        <IconWell round size={56} tone={tone} icon={isBeyondRange ? LocationCross : LocationTick} />
       </Card>
       <FlagList flags={fixFlags({ accuracyM, mocked, weak })} />
     </>
@@ -54,5 +57,5 @@ export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, alignItems: 'flex-start', gap: 5 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 5 },
 });

@@ -11,12 +11,12 @@ import { CameraCover } from '../../../components/photos/CameraCover';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Section } from '../../../components/Section';
 import { LIMITS } from '../../../domain/limits';
-import { isComplete } from '../../../domain/visitChecks';
-import { isOutOfRange, withOutcome } from '../../../domain/visitDraft';
+import { isStepValid } from '../../../domain/visitValidation';
+import { isOutOfRange, setOutcome } from '../../../domain/visitDraft';
 import { CHECK_IN_RANGE_M, outcomeSchema } from '../../../domain/visits';
 import { colors } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
-import { outcomeName } from '../visitLine';
+import { formatOutcome } from '../visitLine';
 import { CheckInCard } from './CheckInCard';
 import { ChoiceTiles } from './ChoiceTiles';
 import { StepPage } from './StepPage';
@@ -26,22 +26,22 @@ const QUICK_REASONS = ['wrongPin', 'moved', 'metElsewhere', 'poorSignal'] as con
 
 export function CheckInStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
-  const { draft, change, set } = visit;
-  const [shooting, setShooting] = useState(false);
+  const { draft, updateDraft, setFields } = visit;
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
   return (
     <StepPage visit={visit}>
       <CheckInCard draft={draft} />
       <ChoiceTiles
         label={t('checkIn.outcome')}
         choices={outcomeSchema.options}
-        chosen={draft.outcome}
-        caption={outcomeName}
-        mark={(outcome, color) => {
-          const Glyph = OUTCOME_ICONS[outcome];
-          return <Glyph size={24} color={colors[color]} />;
+        value={draft.outcome}
+        getCaption={formatOutcome}
+        renderIcon={(outcome, color) => {
+          const OutcomeIcon = OUTCOME_ICONS[outcome];
+          return <OutcomeIcon size={24} color={colors[color]} />;
         }}
-        onChoose={(outcome) =>
-          change((last) => withOutcome(last, outcome, t('checkIn.reasons.byPhone')))
+        onChange={(outcome) =>
+          updateDraft((previous) => setOutcome(previous, outcome, t('checkIn.reasons.byPhone')))
         }
       />
       {isOutOfRange(draft) && <RangeReason visit={visit} />}
@@ -52,26 +52,28 @@ export function CheckInStep({ visit }: StepProps): ReactNode {
             add={
               draft.checkInPhoto
                 ? undefined
-                : { label: t('addPhoto'), onPress: () => setShooting(true) }
+                : { label: t('addPhoto'), onPress: () => setIsCameraOpen(true) }
             }
-            onRemove={() => set({ checkInPhoto: null })}
+            onRemove={() => setFields({ checkInPhoto: null })}
           />
         </Card>
       </Section>
-      {shooting && (
+      {isCameraOpen && (
         <CameraCover
           facing="back"
-          onPhotos={([id]) => set({ checkInPhoto: id ?? null })}
-          onClose={() => setShooting(false)}
+          onPhotos={([id]) => setFields({ checkInPhoto: id ?? null })}
+          onClose={() => setIsCameraOpen(false)}
         />
       )}
     </StepPage>
   );
 }
 
-function RangeReason({ visit: { draft, set, timesHeldBack } }: StepProps): ReactNode {
+function RangeReason({
+  visit: { draft, setFields, validationFailureCount },
+}: StepProps): ReactNode {
   const { t } = useTranslation(['visit', 'rules']);
-  const missed = timesHeldBack > 0 && !isComplete(draft, 'checkIn');
+  const isReasonMissing = validationFailureCount > 0 && !isStepValid(draft, 'checkIn');
   return (
     <Card>
       <TextField
@@ -80,8 +82,8 @@ function RangeReason({ visit: { draft, set, timesHeldBack } }: StepProps): React
         value={draft.outOfRangeReason}
         maxLength={LIMITS.freeText}
         enterKeyHint="done"
-        error={missed ? t('rules:rangeReason', { limit: CHECK_IN_RANGE_M }) : undefined}
-        onChangeText={(outOfRangeReason) => set({ outOfRangeReason })}
+        error={isReasonMissing ? t('rules:rangeReason', { limit: CHECK_IN_RANGE_M }) : undefined}
+        onChangeText={(outOfRangeReason) => setFields({ outOfRangeReason })}
       />
       {draft.outcome !== 'phone_order' && (
         <View role="radiogroup" aria-label={t('checkIn.quickReasons')} style={styles.reasons}>
@@ -92,7 +94,7 @@ function RangeReason({ visit: { draft, set, timesHeldBack } }: StepProps): React
               role="radio"
               label={reason}
               selected={draft.outOfRangeReason === reason}
-              onPress={() => set({ outOfRangeReason: reason })}
+              onPress={() => setFields({ outOfRangeReason: reason })}
             />
           ))}
         </View>

@@ -7,37 +7,37 @@ import { colors, radii, type ColorName } from '../../../theme/tokens';
 interface ChoiceTilesProps<Choice> {
   label: string;
   choices: readonly Choice[];
-  chosen: Choice | null;
-  /** The icon or figure over the caption. */
-  mark(choice: Choice, color: ColorName): ReactNode;
-  caption(choice: Choice): string;
-  onChoose(choice: Choice): void;
+  value: Choice | null;
+  /** Renders the icon or number above the caption. */
+  renderIcon(choice: Choice, color: ColorName): ReactNode;
+  getCaption(choice: Choice): string;
+  onChange(choice: Choice): void;
 }
 
-/** One of a few, side by side, each large enough to hit without looking twice. */
+/** A radio group rendered as a row of large tiles. */
 export function ChoiceTiles<Choice extends string | number>({
   label,
   choices,
-  chosen,
-  mark,
-  caption,
-  onChoose,
+  value,
+  renderIcon,
+  getCaption,
+  onChange,
 }: ChoiceTilesProps<Choice>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.tiles}>
       {choices.map((choice) => {
-        const checked = choice === chosen;
+        const isChecked = choice === value;
         return (
           <Touch
             key={choice}
             role="radio"
-            aria-checked={checked}
-            onPress={() => onChoose(choice)}
-            style={[styles.tile, checked && styles.checked]}
+            aria-checked={isChecked}
+            onPress={() => onChange(choice)}
+            style={[styles.tile, isChecked && styles.checked]}
           >
-            {mark(choice, checked ? 'onAction' : 'heading')}
-            <Words type="chip" color={checked ? 'onAction' : 'secondary'} centered>
-              {caption(choice)}
+            {renderIcon(choice, isChecked ? 'onAction' : 'heading')}
+            <Words type="chip" color={isChecked ? 'onAction' : 'secondary'} centered>
+              {getCaption(choice)}
             </Words>
           </Touch>
         );

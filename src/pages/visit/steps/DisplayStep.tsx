@@ -7,7 +7,7 @@ import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Section } from '../../../components/Section';
 import { Words } from '../../../components/Words';
 import { LIMITS } from '../../../domain/limits';
-import { withDisplayPhotos } from '../../../domain/visitDraft';
+import { addDisplayPhotos } from '../../../domain/visitDraft';
 import { usePlatform } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
 import { useKeepPictures } from '../../../hooks/useKeepPictures';
@@ -16,15 +16,16 @@ import { ChoiceTiles } from './ChoiceTiles';
 import { StepPage } from './StepPage';
 
 const SCORES = [1, 2, 3, 4, 5] as const;
+const SCORE_LABEL_KEYS = { 1: 'poor', 2: 'weak', 3: 'fair', 4: 'good', 5: 'great' } as const;
 
 export function DisplayStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
   const { displayPhotos, displayScore } = visit.draft;
-  const [shooting, setShooting] = useState(false);
-  const room = LIMITS.displayPhotos - displayPhotos.length;
-  const heldBack = visit.timesHeldBack > 0;
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const remainingPhotoCount = LIMITS.displayPhotos - displayPhotos.length;
+  const shouldShowErrors = visit.validationFailureCount > 0;
   const addPhotos = (ids: string[]): void =>
-    void visit.change((last) => withDisplayPhotos(last, ids));
+    void visit.updateDraft((previous) => addDisplayPhotos(previous, ids));
   useRecoveredPhotos(addPhotos);
 
   return (
@@ -35,53 +36,57 @@ export function DisplayStep({ visit }: StepProps): ReactNode {
         <Card>
           <PhotoGrid
             ids={displayPhotos}
-            add={room > 0 ? { label: t('addPhoto'), onPress: () => setShooting(true) } : undefined}
+            add={
+              remainingPhotoCount > 0
+                ? { label: t('addPhoto'), onPress: () => setIsCameraOpen(true) }
+                : undefined
+            }
             onRemove={(id) =>
-              visit.set({ displayPhotos: displayPhotos.filter((one) => one !== id) })
+              visit.setFields({ displayPhotos: displayPhotos.filter((photoId) => photoId !== id) })
             }
           />
         </Card>
       </Section>
-      {heldBack && displayPhotos.length === 0 && (
+      {shouldShowErrors && displayPhotos.length === 0 && (
         <Banner tone="error" message={t('display.needsPhoto')} />
       )}
       <Section title={t('display.score')}>
         <ChoiceTiles
           label={t('display.score')}
           choices={SCORES}
-          chosen={SCORES.find((score) => score === displayScore) ?? null}
-          caption={(score) => t(`display.scores.${score}`)}
-          mark={(score, color) => (
+          value={SCORES.find((score) => score === displayScore) ?? null}
+          getCaption={(score) => t(`display.scores.${SCORE_LABEL_KEYS[score]}`)}
+          renderIcon={(score, color) => (
             <Words type="headline" color={color}>
               {score}
             </Words>
           )}
-          onChoose={(score) => visit.set({ displayScore: score })}
+          onChange={(score) => visit.setFields({ displayScore: score })}
         />
       </Section>
-      {heldBack && displayScore === null && (
+      {shouldShowErrors && displayScore === null && (
         <Banner tone="error" message={t('display.needsScore')} />
       )}
-      {shooting && (
+      {isCameraOpen && (
         <CameraCover
           facing="back"
-          libraryLimit={room}
+          libraryLimit={remainingPhotoCount}
           onPhotos={addPhotos}
-          onClose={() => setShooting(false)}
+          onClose={() => setIsCameraOpen(false)}
         />
       )}
     </StepPage>
   );
 }
 
-/** Android may kill the app while the picker is open, and hands over what was picked on the next start. */
+/** Android may kill the process while the picker is open; its result is delivered after the restart. */
 function useRecoveredPhotos(onPhotos: (ids: string[]) => void): void {
   const { pictures } = usePlatform();
   const keepPictures = useKeepPictures();
-  const recover = useAction(async () => {
+  const recoveryTask = useAction(async () => {
     const ids = await keepPictures(await pictures.recoverPicked());
     if (ids.length > 0) onPhotos(ids);
   });
-  const start = useEffectEvent(() => void recover.run());
-  useEffect(() => start(), []);
+  const recoverPhotos = useEffectEvent(() => void recoveryTask.run());
+  useEffect(() => recoverPhotos(), []);
 }

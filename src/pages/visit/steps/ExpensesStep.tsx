@@ -10,7 +10,7 @@ import { EmptyNote } from '../../../components/EmptyNote';
 import { TextField } from '../../../components/fields/TextField';
 import { Section } from '../../../components/Section';
 import { LIMITS } from '../../../domain/limits';
-import { readExpense, tallyExpenses } from '../../../domain/visitChecks';
+import { parseExpenseLine, sumExpenseLines } from '../../../domain/visitValidation';
 import type { DraftExpense } from '../../../domain/visitDraft';
 import { expenseTypeSchema } from '../../../domain/visits';
 import { useBook } from '../../../hooks/contexts';
@@ -23,21 +23,26 @@ export function ExpensesStep({ visit }: StepProps): ReactNode {
   const book = useBook();
   const lines = visit.draft.expenseLines;
   const [focusedId, setFocusedId] = useState(() =>
-    visit.timesHeldBack > 0 ? lines.find((line) => readExpense(line).error)?.id : undefined,
+    visit.validationFailureCount > 0
+      ? lines.find((line) => parseExpenseLine(line).error)?.id
+      : undefined,
   );
-  const rewrite = (edit: (held: DraftExpense[]) => DraftExpense[]): void =>
-    void visit.change((last) => ({ ...last, expenseLines: edit(last.expenseLines) }));
+  const updateLines = (updater: (current: DraftExpense[]) => DraftExpense[]): void =>
+    void visit.updateDraft((previous) => ({
+      ...previous,
+      expenseLines: updater(previous.expenseLines),
+    }));
 
-  function add(): void {
+  function addLine(): void {
     const id = book.newId();
     setFocusedId(id);
-    rewrite((held) => [...held, { id, type: 'gift', amount: '', note: '' }]);
+    updateLines((current) => [...current, { id, type: 'gift', amount: '', note: '' }]);
   }
 
   return (
     <StepPage
       visit={visit}
-      dock={lines.length > 0 ? <TotalDock visit={visit} {...tallyExpenses(lines)} /> : undefined}
+      dock={lines.length > 0 ? <TotalDock visit={visit} {...sumExpenseLines(lines)} /> : undefined}
     >
       {lines.length === 0 && (
         <EmptyNote icon={EmptyWallet} title={t('expenses.none')} body={t('expenses.noneBody')} />
@@ -48,14 +53,18 @@ export function ExpensesStep({ visit }: StepProps): ReactNode {
           line={line}
           number={index + 1}
           autoFocus={line.id === focusedId}
-          onChange={(typed) =>
-            rewrite((held) => held.map((one) => (one.id === line.id ? { ...one, ...typed } : one)))
+          onChange={(fields) =>
+            updateLines((current) =>
+              current.map((candidate) =>
+                candidate.id === line.id ? { ...candidate, ...fields } : candidate,
+              ),
+            )
           }
-          onRemove={() => rewrite((held) => held.filter(({ id }) => id !== line.id))}
+          onRemove={() => updateLines((current) => current.filter(({ id }) => id !== line.id))}
         />
       ))}
       {lines.length < LIMITS.linesPerVisit && (
-        <SideButton icon={Add} label={t('expenses.add')} onPress={add} />
+        <SideButton icon={Add} label={t('expenses.add')} onPress={addLine} />
       )}
     </StepPage>
   );
@@ -65,13 +74,13 @@ interface ExpenseCardProps {
   line: DraftExpense;
   number: number;
   autoFocus: boolean;
-  onChange(typed: Partial<DraftExpense>): void;
+  onChange(fields: Partial<DraftExpense>): void;
   onRemove(): void;
 }
 
 function ExpenseCard({ line, number, autoFocus, onChange, onRemove }: ExpenseCardProps): ReactNode {
   const { t } = useTranslation('visit');
-  const note = useRef<TextInput>(null);
+  const noteInput = useRef<TextInput>(null);
   return (
     <Section
       title={t('expenses.line', { number })}
@@ -100,15 +109,15 @@ function ExpenseCard({ line, number, autoFocus, onChange, onRemove }: ExpenseCar
         <TextField
           label={t('expenses.amount')}
           value={line.amount}
-          error={readExpense(line).error}
+          error={parseExpenseLine(line).error}
           autoFocus={autoFocus}
           inputMode="decimal"
           enterKeyHint="next"
           onChangeText={(amount) => onChange({ amount })}
-          onSubmitEditing={() => note.current?.focus()}
+          onSubmitEditing={() => noteInput.current?.focus()}
         />
         <TextField
-          ref={note}
+          ref={noteInput}
           label={t('expenses.note')}
           value={line.note}
           maxLength={LIMITS.freeText}

@@ -7,63 +7,66 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Words } from '../../../components/Words';
 import type { ProductRow } from '../../../domain/productGroups';
-import { isFaultyCount, readShelfCount } from '../../../domain/visitChecks';
-import type { DraftCount } from '../../../domain/visitDraft';
-import { lineFor } from '../../../domain/visitLines';
+import { isInvalidStockLine, parseStockLine } from '../../../domain/visitValidation';
+import type { DraftProductLine } from '../../../domain/visitDraft';
+import { findLine } from '../../../domain/visitLines';
 import { dotted } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
-import { NumberBox, NumberError } from './NumberBox';
+import { QuantityInput, QuantityError } from './QuantityInput';
 import { ProductStepPage } from './ProductStepPage';
-import { useInventory, type CountEdits } from './useInventory';
+import { useInventory, type StockLineActions } from './useInventory';
 
 export function InventoryStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
   const lines = visit.draft.stockLines;
-  const { products, edits } = useInventory(visit);
-  const faulty = visit.timesHeldBack > 0 && lines.find(isFaultyCount);
+  const { products, actions } = useInventory(visit);
+  const invalidLine = visit.validationFailureCount > 0 && lines.find(isInvalidStockLine);
   return (
     <ProductStepPage
       visit={visit}
       products={products}
-      notes={
-        faulty ? (
-          <Banner tone="error" message={t('inventory.faulty', { name: faulty.productName })} />
+      banners={
+        invalidLine ? (
+          <Banner
+            tone="error"
+            message={t('inventory.invalid', { name: invalidLine.productName })}
+          />
         ) : (
           <Words type="detail" color="secondary" centered>
             {t('inventory.hint')}
           </Words>
         )
       }
-      heading={(group) => <Section title={t(`inventory.groups.${group}`)} />}
-      row={(row) => (
-        <CountRow
+      renderHeading={(group) => <Section title={t(`inventory.groups.${group}`)} />}
+      renderRow={(row) => (
+        <StockRow
           {...row}
-          line={lineFor(lines, row.product.id)}
-          lastCount={visit.history?.lastCounted.get(row.product.id)}
-          edits={edits}
+          line={findLine(lines, row.product.id)}
+          lastCount={visit.history?.lastStockCounts.get(row.product.id)}
+          actions={actions}
         />
       )}
     />
   );
 }
 
-interface CountRowProps extends ProductRow {
-  line?: DraftCount;
+interface StockRowProps extends ProductRow {
+  line?: DraftProductLine;
   lastCount?: number;
-  edits: CountEdits;
+  actions: StockLineActions;
 }
 
-const CountRow = memo(function CountRow({
+const StockRow = memo(function StockRow({
   product,
   first,
   last,
   line,
   lastCount,
-  edits,
-}: CountRowProps): ReactNode {
+  actions,
+}: StockRowProps): ReactNode {
   const { t } = useTranslation('visit');
-  const { qty, error } = line ? readShelfCount(line) : {};
+  const { qty, error } = line ? parseStockLine(line) : {};
   const { id, name, unit } = product;
   return (
     <RowSlice first={first} last={last}>
@@ -75,21 +78,21 @@ const CountRow = memo(function CountRow({
           lastCount === undefined ? product.sku : t('inventory.lastCount', { count: lastCount }),
         )}
         trailing={
-          <NumberBox
-            ref={(input) => edits.attach(id, input)}
+          <QuantityInput
+            ref={(input) => actions.registerInput(id, input)}
             aria-label={t('inventory.countOf', { name })}
             placeholder="–"
             value={line?.qty ?? ''}
-            failed={Boolean(error)}
+            isInvalid={Boolean(error)}
             enterKeyHint="next"
             submitBehavior="submit"
-            onChangeText={(typed) => edits.type(product, typed)}
-            onSubmitEditing={() => edits.moveOn(id)}
+            onChangeText={(text) => actions.setCount(product, text)}
+            onSubmitEditing={() => actions.focusNextInput(id)}
             style={styles.count}
           />
         }
       />
-      <NumberError message={error} />
+      <QuantityError message={error} />
     </RowSlice>
   );
 });

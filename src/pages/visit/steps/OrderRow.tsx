@@ -10,44 +10,44 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Touch } from '../../../components/Touch';
 import { Words } from '../../../components/Words';
 import type { ProductRow } from '../../../domain/productGroups';
-import { readOrderLine } from '../../../domain/visitChecks';
+import { parseOrderLine } from '../../../domain/visitValidation';
 import type { DraftOrderLine } from '../../../domain/visitDraft';
 import { useFormats } from '../../../hooks/contexts';
 import { dotted } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
-import { NumberBox, NumberError } from './NumberBox';
-import type { LineEdits } from './useOrder';
+import { QuantityInput, QuantityError } from './QuantityInput';
+import type { OrderLineActions } from './useOrder';
 
 interface OrderRowProps extends ProductRow {
   line?: DraftOrderLine;
   lastQty?: number;
-  onShelf?: number;
-  edits: LineEdits;
+  lastStockCount?: number;
+  actions: OrderLineActions;
 }
 
-/** A product with its +. Once ordered it grows downwards only, so the + stays under the thumb. */
+/** A product row. Its controls are top-aligned, so the + button stays in position as the row grows. */
 export const OrderRow = memo(function OrderRow({
   product,
   first,
   last,
   line,
   lastQty,
-  onShelf,
-  edits,
+  lastStockCount,
+  actions,
 }: OrderRowProps): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
-  const reading = line && readOrderLine(line);
-  const [pricing, setPricing] = useState(false);
+  const parsed = line && parseOrderLine(line);
+  const [isEditingPrice, setIsEditingPrice] = useState(false);
   const { name } = product;
-  const past = [
+  const historyNotes = [
     lastQty !== undefined && t('order.lastTime', { qty: lastQty }),
-    onShelf !== undefined && t('order.onShelf', { count: onShelf }),
+    lastStockCount !== undefined && t('order.onShelf', { count: lastStockCount }),
   ];
   const notes = dotted(
     product.unit,
-    past.filter(Boolean).join(', '),
-    !product.active && t('products.unsold'),
+    historyNotes.filter(Boolean).join(', '),
+    !product.active && t('products.inactive'),
   );
 
   return (
@@ -55,10 +55,10 @@ export const OrderRow = memo(function OrderRow({
       <View style={styles.row}>
         {line ? (
           <Touch
-            aria-expanded={pricing}
+            aria-expanded={isEditingPrice}
             accessibilityHint={t('order.changePrice')}
-            onPress={() => setPricing(!pricing)}
-            style={styles.words}
+            onPress={() => setIsEditingPrice(!isEditingPrice)}
+            style={styles.text}
           >
             <Words type="strong">{name}</Words>
             <LinePrice line={line} />
@@ -69,7 +69,7 @@ export const OrderRow = memo(function OrderRow({
             ) : null}
           </Touch>
         ) : (
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Words type="strong">{name}</Words>
             <Words type="detail" color="secondary">
               {dotted(format.money(product.unitPrice), notes, lastQty === undefined && product.sku)}
@@ -82,15 +82,15 @@ export const OrderRow = memo(function OrderRow({
               look="field"
               icon={Minus}
               label={t('order.fewer', { name })}
-              onPress={() => edits.step(product, -1)}
+              onPress={() => actions.adjustQuantity(product, -1)}
             />
-            <NumberBox
+            <QuantityInput
               aria-label={t('order.quantity', { name })}
               value={line.qty}
-              failed={Boolean(reading?.qtyError)}
+              isInvalid={Boolean(parsed?.qtyError)}
               enterKeyHint="done"
-              onChangeText={(qty) => edits.type(product, { qty })}
-              onBlur={() => reading?.ordered || edits.remove(product)}
+              onChangeText={(qty) => actions.updateLine(product, { qty })}
+              onBlur={() => parsed?.isOrdered || actions.removeLine(product)}
               style={styles.quantity}
             />
           </>
@@ -100,27 +100,27 @@ export const OrderRow = memo(function OrderRow({
           icon={Add}
           label={t('order.more', { name })}
           onPress={() => {
-            if (!line) setPricing(false);
-            edits.step(product, 1);
+            if (!line) setIsEditingPrice(false);
+            actions.adjustQuantity(product, 1);
           }}
         />
       </View>
-      <NumberError message={reading?.qtyError} />
-      {line && (pricing || reading?.priceError) ? (
+      <QuantityError message={parsed?.qtyError} />
+      {line && (isEditingPrice || parsed?.priceError) ? (
         <View style={styles.price}>
           <TextField
             label={t('order.price')}
             aria-label={t('order.priceOf', { name })}
             hint={t('order.listPrice', { price: format.money(line.listPrice) })}
-            error={reading?.priceError}
+            error={parsed?.priceError}
             value={line.unitPrice}
-            autoFocus={pricing}
+            autoFocus={isEditingPrice}
             selectTextOnFocus
             inputMode="decimal"
             enterKeyHint="done"
-            onFocus={() => setPricing(true)}
-            onChangeText={(unitPrice) => edits.type(product, { unitPrice })}
-            onSubmitEditing={() => setPricing(false)}
+            onFocus={() => setIsEditingPrice(true)}
+            onChangeText={(unitPrice) => actions.updateLine(product, { unitPrice })}
+            onSubmitEditing={() => setIsEditingPrice(false)}
           />
         </View>
       ) : null}
@@ -130,7 +130,7 @@ export const OrderRow = memo(function OrderRow({
 
 function LinePrice({ line }: { line: DraftOrderLine }): ReactNode {
   const format = useFormats();
-  const { unitPrice, total } = readOrderLine(line);
+  const { unitPrice, total } = parseOrderLine(line);
   return (
     <View style={styles.figures}>
       <Words type="section" color="accentText" figures>
@@ -146,7 +146,7 @@ function LinePrice({ line }: { line: DraftOrderLine }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 1, paddingVertical: 13 },
-  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', gap: 1, paddingRight: 4 },
+  text: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', gap: 1, paddingRight: 4 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
   quantity: { width: 50 },
   price: { paddingBottom: 13 },

@@ -3,61 +3,63 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { LinkButton } from '../../../components/buttons';
 import { Section } from '../../../components/Section';
-import { isFaultyLine, tallyOrder } from '../../../domain/visitChecks';
-import { lineFor } from '../../../domain/visitLines';
+import { isInvalidOrderLine, sumOrderLines } from '../../../domain/visitValidation';
+import { findLine } from '../../../domain/visitLines';
 import type { StepProps } from '../useOpenVisit';
 import { OrderRow } from './OrderRow';
 import { ProductStepPage } from './ProductStepPage';
 import { TotalDock } from './TotalDock';
 import { useOrder } from './useOrder';
 
-const NAMES_SHOWN = 4;
+const MAX_LISTED_NAMES = 4;
 
 export function OrderStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
-  const { history, timesHeldBack } = visit;
+  const { history, validationFailureCount } = visit;
   const lines = visit.draft.orderLines;
-  const { products, edits, repeatLast, leftOut, dismissLeftOut } = useOrder(visit);
-  const faulty = timesHeldBack > 0 && lines.find(isFaultyLine);
-  const unnamed = leftOut.length - NAMES_SHOWN;
+  const { products, actions, repeatLastOrder, omittedNames, clearOmittedNames } = useOrder(visit);
+  const invalidLine = validationFailureCount > 0 && lines.find(isInvalidOrderLine);
+  const remainingCount = omittedNames.length - MAX_LISTED_NAMES;
 
   return (
     <ProductStepPage
       visit={visit}
       products={products}
-      dock={<TotalDock visit={visit} {...tallyOrder(lines)} />}
-      notes={
+      dock={<TotalDock visit={visit} {...sumOrderLines(lines)} />}
+      banners={
         <>
-          {faulty && (
-            <Banner tone="error" message={t('order.faulty', { name: faulty.productName })} />
+          {invalidLine && (
+            <Banner tone="error" message={t('order.invalid', { name: invalidLine.productName })} />
           )}
-          {leftOut.length > 0 && (
+          {omittedNames.length > 0 && (
             <Banner
               tone="warning"
-              message={t(unnamed > 0 ? 'order.leftOutMore' : 'order.leftOut', {
-                names: leftOut.slice(0, NAMES_SHOWN).join(', '),
-                unnamed,
+              message={t(remainingCount > 0 ? 'order.omittedMore' : 'order.omitted', {
+                names: omittedNames.slice(0, MAX_LISTED_NAMES).join(', '),
+                remainingCount,
               })}
-              action={{ label: t('common:close'), onPress: dismissLeftOut }}
+              action={{ label: t('common:close'), onPress: clearOmittedNames }}
             />
           )}
         </>
       }
-      heading={(group) => (
+      renderHeading={(group) => (
         <Section
           title={t(`order.groups.${group}`)}
           action={
-            group === 'familiar' && <LinkButton label={t('order.repeat')} onPress={repeatLast} />
+            group === 'previous' && (
+              <LinkButton label={t('order.repeat')} onPress={repeatLastOrder} />
+            )
           }
         />
       )}
-      row={(row) => (
+      renderRow={(row) => (
         <OrderRow
           {...row}
-          line={lineFor(lines, row.product.id)}
-          lastQty={history?.lastOrdered.get(row.product.id)}
-          onShelf={history?.lastCounted.get(row.product.id)}
-          edits={edits}
+          line={findLine(lines, row.product.id)}
+          lastQty={history?.lastOrderQuantities.get(row.product.id)}
+          lastStockCount={history?.lastStockCounts.get(row.product.id)}
+          actions={actions}
         />
       )}
     />

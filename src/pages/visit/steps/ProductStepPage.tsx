@@ -14,25 +14,25 @@ import type { ProductListView } from './useProductList';
 
 interface ProductStepPageProps extends StepProps {
   products: ProductListView<never>;
-  /** Banners, which stay in view under the search field. */
-  notes: ReactNode;
+  /** Pinned below the search field. */
+  banners: ReactNode;
   dock?: ReactNode;
-  heading(group: ProductGroup): ReactNode;
-  row(row: ProductRow): ReactElement;
+  renderHeading(group: ProductGroup): ReactNode;
+  renderRow(row: ProductRow): ReactElement;
 }
 
-/** A step that is a searchable list of products. */
+/** The layout of the order and inventory steps: a searchable product list. */
 export function ProductStepPage({
   visit,
   products,
-  notes,
+  banners,
   dock,
-  heading,
-  row,
+  renderHeading,
+  renderRow,
 }: ProductStepPageProps): ReactNode {
   const { t } = useTranslation('visit');
-  const { entries, search, arrange } = products;
-  const searching = search.trim() !== '';
+  const { entries, search, setSearch } = products;
+  const isSearching = search.trim() !== '';
   return (
     <StepPage
       list
@@ -43,30 +43,30 @@ export function ProductStepPage({
           <SearchField
             placeholder={t('products.search')}
             value={search}
-            onChangeText={(text) => arrange(text)}
+            onChangeText={(text) => setSearch(text)}
           />
-          {notes}
+          {banners}
         </>
       }
     >
       {entries && (
         <PageList
-          // A search, and the whole list after it, start from the top.
-          key={String(searching)}
+          // The key resets the scroll offset when a search starts or ends.
+          key={String(isSearching)}
           data={entries}
-          // Android takes the focus from an input whose row it clips as the keyboard opens.
+          // Android blurs an input whose row is clipped when the keyboard opens.
           removeClippedSubviews={false}
           renderItem={({ item, index }) =>
             'row' in item ? (
-              row(item.row)
+              renderRow(item.row)
             ) : (
-              <View style={index > 0 && styles.laterHeading}>{heading(item.key)}</View>
+              <View style={index > 0 && styles.subsequentHeading}>{renderHeading(item.key)}</View>
             )
           }
           ListEmptyComponent={
             <EmptyNote
-              icon={searching ? SearchNormal1 : Box}
-              {...t(searching ? 'products.noMatch' : 'products.none', { returnObjects: true })}
+              icon={isSearching ? SearchNormal1 : Box}
+              {...t(isSearching ? 'products.noMatch' : 'products.none', { returnObjects: true })}
             />
           }
         />
@@ -75,4 +75,4 @@ export function ProductStepPage({
   );
 }
 
-const styles = StyleSheet.create({ laterHeading: { marginTop: space.cards } });
+const styles = StyleSheet.create({ subsequentHeading: { marginTop: space.cards } });

@@ -5,8 +5,8 @@ import { Banner } from '../../../components/Banner';
 import { MainButton } from '../../../components/buttons';
 import { Page } from '../../../components/Page';
 import { RoundButton } from '../../../components/RoundButton';
-import { isComplete } from '../../../domain/visitChecks';
-import { nextStep, STEPS_OF } from '../../../domain/visitDraft';
+import { isStepValid } from '../../../domain/visitValidation';
+import { getNextStep, STEPS_BY_OUTCOME } from '../../../domain/visitDraft';
 import { dotted } from '../../../i18n/formats';
 import type { StepProps } from '../useOpenVisit';
 import { StepRail } from './StepRail';
@@ -15,53 +15,55 @@ import { useDiscard } from './useDiscard';
 type StepPageProps = StepProps &
   Pick<ComponentProps<typeof Page>, 'pinned' | 'dock' | 'list' | 'children'>;
 
-/** The frame of every step: the header, the rail, and by default a dock that leads on. */
+/** The layout of every step: header, step rail and dock. `dock` defaults to <NextButton>. */
 export function StepPage({
   visit,
   pinned,
   dock = <NextButton visit={visit} />,
-  ...page
+  ...pageProps
 }: StepPageProps): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
-  const { draft, saveFailure } = visit;
+  const { draft, saveErrorMessage } = visit;
   const discard = useDiscard(visit);
-  const steps = STEPS_OF[draft.outcome];
+  const steps = STEPS_BY_OUTCOME[draft.outcome];
   return (
     <Page
       title={draft.customerName}
       status={dotted(
-        t('place', { number: steps.indexOf(draft.step) + 1, total: steps.length }),
-        t(saveFailure ? 'notSaved' : 'saved'),
+        t('progress', { number: steps.indexOf(draft.step) + 1, total: steps.length }),
+        t(saveErrorMessage ? 'notSaved' : 'saved'),
       )}
       actions={<RoundButton icon={Trash} {...discard} />}
       pinned={
         <>
-          <StepRail draft={draft} onChoose={visit.goTo} />
-          {saveFailure ? (
+          <StepRail draft={draft} onSelect={visit.goToStep} />
+          {saveErrorMessage ? (
             <Banner
               tone="error"
-              message={saveFailure}
-              action={{ label: t('common:retry'), onPress: visit.save }}
+              message={saveErrorMessage}
+              action={{ label: t('common:retry'), onPress: visit.saveDraft }}
             />
           ) : null}
           {pinned}
         </>
       }
       dock={dock}
-      {...page}
+      {...pageProps}
     />
   );
 }
 
-/** Names the next step, and leads there once this one lacks nothing. */
-export function NextButton({ visit: { draft, goTo, holdBack } }: StepProps): ReactNode {
+/** Navigates to the next step if the current one is valid, and otherwise shows its errors. */
+export function NextButton({ visit: { draft, goToStep, showStepErrors } }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
-  const next = nextStep(draft);
+  const nextStep = getNextStep(draft);
   return (
     <MainButton
       fill
-      label={t(`steps.${next}`)}
-      onPress={() => (isComplete(draft, draft.step) ? goTo(next) : holdBack(draft.step))}
+      label={t(`steps.${nextStep}`)}
+      onPress={() =>
+        isStepValid(draft, draft.step) ? goToStep(nextStep) : showStepErrors(draft.step)
+      }
     />
   );
 }

@@ -18,7 +18,7 @@ import { LIMITS } from '../../../domain/limits';
 import type { StepProps } from '../useOpenVisit';
 import { StepPage } from './StepPage';
 import { useCheckOut } from './useCheckOut';
-import { useRecap } from './useRecap';
+import { useStepSummaries } from './useStepSummaries';
 
 const STEP_ICONS = {
   checkIn: Location,
@@ -30,7 +30,7 @@ const STEP_ICONS = {
 
 export function SummaryStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
-  const recap = useRecap(visit.draft);
+  const stepSummaries = useStepSummaries(visit.draft);
   const checkOut = useCheckOut(visit);
   return (
     <StepPage
@@ -40,7 +40,7 @@ export function SummaryStep({ visit }: StepProps): ReactNode {
           fill
           label={t('summary.checkOut')}
           icon={TickCircle}
-          disabled={!checkOut.ready}
+          disabled={!checkOut.isEnabled}
           busy={checkOut.busy}
           onPress={checkOut.run}
         />
@@ -55,22 +55,22 @@ export function SummaryStep({ visit }: StepProps): ReactNode {
           maxLength={LIMITS.freeText}
           hint={
             visit.draft.summary.length >= LIMITS.freeText
-              ? t('summary.full', { limit: LIMITS.freeText })
+              ? t('summary.limitReached', { limit: LIMITS.freeText })
               : undefined
           }
-          onChangeText={(summary) => visit.set({ summary })}
+          onChangeText={(summary) => visit.setFields({ summary })}
         />
       </Card>
       <Section title={t('summary.recap')}>
         <RowGroup>
-          {recap.map(({ step, complete, body }) => (
+          {stepSummaries.map(({ step, isValid, body }) => (
             <Row
               key={step}
               leading={<IconWell icon={STEP_ICONS[step]} />}
               title={t(`steps.${step}`)}
               body={body}
-              trailing={!complete && <StateChip tone="error" label={t('summary.unfinished')} />}
-              onPress={() => (complete ? visit.goTo(step) : visit.holdBack(step))}
+              trailing={!isValid && <StateChip tone="error" label={t('summary.unfinished')} />}
+              onPress={() => (isValid ? visit.goToStep(step) : visit.showStepErrors(step))}
             />
           ))}
         </RowGroup>

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '../../../components/Words';
-import type { Tally } from '../../../domain/visitChecks';
+import type { LineTotals } from '../../../domain/visitValidation';
 import { useFormats } from '../../../hooks/contexts';
 import { colors, radii, shadows } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
 import { NextButton } from './StepPage';
 
-/** An amount of more characters than this is set smaller, to stay beside the button. */
-const LARGE_FIGURE_LENGTH = 9;
+/** Longer amounts use a smaller font, to fit beside the button. */
+const MAX_FULL_SIZE_LENGTH = 9;
 
-/** The running total beside the way on. */
-export function TotalDock({ visit, count, total }: StepProps & Tally): ReactNode {
+/** The running total and the next-step button. */
+export function TotalDock({ visit, count, total }: StepProps & LineTotals): ReactNode {
   const { t } = useTranslation('visit');
   const amount = useFormats().money(total);
   return (
@@ -21,7 +21,7 @@ export function TotalDock({ visit, count, total }: StepProps & Tally): ReactNode
         <Words type="detail" color="secondary">
           {t('totalOf', { count })}
         </Words>
-        <Words type={amount.length > LARGE_FIGURE_LENGTH ? 'stat' : 'figure'} figures>
+        <Words type={amount.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
           {amount}
         </Words>
       </View>

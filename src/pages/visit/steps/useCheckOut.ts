@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { unusualQuantities } from '../../../domain/shopHistory';
-import { firstIncompleteStep } from '../../../domain/visitChecks';
+import { findUnusualQuantities } from '../../../domain/shopHistory';
+import { findFirstInvalidStep } from '../../../domain/visitValidation';
 import { toastDone } from '../../../feedback/toast';
 import { useBook, usePlatform } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
@@ -11,53 +11,55 @@ import { useScreens } from '../../navigation';
 import type { OpenVisit } from '../useOpenVisit';
 
 /**
- * The last step's button, Check out, and the customer's Start visit all stand in one place. Each
- * waits this long for the taps that were meant for the one before.
+ * The next-step button, Check out and the customer's Start visit share one screen position. This
+ * delay before and after Check out keeps a repeated tap from activating the following button.
  */
-const STRAY_TAPS_MS = 500;
+const REPEAT_TAP_GUARD_MS = 500;
 
 export function useCheckOut({
   draft,
   history,
-  set,
-  goTo,
-  holdBack,
-  release,
-}: OpenVisit): Task & { ready: boolean } {
+  setFields,
+  goToStep,
+  showStepErrors,
+  releaseLeaveGuard,
+}: OpenVisit): Task & { isEnabled: boolean } {
   const { t } = useTranslation('visit');
   const book = useBook();
   const { clock, haptic } = usePlatform();
   const screens = useScreens();
   const confirm = useConfirm();
-  const [ready, setReady] = useState(false);
-  useEffect(() => clock.after(STRAY_TAPS_MS, () => setReady(true)), [clock]);
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => clock.after(REPEAT_TAP_GUARD_MS, () => setIsEnabled(true)), [clock]);
 
-  async function quantitiesStand(): Promise<boolean> {
-    const unusual = history ? unusualQuantities(draft, history) : [];
-    if (unusual.length === 0) return true;
-    const stand = await confirm({
-      title: t('unusual.title', { count: unusual.length }),
-      body: unusual.map((line) => t('unusual.line', { ...line })).join('\n'),
+  async function confirmUnusualQuantities(): Promise<boolean> {
+    const unusualLines = history ? findUnusualQuantities(draft, history) : [];
+    if (unusualLines.length === 0) return true;
+    const isConfirmed = await confirm({
+      title: t('unusual.title', { count: unusualLines.length }),
+      body: unusualLines.map((line) => t('unusual.line', { ...line })).join('\n'),
       confirm: t('unusual.confirm'),
       decline: t('unusual.decline'),
     });
-    const asked = Object.fromEntries(unusual.map(({ productId, qty }) => [productId, qty]));
-    set({ queried: { ...draft.queried, ...asked } });
-    return stand;
+    const quantities = Object.fromEntries(
+      unusualLines.map(({ productId, qty }) => [productId, qty]),
+    );
+    setFields({ promptedQuantities: { ...draft.promptedQuantities, ...quantities } });
+    return isConfirmed;
   }
 
   const task = useAction(async () => {
-    const incomplete = firstIncompleteStep(draft);
-    if (incomplete) return holdBack(incomplete);
-    if (!(await quantitiesStand())) return goTo('order');
+    const invalidStep = findFirstInvalidStep(draft);
+    if (invalidStep) return showStepErrors(invalidStep);
+    if (!(await confirmUnusualQuantities())) return goToStep('order');
 
-    const tapsOver = new Promise<void>((resume) => clock.after(STRAY_TAPS_MS, resume));
+    const guardElapsed = new Promise<void>((resolve) => clock.after(REPEAT_TAP_GUARD_MS, resolve));
     await checkOut(book, draft);
-    release();
+    releaseLeaveGuard();
     haptic('success');
     toastDone(t('summary.done'));
-    await tapsOver;
+    await guardElapsed;
     if (screens.isFocused()) screens.popTo('Customer', { customerId: draft.customerId });
   });
-  return { ...task, ready };
+  return { ...task, isEnabled };
 }

@@ -8,19 +8,22 @@ import { discardVisit } from '../../../services/visits/actions';
 import { useScreens } from '../../navigation';
 import type { OpenVisit } from '../useOpenVisit';
 
-/** Asks, then throws the draft away and leaves. */
-export function useDiscard({ draft, release }: OpenVisit): { label: string; onPress(): void } {
+/** Returns button props that confirm, discard the draft and navigate back. */
+export function useDiscard({ draft, releaseLeaveGuard }: OpenVisit): {
+  label: string;
+  onPress(): void;
+} {
   const { t } = useTranslation('visit');
   const book = useBook();
   const screens = useScreens();
   const confirm = useConfirm();
-  const question = t(isCorrection(draft) ? 'discardChanges' : 'discard', { returnObjects: true });
+  const prompt = t(isCorrection(draft) ? 'discardChanges' : 'discard', { returnObjects: true });
 
-  const discard = useAction(async () => {
-    if (!(await confirm({ ...question, icon: Trash, destructive: true }))) return;
+  const discardTask = useAction(async () => {
+    if (!(await confirm({ ...prompt, icon: Trash, destructive: true }))) return;
     await discardVisit(book, draft.id);
-    release();
+    releaseLeaveGuard();
     if (screens.isFocused()) screens.goBack();
   });
-  return { label: question.confirm, onPress: discard.run };
+  return { label: prompt.confirm, onPress: discardTask.run };
 }

@@ -2,57 +2,62 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
-import type { ListedProduct } from '../../../domain/productGroups';
-import { isFaultyCount } from '../../../domain/visitChecks';
-import type { DraftCount } from '../../../domain/visitDraft';
-import { lineFor, withShelfCount } from '../../../domain/visitLines';
+import type { SearchableProduct } from '../../../domain/productGroups';
+import { isInvalidStockLine } from '../../../domain/visitValidation';
+import type { DraftProductLine } from '../../../domain/visitDraft';
+import { findLine, setStockCount } from '../../../domain/visitLines';
 import { toastFailure } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
 import { useProductList, type ProductListView } from './useProductList';
 
-/** The same object while the rep types, so that a count redraws only its own row. */
-export interface CountEdits {
-  type(product: ListedProduct, qty: string): void;
-  attach(productId: string, input: TextInput | null): void;
-  /** Moves the cursor to the next product's field. */
-  moveOn(productId: string): void;
+/** Referentially stable during typing, so that an edit re-renders only its own row. */
+export interface StockLineActions {
+  setCount(product: SearchableProduct, qty: string): void;
+  registerInput(productId: string, input: TextInput | null): void;
+  /** Focuses the input after that of `productId`, or dismisses the keyboard after the last one. */
+  focusNextInput(productId: string): void;
 }
 
-export function useInventory({ draft, catalogue, history, change }: OpenVisit): {
-  products: ProductListView<DraftCount>;
-  edits: CountEdits;
+export function useInventory({ draft, catalogue, history, updateDraft }: OpenVisit): {
+  products: ProductListView<DraftProductLine>;
+  actions: StockLineActions;
 } {
   const { t } = useTranslation('visit');
   const { orderLines } = draft;
-  const carriedIds = useMemo(
+  const previousProductIds = useMemo(
     () =>
       history && [
-        ...history.lastCounted.keys(),
-        ...history.lastOrdered.keys(),
+        ...history.lastStockCounts.keys(),
+        ...history.lastOrderQuantities.keys(),
         ...orderLines.map(({ productId }) => productId),
       ],
     [history, orderLines],
   );
-  const products = useProductList(catalogue, carriedIds, draft.stockLines, isFaultyCount);
+  const products = useProductList(
+    catalogue,
+    previousProductIds,
+    draft.stockLines,
+    isInvalidStockLine,
+  );
   const { entries } = products;
   const inputs = useRef(new Map<string, TextInput | null>());
 
-  const edits = useMemo<CountEdits>(
+  const actions = useMemo<StockLineActions>(
     () => ({
-      type(product, qty) {
-        const { stockLines } = change((last) => withShelfCount(last, product, qty));
-        if (qty !== '' && !lineFor(stockLines, product.id))
-          toastFailure(t('inventory.full', { limit: LIMITS.linesPerVisit }));
+      setCount(product, qty) {
+        const { stockLines } = updateDraft((previous) => setStockCount(previous, product, qty));
+        if (qty !== '' && !findLine(stockLines, product.id))
+          toastFailure(t('inventory.limitReached', { limit: LIMITS.linesPerVisit }));
       },
-      attach: (productId, input) => void inputs.current.set(productId, input),
-      moveOn(productId) {
+      registerInput: (productId, input) => void inputs.current.set(productId, input),
+      focusNextInput(productId) {
         const ids = entries?.filter((entry) => 'row' in entry).map(({ key }) => key) ?? [];
-        const next = inputs.current.get(ids[ids.indexOf(productId) + 1] ?? '');
-        if (next) next.focus();
+        const nextInput = inputs.current.get(ids[ids.indexOf(productId) + 1] ?? '');
+        if (nextInput) nextInput.focus();
         else Keyboard.dismiss();
       },
     }),
-    [change, entries, t],
+    [updateDraft, entries, t],
   );
-  return { products, edits };
+  return { products, actions };
 }

@@ -1,64 +1,83 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
-import type { ListedProduct } from '../../../domain/productGroups';
-import { isFaultyLine } from '../../../domain/visitChecks';
+import type { SearchableProduct } from '../../../domain/productGroups';
+import { isInvalidOrderLine } from '../../../domain/visitValidation';
 import type { DraftOrderLine } from '../../../domain/visitDraft';
 import {
-  lineFor,
-  withOrderLine,
-  withOrderRepeated,
-  withoutOrderLine,
-  withQuantityStepped,
+  findLine,
+  updateOrderLine,
+  repeatOrder,
+  removeOrderLine,
+  adjustQuantity,
 } from '../../../domain/visitLines';
 import { toastFailure } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
 import { useProductList, type ProductListView } from './useProductList';
 
-/** The same object on every render, so that a change redraws only its own row. */
-export interface LineEdits {
-  step(product: ListedProduct, by: 1 | -1): void;
-  type(product: ListedProduct, typed: { qty: string } | { unitPrice: string }): void;
-  remove(product: ListedProduct): void;
+/** Referentially stable, so that an edit re-renders only its own row. */
+export interface OrderLineActions {
+  adjustQuantity(product: SearchableProduct, delta: 1 | -1): void;
+  updateLine(product: SearchableProduct, fields: { qty: string } | { unitPrice: string }): void;
+  removeLine(product: SearchableProduct): void;
 }
 
 interface OrderView {
   products: ProductListView<DraftOrderLine>;
-  edits: LineEdits;
-  repeatLast(): void;
-  /** The names of what a repeat left out, because it is no longer sold. */
-  leftOut: string[];
-  dismissLeftOut(): void;
+  actions: OrderLineActions;
+  repeatLastOrder(): void;
+  /** Names of the inactive products that `repeatLastOrder` omitted. */
+  omittedNames: string[];
+  clearOmittedNames(): void;
 }
 
-export function useOrder({ draft, catalogue, history, change }: OpenVisit): OrderView {
+export function useOrder({ draft, catalogue, history, updateDraft }: OpenVisit): OrderView {
   const { t } = useTranslation('visit');
-  const boughtIds = useMemo(() => history && [...history.lastOrdered.keys()], [history]);
-  const products = useProductList(catalogue, boughtIds, draft.orderLines, isFaultyLine);
-  const [leftOut, setLeftOut] = useState<string[]>([]);
-  const full = t('order.full', { limit: LIMITS.linesPerVisit });
+  const previousProductIds = useMemo(
+    () => history && [...history.lastOrderQuantities.keys()],
+    [history],
+  );
+  const products = useProductList(
+    catalogue,
+    previousProductIds,
+    draft.orderLines,
+    isInvalidOrderLine,
+  );
+  const [omittedNames, setOmittedNames] = useState<string[]>([]);
+  const lineLimitMessage = t('order.limitReached', { limit: LIMITS.linesPerVisit });
 
-  const edits = useMemo<LineEdits>(
+  const actions = useMemo<OrderLineActions>(
     () => ({
-      step(product, by) {
-        const { orderLines } = change((last) => withQuantityStepped(last, product, by));
-        if (by > 0 && !lineFor(orderLines, product.id)) toastFailure(full);
+      adjustQuantity(product, delta) {
+        const { orderLines } = updateDraft((previous) => adjustQuantity(previous, product, delta));
+        if (delta > 0 && !findLine(orderLines, product.id)) toastFailure(lineLimitMessage);
       },
-      type: (product, typed) => change((last) => withOrderLine(last, product, typed)),
-      remove: ({ id }) => change((last) => withoutOrderLine(last, id)),
+      updateLine: (product, fields) =>
+        updateDraft((previous) => updateOrderLine(previous, product, fields)),
+      removeLine: ({ id }) => updateDraft((previous) => removeOrderLine(previous, id)),
     }),
-    [change, full],
+    [updateDraft, lineLimitMessage],
   );
 
-  function repeatLast(): void {
+  function repeatLastOrder(): void {
     if (!catalogue || !history) return;
-    const { orderLines } = change((last) => withOrderRepeated(last, history.lastOrder, catalogue));
-    products.arrange('', orderLines);
-    const missing = history.lastOrder.filter(({ productId }) => !lineFor(orderLines, productId));
-    const unsold = missing.filter(({ productId }) => !catalogue.get(productId)?.active);
-    setLeftOut(unsold.map(({ productName }) => productName));
-    if (missing.length > unsold.length) toastFailure(full);
+    const { orderLines } = updateDraft((previous) =>
+      repeatOrder(previous, history.lastOrder, catalogue),
+    );
+    products.setSearch('', orderLines);
+    const omittedLines = history.lastOrder.filter(
+      ({ productId }) => !findLine(orderLines, productId),
+    );
+    const inactiveLines = omittedLines.filter(({ productId }) => !catalogue.get(productId)?.active);
+    setOmittedNames(inactiveLines.map(({ productName }) => productName));
+    if (omittedLines.length > inactiveLines.length) toastFailure(lineLimitMessage);
   }
 
-  return { products, edits, repeatLast, leftOut, dismissLeftOut: () => setLeftOut([]) };
+  return {
+    products,
+    actions,
+    repeatLastOrder,
+    omittedNames,
+    clearOmittedNames: () => setOmittedNames([]),
+  };
 }

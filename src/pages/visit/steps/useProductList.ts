@@ -1,36 +1,39 @@
 import { useMemo, useState } from 'react';
 import { groupProducts, type Catalogue, type ProductEntry } from '../../../domain/productGroups';
-import type { DraftCount } from '../../../domain/visitDraft';
+import type { DraftProductLine } from '../../../domain/visitDraft';
 import { matchingWords } from '../../../services/store/records';
 
 export interface ProductListView<Line> {
-  /** Undefined until the catalogue and the shop's history are read. */
+  /** Undefined until the catalogue and the shop history are loaded. */
   entries?: ProductEntry[];
   search: string;
-  /** Searches, and gathers `lines` at the top. */
-  arrange(search: string, lines?: readonly Line[]): void;
+  /** Sets the search text and moves `lines` to the `selected` group. */
+  setSearch(search: string, lines?: readonly Line[]): void;
 }
 
 /**
- * The products of a step. Lines gather at the top, faulty ones first, only as the step opens and
- * when the search changes: a row never moves while the rep is tapping or typing in it.
+ * Groups a step's products, with invalid lines first. Groups are recomputed only on mount and when
+ * the search changes, so that a row never moves while it is being edited.
  */
-export function useProductList<Line extends DraftCount>(
+export function useProductList<Line extends DraftProductLine>(
   catalogue: Catalogue | undefined,
-  familiarIds: readonly string[] | undefined,
-  current: readonly Line[],
-  isFaulty: (line: Line) => boolean,
+  previousProductIds: readonly string[] | undefined,
+  currentLines: readonly Line[],
+  isInvalid: (line: Line) => boolean,
 ): ProductListView<Line> {
-  const [{ search, held }, setArranged] = useState({ search: '', held: current });
+  const [{ search, selectedLines }, setGrouping] = useState({
+    search: '',
+    selectedLines: currentLines,
+  });
   const entries = useMemo(() => {
-    if (!catalogue || !familiarIds) return undefined;
-    const faultyFirst = [...held.filter(isFaulty), ...held];
-    return groupProducts(catalogue, faultyFirst, familiarIds, matchingWords(search).params);
-  }, [catalogue, familiarIds, held, isFaulty, search]);
+    if (!catalogue || !previousProductIds) return undefined;
+    const sortedLines = [...selectedLines.filter(isInvalid), ...selectedLines];
+    return groupProducts(catalogue, sortedLines, previousProductIds, matchingWords(search).params);
+  }, [catalogue, previousProductIds, selectedLines, isInvalid, search]);
 
   return {
     entries,
     search,
-    arrange: (text, lines = current) => setArranged({ search: text, held: lines }),
+    setSearch: (text, lines = currentLines) => setGrouping({ search: text, selectedLines: lines }),
   };
 }

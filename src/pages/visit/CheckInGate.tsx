@@ -9,40 +9,40 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { LocationPrompt } from '../../components/LocationPrompt';
 import { Page } from '../../components/Page';
 import type { VisitDraft } from '../../domain/visitDraft';
-import { useArrival } from './useArrival';
-import { useWayRound } from './useWayRound';
+import { useCheckInGate } from './useCheckInGate';
+import { useBlockerPrompt } from './useBlockerPrompt';
 
-const ICONS = { gone: ShopRemove, needs_pin: LocationAdd, locating: Gps, stalled: GpsSlash };
+const ICONS = { not_found: ShopRemove, needs_pin: LocationAdd, locating: Gps, failed: GpsSlash };
 
-interface ArrivalProps {
+interface CheckInGateProps {
   customerId: string;
   onOpen(draft: VisitDraft): void;
 }
 
-/** What the rep sees until they are checked in. */
-export function Arrival({ customerId, onOpen }: ArrivalProps): ReactNode {
+/** The screen before check-in: location progress, a failure or a blocker. */
+export function CheckInGate({ customerId, onOpen }: CheckInGateProps): ReactNode {
   const { t } = useTranslation('visit');
-  const { customerName, stage, fix, checkIn } = useArrival(customerId, onOpen);
-  const wayRound = useWayRound();
+  const { customerName, stage, fix, checkIn } = useCheckInGate(customerId, onOpen);
+  const getBlockerPrompt = useBlockerPrompt();
   const title = customerName ?? t('title');
 
-  if (stage === 'reading') return <Page title={title} status="" />;
+  if (stage === 'loading') return <Page title={title} status="" />;
   if (typeof stage === 'object') {
     return (
-      <Page title={title} status={t('arrival.status')}>
-        <EmptyNote {...wayRound(stage)} />
+      <Page title={title} status={t('gate.status')}>
+        <EmptyNote {...getBlockerPrompt(stage)} />
       </Page>
     );
   }
   return (
     <Page
       title={title}
-      status={t('arrival.status')}
+      status={t('gate.status')}
       dock={
-        stage !== 'gone' && (
+        stage !== 'not_found' && (
           <MainButton
             fill
-            label={t(`arrival.${stage}.action`)}
+            label={t(`gate.${stage}.action`)}
             icon={Gps}
             busy={stage === 'locating'}
             onPress={checkIn}
@@ -52,8 +52,8 @@ export function Arrival({ customerId, onOpen }: ArrivalProps): ReactNode {
     >
       <EmptyNote
         icon={ICONS[stage]}
-        title={t(`arrival.${stage}.title`)}
-        body={t(`arrival.${stage}.body`)}
+        title={t(`gate.${stage}.title`)}
+        body={t(`gate.${stage}.body`)}
       />
       <LocationPrompt fix={fix} onRetry={checkIn} />
     </Page>

@@ -4,44 +4,49 @@ import { Words } from '../../../components/Words';
 import { colors, radii, sizes } from '../../../theme/tokens';
 import { fonts } from '../../../theme/typography';
 
-/** Past this many digits the figure is set smaller, so that 99999 still fits. */
-const LARGE_DIGITS = 3;
+/** Longer values use a smaller font, so that 99999 fits. */
+const MAX_FULL_SIZE_DIGITS = 3;
 
-interface NumberBoxProps extends ComponentPropsWithRef<typeof TextInput> {
+interface QuantityInputProps extends ComponentPropsWithRef<typeof TextInput> {
   value: string;
-  failed: boolean;
+  isInvalid: boolean;
 }
 
-/** A big whole number that typing replaces. Give it an `aria-label` and a width. */
-export function NumberBox({ failed, style, onBlur, ...input }: NumberBoxProps): ReactNode {
-  const [focused, setFocused] = useState(false);
+/** An integer input that selects its text on focus. Requires an `aria-label` and a width. */
+export function QuantityInput({
+  isInvalid,
+  style,
+  onBlur,
+  ...inputProps
+}: QuantityInputProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       inputMode="numeric"
       autoComplete="off"
       selectTextOnFocus
       maxFontSizeMultiplier={1.2}
-      aria-invalid={failed}
+      aria-invalid={isInvalid}
       placeholderTextColor={colors.secondary}
-      onFocus={() => setFocused(true)}
+      onFocus={() => setIsFocused(true)}
       onBlur={(event) => {
-        setFocused(false);
+        setIsFocused(false);
         onBlur?.(event);
       }}
       style={[
         styles.box,
         style,
-        input.value.length > LARGE_DIGITS && styles.long,
-        focused && styles.focused,
-        failed && styles.failed,
+        inputProps.value.length > MAX_FULL_SIZE_DIGITS && styles.long,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
       ]}
-      {...input}
+      {...inputProps}
     />
   );
 }
 
-/** What is wrong with a <NumberBox>, under its row. */
-export function NumberError({ message }: { message?: string }): ReactNode {
+/** The validation message of a <QuantityInput>, rendered below its row. */
+export function QuantityError({ message }: { message?: string }): ReactNode {
   return message ? (
     <Words role="alert" type="status" color="error" style={styles.error}>
       {message}
@@ -67,5 +72,5 @@ const styles = StyleSheet.create({
   },
   long: { fontSize: 14 },
   focused: { borderColor: colors.accent, backgroundColor: colors.card },
-  failed: { borderColor: colors.error },
+  invalid: { borderColor: colors.error },
 });

@@ -19,10 +19,10 @@ import { dotted } from '../../../i18n/formats';
 import { subjectOf } from '../../../services/outbox/entries';
 import { space } from '../../../theme/tokens';
 import { GuidanceNotes } from '../../guidance/GuidanceNotes';
-import { accuracyText, outcomeName, visitLength } from '../visitLine';
+import { formatAccuracy, formatOutcome, formatVisitDuration } from '../visitLine';
 
-/** Everything of a visit but its lines: what came of it, when and where, and what the rep saw. */
-export function VisitEvidence({ visit }: { visit: Visit }): ReactNode {
+/** A visit's outcome, flags, time, location, summary and photos. */
+export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
   const { status, displayPhotos, displayScore: score, checkInPhoto } = visit;
@@ -31,7 +31,7 @@ export function VisitEvidence({ visit }: { visit: Visit }): ReactNode {
       <Card headline style={styles.headline}>
         <View style={styles.outcome}>
           <Words type="section" color="secondary">
-            {outcomeName(visit.outcome)}
+            {formatOutcome(visit.outcome)}
           </Words>
           <SyncChip
             subject={subjectOf('visits', visit.id)}
@@ -51,7 +51,7 @@ export function VisitEvidence({ visit }: { visit: Visit }): ReactNode {
       </Card>
       <GuidanceNotes refId={visit.id} />
       <FlagList flags={visit.flags} />
-      <WhenAndWhere visit={visit} />
+      <TimeAndLocation visit={visit} />
       {visit.summary ? (
         <Section title={t('steps.summary')}>
           <Card>
@@ -70,7 +70,7 @@ export function VisitEvidence({ visit }: { visit: Visit }): ReactNode {
   );
 }
 
-function WhenAndWhere({ visit }: { visit: Visit }): ReactNode {
+function TimeAndLocation({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
   const { checkOutAt, outOfRange, outOfRangeReason: reason } = visit;
@@ -84,7 +84,7 @@ function WhenAndWhere({ visit }: { visit: Visit }): ReactNode {
             ? t('record.span', { from: time, to: format.time(checkOutAt) })
             : t('checkIn.at', { time })
         }
-        body={visitLength(visit, format) ?? undefined}
+        body={formatVisitDuration(visit, format) ?? undefined}
       />
       <Row
         leading={
@@ -96,7 +96,7 @@ function WhenAndWhere({ visit }: { visit: Visit }): ReactNode {
         title={t('checkIn.distance', { distance: format.distance(visit.checkInDistanceM) })}
         body={dotted(
           `${visit.checkInLat.toFixed(5)}, ${visit.checkInLng.toFixed(5)}`,
-          accuracyText(visit.checkInAccuracyM, format),
+          formatAccuracy(visit.checkInAccuracyM, format),
         )}
       >
         {reason ? <Words type="status">{t('record.reason', { reason })}</Words> : null}
