@@ -66,8 +66,9 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.card, borderWidth: 2 },
   oneLine: { height: sizes.field },
   multiline: { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
-  afterIcon: { paddingLeft: 45 },
-  beforeButton: { paddingRight: 48 },
+  // Margins, because Paper's inline `paddingHorizontal` overrides a padding in react-native-web.
+  afterIcon: { marginLeft: 29 },
+  beforeButton: { marginRight: 32 },
   icon: { position: 'absolute', left: 15, top: 16, pointerEvents: 'none' },
   trailing: { position: 'absolute', right: 4, top: 4 },
 });
