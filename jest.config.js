@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'immer',
   'iconsax',
+  'country-to-currency',
 ];
 
 module.exports = {
