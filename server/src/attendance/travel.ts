@@ -9,14 +9,17 @@ export async function readTrail(ledger: Ledger, day: Attendance): Promise<TrailP
   return trailOf(day, pings, await visitsOn(ledger, day));
 }
 
-/** Works the distance out again, once per push, for each day that got pings, visits or new hours. */
-export async function remeasureMovedDays({ ledger, sender, movedDays }: Batch): Promise<void> {
-  const moved = [...movedDays].map((date) => ({ userId: sender.id, date }));
-  await ledger.pings.preload(moved);
-  for (const day of await ledger.attendance.findAny(moved)) {
-    const measured = { ...day, ...travelAlong(await readTrail(ledger, day)) };
-    // An open day's figure travels beside the feed, so it needs no new version.
-    if (day.state === 'in') ledger.attendance.amend(measured);
-    else ledger.attendance.put(measured);
+/** Recalculates `distanceKm` and `trackingStopped` for each date in `movedDays`, once per push. */
+export async function recalculateDistances({ ledger, sender, movedDays }: Batch): Promise<void> {
+  const dayKeys = [...movedDays].map((date) => ({ userId: sender.id, date }));
+  // Reading attendance locks its rows. It must precede the read of pings, or a concurrent push
+  // could insert a ping that this calculation misses.
+  const days = await ledger.attendance.findAny(dayKeys);
+  await ledger.pings.preload(dayKeys);
+  for (const day of days) {
+    const updatedDay = { ...day, ...travelAlong(await readTrail(ledger, day)) };
+    // A pull returns an open day's distance in `travel`, so the row needs no new version.
+    if (day.state === 'in') ledger.attendance.amend(updatedDay);
+    else ledger.attendance.put(updatedDay);
   }
 }

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import type { Collection } from '../../../src/domain/feed';
+import { isRemoval } from '../../../src/domain/fields';
 import {
   HELD_STATUS,
   INPUT_SCHEMAS,
@@ -10,7 +11,7 @@ import {
   type PushAnswer,
 } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
-import { remeasureMovedDays } from '../attendance/travel';
+import { recalculateDistances } from '../attendance/travel';
 import { DatabaseUnavailable } from '../database/connect';
 import type { Database } from '../database/tables';
 import { logFault, refusalOf } from '../http/refusals';
@@ -90,7 +91,7 @@ function applySteps(
         results.push(result);
         if (result.status !== 200) failed.add(step.id);
       }
-      await remeasureMovedDays(batch);
+      await recalculateDistances(batch);
       return results;
     },
     lockingFor(operations),
@@ -130,20 +131,21 @@ export async function pushBacklog(
   return { results: result, mark: markText(mark) };
 }
 
-async function storedRecord<C extends Collection>(
-  { ledger, sight }: Batch,
+/** Returns the stored record, a tombstone if no row has `id`, or null if the sender may not see it. */
+async function loadVisibleRecord<C extends Collection>(
+  { ledger, sender, sight }: Batch,
   collection: C,
   id: string,
-): Promise<object> {
-  const sheets: Sheets = ledger;
-  const rows = await sheets[collection].find({ id } as object);
-  // A repeat may come from a manager who has since lost sight of the record.
-  for (const row of rows) if ('userId' in row) await sight.require(row, 'id');
-  const [record] = await changesOf(ledger, collection, rows);
+): Promise<object | null> {
+  const tables: Sheets = ledger;
+  const row = await tables[collection].one({ id } as object);
+  const ownerId = row && 'userId' in row ? row.userId : sender.id;
+  if (ownerId !== sender.id && !(await sight.memberIds()).has(ownerId)) return null;
+  const [record] = await changesOf(ledger, collection, row ? [row] : []);
   return record ?? { id, deleted: true };
 }
 
-/** Applies one operation, and answers with the record as it is now stored. */
+/** Applies `operation` unless its id is already stored, and returns the record's current state. */
 export async function pushRecord(
   db: Database,
   delivery: Delivery,
@@ -155,12 +157,17 @@ export async function pushRecord(
     teamId,
     async (ledger) => {
       const batch = await openBatch(ledger, delivery, [operation]);
-      const repeated = operation.id && (await ledger.operations.one({ userId, id: operation.id }));
-      const written = repeated || (await applyOperation(batch, delivery, operation));
-      await remeasureMovedDays(batch);
-      return 'kept' in written
-        ? written
-        : storedRecord(batch, written.collection, written.recordId);
+      const duplicate = operation.id && (await ledger.operations.one({ userId, id: operation.id }));
+      const written = duplicate || (await applyOperation(batch, delivery, operation));
+      await recalculateDistances(batch);
+      if ('kept' in written) return written;
+
+      const record = await loadVisibleRecord(batch, written.collection, written.recordId);
+      if (record) return record;
+      // Deleting an inaccessible id gets the same response as deleting an unknown id.
+      if (isRemoval(operation.record)) return { id: written.recordId, deleted: true };
+      // A duplicate may come from a manager who has since lost access to the record.
+      throw new Problem('not_found', { field: 'id' });
     },
     lockingFor([operation]),
   );
