@@ -11,9 +11,10 @@ import { Problem, SERVER_HEADER } from '../../src/domain/problems';
 import { requireTokens } from './accounts/callers';
 import { accountRoutes } from './accounts/routes';
 import { attendanceRoutes } from './attendance/routes';
-import { BROWSER_BUILD_PATH, browserBuild } from './http/browserBuild';
+import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
 import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
+import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
 import type { Parts } from './parts';
 import { photoRoutes } from './photos/routes';
@@ -69,6 +70,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     reply.headers(OWN_HEADERS).header('cache-control', 'no-store');
     done();
   });
+  disableKeepAliveOnShutdown(app);
 
   // Any origin may call: a token is sent on purpose, and there are no cookies to borrow.
   await app.register(cors, {
@@ -88,7 +90,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   await app.register(apiRoutes, parts);
   if (webDir) {
-    await app.register(browserBuild, { webDir, prefix: BROWSER_BUILD_PATH });
+    await app.register(serveBrowserBuild, { webDir, prefix: BROWSER_BUILD_PATH });
     app.get('/', (_request, reply) => reply.redirect(`${BROWSER_BUILD_PATH}/`));
   }
   return app;

@@ -2,6 +2,7 @@ import { basename, resolve } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
+import { Problem } from '../../../src/domain/problems';
 
 export const BROWSER_BUILD_PATH = '/app';
 
@@ -23,8 +24,11 @@ const ONLY_OUR_SERVER = {
   frameAncestors: ["'none'"],
 };
 
-/** Serves the app's browser build. A path that is no file is one of the app's screens. */
-export const browserBuild: FastifyPluginAsync<{ webDir: string }> = async (app, { webDir }) => {
+/** Serves the files in `webDir`. A GET or HEAD of any other path gets index.html, for client-side routing. */
+export const serveBrowserBuild: FastifyPluginAsync<{ webDir: string }> = async (
+  app,
+  { webDir },
+) => {
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: ONLY_OUR_SERVER },
     strictTransportSecurity: { includeSubDomains: false },
@@ -37,5 +41,8 @@ export const browserBuild: FastifyPluginAsync<{ webDir: string }> = async (app, 
       reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-store');
     },
   });
-  app.setNotFoundHandler((_request, reply) => reply.status(200).sendFile('index.html'));
+  app.setNotFoundHandler(({ method }, reply) => {
+    if (method !== 'GET' && method !== 'HEAD') throw new Problem('no_such_route');
+    return reply.status(200).sendFile('index.html');
+  });
 };
