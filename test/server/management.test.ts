@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { aCustomer, at, TODAY } from '../support/samples';
+import { buildOperation, buildVisit } from './support/builders';
+import { createServerFixture } from './support/fixture';
+
+const fixture = createServerFixture();
+
+describe('plans', () => {
+  async function createTeamWithStop() {
+    const team = await fixture.createTeam();
+    const stopKey = { userId: team.rep.id, date: TODAY, customerId: team.customer.id };
+    return { ...team, stopKey, stop: await team.manager.post('/plans', stopKey) };
+  }
+
+  test("a manager's stop appears in the rep's feed", async () => {
+    const { manager, rep } = await createTeamWithStop();
+    expect((await rep.pullChanges()).plans).toMatchObject([
+      { seq: 1, status: 'planned', createdBy: manager.id },
+    ]);
+  });
+
+  test('a stop is matched by userId, date and customerId, regardless of id', async () => {
+    const { rep, stopKey, stop } = await createTeamWithStop();
+    expect(await rep.post('/plans', { ...stopKey, id: randomUUID(), seq: 4 })).toEqual({
+      ...stop,
+      seq: 4,
+    });
+  });
+
+  test('a stop without seq is appended', async () => {
+    const { rep } = await createTeamWithStop();
+    const { id: customerId } = await rep.post('/customers', aCustomer());
+    expect((await rep.post('/plans', { date: TODAY, customerId })).seq).toBe(2);
+  });
+
+  test("a peer cannot edit a rep's plan", async () => {
+    const { peer, stopKey } = await createTeamWithStop();
+    expect(await peer.fetchStatus('POST', '/plans', stopKey)).toBe('404 not_found');
+  });
+
+  test("a peer's delete of a rep's stop is handled like that of an unknown id", async () => {
+    const { rep, peer, stop } = await createTeamWithStop();
+    for (const id of [stop.id, randomUUID()])
+      expect(await peer.post('/plans', { id, deleted: true })).toEqual({ id, deleted: true });
+    expect((await rep.pullChanges()).plans).toEqual([stop]);
+  });
+
+  test('a deleted stop can be planned again', async () => {
+    const { rep, stopKey, stop } = await createTeamWithStop();
+    await rep.post('/plans', { id: stop.id, deleted: true });
+    expect((await rep.post('/plans', stopKey)).status).toBe('planned');
+  });
+
+  test('a replay does not restore a stop that was deleted later', async () => {
+    const { rep, stopKey, stop } = await createTeamWithStop();
+    await rep.post('/plans', { ...stopKey, id: randomUUID(), deleted: true });
+    await rep.pushOperations(buildOperation('plans', stopKey, { at: at('07:00'), replay: true }));
+    expect((await rep.pullChanges()).plans).toEqual([{ id: stop.id, deleted: true }]);
+  });
+
+  test('a stop planned after the visit is already visited', async () => {
+    const { rep, customer } = await fixture.createSoloTeam();
+    await rep.post('/visits', buildVisit(customer));
+    expect((await rep.post('/plans', { date: TODAY, customerId: customer.id })).status).toBe(
+      'visited',
+    );
+  });
+
+  test.each([{ status: 'planned' }, { deleted: true }])(
+    "a manager's %j does not undo a visited stop",
+    async (change) => {
+      const { manager, rep, customer, stopKey, stop } = await createTeamWithStop();
+      await rep.post('/visits', buildVisit(customer));
+      expect((await manager.post('/plans', { ...stopKey, id: stop.id, ...change })).status).toBe(
+        'visited',
+      );
+    },
+  );
+});
+
+describe('targets', () => {
+  test.each([
+    ['manager', 'rep', '200'],
+    ['admin', 'admin', '200'],
+    ['rep', 'rep', '403 managers_only'],
+    ['manager', 'manager', '403 managers_only'],
+    ['manager', 'peer', '404 not_found'],
+  ])('%s setting the target of %s gets %s', async (sender, owner, expectedStatus) => {
+    const team = await fixture.createTeam();
+    const target = { userId: team[owner].id, month: '2027-02', visits: 100 };
+    expect(await team[sender].fetchStatus('POST', '/targets', target)).toBe(expectedStatus);
+  });
+
+  test('a target is matched by userId and month, regardless of id', async () => {
+    const { manager, rep } = await fixture.createTeam();
+    for (const visits of [100, 120])
+      await manager.post('/targets', {
+        id: randomUUID(),
+        userId: rep.id,
+        month: '2027-02',
+        visits,
+      });
+    expect((await rep.pullChanges()).targets).toMatchObject([{ visits: 120 }]);
+  });
+});
+
+describe('guidance', () => {
+  /** Returns a team whose `rep` has a visit, and an unsent `comment` on that visit. */
+  async function createTeamWithVisit() {
+    const team = await fixture.createTeam();
+    const visit = await team.rep.post('/visits', buildVisit(team.customer));
+    return {
+      ...team,
+      comment: { id: randomUUID(), refType: 'visit', refId: visit.id, text: 'Ask about rice' },
+    };
+  }
+
+  test("a comment goes unread to the visit's owner, regardless of the userId sent", async () => {
+    const { manager, rep, peer, comment } = await createTeamWithVisit();
+    await manager.post('/guidance', { ...comment, userId: peer.id });
+    expect((await rep.pullChanges()).guidance).toMatchObject([
+      { ...comment, authorId: manager.id, read: false },
+    ]);
+  });
+
+  test("a comment on a report goes to the report's owner", async () => {
+    const { manager, rep } = await fixture.createTeam();
+    const report = await rep.post('/reports', { date: TODAY });
+    const comment = { id: randomUUID(), refType: 'report', refId: report.id, text: 'Good' };
+    expect((await manager.post('/guidance', comment)).userId).toBe(rep.id);
+  });
+
+  test.each([
+    ['peer', '404 not_found'],
+    ['rep', '403 managers_only'],
+  ])("%s commenting on the rep's visit gets %s", async (sender, expectedStatus) => {
+    const team = await createTeamWithVisit();
+    expect(await team[sender].fetchStatus('POST', '/guidance', team.comment)).toBe(expectedStatus);
+  });
+
+  test.each([
+    ['rep', true],
+    ['manager', false],
+    ['peer', false],
+  ])('after %s marks a comment as read, read is %s', async (sender, expectedValue) => {
+    const team = await createTeamWithVisit();
+    const { id } = await team.manager.post('/guidance', team.comment);
+    await team[sender].sendRequest('POST', '/guidance', { id, read: true });
+    expect((await team.rep.pullChanges()).guidance).toMatchObject([{ read: expectedValue }]);
+  });
+
+  test('the recipient cannot change the text', async () => {
+    const { manager, rep, comment } = await createTeamWithVisit();
+    await manager.post('/guidance', comment);
+    expect((await rep.post('/guidance', { id: comment.id, text: 'Perfect' })).text).toBe(
+      comment.text,
+    );
+  });
+});
