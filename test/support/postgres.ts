@@ -12,7 +12,7 @@ export function getDatabaseUrl(databaseName: string) {
 export async function runAdminStatement(statement: RawBuilder<unknown>) {
   const db = connectDatabase(getDatabaseUrl('postgres'));
   try {
-    await statement.execute(db);
+    return await statement.execute(db);
   } finally {
     await db.destroy();
   }
