@@ -1,0 +1,117 @@
+import { addDays, dayOf, instantAt, monthOf, type Day } from '../../src/domain/days';
+import type { UserSession } from './accounts';
+import { createOperation, type Operation } from './apiClient';
+import { createCustomerOperation } from './customers';
+import { hasManualChanges } from './manualChanges';
+import { PRODUCTS } from './products';
+import { RandomGenerator } from './random';
+import type { SeedState } from './seedState';
+import { createTargetOperation } from './targets';
+import { generatePlan, isScheduledDay, listOwnedShops } from './territories';
+import { ADMIN } from './users';
+import { generateWorkday, type Phase } from './workday';
+
+/** Pushes the products, customers, targets, plans and daily activity of one seeder run. */
+export class RecordSeeder {
+  private readonly isTopUp: boolean;
+  private readonly today: Day;
+
+  constructor(
+    private readonly sessions: readonly UserSession[],
+    private readonly state: SeedState,
+    private readonly now: number,
+    private readonly setServerTime: (timestamp: number) => void,
+  ) {
+    this.isTopUp = state.lastCompletedDay !== null;
+    this.today = dayOf(now, state.timeZone);
+  }
+
+  async seedDays(days: readonly Day[]): Promise<void> {
+    if (!this.isTopUp) await this.seedProductsAndCustomers();
+    for (const session of this.sessions) await this.seedTargets(session, days);
+    for (const day of days) {
+      const endOfDay = Date.parse(instantAt(addDays(day, 1), '00:00', this.state.timeZone));
+      this.setServerTime(Math.min(this.now, endOfDay));
+      await Promise.all(this.sessions.map((session) => this.seedDay(session, day)));
+    }
+  }
+
+  /** A top-up ignores rejections, because edits made in the app may conflict with the sample. */
+  private async pushOperations(
+    session: UserSession,
+    operations: readonly Operation[],
+  ): Promise<void> {
+    const errorMessages = await session.client.pushOperations(operations);
+    if (errorMessages.length > 0 && !this.isTopUp)
+      throw new Error(
+        `The server rejected operations of ${session.user.email}: ${errorMessages.join('; ')}`,
+      );
+  }
+
+  private findManagerSession({ userId, snapshot }: UserSession): UserSession | undefined {
+    const managerId = snapshot.members.find(({ id }) => id === userId)?.managerId;
+    return this.sessions.find((session) => session.userId === managerId);
+  }
+
+  private async seedProductsAndCustomers(): Promise<void> {
+    const { firstDay, timeZone } = this.state;
+    const adminSession = this.sessions.find(({ user }) => user === ADMIN);
+    if (!adminSession) throw new Error(`The sample admin ${ADMIN.email} could not sign in`);
+
+    const productOperations = PRODUCTS.map((product) =>
+      createOperation('products', product.id, product),
+    );
+    const customerOperations = this.sessions.flatMap((owner) =>
+      listOwnedShops(owner.user).map((shop) => {
+        const ageInDays = new RandomGenerator(shop.id).nextInteger(60, 700);
+        const createdAt = instantAt(addDays(firstDay, -ageInDays), '10:00', timeZone);
+        return createCustomerOperation(owner, shop, createdAt);
+      }),
+    );
+    await this.pushOperations(adminSession, [...productOperations, ...customerOperations]);
+  }
+
+  private async seedTargets(session: UserSession, days: readonly Day[]): Promise<void> {
+    const authorSession = session.user === ADMIN ? session : this.findManagerSession(session);
+    if (!authorSession) return;
+    const missingMonths = new Set(days.map(monthOf));
+    for (const { month } of session.snapshot.targets) missingMonths.delete(month);
+    await this.pushOperations(
+      authorSession,
+      [...missingMonths].map((month) => createTargetOperation(session, month, this.state.firstDay)),
+    );
+  }
+
+  private async seedDay(session: UserSession, day: Day): Promise<void> {
+    const { user, snapshot } = session;
+    const { timeZone } = this.state;
+    const seedTime = this.state.seedTimes[day];
+    // Every user works on a day on which the seeder runs, so that a weekend has data too.
+    if (seedTime === undefined && !isScheduledDay(user, day)) return;
+
+    const isShopActive = (shopId: string): boolean =>
+      !this.isTopUp || snapshot.customers.some(({ id, archived }) => id === shopId && !archived);
+    const plan = generatePlan(user, day);
+    const events =
+      day > this.today ? [] : generateWorkday({ session, day, timeZone, seedTime, isShopActive });
+    const generatedRecords = [...plan, ...events.map(({ operation }) => operation.record)];
+    if (hasManualChanges(snapshot, day, generatedRecords)) return;
+
+    const planOperations = plan
+      .filter(
+        (stop) => isShopActive(stop.customerId) && !snapshot.plans.some(({ id }) => id === stop.id),
+      )
+      .map((stop) => createOperation('plans', stop.id, stop));
+    const pastEvents = events.filter(
+      ({ isBeforeSeedTime }) => day < this.today || isBeforeSeedTime,
+    );
+    const listOperations = (phase: Phase): Operation[] =>
+      pastEvents.filter((event) => event.phase === phase).map(({ operation }) => operation);
+
+    await this.pushOperations(session, [...planOperations, ...listOperations('activity')]);
+    const managerSession = this.findManagerSession(session);
+    if (!managerSession) return;
+    await this.pushOperations(managerSession, listOperations('guidance'));
+    await this.pushOperations(session, listOperations('readReceipt'));
+  }
+}
