@@ -1,7 +1,7 @@
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readNote, writeNote } from '../services/store/notes';
+import { offerBackgroundPermission } from '../services/attendance/backgroundPermission';
 import { readAttendance } from '../services/workday';
 import { useBook, usePlatform } from './contexts';
 import { useConfirm } from './useConfirm';
@@ -36,22 +36,20 @@ export function useTrackingDriver(): void {
 export function useOfferBackgroundTracking(): () => Promise<void> {
   const { t } = useTranslation('attendance');
   const { background } = usePlatform().tracker;
-  const { db } = useBook();
+  const book = useBook();
   const confirm = useConfirm();
   const startTracker = useStartTracker();
 
   return async () => {
-    if (!background || (await db.read((sql) => readNote(sql, 'trackingExplained')))) return;
-    const permission = await background.permission();
-    if (permission === 'granted' || permission === 'blocked') return;
-    const hasAgreed = await confirm({
-      title: t('background.title'),
-      body: t('background.body'),
-      confirm: t('background.agree'),
-      decline: t('background.decline'),
-      icon: Location,
-    });
-    await db.write((tx) => writeNote(tx, 'trackingExplained', 'yes'));
-    if (hasAgreed && (await background.requestPermission()) === 'granted') await startTracker();
+    const isGranted = await offerBackgroundPermission(book, background, () =>
+      confirm({
+        title: t('background.title'),
+        body: t('background.body'),
+        confirm: t('background.agree'),
+        decline: t('background.decline'),
+        icon: Location,
+      }),
+    );
+    if (isGranted) await startTracker();
   };
 }

@@ -8,7 +8,7 @@ export const attendance = {
   noClockOut: 'No clock-out',
   notShared: 'Location is not being shared',
   locating: 'Finding your position…',
-  noPosition: 'Your position is taken when you clock',
+  noPosition: 'Your position is taken when you clock in or out',
   weakFix: 'Weak position fix',
   near: 'Near {{shop}}',
   accuracy: '±{{distance}}',
@@ -16,10 +16,10 @@ export const attendance = {
   selfie: {
     take: 'Add a selfie',
     retake: 'Take the selfie again',
-    ready: 'This selfie is saved when you clock.',
+    ready: 'This selfie is saved when you clock in or out.',
   },
   trackingStopped: {
-    own: 'Tracking stopped for part of this day, so its distance may be short. In your phone’s settings, set Roundbook’s battery use to Unrestricted and allow location all the time.',
+    own: 'Tracking stopped for part of this day, so its distance may be short. In your phone’s settings, turn off battery saving for Roundbook and allow location all the time.',
     other: 'Tracking stopped for part of this day, so its distance may be short.',
   },
   background: {

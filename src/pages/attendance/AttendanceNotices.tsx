@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { FlagList } from '../../components/FlagList';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import type { Attendance } from '../../domain/attendance';
 import { useBook, usePlatform } from '../../hooks/contexts';
 
-/** The flags, stopped-tracking warning and selfies of any member's `attendance`. */
+/** The flags and stopped-tracking warning of any member's `attendance`. */
 export function AttendanceNotices({ attendance }: { attendance: Attendance }): ReactNode {
   const { t } = useTranslation(['attendance', 'common']);
   const { openSettings } = usePlatform().handoff;
   const isOwnRecord = useBook().userId === attendance.userId;
-  const selfieIds = [attendance.inPhoto, attendance.outPhoto].filter((id) => id !== null);
   return (
     <>
       <FlagList flags={attendance.flags} />
@@ -26,7 +24,6 @@ export function AttendanceNotices({ attendance }: { attendance: Attendance }): R
           }
         />
       )}
-      {selfieIds.length > 0 && <PhotoGrid ids={selfieIds} />}
     </>
   );
 }

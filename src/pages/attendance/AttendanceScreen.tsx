@@ -1,21 +1,19 @@
-import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
-import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
-import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton, SideButton } from '../../components/buttons';
 import { RowGroup } from '../../components/Card';
 import { DayFigures } from '../../components/DayFigures';
 import { Page } from '../../components/Page';
 import { CameraCover } from '../../components/photos/CameraCover';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 import { attendanceState } from '../../domain/attendance';
 import type { ScreenProps } from '../navigation';
-import { ClockCard } from './ClockCard';
+import { AttendanceDock } from './AttendanceDock';
+import { AttendanceHistory } from './AttendanceHistory';
 import { AttendanceNotices } from './AttendanceNotices';
+import { ClockCard } from './ClockCard';
 import { ClockEventRows } from './ClockEventRows';
 import { ClockSheets } from './ClockSheets';
-import { AttendanceHistory } from './AttendanceHistory';
 import { useAttendance } from './useAttendance';
 
 export function AttendanceScreen(props: ScreenProps<'Attendance'>): ReactNode {
@@ -23,48 +21,31 @@ export function AttendanceScreen(props: ScreenProps<'Attendance'>): ReactNode {
   const { workday, clockActions, selfieId, setSelfieId } = useAttendance(props);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const title = t('common:sections.attendance');
-  if (!workday) return <Page title={title} status="" />;
+  if (!workday)
+    return (
+      <Page title={title} status="">
+        <Spinner />
+      </Page>
+    );
 
   const { attendance, counts } = workday;
   const state = attendanceState(attendance);
-  const { busy: isClockingIn, run: clockIn } = clockActions.clockIn;
   return (
     <Page
       title={title}
       status={t(state === 'in' ? 'common:tracking.body' : 'notShared')}
       dock={
-        state !== 'out' && (
-          <>
-            <SideButton
-              iconOnly
-              icon={Camera}
-              label={t(selfieId ? 'selfie.retake' : 'selfie.take')}
-              disabled={isClockingIn}
-              onPress={() => setIsCameraOpen(true)}
-            />
-            {state === 'in' ? (
-              <MainButton
-                fill
-                label={t('clockOut')}
-                icon={LogoutCurve}
-                onPress={clockActions.openClockOutSheet}
-              />
-            ) : (
-              <MainButton
-                fill
-                label={t('clockIn')}
-                icon={LoginCurve}
-                busy={isClockingIn}
-                onPress={clockIn}
-              />
-            )}
-          </>
-        )
+        <AttendanceDock
+          state={state}
+          clockActions={clockActions}
+          hasSelfie={selfieId !== null}
+          onOpenCamera={() => setIsCameraOpen(true)}
+        />
       }
     >
       <ClockCard
         attendance={attendance}
-        isLocating={isClockingIn}
+        isLocating={clockActions.clockIn.busy}
         selfieId={selfieId}
         onRemoveSelfie={() => setSelfieId(null)}
       />

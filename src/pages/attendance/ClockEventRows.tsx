@@ -2,9 +2,10 @@ import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
 import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { IconWell } from '../../components/IconWell';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
 import type { Attendance } from '../../domain/attendance';
@@ -15,7 +16,7 @@ import { periodKey } from '../../services/store/tables';
 import { formatAttendanceState, getAttendanceTone } from './attendanceLabels';
 import { useLocationLabel } from './useLocationLabel';
 
-/** The clock-in and clock-out times and locations of any member's `attendance`. */
+/** The clock-in and clock-out times, locations and selfies of any member's `attendance`. */
 export function ClockEventRows({ attendance }: { attendance: Attendance }): ReactNode {
   const { t } = useTranslation('attendance');
   const format = useFormats();
@@ -39,6 +40,7 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
         lines={2}
         trailing={attendance.state === 'in' && syncChip}
       />
+      <Selfie photoId={attendance.inPhoto} />
       {attendance.state === 'out' && (
         <>
           <Divider />
@@ -49,8 +51,21 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
             lines={2}
             trailing={syncChip}
           />
+          <Selfie photoId={attendance.outPhoto} />
         </>
       )}
     </View>
   );
 }
+
+function Selfie({ photoId }: { photoId: string | null }): ReactNode {
+  if (!photoId) return null;
+  return (
+    <View style={styles.selfie}>
+      <PhotoGrid ids={[photoId]} />
+    </View>
+  );
+}
+
+// The left padding aligns the photo with the row's text.
+const styles = StyleSheet.create({ selfie: { paddingLeft: 50, paddingBottom: 12 } });

@@ -6,6 +6,8 @@ import { dotted } from '../../i18n/formats';
 import { readNearbyCustomerName } from '../../services/attendance/reads';
 import { formatLocation } from './attendanceLabels';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Formats `position` as the nearest customer or as coordinates, followed by `accuracyM`. */
 export function useLocationLabel(
   position: Point | null,
@@ -18,7 +20,8 @@ export function useLocationLabel(
     position &&
     dotted(
       formatLocation(position, customerName, t),
-      accuracyM !== null && t('accuracy', { distance: format.distance(accuracyM) }),
+      accuracyM !== null &&
+        t('accuracy', { distance: format.distance(accuracyM).replace(' ', NO_BREAK_SPACE) }),
     )
   );
 }

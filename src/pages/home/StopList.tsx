@@ -70,7 +70,7 @@ function StopRow({ stop, stopNumber }: { stop: StopView; stopNumber: number }): 
       }
       title={customer.name}
       body={visit ? formatVisitResult(visit, format) : skipReason || locationLabel}
-      lines={1}
+      lines={2}
       trailing={
         <View style={styles.chips}>
           <StateChip tone={STATUS_STYLES[status].tone} label={t(`plan.status.${status}`)} />

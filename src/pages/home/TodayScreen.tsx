@@ -8,6 +8,7 @@ import { Initials } from '../../components/Initials';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
@@ -37,7 +38,7 @@ export function TodayScreen(): ReactNode {
     <Page
       leading={<Initials name={name} size={52} />}
       title={t('hello', { name: getFirstName(name) })}
-      status={dotted(format.day(today, 'long'), text)}
+      status={dotted(format.day(today, waiting > 0 ? 'short' : 'long'), text)}
       actions={
         waiting > 0 && <RoundButton icon={Refresh2} label={t('openSync')} onPress={openSync} />
       }
@@ -59,7 +60,7 @@ function TodayContent(): ReactNode {
   const screens = useScreens();
   const clockActions = useClockActions();
   const overview = useTodayOverview();
-  if (!overview) return null;
+  if (!overview) return <Spinner />;
 
   const { unreportedDate, setupSteps } = overview;
   return (

@@ -35,7 +35,12 @@ function LocalReport({ requestedDate }: { requestedDate?: string }): ReactNode {
   const report = useLocal(readOwnReport, useBook().userId, date);
   const header = { title: t('common:sections.report'), status: format.day(date, 'long') };
 
-  if (!report) return <Page {...header} />;
+  if (!report)
+    return (
+      <Page {...header}>
+        <Spinner />
+      </Page>
+    );
   if (report.submitted) return <SubmittedReport report={report.submitted} />;
   if (isReportEditable(report, dateAtMount)) return <ReportForm report={report} />;
   return (
