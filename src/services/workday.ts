@@ -32,9 +32,11 @@ export async function readWorkday(
 ): Promise<Workday> {
   const attendance = await readAttendance(sql, userId, date, now);
   const visits = await findRecords(sql, 'visits', 'WHERE date = ? ORDER BY check_in_at', [date]);
-  if (!attendance || (await hasSynced(sql, attendance, visits))) return { attendance, visits };
+  if (!attendance || (attendance.state === 'out' && (await hasSynced(sql, attendance, visits))))
+    return { attendance, visits };
 
-  // Until the day has synced, this phone may know more of the trail than the server, or less.
+  // The pulled `distanceKm` omits pings recorded since the last pull, and the local trail omits
+  // pings from other devices, so use the larger value until the day is closed and synced.
   const pings = await sql.all<{ data: string }>('SELECT data FROM pings WHERE date = ?', [date]);
   const travel = travelAlong(
     trailOf(

@@ -9,10 +9,11 @@ import {
   readNearbyCustomerName,
 } from '../../../src/services/attendance/reads';
 import type { Book } from '../../../src/services/book';
-import { readAttendance } from '../../../src/services/workday';
+import { receiveSightings } from '../../../src/services/tracking';
+import { readAttendance, readWorkday } from '../../../src/services/workday';
 import { feedOf, save } from '../../support/calls';
 import type { FakeClock } from '../../support/fakeClock';
-import { aCustomer, at, northOfShop, TODAY, TOMORROW } from '../../support/samples';
+import { aCustomer, aPing, at, northOfShop, TODAY, TOMORROW } from '../../support/samples';
 import { FIX, test } from './fixtures';
 
 const loadAttendance = (book: Book, date = TODAY) =>
@@ -87,6 +88,20 @@ test('a weak fix reaches the backend flagged', async ({ scenario: { book, rep } 
   await clockIn(book, { ...FIX, accuracyM: 400, weak: true });
   await book.sync.run();
   expect((await feedOf(rep)).attendance).toMatchObject([{ flags: [{ kind: 'weak_fix' }] }]);
+});
+
+test('the distance includes pings that were pushed before a failed pull', async ({
+  scenario: { book, clock, device },
+}) => {
+  await clockIn(book, FIX);
+  await book.sync.run();
+  device.line.fail('unreachable', { only: 'pull' });
+  clock.set(at('08:05'));
+  await receiveSightings(device, [aPing(at('08:05'), 400)]);
+  const { attendance } = await book.db.read((sql) =>
+    readWorkday(sql, book.userId, TODAY, at('08:05')),
+  );
+  expect(attendance?.distanceKm).toBe(0.4);
 });
 
 test.for([
