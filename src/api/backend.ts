@@ -25,6 +25,7 @@ export interface AccountCalls {
   resetPassword(details: Verification): Promise<SignedIn>;
   /** Ends every token of the account, and answers with a new one. */
   changePassword(change: PasswordChange): Promise<SignedIn>;
+  getAccount(): Promise<Account>;
   changeProfile(change: ProfileChange): Promise<Account>;
   signOut(): Promise<void>;
   createTeam(team: NewTeam): Promise<Membership>;

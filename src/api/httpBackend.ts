@@ -68,6 +68,7 @@ export function httpConnector(clock: Clock): Connect {
       forgotPassword: (email) => post('/auth/forgot', { email }),
       resetPassword: (details) => post('/auth/reset', details),
       changePassword: (change) => post('/auth/password', change),
+      getAccount: () => call({ url: '/me' }),
       changeProfile: (data) => call({ method: 'PATCH', url: '/me', data }),
       signOut: () => post('/auth/logout'),
       createTeam: (team) => post('/teams', team),

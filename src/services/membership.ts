@@ -1,34 +1,24 @@
 import type { Backend } from '../api/backend';
-import { BackendError } from '../api/backendError';
 import { isRemoval } from '../domain/fields';
-import type { Member, Membership, NewTeam, Team } from '../domain/teams';
+import type { Membership, NewTeam, Team } from '../domain/teams';
 import type { Reader } from './store/database';
 import { readNote } from './store/notes';
 import { getRecord } from './store/records';
 
-/** Reads the current membership of `userId` from the sync feed. Returns null if the user has no team. */
-export async function fetchMembership(
-  backend: Backend,
-  userId: string,
-): Promise<Membership | null> {
-  let team: Team | undefined;
-  let user: Member | undefined;
-  let since: string | undefined;
-  try {
-    for (;;) {
-      const { changes, cursor, hasMore } = await backend.pull({ since });
-      team ??= changes.teams.find((record): record is Team => !isRemoval(record));
-      user ??= changes.members.find(
-        (record): record is Member => record.id === userId && !isRemoval(record),
-      );
-      if (team && user) return { team, user };
-      if (!hasMore) return null;
-      since = cursor;
-    }
-  } catch (error) {
-    if (error instanceof BackendError && error.body?.code === 'no_team') return null;
-    throw error;
-  }
+/** Pages through the sync feed until the team record appears. */
+async function fetchTeam(backend: Backend, since?: string): Promise<Team> {
+  const { changes, cursor, hasMore } = await backend.pull({ since });
+  const team = changes.teams.find((record): record is Team => !isRemoval(record));
+  if (team) return team;
+  if (!hasMore) throw new Error(`The sync feed has no team record up to cursor ${cursor}`);
+  return fetchTeam(backend, cursor);
+}
+
+/** Returns the signed-in user's membership on the server, or null if the user has no team. */
+export async function fetchMembership(backend: Backend): Promise<Membership | null> {
+  const { teamId, ...account } = await backend.getAccount();
+  if (teamId === null) return null;
+  return { user: { ...account, teamId }, team: await fetchTeam(backend) };
 }
 
 /**
@@ -37,7 +27,7 @@ export async function fetchMembership(
  */
 export async function joinOrCreateTeam(
   backend: Backend,
-  user: { id: string; teamId: string | null },
+  user: { teamId: string | null },
   request: { code: string } | NewTeam,
 ): Promise<Membership> {
   try {
@@ -45,7 +35,7 @@ export async function joinOrCreateTeam(
       ? backend.redeemInvite(request.code)
       : backend.createTeam(request));
   } catch (error) {
-    const membership = await fetchMembership(backend, user.id).catch(() => null);
+    const membership = await fetchMembership(backend).catch(() => null);
     if (membership && membership.team.id !== user.teamId) return membership;
     throw error;
   }

@@ -114,6 +114,10 @@ onBothBackends(() => {
       expect((await signInAgain(rep, NEW_PASSWORD)).id).toBe(rep.id);
     });
 
+    test('getAccount returns the account of the token', async ({ rep }) => {
+      expect(await rep.api.getAccount()).toEqual(rep.session.user);
+    });
+
     test('a new name reaches the team', async ({ admin, rep }) => {
       const renamed = await rep.api.changeProfile({ name: 'Sari W.' });
       expect(renamed.name).toBe('Sari W.');

@@ -15,7 +15,6 @@ export const settings = {
     title: 'Team',
     name: 'Team',
     manager: 'Manager',
-    noManager: 'None',
     zone: 'Time zone',
     currency: 'Currency',
     products: 'Products',

@@ -21,9 +21,7 @@ function useMembershipRefresh(): void {
   useEffect(() => {
     if (!isForeground) return;
     // Errors of this background request are ignored: `joinOrCreateTeam` repeats the lookup.
-    dispatch(updateMembership((backend, { user }) => fetchMembership(backend, user.id))).catch(
-      () => undefined,
-    );
+    dispatch(updateMembership(fetchMembership)).catch(() => undefined);
   }, [dispatch, isForeground]);
 }
 

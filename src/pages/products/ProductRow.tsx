@@ -15,21 +15,20 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation('products');
   const formats = useFormats();
   const screens = useScreens();
-  const color = product.active ? 'ink' : 'secondary';
   return (
     <Row
       title={product.name}
-      titleColor={color}
-      body={dotted(product.sku, product.unit)}
+      titleColor={product.active ? 'ink' : 'secondary'}
       lines={3}
-      trailing={
-        <Words type="strong" color={color} figures>
-          {formats.money(product.unitPrice)}
-        </Words>
-      }
       onPress={() => screens.navigate('ProductForm', { productId: product.id })}
     >
-      <View style={styles.chips}>
+      <View style={styles.details}>
+        <Words type="link" color={product.active ? 'accentText' : 'secondary'} figures>
+          {formats.money(product.unitPrice)}
+        </Words>
+        <Words type="detail" color="secondary">
+          {dotted(product.unit, product.sku)}
+        </Words>
         {!product.active && <StateChip tone="neutral" label={t('inactive')} />}
         <SyncChip subject={subjectOf('products', product.id)} />
       </View>
@@ -38,5 +37,5 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, top: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -11,7 +11,7 @@ import type { TeamSummary } from '../../services/membership';
 
 const COUNT_KEYS = ['memberCount', 'customerCount', 'productCount'] as const;
 
-export function ProfileCard({ summary }: { summary: TeamSummary }): ReactNode {
+export function ProfileCard({ summary }: { summary?: TeamSummary }): ReactNode {
   const { t } = useTranslation('settings');
   const { user } = useIdentity();
   const formats = useFormats();
@@ -20,7 +20,9 @@ export function ProfileCard({ summary }: { summary: TeamSummary }): ReactNode {
       <View style={styles.person}>
         <Initials name={user.name} size={64} />
         <View style={styles.words}>
-          <Words type="stat">{user.name}</Words>
+          <Words role="heading" aria-level={2} type="stat">
+            {user.name}
+          </Words>
           <Words type="detail" color="secondary" selectable>
             {user.email}
           </Words>
@@ -33,7 +35,7 @@ export function ProfileCard({ summary }: { summary: TeamSummary }): ReactNode {
         onCard
         stats={COUNT_KEYS.map((name) => ({
           label: t(`stats.${name}`),
-          value: formats.number(summary[name]),
+          value: summary ? formats.number(summary[name]) : '–',
         }))}
       />
     </Card>

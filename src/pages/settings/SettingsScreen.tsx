@@ -35,15 +35,11 @@ export function SettingsScreen(): ReactNode {
   const signOut = useSignOut();
   return (
     <Page title={t('common:sections.settings')} status={dotted(team.name, sync.text)}>
-      {summary && (
-        <>
-          <ProfileCard summary={summary} />
-          <AccountGroup />
-          <TeamGroup summary={summary} />
-          <DeviceGroup />
-          <SideButton destructive icon={Logout} label={t('signOut.action')} onPress={signOut.run} />
-        </>
-      )}
+      <ProfileCard summary={summary} />
+      <AccountGroup />
+      <TeamGroup summary={summary} />
+      <DeviceGroup />
+      <SideButton destructive icon={Logout} label={t('signOut.action')} onPress={signOut.run} />
     </Page>
   );
 }
@@ -75,7 +71,7 @@ function AccountGroup(): ReactNode {
   );
 }
 
-function TeamGroup({ summary }: { summary: TeamSummary }): ReactNode {
+function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
   const { t } = useTranslation('settings');
   const { user, team, zone } = useIdentity();
   const screens = useScreens();
@@ -92,7 +88,7 @@ function TeamGroup({ summary }: { summary: TeamSummary }): ReactNode {
             onPress={() => screens.navigate('Products')}
           />
         )}
-        {summary.isEmpty && (
+        {summary?.isEmpty && (
           <SettingRow
             icon={Ticket}
             aria-label={t('team.join')}
@@ -102,7 +98,9 @@ function TeamGroup({ summary }: { summary: TeamSummary }): ReactNode {
           />
         )}
         <ValueRow label={t('team.name')} value={team.name} />
-        <ValueRow label={t('team.manager')} value={summary.managerName ?? t('team.noManager')} />
+        {summary?.managerName ? (
+          <ValueRow label={t('team.manager')} value={summary.managerName} />
+        ) : null}
         <ValueRow label={t('team.zone')} value={zone.replaceAll('_', ' ')} />
         <ValueRow label={t('team.currency')} value={team.currency} />
       </RowGroup>

@@ -74,6 +74,7 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
         if (currentPassword !== login.password) throw new Problem('wrong_password');
         return accounts.setPassword(login, password);
       }),
+      getAccount: served(() => accountOf(caller())),
       changeProfile: served((body) => {
         const login = Object.assign(caller(), checked(account.profileChangeSchema, body));
         login.ledger?.put('members', { ...membershipOf(login).user, name: login.name });
