@@ -6,6 +6,7 @@ import { FieldProblem } from './problems';
 import {
   isOutOfRange,
   STEPS_BY_OUTCOME,
+  VISIT_STEPS,
   type DraftProductLine,
   type DraftExpense,
   type DraftOrderLine,
@@ -113,6 +114,19 @@ export const isStepValid = (draft: VisitDraft, step: VisitStep): boolean =>
 
 export const findFirstInvalidStep = (draft: VisitDraft): VisitStep | undefined =>
   STEPS_BY_OUTCOME[draft.outcome].find((step) => !isStepValid(draft, step));
+
+/** Returns the steps that contain input although `draft.outcome` skips them. */
+export function findSkippedStepsWithInput(draft: VisitDraft): VisitStep[] {
+  const hasInput: Partial<Record<VisitStep, boolean>> = {
+    display: draft.displayPhotos.length > 0 || draft.displayScore !== null,
+    expenses: draft.expenseLines.some(({ amount, note }) => !isBlank(amount + note)),
+    order: draft.orderLines.some((line) => parseOrderLine(line).isOrdered),
+    inventory: draft.stockLines.some(({ qty }) => !isBlank(qty)),
+  };
+  return VISIT_STEPS.filter(
+    (step) => hasInput[step] && !STEPS_BY_OUTCOME[draft.outcome].includes(step),
+  );
+}
 
 /** Clears the fields of the steps that `draft.outcome` skips. */
 export function clearSkippedSteps(draft: VisitDraft): VisitDraft {

@@ -159,6 +159,12 @@ export const visit = {
     checkOut: 'Check out',
     done: 'Checked out',
   },
+  skippedInput: {
+    title: 'Leave out what you entered?',
+    body: '“{{outcome}}” is saved without what you entered under: {{steps}}.',
+    confirm: 'Check out without it',
+    decline: 'Change the kind of visit',
+  },
   unusual: {
     title_one: 'Is this quantity right?',
     title_other: 'Are these quantities right?',

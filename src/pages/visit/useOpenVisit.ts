@@ -41,7 +41,7 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     createDraftStore(db, initialDraft),
   );
   const { draft, saveError } = useSyncExternalStore(subscribe, getSnapshot);
-  const [validationFailureCount, setTimesHeldBack] = useState(0);
+  const [validationFailureCount, setValidationFailureCount] = useState(0);
   const setFields = (fields: Partial<VisitDraft>): void =>
     void updateDraft((previous) => ({ ...previous, ...fields }));
 
@@ -63,12 +63,12 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     releaseLeaveGuard,
     goToStep(step) {
       setFields({ step });
-      setTimesHeldBack(0);
+      setValidationFailureCount(0);
     },
     showStepErrors(step) {
       haptic('warning');
       setFields({ step });
-      setTimesHeldBack((count) => count + 1);
+      setValidationFailureCount((count) => count + 1);
     },
     validationFailureCount,
   };

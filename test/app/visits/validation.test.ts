@@ -4,6 +4,7 @@ import { setStockCount, updateOrderLine } from '../../../src/domain/visitLines';
 import {
   buildSubmittedVisit,
   findFirstInvalidStep,
+  findSkippedStepsWithInput,
   parseOrderLine,
   sumOrderLines,
 } from '../../../src/domain/visitValidation';
@@ -67,6 +68,14 @@ test('shop_closed submits no data from the steps that it skips', () => {
     displayPhotos: [],
     displayScore: null,
   });
+});
+
+test.each([
+  ['visited', []],
+  ['phone_order', ['display']],
+  ['shop_closed', ['display', 'order']],
+])('with a photo and an order entered, %s would omit the input of %j', (outcome, expectedSteps) => {
+  expect(findSkippedStepsWithInput({ ...createOrderDraft('3'), outcome })).toEqual(expectedSteps);
 });
 
 test('changing the outcome from phone_order removes its default reason', () => {

@@ -81,6 +81,8 @@ function RangeReason({
         placeholder={t('checkIn.reasonPlaceholder')}
         value={draft.outOfRangeReason}
         maxLength={LIMITS.freeText}
+        // On a small screen the field can be below the fold, and focusing it scrolls it into view.
+        autoFocus={isReasonMissing}
         enterKeyHint="done"
         error={isReasonMissing ? t('rules:rangeReason', { limit: CHECK_IN_RANGE_M }) : undefined}
         onChangeText={(outOfRangeReason) => setFields({ outOfRangeReason })}

@@ -90,7 +90,9 @@ export const OrderRow = memo(function OrderRow({
               isInvalid={Boolean(parsed?.qtyError)}
               enterKeyHint="done"
               onChangeText={(qty) => actions.updateLine(product, { qty })}
-              onBlur={() => parsed?.isOrdered || actions.removeLine(product)}
+              onBlur={() => {
+                if (!parsed?.isOrdered) actions.removeLine(product);
+              }}
               style={styles.quantity}
             />
           </>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findUnusualQuantities } from '../../../domain/shopHistory';
-import { findFirstInvalidStep } from '../../../domain/visitValidation';
+import { findFirstInvalidStep, findSkippedStepsWithInput } from '../../../domain/visitValidation';
 import { toastDone } from '../../../feedback/toast';
 import { useBook, usePlatform } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
@@ -9,6 +9,7 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { checkOut } from '../../../services/visits/actions';
 import { useScreens } from '../../navigation';
 import type { OpenVisit } from '../useOpenVisit';
+import { formatOutcome } from '../visitLine';
 
 /**
  * The next-step button, Check out and the customer's Start visit share one screen position. This
@@ -32,6 +33,21 @@ export function useCheckOut({
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => clock.after(REPEAT_TAP_GUARD_MS, () => setIsEnabled(true)), [clock]);
 
+  async function confirmSkippedInput(): Promise<boolean> {
+    const skippedSteps = findSkippedStepsWithInput(draft);
+    if (skippedSteps.length === 0) return true;
+    return confirm({
+      title: t('skippedInput.title'),
+      body: t('skippedInput.body', {
+        outcome: formatOutcome(draft.outcome),
+        steps: skippedSteps.map((step) => t(`steps.${step}`)).join(', '),
+      }),
+      confirm: t('skippedInput.confirm'),
+      decline: t('skippedInput.decline'),
+      destructive: true,
+    });
+  }
+
   async function confirmUnusualQuantities(): Promise<boolean> {
     const unusualLines = history ? findUnusualQuantities(draft, history) : [];
     if (unusualLines.length === 0) return true;
@@ -51,6 +67,7 @@ export function useCheckOut({
   const task = useAction(async () => {
     const invalidStep = findFirstInvalidStep(draft);
     if (invalidStep) return showStepErrors(invalidStep);
+    if (!(await confirmSkippedInput())) return goToStep('checkIn');
     if (!(await confirmUnusualQuantities())) return goToStep('order');
 
     const guardElapsed = new Promise<void>((resolve) => clock.after(REPEAT_TAP_GUARD_MS, resolve));
