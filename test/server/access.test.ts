@@ -141,6 +141,16 @@ describe('write access', () => {
     },
   );
 
+  test("a peer's discard of a rep's visit is handled like that of an unknown id", async () => {
+    const visit = await team.rep.post(
+      '/visits',
+      buildVisit(team.customer, { status: 'in_progress' }),
+    );
+    for (const id of [visit.id, randomUUID()])
+      expect(await team.peer.post('/visits', { id, deleted: true })).toEqual({ id, deleted: true });
+    expect(await team.rep.get(`/visits/${visit.id}`)).toEqual(visit);
+  });
+
   test("a reference to another team's id is rejected", async () => {
     const { rep, customer } = await fixture.createSoloTeam();
     const statuses = await rep.pushOperations(

@@ -147,9 +147,14 @@ export const visitHandler: Handler<'visits'> = {
   },
 
   async apply(record, work) {
-    const { ledger, sender } = work;
+    const { ledger, sender, sight } = work;
     const stored = await ledger.visits.one({ id: record.id });
-    if (stored && stored.userId !== sender.id) throw new Problem('not_found', { field: 'id' });
+    if (stored && stored.userId !== sender.id) {
+      // Discarding an inaccessible id is a no-op, like discarding an unknown id.
+      const isVisible = (await sight.memberIds()).has(stored.userId);
+      if (isRemoval(record) && !isVisible) return record;
+      throw new Problem('not_found', { field: 'id' });
+    }
     if (stored) work.movedDays.add(stored.date);
 
     if (isRemoval(record)) {
