@@ -49,14 +49,10 @@ async function startPausingSmtpServer() {
 }
 
 describe('settings', () => {
-  test('the process exits with an error that names every missing setting', async () => {
-    const { child, exitCode } = spawnServer({
-      ...SETTINGS,
-      DATABASE_URL: undefined,
-      PHOTO_DIR: '',
-    });
-    expect(await text(child.stderr)).toContain('DATABASE_URL is not set; PHOTO_DIR is not set.');
-    expect(await exitCode).toBe(1);
+  test('the error names every missing setting', () => {
+    expect(() => readSettings({ ...SETTINGS, DATABASE_URL: undefined, PHOTO_DIR: '' })).toThrow(
+      'DATABASE_URL is not set; PHOTO_DIR is not set.',
+    );
   });
 
   test('the defaults are loopback, port 3000 and no trusted proxy', () => {

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import fs from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { LIMITS } from '../../src/domain/limits';
 import { aClockIn } from '../support/samples';
 import { buildVisit } from './support/builders';
 import { createServerFixture } from './support/fixture';
-
-vi.mock('node:fs/promises', { spy: true });
 
 const fixture = createServerFixture();
 
@@ -130,9 +129,14 @@ describe('access', () => {
 describe('when the disk is full', () => {
   async function uploadToFullDisk() {
     const team = await createTeamWithPhotoReference();
-    vi.mocked(writeFile).mockImplementationOnce(async (filePath) => {
-      await writeFile(filePath, 'partial content');
+    const writeSpy = vi.spyOn(fs, 'writeFile').mockImplementationOnce(async (filePath) => {
+      await fs.writeFile(filePath, 'partial content');
       throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+    });
+    syncBuiltinESMExports();
+    onTestFinished(() => {
+      writeSpy.mockRestore();
+      syncBuiltinESMExports();
     });
     return { ...team, status: await team.rep.fetchStatus('PUT', team.path, await createJpeg()) };
   }
@@ -144,7 +148,7 @@ describe('when the disk is full', () => {
   test('no partial file remains', async () => {
     const { admin } = await uploadToFullDisk();
     const teamDirectory = join(fixture.server.photoDir, admin.teamId);
-    const entries = await readdir(teamDirectory, { recursive: true, withFileTypes: true });
+    const entries = await fs.readdir(teamDirectory, { recursive: true, withFileTypes: true });
     expect(entries.filter((entry) => entry.isFile())).toEqual([]);
   });
 });
