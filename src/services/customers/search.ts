@@ -37,37 +37,40 @@ interface Clause {
   params: SqlValue[];
 }
 
-const LOOKS_LIKE_PHONE = /^[\d +().-]+$/;
+const PHONE_PATTERN = /^[\d +().-]+$/;
 
-function searching(typed: string): Clause {
-  const words = matchingWords(typed);
-  const numbers = LOOKS_LIKE_PHONE.test(cleanPhone(typed)) ? phoneSpellings(typed) : [];
-  const ways = [words.condition, ...numbers.map(() => 'instr(phone_digits, ?) > 0')];
-  return { text: `(${ways.join(' OR ')})`, params: [...words.params, ...numbers] };
+function buildSearchClause(searchText: string): Clause {
+  const words = matchingWords(searchText);
+  const numbers = PHONE_PATTERN.test(cleanPhone(searchText)) ? phoneSpellings(searchText) : [];
+  const conditions = [words.condition, ...numbers.map(() => 'instr(phone_digits, ?) > 0')];
+  return { text: `(${conditions.join(' OR ')})`, params: [...words.params, ...numbers] };
 }
 
-function filtering({ search, categoryId, gradeId, ownerId, archived }: CustomerFilter): Clause {
-  const wanted = Object.entries({
-    archived: Number(archived),
-    category_id: categoryId,
-    grade_id: gradeId,
-    owner_id: ownerId,
+function buildWhereClause(filter: CustomerFilter): Clause {
+  const columnValues = Object.entries({
+    archived: Number(filter.archived),
+    category_id: filter.categoryId,
+    grade_id: filter.gradeId,
+    owner_id: filter.ownerId,
   }).filter(([, value]) => value !== null);
-  const typed = searching(search);
+  // Unary `+` makes SQLite scan sequentially. An index lookup on `archived` matches nearly every
+  // row and reads them in random page order, which thrashes the page cache.
+  const conditions = columnValues.map(([column]) => `+${column} = ?`);
+  const searchClause = buildSearchClause(filter.search);
   return {
-    text: [...wanted.map(([column]) => `${column} = ?`), typed.text].join(' AND '),
-    params: [...wanted.map(([, value]) => value), ...typed.params],
+    text: [...conditions, searchClause.text].join(' AND '),
+    params: [...columnValues.map(([, value]) => value), ...searchClause.params],
   };
 }
 
-function ordering(order: CustomerOrder): Clause {
+function buildOrderClause(order: CustomerOrder): Clause {
   if (order.by !== 'distance')
     return {
       text: order.by === 'name' ? 'sort_name' : 'last_visit_at DESC, sort_name',
       params: [],
     };
 
-  // SQLite may be built without trigonometry, and over a rep's territory a flat map ranks as a globe does.
+  // SQLite may lack trigonometric functions, so this sorts by the equirectangular approximation.
   const { lat, lng } = order.from;
   const east = '(180 - abs(abs(lng - ?) - 180))';
   return {
@@ -76,20 +79,20 @@ function ordering(order: CustomerOrder): Clause {
   };
 }
 
-/** The first `limit` customers that match. They are picked from the index, and only their rows are read. */
+/** Returns the first `limit` matches. The subquery sorts row ids, so `data` is read for those rows only. */
 export async function searchCustomers(
   sql: Reader,
   filter: CustomerFilter,
   order: CustomerOrder,
   limit: number,
 ): Promise<CustomerPage> {
-  const [where, by] = [filtering(filter), ordering(order)];
+  const [where, orderBy] = [buildWhereClause(filter), buildOrderClause(order)];
   const matching = `FROM customers WHERE ${where.text}`;
   const customers = await findRecords(
     sql,
     'customers',
-    `WHERE rowid IN (SELECT rowid ${matching} ORDER BY ${by.text} LIMIT ?) ORDER BY ${by.text}`,
-    [...where.params, ...by.params, limit, ...by.params],
+    `WHERE rowid IN (SELECT rowid ${matching} ORDER BY ${orderBy.text} LIMIT ?) ORDER BY ${orderBy.text}`,
+    [...where.params, ...orderBy.params, limit, ...orderBy.params],
   );
   if (customers.length < limit) return { customers, count: customers.length };
   const [all] = await sql.all<{ count: number }>(

@@ -8,7 +8,8 @@ import { at, SHOP } from '../../support/samples';
 
 /** Provides a team on the in-memory backend, and a rep whose `phone` has completed its first sync. */
 export const test = base.extend({
-  backend: ({}, provide) => provide(memoryBackend(fakeClock(at('08:00')))),
+  startTime: at('08:00'),
+  backend: ({ startTime }, provide) => provide(memoryBackend(fakeClock(startTime))),
   team: async ({ backend }, provide) => provide(await startTeam(backend)),
   rep: async ({ team }, provide) => provide(await team.join()),
   phone: async ({ rep }, provide) => provide(await openPhone(rep)),
