@@ -5,6 +5,7 @@ import type {
   SignedIn,
   SignIn,
   SignUp,
+  SignUpVerification,
   Verification,
 } from '../domain/accounts';
 import type { PullPage, PullQuery } from '../domain/feed';
@@ -18,7 +19,7 @@ export interface AccountCalls {
   /** Resolves if a Roundbook server answers at this address. */
   checkHealth(): Promise<void>;
   signUp(details: SignUp): Promise<void>;
-  verify(details: Verification): Promise<SignedIn>;
+  verify(details: SignUpVerification): Promise<SignedIn>;
   signIn(details: SignIn): Promise<SignedIn>;
   /** Mails a code, which `resetPassword` takes. */
   forgotPassword(email: string): Promise<void>;

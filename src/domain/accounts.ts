@@ -19,6 +19,10 @@ export type SignUp = z.infer<typeof signUpSchema>;
 export const verificationSchema = z.object({ email, password: newPassword, code: mailedCode });
 export type Verification = z.infer<typeof verificationSchema>;
 
+/** `name` overrides that of the latest sign-up request for the address, which anyone can send. */
+export const signUpVerificationSchema = verificationSchema.extend({ name: field.name.optional() });
+export type SignUpVerification = z.infer<typeof signUpVerificationSchema>;
+
 export const signInSchema = z.object({ email, password: givenPassword });
 export type SignIn = z.infer<typeof signInSchema>;
 

@@ -30,6 +30,18 @@ async function requestResetCode(email: string) {
 }
 
 describe('sign-up', () => {
+  test("the name sent with the code overrides that of a stranger's later sign-up", async () => {
+    const { email } = await startSignUp();
+    await postAnonymously('/auth/signup', { email, password: OTHER_PASSWORD, name: 'Stranger' });
+    const { user } = await fixture.anonymous.post('/auth/verify', {
+      email,
+      password: PASSWORD,
+      code: fixture.server.codeFor(email),
+      name: 'Sari',
+    });
+    expect(user.name).toBe('Sari');
+  });
+
   test('the mailed code creates a signed-in account with no team', async () => {
     const { email, code } = await startSignUp();
     const { token } = await fixture.anonymous.post('/auth/verify', {

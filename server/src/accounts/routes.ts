@@ -6,6 +6,7 @@ import {
   signedInSchema,
   signInSchema,
   signUpSchema,
+  signUpVerificationSchema,
   verificationSchema,
 } from '../../../src/domain/accounts';
 import { emptyAnswerSchema } from '../http/validation';
@@ -39,7 +40,7 @@ export const accountRoutes: SubjectRoutes = async (app, parts) => {
     '/auth/verify',
     {
       config: forAnyone,
-      schema: { summary: 'Finish signing up', body: verificationSchema, response: signedIn },
+      schema: { summary: 'Finish signing up', body: signUpVerificationSchema, response: signedIn },
     },
     ({ body, now }) => finishSignUp(db, body, now),
   );

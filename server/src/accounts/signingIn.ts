@@ -1,6 +1,12 @@
 // The four ways to get a token.
 import { randomUUID } from 'node:crypto';
-import type { PasswordChange, SignedIn, SignIn, Verification } from '../../../src/domain/accounts';
+import type {
+  PasswordChange,
+  SignedIn,
+  SignIn,
+  SignUpVerification,
+  Verification,
+} from '../../../src/domain/accounts';
 import type { Instant } from '../../../src/domain/days';
 import { Problem } from '../../../src/domain/problems';
 import type { Database } from '../database/tables';
@@ -35,11 +41,16 @@ async function replacePassword(
   return account;
 }
 
-export function finishSignUp(db: Database, given: Verification, now: Instant): Promise<SignedIn> {
-  return redeemCode(db, { ...given, purpose: 'signup' }, now, async (tx, proven) => {
+export function finishSignUp(
+  db: Database,
+  verification: SignUpVerification,
+  now: Instant,
+): Promise<SignedIn> {
+  return redeemCode(db, { ...verification, purpose: 'signup' }, now, async (tx, signUp) => {
+    const { email, name = signUp.name } = verification;
     const account = await tx
       .insertInto('accounts')
-      .values({ id: randomUUID(), email: given.email, ...proven, createdAt: now })
+      .values({ id: randomUUID(), email, name, passwordHash: signUp.passwordHash, createdAt: now })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returningAll()
       .executeTakeFirstOrThrow(() => new Problem('wrong_code'));

@@ -29,7 +29,7 @@ export function SignUpScreen({ navigation }: GuestProps<'SignUp'>): ReactNode {
       <VerificationStep
         email={pendingSignUp.email}
         password={pendingSignUp.password}
-        verifyCode={server.verify}
+        verifyCode={(details) => server.verify({ ...details, name: pendingSignUp.name })}
         resendCode={() => server.signUp(pendingSignUp)}
         onBack={() => setPendingSignUp(null)}
       />

@@ -47,11 +47,11 @@ export class Accounts {
     if (!this.logins.has(email)) this.mailCode(email, name);
   }
 
-  verify(details: Verification) {
+  verify(details: Verification & { name?: string }) {
     const { email, password } = details;
     if (this.logins.has(email)) throw new Problem('wrong_code');
     const { name } = this.spendCode(details);
-    const login = { id: randomUUID(), email, name, password, ledger: null };
+    const login = { id: randomUUID(), email, name: details.name ?? name, password, ledger: null };
     this.logins.set(email, login);
     return this.admit(login);
   }

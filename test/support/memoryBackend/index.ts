@@ -60,7 +60,7 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
     return {
       checkHealth: served(() => undefined),
       signUp: served((body) => accounts.signUp(checked(account.signUpSchema, body))),
-      verify: served((body) => accounts.verify(checked(account.verificationSchema, body))),
+      verify: served((body) => accounts.verify(checked(account.signUpVerificationSchema, body))),
       signIn: served((body) => accounts.signIn(checked(account.signInSchema, body))),
       forgotPassword: served((email) =>
         accounts.forgotPassword(checked(account.forgottenPasswordSchema, { email }).email),
