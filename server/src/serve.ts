@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp, type AppOptions } from './app';
 import { migrate } from './database/migrate';
 import { startSchedule } from './schedule';
@@ -15,6 +15,7 @@ export async function serve({
   ...options
 }: AppOptions & { host: string; port: number }): Promise<RunningServer> {
   await mkdir(options.photoDir, { recursive: true });
+  await access(options.photoDir, constants.W_OK);
   await migrate(options.db);
   const app = await buildApp(options);
   const url = await app.listen({ host, port });

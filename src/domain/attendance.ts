@@ -37,6 +37,9 @@ export const attendanceSchema = z.object({
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
+/** The longest that one date lasts across all time zones, so a change of zone never exceeds it. */
+const MAX_WORKDAY_HOURS = 50;
+
 /** A clock-in, or the same record again with its clock-out. */
 export const attendanceInputSchema = z
   .object({
@@ -61,7 +64,12 @@ export const attendanceInputSchema = z
   .refine(({ inAt, outAt }) => outAt === null || outAt >= inAt, {
     ...breaks('beforeStart'),
     path: ['outAt'],
-  });
+  })
+  .refine(
+    ({ inAt, outAt }) =>
+      outAt === null || Date.parse(outAt) - Date.parse(inAt) <= MAX_WORKDAY_HOURS * HOUR,
+    { ...breaks('workdayLength', MAX_WORKDAY_HOURS), path: ['outAt'] },
+  );
 export type AttendanceInput = z.infer<typeof attendanceInputSchema>;
 
 type ClockIn = Pick<Attendance, Extract<keyof Attendance, `in${string}`>>;

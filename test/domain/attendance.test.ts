@@ -78,3 +78,8 @@ test('weak and mocked fixes are kept and flagged', () => {
 test('clocking out before clocking in is refused', () => {
   expect(ruleBroken(attendanceInputSchema, aClockIn({ outAt: at('07:59') }))).toBe('beforeStart');
 });
+
+test('a clock-out days after the clock-in is refused', () => {
+  const input = aClockIn({ inAt: '2027-01-04T01:00:00Z', outAt: '2027-01-07T01:00:00Z' });
+  expect(ruleBroken(attendanceInputSchema, input)).toBe('workdayLength');
+});

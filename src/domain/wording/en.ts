@@ -27,6 +27,7 @@ export const rules = {
   currency: 'This must be a currency code, such as USD.',
   pin: 'A pin is required, with both latitude and longitude.',
   beforeStart: 'The end cannot come before the start.',
+  workdayLength: 'The clock-out must be within {{limit}} hours of the clock-in.',
   rangeReason: 'Give a reason for checking in more than {{limit}} m from the shop.',
 } as const;
 
