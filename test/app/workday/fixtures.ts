@@ -38,6 +38,4 @@ async function createScenario() {
   return { ...phone, clock, admin: team.admin, rep, customer, addVisit };
 }
 
-export const test = base.extend<{ scenario: Awaited<ReturnType<typeof createScenario>> }>({
-  scenario: async ({}, provide) => provide(await createScenario()),
-});
+export const test = base.extend('scenario', createScenario);
