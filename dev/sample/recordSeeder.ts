@@ -9,7 +9,7 @@ import type { SeedState } from './seedState';
 import { createTargetOperation } from './targets';
 import { generatePlan, isScheduledDay, listOwnedShops } from './territories';
 import { ADMIN } from './users';
-import { generateWorkday, type Phase } from './workday';
+import { generateWorkday, type Phase, type WorkdayEvent } from './workday';
 
 /** Pushes the products, customers, targets, plans and daily activity of one seeder run. */
 export class RecordSeeder {
@@ -19,8 +19,7 @@ export class RecordSeeder {
   constructor(
     private readonly sessions: readonly UserSession[],
     private readonly state: SeedState,
-    private readonly now: number,
-    private readonly setServerTime: (timestamp: number) => void,
+    now: number,
   ) {
     this.isTopUp = state.lastCompletedDay !== null;
     this.today = dayOf(now, state.timeZone);
@@ -28,12 +27,12 @@ export class RecordSeeder {
 
   async seedDays(days: readonly Day[]): Promise<void> {
     if (!this.isTopUp) await this.seedProductsAndCustomers();
-    for (const session of this.sessions) await this.seedTargets(session, days);
-    for (const day of days) {
-      const endOfDay = Date.parse(instantAt(addDays(day, 1), '00:00', this.state.timeZone));
-      this.setServerTime(Math.min(this.now, endOfDay));
-      await Promise.all(this.sessions.map((session) => this.seedDay(session, day)));
-    }
+    await Promise.all(
+      this.sessions.map(async (session) => {
+        await this.seedTargets(session, days);
+        await this.seedActivity(session, days);
+      }),
+    );
   }
 
   /** A top-up ignores rejections, because edits made in the app may conflict with the sample. */
@@ -82,12 +81,25 @@ export class RecordSeeder {
     );
   }
 
-  private async seedDay(session: UserSession, day: Day): Promise<void> {
+  private async seedActivity(session: UserSession, days: readonly Day[]): Promise<void> {
+    const events = days.flatMap((day) => this.generateEvents(session, day));
+    const listOperations = (phase: Phase): Operation[] =>
+      events.filter((event) => event.phase === phase).map(({ operation }) => operation);
+
+    await this.pushOperations(session, listOperations('activity'));
+    const managerSession = this.findManagerSession(session);
+    if (!managerSession) return;
+    await this.pushOperations(managerSession, listOperations('guidance'));
+    await this.pushOperations(session, listOperations('readReceipt'));
+  }
+
+  /** Returns the missing stops of the plan for `day`, then that day's events up to the present. */
+  private generateEvents(session: UserSession, day: Day): WorkdayEvent[] {
     const { user, snapshot } = session;
     const { timeZone } = this.state;
     const seedTime = this.state.seedTimes[day];
     // Every user works on a day on which the seeder runs, so that a weekend has data too.
-    if (seedTime === undefined && !isScheduledDay(user, day)) return;
+    if (seedTime === undefined && !isScheduledDay(user, day)) return [];
 
     const isShopActive = (shopId: string): boolean =>
       !this.isTopUp || snapshot.customers.some(({ id, archived }) => id === shopId && !archived);
@@ -95,23 +107,18 @@ export class RecordSeeder {
     const events =
       day > this.today ? [] : generateWorkday({ session, day, timeZone, seedTime, isShopActive });
     const generatedRecords = [...plan, ...events.map(({ operation }) => operation.record)];
-    if (hasManualChanges(snapshot, day, generatedRecords)) return;
+    if (hasManualChanges(snapshot, day, generatedRecords)) return [];
 
-    const planOperations = plan
+    const planEvents = plan
       .filter(
         (stop) => isShopActive(stop.customerId) && !snapshot.plans.some(({ id }) => id === stop.id),
       )
-      .map((stop) => createOperation('plans', stop.id, stop));
-    const pastEvents = events.filter(
-      ({ isBeforeSeedTime }) => day < this.today || isBeforeSeedTime,
-    );
-    const listOperations = (phase: Phase): Operation[] =>
-      pastEvents.filter((event) => event.phase === phase).map(({ operation }) => operation);
-
-    await this.pushOperations(session, [...planOperations, ...listOperations('activity')]);
-    const managerSession = this.findManagerSession(session);
-    if (!managerSession) return;
-    await this.pushOperations(managerSession, listOperations('guidance'));
-    await this.pushOperations(session, listOperations('readReceipt'));
+      .map((stop): WorkdayEvent => ({
+        operation: createOperation('plans', stop.id, stop),
+        phase: 'activity',
+        isBeforeSeedTime: true,
+      }));
+    const pastEvents = events.filter((event) => day < this.today || event.isBeforeSeedTime);
+    return [...planEvents, ...pastEvents];
   }
 }

@@ -87,7 +87,7 @@ function simulateVisit(
 ): SimulatedVisit {
   // The first visit is always in range, so that a day that has just begun has a regular order.
   const variant =
-    isFirstVisit || random.nextBoolean(0.88)
+    isFirstVisit || random.nextBoolean(0.94)
       ? 'visited'
       : random.pickItem(['shop_closed', 'phone_order', 'out_of_range'] as const);
   if (variant === 'out_of_range')

@@ -72,19 +72,18 @@ export function seedDatabase(options: SeedOptions): Promise<SeedResult> {
   });
 }
 
-/** Writes the data for `days` through an in-process server that has a settable clock. */
+/** Writes the data for `days` through an in-process server. */
 async function writeSampleData(
   { db, photoDir, clock }: SeedOptions,
   state: SeedState,
   now: number,
   days: readonly Day[],
 ): Promise<void> {
-  let serverTime = now;
   const mailEvents = new EventEmitter();
   const app = await buildApp({
     db,
     photoDir,
-    clock: { now: () => serverTime, after: (delayMs, task) => clock.after(delayMs, task) },
+    clock,
     mailer: { send: async ({ text }) => void mailEvents.emit('mail', text) },
   });
   try {
@@ -94,10 +93,7 @@ async function writeSampleData(
       await registerTeam(anonymousClient, { timeZone: state.timeZone, waitForMail });
     }
     const sessions = await openSessions(anonymousClient);
-    const setServerTime = (timestamp: number): void => {
-      serverTime = timestamp;
-    };
-    await new RecordSeeder(sessions, state, now, setServerTime).seedDays(days);
+    await new RecordSeeder(sessions, state, now).seedDays(days);
     await uploadShelfPhotos(sessions);
     for (const { client } of sessions) await client.postJson('/auth/logout');
   } finally {

@@ -20,7 +20,7 @@ function generateOrderLines(
   { typicalOrder }: Shop,
   random: RandomGenerator,
 ): VisitField<'orderLines'> {
-  const hasDiscount = random.nextBoolean(0.06);
+  const hasDiscount = random.nextBoolean(0.02);
   return typicalOrder
     .filter((_, index) => index === 0 || random.nextBoolean(0.75))
     .map(({ product, qty }, index) => ({

@@ -26,7 +26,7 @@ import { generateCheckIn, generateVisitDetails, type VisitRecord } from './visit
 /** The push order: the user's activity, the manager's guidance, then the user's read receipts. */
 export type Phase = 'activity' | 'guidance' | 'readReceipt';
 
-interface WorkdayEvent {
+export interface WorkdayEvent {
   operation: Operation;
   phase: Phase;
   isBeforeSeedTime: boolean;
@@ -42,12 +42,11 @@ const PROBABILITY = {
   skippedStop: 0.2,
   newShop: 0.14,
   newShopVisit: 0.6,
-  clockOut: 0.94,
+  clockOut: 0.97,
   report: 0.94,
   reportProblem: 0.3,
   visitGuidance: 0.02,
   reportGuidance: 0.1,
-  guidanceRead: 0.85,
 };
 
 export function generateWorkday(options: WorkdayOptions): WorkdayEvent[] {
@@ -216,10 +215,9 @@ class WorkdayBuilder {
     const text = random.pickItem(GUIDANCE[refType]);
     const record = { id, refType, refId, text, createdAt: this.timeline.getInstant(minute) };
     this.addEvent(minute, createOperation('guidance', id, record), 'guidance');
-    if (random.nextBoolean(PROBABILITY.guidanceRead)) {
-      const operation = createOperation('guidance', `${id}/read`, { id, read: true });
-      this.events.push({ operation, phase: 'readReceipt', isBeforeSeedTime: false });
-    }
+    // Guidance from the current day stays unread until a top-up on a later day.
+    const operation = createOperation('guidance', `${id}/read`, { id, read: true });
+    this.events.push({ operation, phase: 'readReceipt', isBeforeSeedTime: false });
   }
 
   private addEvent(minute: number, operation: Operation, phase: Phase = 'activity'): void {
