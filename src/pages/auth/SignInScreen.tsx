@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { LinkButton, MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
+import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { signInSchema } from '../../domain/accounts';
 import type { Instant } from '../../domain/days';
 import { formatServerUrl } from '../../domain/serverAddress';
@@ -51,13 +52,7 @@ export function SignInScreen({ navigation }: GuestProps<'SignIn'>): ReactNode {
       {isSessionExpired && <Banner tone="warning" message={t('signIn.expired')} />}
       <Card headline>
         <RequestErrorBanner request={form} />
-        <EmailField
-          control={form.control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <EmailField control={form.control} name="email" {...getNextFieldProps(form, 'password')} />
         <PasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
         <View style={styles.forgotPasswordLink}>
           <LinkButton

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
+import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { signUpSchema, type SignUp } from '../../domain/accounts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { EmailField, NameField, PasswordField } from './accountFields';
@@ -39,20 +40,8 @@ export function SignUpScreen({ navigation }: GuestProps<'SignUp'>): ReactNode {
     <GuestPage title={t('signUp.title')} subtitle={t('signUp.subtitle')} onBack={navigation.goBack}>
       <Card headline>
         <RequestErrorBanner request={form} />
-        <NameField
-          control={form.control}
-          name="name"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
-        />
-        <EmailField
-          control={form.control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <NameField control={form.control} name="name" {...getNextFieldProps(form, 'email')} />
+        <EmailField control={form.control} name="email" {...getNextFieldProps(form, 'password')} />
         <PasswordField isNew control={form.control} name="password" onSubmitEditing={form.submit} />
         <MainButton label={t('signUp.action')} busy={form.busy} onPress={form.submit} />
       </Card>

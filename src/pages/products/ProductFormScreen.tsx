@@ -10,6 +10,7 @@ import { Switch } from 'react-native-paper';
 import { Banner } from '../../components/Banner';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
+import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { EmptyNote } from '../../components/EmptyNote';
 import { FormField } from '../../components/fields/TextField';
 import { Page } from '../../components/Page';
@@ -19,7 +20,6 @@ import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { dotted } from '../../i18n/formats';
 import { readProduct, type ProductState } from '../../services/products/reads';
-import type { ProductDetails } from '../../services/products/saveProduct';
 import type { ScreenProps } from '../navigation';
 import { AdminGuard } from './AdminGuard';
 import { useProductForm } from './useProductForm';
@@ -55,13 +55,6 @@ function ProductForm({ product, failedOperation }: ProductState): ReactNode {
   const { form, save } = useProductForm(product);
   const { control } = form;
   const active = useController({ control, name: 'active' }).field;
-  const getNextFieldProps = (nextField: keyof ProductDetails) =>
-    ({
-      control,
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(nextField),
-    }) as const;
   const saveAndClose = (): void => void save.run('close');
 
   return (
@@ -91,14 +84,16 @@ function ProductForm({ product, failedOperation }: ProductState): ReactNode {
       )}
       <Card>
         <FormField
+          control={control}
           name="name"
           label={t('form.name')}
           icon={Box}
           autoFocus={!product}
           autoComplete="off"
-          {...getNextFieldProps('sku')}
+          {...getNextFieldProps(form, 'sku')}
         />
         <FormField
+          control={control}
           name="sku"
           label={t('form.sku')}
           icon={Barcode}
@@ -106,15 +101,16 @@ function ProductForm({ product, failedOperation }: ProductState): ReactNode {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          {...getNextFieldProps('unit')}
+          {...getNextFieldProps(form, 'unit')}
         />
         <FormField
+          control={control}
           name="unit"
           label={t('form.unit')}
           icon={Box1}
           placeholder={t('form.unitExample')}
           autoCapitalize="none"
-          {...getNextFieldProps('unitPrice')}
+          {...getNextFieldProps(form, 'unitPrice')}
         />
         <FormField
           control={control}

@@ -2,6 +2,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
+import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { Words } from '../../components/Words';
 import { passwordChangeSchema, profileChangeSchema } from '../../domain/accounts';
 import { toastDone } from '../../feedback/toast';
@@ -66,9 +67,7 @@ export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
         name="currentPassword"
         label={t('account.currentPassword')}
         autoFocus
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField
         isNew
