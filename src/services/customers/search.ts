@@ -53,9 +53,7 @@ function buildWhereClause(filter: CustomerFilter): Clause {
     grade_id: filter.gradeId,
     owner_id: filter.ownerId,
   }).filter(([, value]) => value !== null);
-  // Unary `+` makes SQLite scan sequentially. An index lookup on `archived` matches nearly every
-  // row and reads them in random page order, which thrashes the page cache.
-  const conditions = columnValues.map(([column]) => `+${column} = ?`);
+  const conditions = columnValues.map(([column]) => `${column} = ?`);
   const searchClause = buildSearchClause(filter.search);
   return {
     text: [...conditions, searchClause.text].join(' AND '),
