@@ -27,7 +27,7 @@ export const products = {
     optional: 'Optional',
     skuTaken: '{{name}} already has this SKU.',
     unit: 'Unit',
-    unitExample: 'Optional, such as case of 24',
+    unitExample: 'Such as case of 24',
     price: 'Price',
     priceHint: 'For one unit, in {{currency}}',
     active: 'Active',

@@ -108,7 +108,8 @@ function ProductForm({ product, failedOperation }: ProductState): ReactNode {
           name="unit"
           label={t('form.unit')}
           icon={Box1}
-          placeholder={t('form.unitExample')}
+          placeholder={t('form.optional')}
+          hint={t('form.unitExample')}
           autoCapitalize="none"
           {...getNextFieldProps(form, 'unitPrice')}
         />
