@@ -14,6 +14,8 @@ import { createQueue } from '../common/queue';
 import { sqlConnection } from '../common/sqlConnection';
 import { durableStore } from './storage';
 
+/** File reads are slow in a browser, so the page cache may grow far past the 2 MiB default. */
+const PAGE_CACHE_KIB = 128 * 1024;
 const MOST_IN_PLACE = 3;
 /** The key of the list of files that SQLite holds, newest first. Every other key is a parked file. */
 const IN_PLACE = 'inPlace';
@@ -25,13 +27,13 @@ const inTurn = createQueue();
 const without = (file: string, files: string[] = []): string[] =>
   files.filter((other) => other !== file);
 
-async function unpark(file: string): Promise<SQLiteDatabase> {
+async function openOrRestoreFile(file: string): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync(file);
-  // A temporary file would take one of the six places.
-  await database.execAsync('PRAGMA temp_store = MEMORY');
-  const parked = await get<Uint8Array>(file, parking);
-  if (parked) {
-    const copy = await deserializeDatabaseAsync(parked);
+  // A temporary file would use one of the six file handles.
+  await database.execAsync(`PRAGMA temp_store = MEMORY; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+  const serialized = await get<Uint8Array>(file, parking);
+  if (serialized) {
+    const copy = await deserializeDatabaseAsync(serialized);
     await backupDatabaseAsync({ sourceDatabase: copy, destDatabase: database });
     await copy.closeAsync();
     await del(file, parking);
@@ -41,7 +43,7 @@ async function unpark(file: string): Promise<SQLiteDatabase> {
 }
 
 async function park(file: string): Promise<void> {
-  const database = opened.get(file) ?? (await unpark(file));
+  const database = opened.get(file) ?? (await openOrRestoreFile(file));
   if (await database.isInTransactionAsync()) return;
   await set(file, await database.serializeAsync(), parking);
   opened.delete(file);
@@ -54,7 +56,7 @@ async function makeRoomAndOpen(file: string): Promise<SQLiteDatabase> {
   const others = without(file, await get(IN_PLACE, parking));
   for (const other of others.slice(MOST_IN_PLACE - 1)) await park(other);
   await update<string[]>(IN_PLACE, (files) => [file, ...without(file, files)], parking);
-  return unpark(file);
+  return openOrRestoreFile(file);
 }
 
 /**

@@ -18,7 +18,10 @@ const MIGRATIONS: readonly string[] = [
     lat REAL, lng REAL, category_id TEXT, grade_id TEXT, owner_id TEXT, archived INTEGER,
     last_visit_at TEXT, created_by TEXT, created_at TEXT, data TEXT NOT NULL
   );
-  CREATE INDEX customers_by_name ON customers (archived, sort_name);
+  -- Covers every search, filter and sort column, so that a scan does not read the data column.
+  CREATE INDEX customers_by_name ON customers (
+    archived, sort_name, search, phone_digits, lat, lng, category_id, grade_id, owner_id, last_visit_at
+  );
   CREATE INDEX customers_by_author ON customers (created_by, created_at) WHERE created_by IS NOT NULL;
   CREATE TABLE attendance (key TEXT PRIMARY KEY, epoch INTEGER, date TEXT, data TEXT NOT NULL);
   CREATE TABLE visits (
