@@ -1,45 +1,57 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { Reader } from '../services/store/database';
 import { takingTurns } from '../services/sync/turns';
 import { useBook } from './contexts';
 
 /**
- * The answer of `read(sql, ...args)` from the local database, kept current as its tables change.
- * It is undefined until the first answer; after that the last answer stays while the next is read.
- * `read` must be the same function on every render, and `args` plain data.
+ * Returns the result of `query(sql, ...args)` on the local database, and runs it again after each
+ * write to a table that it read. In a screen that is not focused, that run waits for the focus.
+ * The value is undefined until the first result, and keeps the previous result during a run.
+ * `query` must be the same function on every render, and `args` must be JSON values.
  */
 export function useLocal<Args extends unknown[], T>(
-  read: (sql: Reader, ...args: Args) => Promise<T>,
+  query: (sql: Reader, ...args: Args) => Promise<T>,
   ...args: Args
 ): T | undefined {
   const { db } = useBook();
-  const [answer, setAnswer] = useState<{ value: T } | { error: unknown }>();
-  const readWithArgs = useEffectEvent((sql: Reader) => read(sql, ...args));
+  const navigation = use(NavigationContext);
+  const [result, setResult] = useState<{ value: T } | { error: unknown }>();
+  const runQuery = useEffectEvent((sql: Reader) => query(sql, ...args));
   const argsKey = JSON.stringify(args);
 
   useEffect(() => {
-    let wanted = true;
-    const tables = new Set<string>();
-    const refresh = takingTurns(async () => {
-      if (!wanted) return;
-      const next = await db
-        .read((sql) => readWithArgs(sql), tables)
+    let isActive = true;
+    let isStale = false;
+    const readTables = new Set<string>();
+    const refreshResult = takingTurns(async () => {
+      if (!isActive) return;
+      isStale = false;
+      const nextResult = await db
+        .read((sql) => runQuery(sql), readTables)
         .then(
           (value) => ({ value }),
           (error: unknown) => ({ error }),
         );
-      if (wanted) setAnswer(next);
+      if (isActive) setResult(nextResult);
     });
-    void refresh();
-    const stopListening = db.onWrite((written) => {
-      if ([...written].some((table) => tables.has(table))) void refresh();
+    void refreshResult();
+
+    const removeWriteListener = db.onWrite((writtenTables) => {
+      if (![...writtenTables].some((table) => readTables.has(table))) return;
+      if (navigation?.isFocused() === false) isStale = true;
+      else void refreshResult();
+    });
+    const removeFocusListener = navigation?.addListener('focus', () => {
+      if (isStale) void refreshResult();
     });
     return () => {
-      wanted = false;
-      stopListening();
+      isActive = false;
+      removeWriteListener();
+      removeFocusListener?.();
     };
-  }, [db, read, argsKey]);
+  }, [db, navigation, query, argsKey]);
 
-  if (answer && 'error' in answer) throw answer.error;
-  return answer?.value;
+  if (result && 'error' in result) throw result.error;
+  return result?.value;
 }
