@@ -1,6 +1,7 @@
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStoreState } from '../redux/storeHooks';
 import { offerBackgroundPermission } from '../services/attendance/backgroundPermission';
 import { readAttendance } from '../services/workday';
 import { useBook, usePlatform } from './contexts';
@@ -25,11 +26,13 @@ export function useTrackingDriver(): void {
   const isForeground = useInFront();
   const attendance = useLocal(readAttendance, useBook().userId, useToday(), useNow());
   const isClockedIn = attendance === undefined ? undefined : attendance?.state === 'in';
+  // A one-time location permission expires with the process. A position shows that it is granted again.
+  const hasPosition = useStoreState((state) => state.position !== null);
 
   useEffect(() => {
     if (isClockedIn === false) tracker.stop().catch(console.warn);
     else if (isClockedIn && isForeground) startTracker().catch(console.warn);
-  }, [isClockedIn, isForeground, tracker, startTracker]);
+  }, [isClockedIn, isForeground, hasPosition, tracker, startTracker]);
 }
 
 /** Returns a function to call after clock-in: it shows the rationale once, then requests the permission. */
