@@ -17,10 +17,10 @@ import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
 import { Sight } from '../teams/access';
 
-const PAGE_VISITS = 50;
+const PAGE_SIZE = 50;
 
-/** The check-in time and id of the last visit of the page before. */
-const placeSchema = z.tuple([field.instant, field.id]);
+/** The check-in time and id of the last visit of the previous page. */
+const cursorSchema = z.tuple([field.instant, field.id]);
 
 async function listVisits(
   db: Database,
@@ -29,31 +29,38 @@ async function listVisits(
 ): Promise<VisitPage> {
   const sight = new Sight(db, viewer);
   if (userId) await sight.require({ userId }, 'userId');
-  const people = userId ? [userId] : [...(await sight.memberIds())];
+  const userIds = userId ? [userId] : [...(await sight.memberIds())];
 
   let query = db
     .selectFrom('visits')
     .selectAll()
     .where((where) => where.and({ teamId: viewer.teamId, deleted: false }))
-    .where(sql<boolean>`user_id = any(${people})`)
+    .where(sql<boolean>`user_id = any(${userIds})`)
     // Admits the partial index on check-in times.
     .where('checkInAt', '<', 'infinity')
     .orderBy('checkInAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_VISITS + 1);
+    .limit(PAGE_SIZE + 1);
   if (customerId) query = query.where('customerId', '=', customerId);
-  if (from) query = query.where('date', '>=', from);
-  if (to) query = query.where('date', '<=', to);
+  // The bounds on `checkInAt` hold in every time zone, and limit the index scan to the date range.
+  if (from) {
+    query = query.where('date', '>=', from);
+    query = query.where(sql<boolean>`check_in_at >= ${from}::date - 2`);
+  }
+  if (to) {
+    query = query.where('date', '<=', to);
+    query = query.where(sql<boolean>`check_in_at < ${to}::date + 3`);
+  }
   if (after) {
-    const place = placeSchema.safeParse(after.split('_')).data;
-    if (!place) throw new FieldProblem('after', { rule: 'invalid' });
-    query = query.where(sql<boolean>`(check_in_at, id) < (${sql.join(place)})`);
+    const cursor = cursorSchema.safeParse(after.split('_')).data;
+    if (!cursor) throw new FieldProblem('after', { rule: 'invalid' });
+    query = query.where(sql<boolean>`(check_in_at, id) < (${sql.join(cursor)})`);
   }
 
   const rows = await query.execute();
-  const last = rows.length > PAGE_VISITS ? rows[PAGE_VISITS - 1] : undefined;
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    items: await withLines(openSheets(db, viewer.teamId), rows.slice(0, PAGE_VISITS)),
+    items: await withLines(openSheets(db, viewer.teamId), rows.slice(0, PAGE_SIZE)),
     next: last ? `${last.checkInAt}_${last.id}` : null,
   };
 }
