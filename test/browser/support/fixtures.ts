@@ -32,6 +32,8 @@ export const test = base.extend({
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         reducedMotion: 'reduce',
+        // Precaching the build is costly. A test that reloads offline passes 'allow'.
+        serviceWorkers: 'block',
         permissions: ['geolocation', 'camera'],
         geolocation: { latitude: SHOP.lat, longitude: SHOP.lng, accuracy: 8 },
         ...options,
