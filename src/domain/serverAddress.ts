@@ -22,6 +22,11 @@ export function normalizeServerUrl(input: string): string | null {
   return url.origin.toLowerCase().replace(/\.(?=(:\d+)?$)/, '') + basePath;
 }
 
+/** Whether `input` resolves to an HTTP URL, which release builds on phones may block. */
+export function isCleartextAddress(input: string): boolean {
+  return normalizeServerUrl(input)?.startsWith('http://') ?? false;
+}
+
 /** Strips `https://` for display. `http://` is kept to indicate an unencrypted connection. */
 export function formatServerUrl(serverUrl: string): string {
   return serverUrl.replace(/^https:\/\//, '');

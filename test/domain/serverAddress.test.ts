@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { formatServerUrl, normalizeServerUrl } from '../../src/domain/serverAddress';
+import {
+  formatServerUrl,
+  isCleartextAddress,
+  normalizeServerUrl,
+} from '../../src/domain/serverAddress';
 
 test.each([
   'sales.example.com',
@@ -41,4 +45,14 @@ test.each([
   ['http://sales.example.com', 'http://sales.example.com'],
 ])('formatServerUrl displays %s as %s', (serverUrl, expected) => {
   expect(formatServerUrl(serverUrl)).toBe(expected);
+});
+
+test.each([
+  ['192.168.1.20:3000', true],
+  ['HTTP://sales.example.com', true],
+  ['https://192.168.1.20', false],
+  ['sales.example.com', false],
+  ['', false],
+])('isCleartextAddress(%j) returns %s', (input, expected) => {
+  expect(isCleartextAddress(input)).toBe(expected);
 });

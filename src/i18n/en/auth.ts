@@ -25,6 +25,8 @@ export const auth = {
     connect: 'Connect',
     open: 'Open its page',
     unreachable: 'No Roundbook server answers there. Check the address and the connection.',
+    cleartext:
+      'No answer. This address is not encrypted (http://), and phones can block that. Check the connection, or ask your admin for the https:// address.',
   },
   signUp: {
     title: 'Create an account',

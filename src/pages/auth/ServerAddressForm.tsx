@@ -9,6 +9,7 @@ import { Words } from '../../components/Words';
 import { serverAddressSchema } from '../../domain/serverAddress';
 import { usePlatform } from '../../hooks/contexts';
 import { useAuth } from './authContext';
+import { getCleartextMessage } from './getCleartextMessage';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { GuestPage } from './GuestPage';
 import { useRequestForm } from './useRequestForm';
@@ -43,7 +44,8 @@ function ServerAddressForm({ onDone }: { onDone?: () => void }): ReactNode {
   const form = useRequestForm({
     schema: serverAddressSchema,
     defaultValues: { serverUrl: auth.serverUrl },
-    unreachableMessage: t('server.unreachable'),
+    getUnreachableMessage: ({ serverUrl }) =>
+      getCleartextMessage(serverUrl) ?? t('server.unreachable'),
     async send({ serverUrl }) {
       if (handoff.openServer && serverUrl !== auth.serverUrl) return handoff.openServer(serverUrl);
       await connect({ serverUrl }).checkHealth();

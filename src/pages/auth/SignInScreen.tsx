@@ -13,6 +13,7 @@ import { useStoreState } from '../../redux/storeHooks';
 import { EmailField, PasswordField } from './accountFields';
 import { useAuth } from './authContext';
 import type { GuestProps } from './navigation';
+import { getCleartextMessage } from './getCleartextMessage';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { LinkPrompt, GuestPage } from './GuestPage';
 import { ServerSheet } from './ServerAddressForm';
@@ -35,6 +36,7 @@ export function SignInScreen({ navigation }: GuestProps<'SignIn'>): ReactNode {
     schema: signInSchema,
     defaultValues: { email, password: '' },
     send: (details) => server.signIn(details).then(startSession),
+    getUnreachableMessage: () => getCleartextMessage(serverUrl),
   });
 
   return (

@@ -28,8 +28,8 @@ interface RequestFormOptions<Values extends FieldValues> {
   send(values: Values): Promise<unknown>;
   /** Maps a server error code to the field that shows its message. */
   fieldByErrorCode?: Partial<Record<ProblemCode, NoInfer<FieldPath<Values>>>>;
-  /** Overrides the default message for an unreachable server. */
-  unreachableMessage?: string;
+  /** Returns the message for an unreachable server, or undefined for the default message. */
+  getUnreachableMessage?: (values: NoInfer<Values>) => string | undefined;
 }
 
 /** A form that submits its validated values with `send`, and keeps them if the request fails. */
@@ -38,7 +38,7 @@ export function useRequestForm<Values extends FieldValues>({
   defaultValues,
   send,
   fieldByErrorCode,
-  unreachableMessage,
+  getUnreachableMessage,
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [requestError, setRequestError] = useState<RequestState['requestError']>(null);
@@ -54,8 +54,9 @@ export function useRequestForm<Values extends FieldValues>({
       const fieldName = errorCode && fieldByErrorCode?.[errorCode];
       if (fieldName) return form.setError(fieldName, { message }, { shouldFocus: true });
       const isUnreachable = backendError?.failure === 'unreachable';
+      const customMessage = isUnreachable ? getUnreachableMessage?.(form.getValues()) : undefined;
       setRequestError({
-        message: isUnreachable && unreachableMessage ? unreachableMessage : message,
+        message: customMessage ?? message,
         isRetryable: !backendError?.isFinal,
       });
     },
