@@ -15,6 +15,14 @@ export interface ReadFailure {
   message: string;
 }
 
+/**
+ * Whether `error` reports a record that is missing or that the user may no longer read. The query
+ * still holds its previous response in that case, and callers must not display it.
+ */
+export function isNotFoundError(error: { code?: string } | undefined): boolean {
+  return error?.code === 'not_found' || error?.code === 'invalid';
+}
+
 const askServer: BaseQueryFn<(backend: Backend) => Promise<unknown>, unknown, ReadFailure> = async (
   ask,
   { getState, dispatch, extra },

@@ -11,7 +11,7 @@ import * as field from '../../domain/fields';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
-import { useReportQuery } from '../../redux/serverReads';
+import { isNotFoundError, useReportQuery } from '../../redux/serverReads';
 import { isReportEditable, readOwnReport } from '../../services/reports/reads';
 import type { ScreenProps } from '../navigation';
 import { ReportForm } from './ReportForm';
@@ -60,7 +60,7 @@ function LocalReport({ requestedDate }: { requestedDate?: string }): ReactNode {
 function RemoteReport({ id }: { id: string }): ReactNode {
   const { t } = useTranslation(['report', 'common']);
   const { currentData: report, error, isFetching, refetch } = useReportQuery(id);
-  if (report) return <SubmittedReport report={report} />;
+  if (report && !isNotFoundError(error)) return <SubmittedReport report={report} />;
   return (
     <Page title={t('common:sections.report')}>
       {error && !isFetching ? (

@@ -7,7 +7,7 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
 import { Spinner } from '../../components/Spinner';
 import { useLocal } from '../../hooks/useLocal';
-import { useVisitQuery } from '../../redux/serverReads';
+import { isNotFoundError, useVisitQuery } from '../../redux/serverReads';
 import { readVisit } from '../../services/visits/reads';
 import type { ScreenProps } from '../navigation';
 import { VisitRecord } from './record/VisitRecord';
@@ -20,8 +20,7 @@ export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactN
   const { currentData, error, isFetching, refetch } = useVisitQuery(visitId, {
     skip: localVisit !== null,
   });
-  // After access is lost, the cached response must not be displayed.
-  const isNotFound = error?.code === 'not_found' || error?.code === 'invalid';
+  const isNotFound = isNotFoundError(error);
   const visit = localVisit ?? (isNotFound ? undefined : currentData);
   if (visit) return <VisitRecord visit={visit} />;
 
