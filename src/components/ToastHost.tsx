@@ -35,22 +35,32 @@ const CARDS: ToastConfig = {
     isVisible && <ToastCard icon={InfoCircle} tone="error" message={text1} />,
 };
 
+/** Distance from the top safe-area inset that places a toast below the page header. */
+const HEADER_CLEARANCE = 76;
+
 export function ToastHost(): ReactNode {
-  return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast
+      config={CARDS}
+      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+      swipeable={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  // Narrow enough to leave the header's buttons free.
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '66%',
+    maxWidth: '88%',
     padding: 10,
     paddingRight: 16,
     borderRadius: radii.headline,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
+    // Touches pass through to the controls that the toast overlaps.
+    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 });
