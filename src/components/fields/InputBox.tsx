@@ -33,6 +33,8 @@ export function InputBox({
         outlineColor={colors.clear}
         outlineStyle={styles.outline}
         placeholderTextColor={colors.secondary}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={input.multiline ? false : undefined}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
