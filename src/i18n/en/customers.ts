@@ -58,6 +58,7 @@ export const customers = {
     code: 'Code {{code}}',
     noAddress: 'No address',
     call: 'Call',
+    callNotStarted: 'The call to {{phone}} was not started.',
     owner: 'Owner: {{name}}',
     yours: 'Owner: you',
     pinNeeded: 'Needs a pin. Set it while you stand at the shop.',

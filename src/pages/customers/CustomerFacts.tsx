@@ -12,6 +12,7 @@ import { GradeTile } from '../../components/GradeTile';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
+import { toastFailure } from '../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { dotted } from '../../i18n/formats';
@@ -32,7 +33,11 @@ export function CustomerFacts({
   const { user } = useIdentity();
   const { handoff } = usePlatform();
   const { name, address, code, contact, phone, notes } = customer;
-  const call = useAction(() => handoff.call(phone));
+  // `call` rejects on a device without a dialer, and on iOS when the user cancels the prompt.
+  const call = useAction(
+    () => handoff.call(phone),
+    () => toastFailure(t('detail.callNotStarted', { phone })),
+  );
   const owner = labels?.members.get(customer.ownerId);
 
   return (
