@@ -26,7 +26,7 @@ export function useAttendance({ navigation, route }: ScreenProps<'Attendance'>):
     },
   });
 
-  // URL parameters are strings, so the strict comparison keeps a deep link from clockActions in.
+  // URL parameters are strings, so the strict comparison keeps a deep link from clocking in.
   const isClockInRequested = route.params?.clockIn === true;
   const runRequestedClockIn = useEffectEvent(() => {
     navigation.setParams({ clockIn: undefined });

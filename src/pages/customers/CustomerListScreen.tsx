@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page, PageList } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
@@ -55,7 +56,7 @@ export function CustomerListScreen(): ReactNode {
           />
         )}
         ItemSeparatorComponent={Gap}
-        ListEmptyComponent={found && <NoCustomers search={search} onAdd={add} />}
+        ListEmptyComponent={found ? <NoCustomers search={search} onAdd={add} /> : <Spinner />}
         onEndReached={search.showMore}
         onEndReachedThreshold={2}
       />

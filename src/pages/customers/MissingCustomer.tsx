@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
+import { Spinner } from '../../components/Spinner';
 import type { Absence } from '../../services/customers/details';
 import { useScreens } from '../navigation';
 import { AwaitingCustomers } from './NoCustomers';
@@ -13,6 +14,7 @@ export function MissingCustomer({ absence }: { absence: Absence | undefined }): 
   const screens = useScreens();
   return (
     <Page title={absence ? t('gone.heading') : ''}>
+      {absence === undefined && <Spinner />}
       {absence === 'awaited' && <AwaitingCustomers />}
       {absence === 'gone' && (
         <EmptyNote

@@ -23,7 +23,7 @@ export function NoCustomers({
 }): ReactNode {
   const { t } = useTranslation('customers');
   const stock = useLocal(readCustomerStock);
-  if (!stock) return null;
+  if (!stock) return <Spinner />;
   if (!stock.filled) return <AwaitingCustomers />;
 
   const notes = {

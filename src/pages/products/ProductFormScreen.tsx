@@ -15,6 +15,7 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { FormField } from '../../components/fields/TextField';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
@@ -43,7 +44,11 @@ function ExistingProductForm({ id }: { id: string }): ReactNode {
   if (productState?.product) return <ProductForm {...productState} />;
   return (
     <Page title={t('form.edit')}>
-      {productState && <EmptyNote icon={Box} title={t('missing.title')} body={t('missing.body')} />}
+      {productState ? (
+        <EmptyNote icon={Box} title={t('missing.title')} body={t('missing.body')} />
+      ) : (
+        <Spinner />
+      )}
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { Spinner } from '../../components/Spinner';
 import { useScreens } from '../navigation';
 import { AdminGuard } from './AdminGuard';
 import { ProductRow } from './ProductRow';
@@ -30,13 +31,15 @@ function ProductList(): ReactNode {
   if (!catalogue?.totalCount) {
     return (
       <Page title={t('title')} status={status}>
-        {catalogue && (
+        {catalogue ? (
           <EmptyNote
             icon={Box}
             title={t('empty.title')}
             body={t('empty.body')}
             action={addAction}
           />
+        ) : (
+          <Spinner />
         )}
       </Page>
     );

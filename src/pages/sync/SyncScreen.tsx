@@ -5,6 +5,7 @@ import { MainButton } from '../../components/buttons';
 import { RowSlice } from '../../components/Card';
 import { Page, PageList } from '../../components/Page';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 import { FailedCard } from './FailedCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { useSyncScreen, type QueueRow } from './useSyncScreen';
@@ -32,7 +33,7 @@ export function SyncScreen(): ReactNode {
         data={rows}
         keyExtractor={({ item }) => item.key}
         renderItem={({ item: row }) => <QueueListRow {...row} />}
-        ListHeaderComponent={state && <SyncStatusCard state={state} />}
+        ListHeaderComponent={state ? <SyncStatusCard state={state} /> : <Spinner />}
       />
     </Page>
   );

@@ -8,6 +8,7 @@ import { MainButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
 import { LocationPrompt } from '../../components/LocationPrompt';
 import { Page } from '../../components/Page';
+import { Spinner } from '../../components/Spinner';
 import type { VisitDraft } from '../../domain/visitDraft';
 import { useCheckInGate } from './useCheckInGate';
 import { useBlockerPrompt } from './useBlockerPrompt';
@@ -26,7 +27,12 @@ export function CheckInGate({ customerId, onOpen }: CheckInGateProps): ReactNode
   const getBlockerPrompt = useBlockerPrompt();
   const title = customerName ?? t('title');
 
-  if (stage === 'loading') return <Page title={title} status="" />;
+  if (stage === 'loading')
+    return (
+      <Page title={title} status="">
+        <Spinner />
+      </Page>
+    );
   if (typeof stage === 'object') {
     return (
       <Page title={title} status={t('gate.status')}>

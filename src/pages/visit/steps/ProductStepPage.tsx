@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../../../components/EmptyNote';
 import { SearchField } from '../../../components/fields/SearchField';
 import { PageList } from '../../../components/Page';
+import { Spinner } from '../../../components/Spinner';
 import type { ProductGroup, ProductRow } from '../../../domain/productGroups';
 import { space } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
@@ -49,7 +50,7 @@ export function ProductStepPage({
         </>
       }
     >
-      {entries && (
+      {entries ? (
         <PageList
           // The key resets the scroll offset when a search starts or ends.
           key={String(isSearching)}
@@ -70,7 +71,9 @@ export function ProductStepPage({
             />
           }
         />
-      )}
+      ) : (
+        <Spinner />
+      )}{' '}
     </StepPage>
   );
 }
