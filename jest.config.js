@@ -12,7 +12,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first render of the app includes Babel's transform of its lazy imports.
+  testTimeout: 180_000,
+  maxWorkers: '100%',
+  // RTK Query keeps a 60 s cache timer running after the last screen unmounts.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],

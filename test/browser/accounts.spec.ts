@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, signUpOverHttp } from '../support/teamOverHttp';
+import { triggerSync } from './support/device';
 import { button, expect, field, openSection, shown, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'a different password';
@@ -99,7 +100,7 @@ test.describe('sign-in', () => {
     expectedErrors.push(/status of 401/);
     const page = await openApp(team.admin);
     await team.admin.post('/auth/password', { currentPassword: PASSWORD, password: NEW_PASSWORD });
-    await page.reload();
+    await triggerSync(page);
 
     await expect(shown(page, /Your session has ended/)).toBeVisible();
     await expect(field(page, 'Email')).toHaveValue(team.admin.email);

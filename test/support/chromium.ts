@@ -35,6 +35,7 @@ export const launchOptions = {
     '--disable-gpu',
     '--disable-sync',
     '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--use-fake-device-for-media-stream',
   ],
 };

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startProductionServer } from '../../support/productionServer';
-import { PASSWORD, SHOP, teamOverHttp } from '../../support/teamOverHttp';
+import { PASSWORD, teamOverHttp } from '../../support/teamOverHttp';
+import { openDevice, resetDevice } from './device';
 
 export { expect };
 
@@ -19,46 +20,36 @@ export const test = base.extend({
   /** Push a pattern here for each console error that the test provokes. Any other fails it. */
   expectedErrors: ({}, provide) => provide([]),
 
-  /** Opens the app on a new phone-sized browser profile, signed in as `person` if one is given. */
-  openApp: async ({ browser, server, expectedErrors }, provide) => {
-    const contexts = [];
-    const errors = [];
-    const outside = [];
-    const isOutside = (url) => /^(http|ws)/.test(url) && !url.startsWith(`${server.url}/`);
+  /** Devices that show Sign in. Loading the app takes longer than most tests, so tests reuse them. */
+  idleDevices: [({}, provide) => provide([]), { scope: 'worker' }],
 
-    await provide(async (person, options = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        viewport: { width: 390, height: 844 },
-        locale: 'en-GB',
-        reducedMotion: 'reduce',
-        // Precaching the build is costly. A test that reloads offline passes 'allow'.
-        serviceWorkers: 'block',
-        permissions: ['geolocation', 'camera'],
-        geolocation: { latitude: SHOP.lat, longitude: SHOP.lng, accuracy: 8 },
-        ...options,
-      });
-      contexts.push(context);
-      context.on('request', (request) => isOutside(request.url()) && outside.push(request.url()));
-      await context.route(
-        (url) => isOutside(url.href),
-        (route) => route.abort(),
-      );
-      context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-      context.on('weberror', (failure) => errors.push(String(failure.error().stack)));
-
-      const page = await context.newPage();
-      await page.goto('/');
-      if (person) await signIn(page, person);
-      return page;
+  /**
+   * Returns a phone-sized page of the app, signed in as `member` if given. Without `member` or with
+   * `contextOptions` (even `{}`), the page is in a new browser context that no other test uses.
+   */
+  openApp: async ({ browser, server, idleDevices, expectedErrors }, provide, testInfo) => {
+    const leases = [];
+    await provide(async (member, contextOptions) => {
+      const isShared = Boolean(member) && !contextOptions;
+      const idleDevice = isShared ? idleDevices.pop() : undefined;
+      if (idleDevice) idleDevice.errors = [];
+      const device = idleDevice ?? (await openDevice(browser, server.url, contextOptions));
+      leases.push({ device, isShared });
+      if (member) await signIn(device.page, member);
+      return device.page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(outside, 'requests to other hosts').toEqual([]);
-    expect(
-      errors.filter((error) => !expectedErrors.some((pattern) => pattern.test(error))),
-      'console errors',
-    ).toEqual([]);
+    const outsideUrls = leases.flatMap(({ device }) => device.outsideUrls);
+    const unexpectedErrors = leases
+      .flatMap(({ device }) => device.errors)
+      .filter((error) => !expectedErrors.some((pattern) => pattern.test(error)));
+    for (const { device, isShared } of leases) {
+      const isReusable = isShared && testInfo.status === 'passed';
+      if (isReusable && (await resetDevice(device, server.url))) idleDevices.push(device);
+      else await device.context.close();
+    }
+    expect(outsideUrls, 'requests to other hosts').toEqual([]);
+    expect(unexpectedErrors, 'console errors').toEqual([]);
   },
 
   /** Airplane mode on or off. */
