@@ -1,4 +1,6 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// An inline type import would make Paper's Babel plugin bundle the whole package.
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
 import { colors } from './tokens';
 import { fonts } from './typography';
 
