@@ -1,14 +1,13 @@
-// An inline type import would make Paper's Babel plugin bundle the whole package.
-import type { MD3Theme } from 'react-native-paper';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin resolves DefaultTheme to one module, but its alias MD3LightTheme to the whole package.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './tokens';
 import { fonts } from './typography';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts[400], letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAction,
     primaryContainer: colors.accentWash,
