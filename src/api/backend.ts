@@ -9,7 +9,9 @@ import type {
   Verification,
 } from '../domain/accounts';
 import type { PullPage, PullQuery } from '../domain/feed';
+import type { Point } from '../domain/geo';
 import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
+import type { MapInfo, ReverseGeocodeResult } from '../domain/mapData';
 import type { Push, PushAnswer } from '../domain/operations';
 import type { DailyReport } from '../domain/reports';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
@@ -48,8 +50,14 @@ export interface HistoryCalls {
   workedMonth(query: WorkedMonthQuery): Promise<WorkedMonth>;
 }
 
+export interface MapCalls {
+  /** Describes the tiles at `/map/tiles/{z}/{x}/{y}`. Needs no token. */
+  getMapInfo(): Promise<MapInfo>;
+  reverseGeocode(point: Point): Promise<ReverseGeocodeResult>;
+}
+
 /** The server as the app sees it. A call that fails rejects with a `BackendError`. */
-export type Backend = AccountCalls & SyncCalls & HistoryCalls;
+export type Backend = AccountCalls & SyncCalls & HistoryCalls & MapCalls;
 
 export interface Connection {
   serverUrl: string;

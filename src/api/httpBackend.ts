@@ -102,6 +102,9 @@ export function httpConnector(clock: Clock): Connect {
           }),
         ),
 
+      getMapInfo: () => get('/map'),
+      reverseGeocode: ({ lat, lng }) => post('/geo/reverse', { lat, lng }),
+
       visits: (query) => get('/visits', query),
       visit: (id) => get(`/visits/${encodeURIComponent(id)}`),
       report: (id) => get(`/reports/${encodeURIComponent(id)}`),

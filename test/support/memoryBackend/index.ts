@@ -5,6 +5,7 @@ import * as account from '../../../src/domain/accounts';
 import type { Clock } from '../../../src/domain/clock';
 import { pullQuerySchema } from '../../../src/domain/feed';
 import { LIMITS } from '../../../src/domain/limits';
+import { reverseGeocodeRequestSchema } from '../../../src/domain/mapData';
 import { pushSchema } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
 import { newInviteSchema, newTeamSchema, redemptionSchema } from '../../../src/domain/teams';
@@ -95,6 +96,14 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
       pull: served((query) => sync().pull(checked(pullQuerySchema, query))),
       uploadPhoto: served((id, jpeg) => sync().uploadPhoto(id, jpeg)),
       downloadPhoto: served((id) => sync().downloadPhoto(id)),
+
+      // Behaves as a server with no map file does for a point far from any town.
+      getMapInfo: served(() => ({ tiles: null })),
+      reverseGeocode: served((point) => {
+        membershipOf(caller());
+        checked(reverseGeocodeRequestSchema, point);
+        return { address: null, alternatives: [] };
+      }),
 
       visits: notServed,
       visit: notServed,
