@@ -126,6 +126,7 @@ create table grades (
   id uuid not null,
   code text not null,
   color text not null,
+  visit_interval_days integer,
   deleted boolean not null,
   version bigint not null,
   primary key (team_id, id)

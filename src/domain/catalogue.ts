@@ -11,6 +11,7 @@ export const gradeSchema = z.object({
   teamId: z.string(),
   code: z.string(),
   color: z.string(),
+  visitIntervalDays: z.number().nullable().describe('Null if its customers are never due.'),
 });
 export type Grade = z.infer<typeof gradeSchema>;
 
@@ -23,11 +24,11 @@ export const STARTING_CATEGORIES = [
 ] as const;
 
 export const STARTING_GRADES = [
-  { code: 'A', color: '#047857' },
-  { code: 'B', color: '#1D4ED8' },
-  { code: 'C', color: '#A34A08' },
-  { code: 'D', color: '#6D28D9' },
-  { code: 'E', color: '#57534E' },
+  { code: 'A', color: '#047857', visitIntervalDays: null },
+  { code: 'B', color: '#1D4ED8', visitIntervalDays: null },
+  { code: 'C', color: '#A34A08', visitIntervalDays: null },
+  { code: 'D', color: '#6D28D9', visitIntervalDays: null },
+  { code: 'E', color: '#57534E', visitIntervalDays: null },
 ] as const;
 
 export const productSchema = z.object({

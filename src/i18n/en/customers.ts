@@ -5,6 +5,9 @@ export const customers = {
   archived: 'Archived',
   visited: 'Visited {{when}}',
   neverVisited: 'Never visited',
+  due: 'Due',
+  dueVisited: 'Due · {{when}}',
+  dueNeverVisited: 'Due · never visited',
   locating: 'Finding your position…',
   fields: {
     name: 'Name',
@@ -23,6 +26,7 @@ export const customers = {
     sorts: { distance: 'Distance', name: 'Name', lastVisit: 'Last visit' },
     orders: { distance: 'nearest first', name: 'by name', lastVisit: 'latest visit first' },
     archivedCount: '{{count, number}} archived',
+    dueCount: 'Due · {{count, number}}',
     any: { categoryId: 'All categories', gradeId: 'All grades', ownerId: 'Everyone' },
     mine: 'Mine',
     noPosition: 'No position yet, so the list is by name.',

@@ -12,16 +12,30 @@ import type { CustomerSearch, Sort } from './useCustomerSearch';
 import { useLabelChoices, type LabelField } from './useLabelChoices';
 
 const SORTS: readonly Sort[] = ['distance', 'name', 'lastVisit'];
-const FILTERS: readonly LabelField[] = ['categoryId', 'gradeId', 'ownerId'];
 
 /** The search field, and the chips that sort and filter. */
 export function CustomerFilterBar({ search }: { search: CustomerSearch }): ReactNode {
   const { t } = useTranslation('customers');
-  const { filter, narrow } = search;
+  const { filter, narrow, dueCount } = search;
   const choices = useLabelChoices(search.labels);
   const [openSheet, setOpenSheet] = useState<LabelField | 'sort' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const sortLabel = t(`list.sorts.${search.sort}`);
+  const grades = [...(search.labels?.grades.values() ?? [])];
+  const hasVisitIntervals = grades.some(({ visitIntervalDays }) => visitIntervalDays !== null);
+
+  function renderLabelChip(field: LabelField): ReactNode {
+    const name = t(`fields.${field}`);
+    const selectedLabel = choices[field].find(({ value }) => value === filter[field])?.label;
+    return (
+      <ChoiceChip
+        label={selectedLabel ?? name}
+        aria-label={selectedLabel ? `${name}: ${selectedLabel}` : name}
+        selected={filter[field] !== null}
+        onPress={() => setOpenSheet(field)}
+      />
+    );
+  }
 
   return (
     <>
@@ -37,19 +51,17 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
           aria-label={`${t('list.sortBy')}: ${sortLabel}`}
           onPress={() => setOpenSheet('sort')}
         />
-        {FILTERS.map((field) => {
-          const name = t(`fields.${field}`);
-          const selectedLabel = choices[field].find(({ value }) => value === filter[field])?.label;
-          return (
-            <ChoiceChip
-              key={field}
-              label={selectedLabel ?? name}
-              aria-label={selectedLabel ? `${name}: ${selectedLabel}` : name}
-              selected={filter[field] !== null}
-              onPress={() => setOpenSheet(field)}
-            />
-          );
-        })}
+        {renderLabelChip('categoryId')}
+        {renderLabelChip('gradeId')}
+        {(hasVisitIntervals || filter.dueOn !== null) && (
+          <ChoiceChip
+            role="checkbox"
+            label={dueCount === undefined ? t('due') : t('list.dueCount', { count: dueCount })}
+            selected={filter.dueOn !== null}
+            onPress={search.toggleDueFilter}
+          />
+        )}
+        {renderLabelChip('ownerId')}
         <ChoiceChip
           role="checkbox"
           label={t('archived')}

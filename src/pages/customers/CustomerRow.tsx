@@ -7,13 +7,14 @@ import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
 import { Words } from '../../components/Words';
 import type { Customer } from '../../domain/customers';
-import { dayOf, type Day } from '../../domain/days';
+import type { Day } from '../../domain/days';
 import { pinOf, type Point } from '../../domain/geo';
-import { useFormats, useIdentity } from '../../hooks/contexts';
+import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
 import { distanceTo } from './distanceTo';
+import { LastVisitCaption } from './LastVisitCaption';
 
 interface CustomerRowProps {
   customer: Customer;
@@ -32,10 +33,9 @@ export const CustomerRow = memo(function CustomerRow({
 }: CustomerRowProps): ReactNode {
   const { t } = useTranslation('customers');
   const format = useFormats();
-  const { zone } = useIdentity();
-  const { id, lastVisitAt } = customer;
+  const { id } = customer;
   const distance = distanceTo(customer, position, format);
-  const visitedToday = lastVisitAt !== null && dayOf(lastVisitAt, zone) >= today;
+  const grade = labels?.grades.get(customer.gradeId);
 
   return (
     <Row
@@ -43,7 +43,7 @@ export const CustomerRow = memo(function CustomerRow({
       lines={1}
       title={customer.name}
       body={dotted(labels?.categories.get(customer.categoryId)?.name, customer.address)}
-      leading={<GradeTile grade={labels?.grades.get(customer.gradeId)} />}
+      leading={<GradeTile grade={grade} />}
       trailing={
         distance !== null && (
           <Words type="section" figures>
@@ -54,11 +54,7 @@ export const CustomerRow = memo(function CustomerRow({
       onPress={() => onPress(id)}
     >
       <View style={styles.states}>
-        <Words type="caption" color={visitedToday ? 'good' : 'secondary'}>
-          {lastVisitAt
-            ? t('visited', { when: format.daysAgo(lastVisitAt, today) })
-            : t('neverVisited')}
-        </Words>
+        <LastVisitCaption customer={customer} grade={grade} today={today} />
         {!pinOf(customer) && <StateChip tone="warning" label={t('needsPin')} />}
         <SyncChip subject={subjectOf('customers', id)} />
       </View>

@@ -1,9 +1,13 @@
 import { useState } from 'react';
+import type { Day } from '../../domain/days';
 import type { Point } from '../../domain/geo';
+import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
+import { useToday } from '../../hooks/useNow';
 import { usePosition } from '../../hooks/usePosition';
 import { readLabels, type Labels } from '../../services/customers/labels';
 import {
+  countCustomers,
   NO_FILTER,
   searchCustomers,
   type CustomerFilter,
@@ -26,27 +30,44 @@ export interface CustomerSearch {
   position: Point | null;
   labels: Labels | undefined;
   found: CustomerPage | undefined;
+  /** The number of due customers that match the other filters. */
+  dueCount: number | undefined;
+  toggleDueFilter(): void;
   showMore(): void;
 }
 
+interface CustomerSearchOptions {
+  /** Lists the customers that are due on this day first. The due filter then uses it for today. */
+  dueFirstOn?: Day;
+}
+
 /** The state and the results of any screen that looks through the customers. */
-export function useCustomerSearch(): CustomerSearch {
+export function useCustomerSearch({ dueFirstOn }: CustomerSearchOptions = {}): CustomerSearch {
+  const today = useToday();
+  const { zone } = useIdentity();
   const position = usePosition();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenFilter, setChosenFilter] = useState(NO_FILTER);
   const [chosenSort, setChosenSort] = useState<Sort>();
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   const sort = chosenSort ?? (position ? 'distance' : 'name');
   const nearest: CustomerOrder = position ? { by: 'distance', from: position } : { by: 'name' };
   const order = sort === 'distance' ? nearest : { by: sort };
-  const found = useLocal(searchCustomers, filter, order, limit);
+  const dueDay = { day: dueFirstOn ?? today, zone };
+  // Derived on each render, so that an active due filter follows the date past midnight.
+  const filter = { ...chosenFilter, dueOn: chosenFilter.dueOn && dueDay };
+  const queryOrder = dueFirstOn ? { ...order, dueFirstOn: dueDay } : order;
+  const found = useLocal(searchCustomers, filter, queryOrder, limit);
+  const dueCount = useLocal(countCustomers, { ...filter, dueOn: dueDay });
+
+  function updateFilter(change: Partial<CustomerFilter>): void {
+    setChosenFilter((previous) => ({ ...previous, ...change }));
+    setLimit(PAGE_SIZE);
+  }
 
   return {
     filter,
-    narrow(change) {
-      setFilter((earlier) => ({ ...earlier, ...change }));
-      setLimit(PAGE_SIZE);
-    },
+    narrow: updateFilter,
     sort,
     sortBy(next) {
       setChosenSort(next);
@@ -56,6 +77,8 @@ export function useCustomerSearch(): CustomerSearch {
     position,
     labels: useLocal(readLabels),
     found,
+    dueCount,
+    toggleDueFilter: () => updateFilter({ dueOn: filter.dueOn ? null : dueDay }),
     showMore() {
       if (found && found.customers.length < found.count)
         setLimit(found.customers.length + PAGE_SIZE);

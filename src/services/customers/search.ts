@@ -1,4 +1,5 @@
 import type { Customer } from '../../domain/customers';
+import { getDueCutoff, type ZonedDay } from '../../domain/dueVisits';
 import { phoneSpellings } from '../../domain/duplicates';
 import { radians, type Point } from '../../domain/geo';
 import { cleanPhone } from '../../domain/text';
@@ -14,6 +15,8 @@ export interface CustomerFilter {
   ownerId: string | null;
   /** The archive instead of the customers in use. */
   archived: boolean;
+  /** Keeps only the customers that are due on this day. */
+  dueOn: ZonedDay | null;
 }
 
 export const NO_FILTER: CustomerFilter = {
@@ -22,9 +25,13 @@ export const NO_FILTER: CustomerFilter = {
   gradeId: null,
   ownerId: null,
   archived: false,
+  dueOn: null,
 };
 
-export type CustomerOrder = { by: 'name' | 'lastVisit' } | { by: 'distance'; from: Point };
+type SortKey = { by: 'name' | 'lastVisit' } | { by: 'distance'; from: Point };
+
+/** With `dueFirstOn`, the customers that are due on that day precede the others. */
+export type CustomerOrder = SortKey & { dueFirstOn?: ZonedDay };
 
 export interface CustomerPage {
   customers: Customer[];
@@ -37,6 +44,13 @@ interface Clause {
   params: SqlValue[];
 }
 
+function joinClauses(clauses: readonly Clause[], separator: string): Clause {
+  return {
+    text: clauses.map(({ text }) => text).join(separator),
+    params: clauses.flatMap(({ params }) => params),
+  };
+}
+
 const PHONE_PATTERN = /^[\d +().-]+$/;
 
 function buildSearchClause(searchText: string): Clause {
@@ -46,22 +60,35 @@ function buildSearchClause(searchText: string): Clause {
   return { text: `(${conditions.join(' OR ')})`, params: [...words.params, ...numbers] };
 }
 
-function buildWhereClause(filter: CustomerFilter): Clause {
+/** The SQL form of `isCustomerDue`, which evaluates to 1 or 0 from indexed columns. */
+async function buildDueClause(sql: Reader, zonedDay: ZonedDay): Promise<Clause> {
+  const grades = await findRecords(sql, 'grades');
+  const cutoffs = grades.flatMap(({ id, visitIntervalDays }) =>
+    visitIntervalDays ? [[id, getDueCutoff(visitIntervalDays, zonedDay)]] : [],
+  );
+  const conditions = cutoffs.map(() => "(grade_id IS ? AND coalesce(last_visit_at, '') < ?)");
+  return {
+    text: `CASE WHEN archived THEN 0 ELSE ${conditions.join(' OR ') || '0'} END`,
+    params: cutoffs.flat(),
+  };
+}
+
+async function buildWhereClause(sql: Reader, filter: CustomerFilter): Promise<Clause> {
   const columnValues = Object.entries({
     archived: Number(filter.archived),
     category_id: filter.categoryId,
     grade_id: filter.gradeId,
     owner_id: filter.ownerId,
   }).filter(([, value]) => value !== null);
-  const conditions = columnValues.map(([column]) => `${column} = ?`);
-  const searchClause = buildSearchClause(filter.search);
-  return {
-    text: [...conditions, searchClause.text].join(' AND '),
-    params: [...columnValues.map(([, value]) => value), ...searchClause.params],
-  };
+  const clauses = [
+    ...columnValues.map(([column, value]) => ({ text: `${column} = ?`, params: [value] })),
+    buildSearchClause(filter.search),
+  ];
+  if (filter.dueOn) clauses.push(await buildDueClause(sql, filter.dueOn));
+  return joinClauses(clauses, ' AND ');
 }
 
-function buildOrderClause(order: CustomerOrder): Clause {
+function buildSortKeyClause(order: SortKey): Clause {
   if (order.by !== 'distance')
     return {
       text: order.by === 'name' ? 'sort_name' : 'last_visit_at DESC, sort_name',
@@ -77,6 +104,22 @@ function buildOrderClause(order: CustomerOrder): Clause {
   };
 }
 
+async function buildOrderClause(sql: Reader, order: CustomerOrder): Promise<Clause> {
+  const sortKeyClause = buildSortKeyClause(order);
+  if (!order.dueFirstOn) return sortKeyClause;
+  const { text, params } = await buildDueClause(sql, order.dueFirstOn);
+  return joinClauses([{ text: `${text} DESC`, params }, sortKeyClause], ', ');
+}
+
+export async function countCustomers(sql: Reader, filter: CustomerFilter): Promise<number> {
+  const where = await buildWhereClause(sql, filter);
+  const [row] = await sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM customers WHERE ${where.text}`,
+    where.params,
+  );
+  return row?.count ?? 0;
+}
+
 /** Returns the first `limit` matches. The subquery sorts row ids, so `data` is read for those rows only. */
 export async function searchCustomers(
   sql: Reader,
@@ -84,7 +127,8 @@ export async function searchCustomers(
   order: CustomerOrder,
   limit: number,
 ): Promise<CustomerPage> {
-  const [where, orderBy] = [buildWhereClause(filter), buildOrderClause(order)];
+  const where = await buildWhereClause(sql, filter);
+  const orderBy = await buildOrderClause(sql, order);
   const matching = `FROM customers WHERE ${where.text}`;
   const customers = await findRecords(
     sql,
@@ -93,11 +137,7 @@ export async function searchCustomers(
     [...where.params, ...orderBy.params, limit, ...orderBy.params],
   );
   if (customers.length < limit) return { customers, count: customers.length };
-  const [all] = await sql.all<{ count: number }>(
-    `SELECT count(*) AS count ${matching}`,
-    where.params,
-  );
-  return { customers, count: all?.count ?? 0 };
+  return { customers, count: await countCustomers(sql, filter) };
 }
 
 /** What an empty list needs to know to say why it is empty. */

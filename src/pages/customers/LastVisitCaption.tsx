@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Words } from '../../components/Words';
+import type { Grade } from '../../domain/catalogue';
+import type { Customer } from '../../domain/customers';
+import { dayOf, type Day } from '../../domain/days';
+import { isCustomerDue } from '../../domain/dueVisits';
+import { useFormats, useIdentity } from '../../hooks/contexts';
+
+interface LastVisitCaptionProps {
+  customer: Customer;
+  grade: Grade | undefined;
+  today: Day;
+}
+
+/** Shows when `customer` was last visited, and whether it is due. */
+export function LastVisitCaption({ customer, grade, today }: LastVisitCaptionProps): ReactNode {
+  const { t } = useTranslation('customers');
+  const format = useFormats();
+  const { zone } = useIdentity();
+  const { lastVisitAt } = customer;
+  const when = lastVisitAt && format.daysAgo(lastVisitAt, today);
+
+  if (isCustomerDue(customer, grade, { day: today, zone }))
+    return (
+      <Words type="caption" color="accentText">
+        {when ? t('dueVisited', { when }) : t('dueNeverVisited')}
+      </Words>
+    );
+
+  const isVisitedToday = lastVisitAt !== null && dayOf(lastVisitAt, zone) >= today;
+  return (
+    <Words type="caption" color={isVisitedToday ? 'good' : 'secondary'}>
+      {when ? t('visited', { when }) : t('neverVisited')}
+    </Words>
+  );
+}
