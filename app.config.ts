@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = process.env.ROUNDBOOK_APP_ID ?? 'app.roundbook';
+const GOOGLE_MAPS_KEY = process.env.ROUNDBOOK_GOOGLE_MAPS_KEY;
 const ACCENT = '#EA7600';
 const PAGE = '#F2F2F7';
 
@@ -25,6 +26,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   updates: { enabled: false },
   experiments: { baseUrl: '/app' },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -88,6 +90,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
   ],
 };
 

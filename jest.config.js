@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'iconsax',
   'country-to-currency',
+  'supercluster',
+  'kdbush',
 ];
 
 module.exports = {

@@ -3,6 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { Connect } from '../api/backend';
 import type { Clock } from '../domain/clock';
 import type { Ping } from '../domain/trail';
+import type { MapViewProps } from './mapView';
 
 export type SqlValue = string | number | null;
 
@@ -131,6 +132,8 @@ export interface AppPlatform extends Device {
   defaultServerUrl: string;
   locator: Locator;
   pictures: PictureSource;
+  /** A map that fills its parent. */
+  MapView: ComponentType<MapViewProps>;
   network: Network;
   handoff: Handoff;
   haptic(kind: Haptic): void;

@@ -5,6 +5,7 @@ import { common } from './common';
 import { customers } from './customers';
 import { device } from './device';
 import { home } from './home';
+import { map } from './map';
 import { products } from './products';
 import { report } from './report';
 import { settings } from './settings';
@@ -19,6 +20,7 @@ export const en = {
   customers,
   device,
   home,
+  map,
   problems,
   products,
   report,

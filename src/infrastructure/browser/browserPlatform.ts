@@ -1,6 +1,7 @@
 import type { AppPlatform } from '../../services/platform';
 import { receiveSightings } from '../../services/tracking';
 import { createBasics } from '../common/basics';
+import LeafletMap from '../common/leaflet/LeafletMap';
 import { openDatabase } from './database';
 import { handoff } from './handoff';
 import { createLocator } from './locator';
@@ -25,6 +26,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
       receiveSightings(platform, sightings),
     ),
     pictures,
+    MapView: LeafletMap,
     network,
     handoff,
     haptic: () => undefined,

@@ -8,6 +8,7 @@ import { locator } from './locator';
 import { network } from './network';
 import { openPhotoFolder } from './photoFolder';
 import { pictures } from './pictures';
+import { selectMapView } from './selectMapView';
 import { createTracker } from './tracker';
 import { vault } from './vault';
 
@@ -22,6 +23,7 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     locator,
     tracker: createTracker((sightings) => receiveSightings(platform, sightings)),
     pictures,
+    MapView: selectMapView(),
     network,
     handoff,
     haptic,

@@ -19,6 +19,7 @@ jest.mock('expo-location', () => jest.requireActual('./native/location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./native/secureStore'));
 jest.mock('expo-sqlite', () => jest.requireActual('./native/sqlite'));
 jest.mock('expo-task-manager', () => jest.requireActual('./native/taskManager'));
+jest.mock('react-native-maps', () => jest.requireActual('./native/maps'));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

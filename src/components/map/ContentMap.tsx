@@ -1,0 +1,97 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapSize } from '../../services/mapView';
+import { fitCamera } from './camera';
+import {
+  createClusterIndex,
+  getClusterMarkerIds,
+  getExpansionCamera,
+  getVisibleMarkers,
+  type VisibleMarkers,
+} from './clustering';
+import type { MapContent } from './mapContent';
+import {
+  createClusterPin,
+  createLines,
+  createMarkerPin,
+  createPositionPin,
+  getClusterPinId,
+} from './shapes';
+import { StreetMap } from './StreetMap';
+import { useMapCamera } from './useMapCamera';
+
+export interface ContentMapProps extends MapContent {
+  /** Lets the user pan and zoom. Default false, which lets the page scroll over the map. */
+  isInteractive?: boolean;
+  /** The camera follows the content until the user moves it. A new `fitKey` fits it again. */
+  fitKey?: string;
+  selectedMarkerId?: string | null;
+  onMarkerPress?(markerId: string): void;
+  /**
+   * Enables clustering, for which `markers` should be memoized. Pressing a cluster zooms in, or
+   * calls this if no zoom level separates its markers.
+   */
+  onClusterPress?(markerIds: string[]): void;
+  onBackgroundPress?(): void;
+}
+
+/** Fits the camera to the content, clusters the markers and converts them to pins. */
+export function ContentMap({
+  size,
+  isInteractive = false,
+  fitKey,
+  selectedMarkerId,
+  onMarkerPress,
+  onClusterPress,
+  onBackgroundPress,
+  ...content
+}: ContentMapProps & { size: MapSize }): ReactNode {
+  const { t } = useTranslation('map');
+  const { markers, circle = null, position } = content;
+  const cameraControl = useMapCamera(fitCamera(content, size), fitKey);
+  const { camera, moveCamera } = cameraControl;
+
+  const isClustered = onClusterPress !== undefined;
+  const clusterIndex = useMemo(
+    () => (isClustered && markers ? createClusterIndex(markers) : null),
+    [isClustered, markers],
+  );
+  const visible: VisibleMarkers = clusterIndex
+    ? getVisibleMarkers(clusterIndex, camera, size)
+    : { markers: markers ?? [], clusters: [] };
+
+  const isPressable = onMarkerPress !== undefined;
+  const pins = [
+    ...(position ? [createPositionPin(position, t('position'))] : []),
+    ...visible.clusters.map((cluster) =>
+      createClusterPin(cluster, t('cluster', { count: cluster.markerCount })),
+    ),
+    ...visible.markers.map((marker) =>
+      createMarkerPin(marker, { isSelected: marker.id === selectedMarkerId, isPressable }),
+    ),
+  ];
+
+  function handlePinPress(pinId: string): void {
+    const cluster = visible.clusters.find((candidate) => getClusterPinId(candidate) === pinId);
+    if (clusterIndex && cluster) {
+      const expansionCamera = getExpansionCamera(clusterIndex, cluster, camera.zoom);
+      if (expansionCamera) moveCamera(expansionCamera);
+      else onClusterPress?.(getClusterMarkerIds(clusterIndex, cluster));
+    } else if (visible.markers.some(({ id }) => id === pinId)) {
+      onMarkerPress?.(pinId);
+    }
+  }
+
+  return (
+    <StreetMap
+      size={size}
+      cameraControl={cameraControl}
+      pins={pins}
+      lines={createLines(content)}
+      circle={circle}
+      isInteractive={isInteractive}
+      onPinPress={handlePinPress}
+      onBackgroundPress={() => onBackgroundPress?.()}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+export const map = {
+  name: 'Map',
+  position: 'Your position',
+  cluster: 'Group of {{count, number}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+} as const;
