@@ -16,6 +16,7 @@ import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
+import { mapRoutes } from './maps/routes';
 import type { Parts } from './parts';
 import { photoRoutes } from './photos/routes';
 import { reportRoutes } from './reports/routes';
@@ -37,6 +38,7 @@ const SUBJECTS = [
   teamRoutes,
   syncRoutes,
   photoRoutes,
+  mapRoutes,
   visitRoutes,
   attendanceRoutes,
   reportRoutes,

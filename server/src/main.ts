@@ -2,17 +2,20 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from '../../src/domain/clock';
 import { connectDatabase } from './database/connect';
 import { smtpMailer } from './mail/smtpMailer';
+import { openMapFile } from './maps/mapFile';
 import { serve } from './serve';
 import { readSettings } from './settings';
 
 try {
   const settings = readSettings(process.env);
+  const mapFile = settings.MAP_FILE ? await openMapFile(settings.MAP_FILE) : undefined;
   const db = connectDatabase(settings.DATABASE_URL);
   const server = await serve({
     db,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
     photoDir: settings.PHOTO_DIR,
+    tileSource: mapFile,
     webDir: fileURLToPath(new URL('../../dist/web', import.meta.url)),
     trustProxy: settings.TRUST_PROXY,
     logger: { level: 'warn' },
@@ -25,6 +28,7 @@ try {
   await toldToStop;
   await server.close();
   await db.destroy();
+  await mapFile?.close();
 } catch (error) {
   console.error(`Roundbook cannot run: ${error instanceof Error ? error.message : error}`);
   process.exit(1);

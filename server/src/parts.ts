@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Clock } from '../../src/domain/clock';
 import type { Database } from './database/tables';
 import type { Mailer } from './mail/mailer';
+import type { TileSource } from './maps/tileSource';
 
 /** What the server needs from outside. */
 export interface Parts {
@@ -9,6 +10,8 @@ export interface Parts {
   mailer: Mailer;
   clock: Clock;
   photoDir: string;
+  /** Without it the server has no map tiles, and addresses have no street. */
+  tileSource?: TileSource;
 }
 
 export type SubjectRoutes = FastifyPluginAsyncZod<Parts>;

@@ -8,6 +8,7 @@ const settingsSchema = z.object({
   SMTP_URL: required.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
   MAIL_FROM: required.includes('@', 'must be an email address'),
   PHOTO_DIR: required,
+  MAP_FILE: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_RULE).int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),

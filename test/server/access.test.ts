@@ -7,7 +7,7 @@ import { createServerFixture } from './support/fixture';
 
 const fixture = createServerFixture();
 
-test('only the sign-in and service routes work without a valid token', async () => {
+test('only the sign-in, service and map routes work without a valid token', async () => {
   const { paths } = await fixture.anonymous.get('/openapi.json');
   const client = createClient(fixture.server.url, 'not-a-token');
   const publicRoutes = [];
@@ -19,6 +19,8 @@ test('only the sign-in and service routes work without a valid token', async () 
   }
   expect(publicRoutes.sort()).toEqual([
     'GET /health',
+    'GET /map',
+    'GET /map/tiles/{z}/{x}/{y}',
     'GET /openapi.json',
     'POST /auth/forgot',
     'POST /auth/login',

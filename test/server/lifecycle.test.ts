@@ -80,6 +80,12 @@ describe('settings', () => {
   });
 });
 
+test('an unusable MAP_FILE stops the start with its error message', async () => {
+  const { child, exitCode } = spawnServer({ ...SETTINGS, MAP_FILE: 'absent.pmtiles' });
+  expect(await text(child.stderr)).toContain('MAP_FILE absent.pmtiles is missing');
+  expect(await exitCode).toBe(1);
+});
+
 test('on SIGTERM the process completes an in-flight request, then exits', async () => {
   const database = await createTestDatabase();
   onTestFinished(database.drop);
