@@ -11,6 +11,7 @@ import { ensureDatabase } from './launch/postgres';
 import { printingMailer } from './launch/printingMailer';
 import { StartupError } from './launch/startupError';
 import { formatStartupMessage } from './launch/startupMessage';
+import { createSampleTileSource } from './map/sampleTiles';
 import { seedDatabase, type SeedResult } from './sample/seedDatabase';
 
 const SEED_MESSAGES: Record<SeedResult, string> = {
@@ -77,6 +78,7 @@ async function startDevelopment(): Promise<void> {
   const server = await serve({
     ...dependencies,
     mailer: printingMailer,
+    tileSource: createSampleTileSource(),
     logger: { level: 'warn' },
     host: network.host,
     port: network.apiPort,
