@@ -12,16 +12,21 @@ export function Card({ headline, style, ...rest }: ViewProps & { headline?: bool
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={[styles.slice, styles.first, styles.last]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      <DividedRows>{children}</DividedRows>
     </View>
   );
+}
+
+/** Renders a divider between each two elements of `children`. */
+export function DividedRows({ children }: { children: ReactNode }): ReactNode {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ));
 }
 
 /** One row's slice of a <RowGroup>, for a group that is too long to draw at once. */

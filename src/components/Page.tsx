@@ -22,7 +22,7 @@ interface PageProps extends PageHeaderProps {
   pinned?: ReactNode;
   /** A row at the bottom, above the keyboard: the main button and its neighbours. */
   dock?: ReactNode;
-  /** The content is a <PageList>, which scrolls by itself. */
+  /** The page does not scroll: its content is a <PageList> or a <PageBody>. */
   list?: boolean;
   children?: ReactNode;
 }
@@ -82,6 +82,14 @@ export function PageList<Item>({ contentContainerStyle, ...rest }: FlatListProps
       ]}
       {...rest}
     />
+  );
+}
+
+/** The content of a <Page list> that fills the screen without scrolling, such as a map. */
+export function PageBody({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = useContext(Clearance);
+  return (
+    <View style={[styles.column, styles.content, styles.fill, { paddingBottom }]}>{children}</View>
   );
 }
 

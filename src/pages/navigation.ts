@@ -18,6 +18,7 @@ export type ScreenParams = {
   Customer: { customerId: string };
   /** Without an id, a new customer. */
   CustomerForm: { customerId?: string } | undefined;
+  Nearby: undefined;
   /** Starts a visit to the customer, or resumes the open one. */
   Visit: { customerId: string };
   /** A visit as it was recorded, read-only. */

@@ -3,6 +3,7 @@ import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
 import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
 import type { ScreenParams, ScreenProps } from '../pages/navigation';
+import { NearbyScreen } from '../pages/nearby/NearbyScreen';
 import { ProductFormScreen } from '../pages/products/ProductFormScreen';
 import { ProductListScreen } from '../pages/products/ProductListScreen';
 import { DailyReportScreen } from '../pages/report/DailyReportScreen';
@@ -20,6 +21,7 @@ export const STACKED_SCREENS: {
   Attendance: { path: 'attendance', component: AttendanceScreen },
   Customer: { path: 'customers/:customerId', component: CustomerScreen },
   CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },
+  Nearby: { path: 'nearby', component: NearbyScreen },
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
   VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },

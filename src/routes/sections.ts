@@ -2,6 +2,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
+import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
@@ -21,6 +22,7 @@ export interface AppSection {
 export const SECTIONS: readonly AppSection[] = [
   { screen: 'Home', name: 'home', icon: Home2, tab: true },
   { screen: 'Customers', name: 'customers', icon: Shop, tab: true },
+  { screen: 'Nearby', name: 'nearby', icon: Map1 },
   { screen: 'Attendance', name: 'attendance', icon: Clock },
   { screen: 'DailyReport', name: 'report', icon: DocumentText },
   { screen: 'Sync', name: 'sync', icon: Refresh2 },

@@ -2,6 +2,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { Connect } from '../api/backend';
 import type { Clock } from '../domain/clock';
+import type { Point } from '../domain/geo';
 import type { Ping } from '../domain/trail';
 import type { MapViewProps } from './mapView';
 
@@ -100,6 +101,8 @@ export interface Handoff {
   /** `copied` where there is no share sheet and the text went to the clipboard. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   call(phone: string): Promise<void>;
+  /** Opens the device's maps app. A desktop browser copies the coordinates to the clipboard. */
+  openDirections(destination: Point): Promise<'opened' | 'copied'>;
   /** Opens this app's page in the system's settings; null where an app cannot. */
   openSettings: (() => Promise<void>) | null;
   /** Leaves for another server's own page; null where the app can talk to any server itself. */

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { handoff } from '../../src/infrastructure/phone/handoff';
 
 test('shareText passes the text to the system share sheet', async () => {
@@ -19,4 +19,13 @@ test.each([
 test('call opens a tel: URL without spaces and dashes', async () => {
   await handoff.call('+62 812-5550 0142');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+6281255500142');
+});
+
+test("openDirections opens the system's maps URL scheme", async () => {
+  await handoff.openDirections({ lat: -6.9147, lng: 107.6098 });
+  const expectedUrl = Platform.select({
+    ios: 'maps://?daddr=-6.914700,107.609800',
+    android: 'geo:-6.914700,107.609800?q=-6.914700,107.609800',
+  });
+  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });

@@ -32,7 +32,6 @@ export interface ContentMapProps extends MapContent {
    * calls this if no zoom level separates its markers.
    */
   onClusterPress?(markerIds: string[]): void;
-  onBackgroundPress?(): void;
 }
 
 /** Fits the camera to the content, clusters the markers and converts them to pins. */
@@ -43,7 +42,6 @@ export function ContentMap({
   selectedMarkerId,
   onMarkerPress,
   onClusterPress,
-  onBackgroundPress,
   ...content
 }: ContentMapProps & { size: MapSize }): ReactNode {
   const { t } = useTranslation('map');
@@ -91,7 +89,6 @@ export function ContentMap({
       circle={circle}
       isInteractive={isInteractive}
       onPinPress={handlePinPress}
-      onBackgroundPress={() => onBackgroundPress?.()}
     />
   );
 }

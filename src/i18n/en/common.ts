@@ -20,6 +20,7 @@ export const common = {
   sections: {
     home: 'Home',
     customers: 'Customers',
+    nearby: 'Nearby map',
     attendance: 'Attendance',
     report: 'Daily report',
     sync: 'Sync',

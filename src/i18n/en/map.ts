@@ -4,4 +4,23 @@ export const map = {
   cluster: 'Group of {{count, number}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  picker: { confirm: 'Use this spot', zoomFirst: 'Zoom in to place the pin' },
+  directions: {
+    action: 'Directions',
+    copied: 'Coordinates copied. Paste them into a maps app.',
+    failed: 'No maps app could be opened.',
+  },
+  nearby: {
+    title: 'Nearby',
+    status_one: '{{count}} customer within {{radius}}',
+    status_other: '{{count, number}} customers within {{radius}}',
+    sameSpot: '{{count, number}} customers at this spot',
+    radius: 'Radius',
+    showList: 'Show as a list',
+    recenter: 'Centre on my position',
+    empty: 'No customers within {{radius}}',
+    widen: 'Look further',
+    noPositionTitle: 'Your position is needed',
+    noPositionBody: 'This map shows the customers around you.',
+  },
 } as const;

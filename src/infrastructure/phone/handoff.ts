@@ -1,6 +1,7 @@
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Handoff } from '../../services/platform';
 import { telAddress } from '../common/dialling';
+import { getDirectionsUrl } from '../common/directions';
 
 export const handoff: Handoff = {
   async shareText(message) {
@@ -8,6 +9,10 @@ export const handoff: Handoff = {
     return action === Share.dismissedAction ? 'cancelled' : 'shared';
   },
   call: (phone) => Linking.openURL(telAddress(phone)),
+  async openDirections(destination) {
+    await Linking.openURL(getDirectionsUrl(destination, Platform.OS === 'ios' ? 'ios' : 'android'));
+    return 'opened';
+  },
   openSettings: () => Linking.openSettings(),
   openServer: null,
 };

@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
-import { RowGroup } from '../../components/Card';
 import { GradeTile } from '../../components/GradeTile';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
+import { pinOf } from '../../domain/geo';
 import { toastFailure } from '../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
@@ -19,8 +19,10 @@ import { dotted } from '../../i18n/formats';
 import type { CustomerDetails } from '../../services/customers/details';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
+import { CustomerMapCard } from './CustomerMapCard';
+import { DirectionsButton } from './DirectionsButton';
 
-/** A customer's fields. The name is here in full, since a header has room for only one line. */
+/** Shows a customer's map and fields. The name is repeated because the header truncates it. */
 export function CustomerFacts({
   details: { customer, pinMoves },
   labels,
@@ -39,11 +41,13 @@ export function CustomerFacts({
     () => toastFailure(t('detail.callNotStarted', { phone })),
   );
   const owner = labels?.members.get(customer.ownerId);
+  const grade = labels?.grades.get(customer.gradeId);
+  const pin = pinOf(customer);
 
   return (
-    <RowGroup>
+    <CustomerMapCard customer={customer} grade={grade}>
       <Row
-        leading={<GradeTile grade={labels?.grades.get(customer.gradeId)} />}
+        leading={<GradeTile grade={grade} />}
         title={name}
         body={
           owner && t(owner.id === user.id ? 'detail.yours' : 'detail.owner', { name: owner.name })
@@ -58,6 +62,7 @@ export function CustomerFacts({
         title={address || t('detail.noAddress')}
         titleColor={address ? 'ink' : 'secondary'}
         body={code && t('detail.code', { code })}
+        trailing={pin && <DirectionsButton destination={pin} />}
       />
       {Boolean(contact || phone) && (
         <Row
@@ -78,7 +83,7 @@ export function CustomerFacts({
           body={dotted(format.day(date, 'short'), t('detail.pinMoveSeen'))}
         />
       ))}
-    </RowGroup>
+    </CustomerMapCard>
   );
 }
 

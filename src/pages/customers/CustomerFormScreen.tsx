@@ -45,7 +45,7 @@ function Form({ opened, deletedMeanwhile = false, refusal }: FormProps): ReactNo
   const { t } = useTranslation(['customers', 'common']);
   const screens = useScreens();
   const labels = useLocal(readLabels);
-  const { form, pin, pinMissed, lookalikes, dismissLookalikes, save } = useCustomerForm(
+  const { form, pin, isPinMissing, lookalikes, dismissLookalikes, save } = useCustomerForm(
     opened,
     deletedMeanwhile,
   );
@@ -66,8 +66,8 @@ function Form({ opened, deletedMeanwhile = false, refusal }: FormProps): ReactNo
     >
       {refusal ? <Banner tone="error" message={refusal} /> : null}
       {deletedMeanwhile && <Banner tone="warning" message={t('form.deletedMeanwhile')} />}
-      <PinCard pin={pin} missed={pinMissed} />
-      <CustomerFields form={form} labels={labels} />
+      <PinCard pin={pin} isPinMissing={isPinMissing} />
+      <CustomerFields form={form} pin={pin.point} labels={labels} />
       {lookalikes.length > 0 && (
         <LookalikeSheet
           lookalikes={lookalikes}

@@ -1,4 +1,5 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +39,16 @@ export function CustomerListScreen(): ReactNode {
       list
       title={t('common:sections.customers')}
       status={found ? dotted(counted, t(`list.orders.${order}`)) : ''}
-      actions={<RoundButton look="accent" icon={Add} label={t('add')} onPress={add} />}
+      actions={
+        <>
+          <RoundButton
+            icon={Map1}
+            label={t('common:sections.nearby')}
+            onPress={() => screens.navigate('Nearby')}
+          />
+          <RoundButton look="accent" icon={Add} label={t('add')} onPress={add} />
+        </>
+      }
       pinned={<CustomerFilterBar search={search} />}
     >
       <PageList

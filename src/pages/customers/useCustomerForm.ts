@@ -20,7 +20,7 @@ export type Typed = z.infer<typeof typedSchema>;
 interface CustomerForm {
   form: UseFormReturn<Typed>;
   pin: PinDraft;
-  pinMissed: boolean;
+  isPinMissing: boolean;
   /** Likely duplicates, which the user is being asked about. */
   lookalikes: Lookalike[];
   dismissLookalikes(): void;
@@ -41,15 +41,15 @@ export function useCustomerForm(opened: Customer | null, deletedMeanwhile: boole
   const screens = useScreens();
   const pin = usePin(opened);
   const [newId] = useState(() => book.newId());
-  const [pinMissed, setPinMissed] = useState(false);
+  const [isPinMissing, setIsPinMissing] = useState(false);
   const [lookalikes, setLookalikes] = useState<Lookalike[]>([]);
   const form = useForm({ resolver: zodResolver(typedSchema), defaultValues: typedOf(opened) });
-  const markSaved = useLeaveGuard(form.formState.isDirty || Boolean(opened && pin.taken));
+  const markSaved = useLeaveGuard(form.formState.isDirty || Boolean(opened && pin.newPin));
 
   async function submit(typed: Typed, despiteLookalikes: boolean): Promise<void> {
-    if (!(await pin.settled())) await pin.take.run();
-    const point = await pin.settled();
-    setPinMissed(!point);
+    if (!(await pin.waitForPoint())) await pin.locate.run();
+    const point = await pin.waitForPoint();
+    setIsPinMissing(!point);
     if (!point || !screens.isFocused()) return;
 
     const before = deletedMeanwhile ? null : opened;
@@ -78,5 +78,5 @@ export function useCustomerForm(opened: Customer | null, deletedMeanwhile: boole
     },
   );
 
-  return { form, pin, pinMissed, lookalikes, dismissLookalikes: () => setLookalikes([]), save };
+  return { form, pin, isPinMissing, lookalikes, dismissLookalikes: () => setLookalikes([]), save };
 }

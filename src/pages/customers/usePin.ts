@@ -9,54 +9,80 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFix, type FixTaker } from '../../hooks/useFix';
 import { useScreens } from '../navigation';
 
+type NewPin = { source: 'device'; point: Fix } | { source: 'map'; point: Point };
+
 export interface PinDraft {
-  /** The pin that the customer had as the form opened. */
-  kept: Point | null;
-  /** The pin that was taken in this form. */
-  taken: Fix | null;
-  /** Puts the pin where the user stands. */
-  take: Task;
+  /** The point of `newPin`, or else the customer's saved pin. */
+  point: Point | null;
+  /** The pin that was set in this form. */
+  newPin: NewPin | null;
+  /** Sets the pin to the device's position. */
+  locate: Task;
   fix: FixTaker;
-  /** The pin to save, once a fix that is under way has come. */
-  settled(): Promise<Point | null>;
+  /** Sets the pin to a point chosen on the map, and discards the result of a running `locate`. */
+  placePin(point: Point): Promise<void>;
+  /** Resolves with the pin to save, after a running `locate` has finished. */
+  waitForPoint(): Promise<Point | null>;
 }
 
-/** The pin of the form. A new customer takes it as the form opens. */
-export function usePin(opened: Customer | null): PinDraft {
+/** Holds the form's pin. If `customer` is null, it locates the device on mount. */
+export function usePin(customer: Customer | null): PinDraft {
   const { t } = useTranslation('customers');
   const format = useFormats();
   const confirm = useConfirm();
   const screens = useScreens();
   const fix = useFix();
-  const kept = opened && pinOf(opened);
-  const [taken, setTaken] = useState<Fix | null>(null);
-  const coming = useRef<Promise<Fix | null>>(null);
+  const savedPoint = customer && pinOf(customer);
+  const [newPin, setNewPin] = useState<NewPin | null>(null);
+  const latestResultRef = useRef<Promise<NewPin | null>>(null);
+  const placementCountRef = useRef(0);
 
-  async function mayMoveTo({ lat, lng }: Point): Promise<boolean> {
-    const metres = opened && notablePinMoveM(opened, { ...opened, lat, lng });
-    if (!metres) return true;
-    // A slow fix may come after the form was left.
+  async function confirmMove({ lat, lng }: Point): Promise<boolean> {
+    const distanceM = customer && notablePinMoveM(customer, { ...customer, lat, lng });
+    if (!distanceM) return true;
+    // A slow fix can arrive after the form has lost focus.
     if (!screens.isFocused()) return false;
     return confirm({
-      title: t('pin.farTitle', { distance: format.distance(metres) }),
+      title: t('pin.farTitle', { distance: format.distance(distanceM) }),
       body: t('pin.farBody'),
       confirm: t('pin.farConfirm'),
       icon: Location,
     });
   }
 
-  async function pinHere(): Promise<Fix | null> {
-    const here = await fix.take();
-    if (!here || !(await mayMoveTo(here))) return taken;
-    setTaken(here);
-    return here;
+  async function locateDevice(): Promise<NewPin | null> {
+    const initialPlacementCount = placementCountRef.current;
+    const position = await fix.take();
+    if (placementCountRef.current !== initialPlacementCount) {
+      fix.dismiss();
+      return latestResultRef.current;
+    }
+    if (!position || !(await confirmMove(position))) return newPin;
+    const devicePin: NewPin = { source: 'device', point: position };
+    setNewPin(devicePin);
+    return devicePin;
   }
 
-  const take = useAction(() => (coming.current = pinHere()));
-  const takeFirst = useEffectEvent(() => void take.run());
-  useEffect(() => {
-    if (!opened) takeFirst();
-  }, [opened]);
+  async function placePin(point: Point): Promise<void> {
+    if (!(await confirmMove(point))) return;
+    const mapPin: NewPin = { source: 'map', point };
+    placementCountRef.current += 1;
+    latestResultRef.current = Promise.resolve(mapPin);
+    setNewPin(mapPin);
+  }
 
-  return { kept, taken, take, fix, settled: async () => (await coming.current) ?? kept };
+  const locate = useAction(() => (latestResultRef.current = locateDevice()));
+  const locateOnMount = useEffectEvent(() => void locate.run());
+  useEffect(() => {
+    if (!customer) locateOnMount();
+  }, [customer]);
+
+  return {
+    point: newPin?.point ?? savedPoint,
+    newPin,
+    locate,
+    fix,
+    placePin,
+    waitForPoint: async () => (await latestResultRef.current)?.point ?? savedPoint,
+  };
 }

@@ -1,10 +1,12 @@
 import { test as base } from 'vitest';
+import { applyCustomer } from '../../../src/domain/customers';
 import { saveCustomer } from '../../../src/services/customers/actions';
 import { getRecord } from '../../../src/services/store/records';
+import { storeChanges } from '../../../src/services/store/serverCopies';
 import { fakeClock } from '../../support/fakeClock';
 import { memoryBackend } from '../../support/memoryBackend';
 import { openPhone, startTeam } from '../../support/people';
-import { at, SHOP } from '../../support/samples';
+import { aCustomer, at, SHOP } from '../../support/samples';
 
 /** Provides a team on the in-memory backend, and a rep whose `phone` has completed its first sync. */
 export const test = base.extend({
@@ -32,6 +34,16 @@ export async function createCustomer({ book }, fields = {}) {
   const id = book.newId();
   await saveCustomer(book, id, { ...DEFAULT_FORM_VALUES, ...fields }, null);
   return id;
+}
+
+/** Stores one customer per element of `fieldSets`, as a pull does. */
+export async function storeCustomers(phone, fieldSets) {
+  const editor = { teamId: 'team', userId: 'owner', now: at('08:00') };
+  const customers = fieldSets.map((fields) => ({
+    ...applyCustomer(null, aCustomer(), editor),
+    ...fields,
+  }));
+  await phone.book.db.write((tx) => storeChanges(tx, { customers }));
 }
 
 export const readCustomer = ({ book }, id) =>

@@ -1,9 +1,7 @@
 import { describe, expect } from 'vitest';
-import { applyCustomer } from '../../../src/domain/customers';
 import { NO_FILTER, searchCustomers } from '../../../src/services/customers/search';
-import { storeChanges } from '../../../src/services/store/serverCopies';
-import { aCustomer, at, northOfShop, SHOP } from '../../support/samples';
-import { test } from './fixtures';
+import { at, northOfShop, SHOP } from '../../support/samples';
+import { storeCustomers, test } from './fixtures';
 
 function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
   return book.db.read((sql) => searchCustomers(sql, { ...NO_FILTER, ...filter }, order, limit));
@@ -12,16 +10,6 @@ function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
 async function searchNames(...args) {
   const { customers } = await searchPage(...args);
   return customers.map(({ name }) => name);
-}
-
-/** Stores one customer per element of `fieldSets`, as a pull does. */
-async function storeCustomers(phone, fieldSets) {
-  const editor = { teamId: 'team', userId: 'owner', now: at('08:00') };
-  const customers = fieldSets.map((fields) => ({
-    ...applyCustomer(null, aCustomer(), editor),
-    ...fields,
-  }));
-  await phone.book.db.write((tx) => storeChanges(tx, { customers }));
 }
 
 describe('search', () => {

@@ -9,6 +9,7 @@ import { fakeFetch, fakeNetInfoModule } from './native/netInfo';
 Reflect.deleteProperty(Intl, 'PluralRules');
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
 
+jest.mock('@expo/dom-webview', () => jest.requireActual('./native/domWebView'));
 jest.mock('expo-camera', () => jest.requireActual('./native/camera'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', () => jest.requireActual('./native/fileSystem'));
