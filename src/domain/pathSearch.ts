@@ -8,7 +8,7 @@ type Path = number[];
 
 type RandomIndexGenerator = (length: number) => number;
 
-const ITERATION_COUNT = 400;
+const ITERATION_COUNT = 300;
 /** A smaller gain is rounding error, and accepting it could loop forever. */
 const MIN_GAIN = 1e-6;
 

@@ -1,6 +1,7 @@
 import { test as base } from 'vitest';
 import { applyCustomer } from '../../../src/domain/customers';
 import { saveCustomer } from '../../../src/services/customers/actions';
+import { NO_FILTER, searchCustomers } from '../../../src/services/customers/search';
 import { getRecord } from '../../../src/services/store/records';
 import { storeChanges } from '../../../src/services/store/serverCopies';
 import { fakeClock } from '../../support/fakeClock';
@@ -58,4 +59,13 @@ export async function updateCustomer(phone, id, fields) {
 export async function readServerRecord(person, collection, id) {
   const { book } = await openPhone(person);
   return book.db.read((sql) => getRecord(sql, collection, id));
+}
+
+export function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
+  return book.db.read((sql) => searchCustomers(sql, { ...NO_FILTER, ...filter }, order, limit));
+}
+
+export async function searchNames(...args) {
+  const { customers } = await searchPage(...args);
+  return customers.map(({ name }) => name);
 }

@@ -1,16 +1,6 @@
 import { describe, expect } from 'vitest';
-import { NO_FILTER, searchCustomers } from '../../../src/services/customers/search';
 import { at, northOfShop, SHOP } from '../../support/samples';
-import { storeCustomers, test } from './fixtures';
-
-function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
-  return book.db.read((sql) => searchCustomers(sql, { ...NO_FILTER, ...filter }, order, limit));
-}
-
-async function searchNames(...args) {
-  const { customers } = await searchPage(...args);
-  return customers.map(({ name }) => name);
-}
+import { searchNames, searchPage, storeCustomers, test } from './fixtures';
 
 describe('search', () => {
   const CAFE = {
