@@ -2,6 +2,7 @@ import { addDays, dayOf, instantAt, monthOf, type Day } from '../../src/domain/d
 import type { UserSession } from './accounts';
 import { createOperation, type Operation } from './apiClient';
 import { createCustomerOperation } from './customers';
+import { seedVisitIntervals } from './grades';
 import { hasManualChanges } from './manualChanges';
 import { PRODUCTS } from './products';
 import { RandomGenerator } from './random';
@@ -26,7 +27,7 @@ export class RecordSeeder {
   }
 
   async seedDays(days: readonly Day[]): Promise<void> {
-    if (!this.isTopUp) await this.seedProductsAndCustomers();
+    if (!this.isTopUp) await this.seedSharedRecords();
     await Promise.all(
       this.sessions.map(async (session) => {
         await this.seedTargets(session, days);
@@ -52,10 +53,11 @@ export class RecordSeeder {
     return this.sessions.find((session) => session.userId === managerId);
   }
 
-  private async seedProductsAndCustomers(): Promise<void> {
+  private async seedSharedRecords(): Promise<void> {
     const { firstDay, timeZone } = this.state;
     const adminSession = this.sessions.find(({ user }) => user === ADMIN);
     if (!adminSession) throw new Error(`The sample admin ${ADMIN.email} could not sign in`);
+    await seedVisitIntervals(adminSession);
 
     const productOperations = PRODUCTS.map((product) =>
       createOperation('products', product.id, product),

@@ -116,6 +116,7 @@ create table categories (
   id uuid not null,
   name text not null,
   deleted boolean not null,
+  replacement_id uuid,
   version bigint not null,
   primary key (team_id, id)
 );
@@ -128,6 +129,7 @@ create table grades (
   color text not null,
   visit_interval_days integer,
   deleted boolean not null,
+  replacement_id uuid,
   version bigint not null,
   primary key (team_id, id)
 );

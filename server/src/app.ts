@@ -16,6 +16,7 @@ import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
+import { labelRoutes } from './labels/routes';
 import { mapRoutes } from './maps/routes';
 import type { Parts } from './parts';
 import { photoRoutes } from './photos/routes';
@@ -36,6 +37,7 @@ const SUBJECTS = [
   serviceRoutes,
   accountRoutes,
   teamRoutes,
+  labelRoutes,
   syncRoutes,
   photoRoutes,
   mapRoutes,

@@ -16,6 +16,7 @@ import type { Push, PushAnswer } from '../domain/operations';
 import type { DailyReport } from '../domain/reports';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
+import type { LabelCalls } from './labelCalls';
 
 export interface AccountCalls {
   /** Resolves if a Roundbook server answers at this address. */
@@ -57,7 +58,7 @@ export interface MapCalls {
 }
 
 /** The server as the app sees it. A call that fails rejects with a `BackendError`. */
-export type Backend = AccountCalls & SyncCalls & HistoryCalls & MapCalls;
+export type Backend = AccountCalls & SyncCalls & HistoryCalls & LabelCalls & MapCalls;
 
 export interface Connection {
   serverUrl: string;

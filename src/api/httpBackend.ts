@@ -4,6 +4,7 @@ import { toInstant } from '../domain/days';
 import { errorBodySchema, SERVER_HEADER, type ErrorBody } from '../domain/problems';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
+import { createLabelCalls } from './labelCalls';
 
 /** How long someone watching a spinner waits. */
 const CALL_TIMEOUT_MS = 15 * SECOND;
@@ -74,6 +75,7 @@ export function httpConnector(clock: Clock): Connect {
       createTeam: (team) => post('/teams', team),
       createInvite: (invite) => post('/invites', invite),
       redeemInvite: (code) => post('/invites/redeem', { code }),
+      ...createLabelCalls(post),
 
       push: (data) =>
         call({

@@ -23,12 +23,23 @@ export const STARTING_CATEGORIES = [
   'Wholesale',
 ] as const;
 
+/** The colours that the app offers. Each is legible as text on its own tint, and under white text. */
+export const GRADE_COLORS = {
+  green: '#047857',
+  teal: '#155E75',
+  blue: '#1D4ED8',
+  purple: '#6D28D9',
+  red: '#BE123C',
+  rust: '#A34A08',
+  grey: '#57534E',
+} as const;
+
 export const STARTING_GRADES = [
-  { code: 'A', color: '#047857', visitIntervalDays: null },
-  { code: 'B', color: '#1D4ED8', visitIntervalDays: null },
-  { code: 'C', color: '#A34A08', visitIntervalDays: null },
-  { code: 'D', color: '#6D28D9', visitIntervalDays: null },
-  { code: 'E', color: '#57534E', visitIntervalDays: null },
+  { code: 'A', color: GRADE_COLORS.green, visitIntervalDays: null },
+  { code: 'B', color: GRADE_COLORS.blue, visitIntervalDays: null },
+  { code: 'C', color: GRADE_COLORS.rust, visitIntervalDays: null },
+  { code: 'D', color: GRADE_COLORS.purple, visitIntervalDays: null },
+  { code: 'E', color: GRADE_COLORS.grey, visitIntervalDays: null },
 ] as const;
 
 export const productSchema = z.object({

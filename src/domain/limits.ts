@@ -3,6 +3,8 @@ export const LIMITS = {
   members: 2_000,
   customers: 200_000,
   products: 20_000,
+  categories: 200,
+  visitIntervalDays: 365,
   linesPerVisit: 500,
   displayPhotos: 6,
   quantity: 99_999,

@@ -27,6 +27,8 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   last_admin: 409,
   taken: 409,
   customer_has_visits: 409,
+  label_taken: 409,
+  label_in_use: 409,
   not_clocked_in: 409,
   visit_locked: 409,
   report_locked: 409,

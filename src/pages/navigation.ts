@@ -27,6 +27,12 @@ export type ScreenParams = {
   DailyReport: { date?: Day; reportId?: string } | undefined;
   Sync: undefined;
   Settings: undefined;
+  Categories: undefined;
+  /** Without an id, a new category. */
+  CategoryForm: { categoryId?: string } | undefined;
+  Grades: undefined;
+  /** Without an id, a new grade. */
+  GradeForm: { gradeId?: string } | undefined;
   Products: undefined;
   /** Without an id, a new product. */
   ProductForm: { productId?: string } | undefined;

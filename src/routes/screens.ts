@@ -2,6 +2,10 @@ import type { ComponentType } from 'react';
 import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
 import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
+import { CategoryFormScreen } from '../pages/labels/CategoryFormScreen';
+import { CategoryListScreen } from '../pages/labels/CategoryListScreen';
+import { GradeFormScreen } from '../pages/labels/GradeFormScreen';
+import { GradeListScreen } from '../pages/labels/GradeListScreen';
 import type { ScreenParams, ScreenProps } from '../pages/navigation';
 import { NearbyScreen } from '../pages/nearby/NearbyScreen';
 import { ProductFormScreen } from '../pages/products/ProductFormScreen';
@@ -27,6 +31,10 @@ export const STACKED_SCREENS: {
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },
   Sync: { path: 'sync', component: SyncScreen },
   Settings: { path: 'settings', component: SettingsScreen },
+  Categories: { path: 'categories', component: CategoryListScreen },
+  CategoryForm: { path: 'category-form/:categoryId?', component: CategoryFormScreen },
+  Grades: { path: 'grades', component: GradeListScreen },
+  GradeForm: { path: 'grade-form/:gradeId?', component: GradeFormScreen },
   Products: { path: 'products', component: ProductListScreen },
   ProductForm: { path: 'product-form/:productId?', component: ProductFormScreen },
 };

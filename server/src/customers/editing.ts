@@ -1,6 +1,8 @@
 import { applyCustomer, type CustomerInput } from '../../../src/domain/customers';
 import { pinOf } from '../../../src/domain/geo';
+import { LABEL_COLLECTIONS, LABEL_FIELDS } from '../../../src/domain/labels';
 import { Problem } from '../../../src/domain/problems';
+import { resolveLabelId } from '../labels/removeLabel';
 import { requireRoom, type Ledger } from '../ledger/ledger';
 import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
 import { withPinMoveNoted } from './pins';
@@ -19,18 +21,15 @@ async function removeCustomer(customer: CustomerRow, work: Work): Promise<void> 
   ledger.customers.put({ ...customer, deleted: true, codeKey: null });
 }
 
-/** A category or a grade may have been removed while the phone was offline. */
-async function withKnownLabels(ledger: Ledger, input: CustomerInput): Promise<CustomerInput> {
-  const known = { ...input };
-  const labels = [
-    ['categoryId', ledger.categories],
-    ['gradeId', ledger.grades],
-  ] as const;
-  for (const [field, sheet] of labels) {
-    const id = input[field];
-    if (id && !(await sheet.one({ id, deleted: false }))) known[field] = null;
+/** Returns `input` with each label that was removed while the phone was offline replaced. */
+async function resolveLabels(ledger: Ledger, input: CustomerInput): Promise<CustomerInput> {
+  const resolvedInput = { ...input };
+  for (const collection of LABEL_COLLECTIONS) {
+    const labelField = LABEL_FIELDS[collection];
+    const labelId = input[labelField];
+    if (labelId) resolvedInput[labelField] = await resolveLabelId(ledger, collection, labelId);
   }
-  return known;
+  return resolvedInput;
 }
 
 /** A customer can be handed only from and to people whom the sender may see. */
@@ -52,8 +51,8 @@ async function editCustomer(
 ): Promise<void> {
   const { ledger, sender, now } = work;
   const editor = { teamId: ledger.teamId, userId: sender.id, now };
-  const known = await withKnownLabels(ledger, input);
-  const { edit, editTimes } = currentEdit(known, stored?.editTimes, work);
+  const resolvedInput = await resolveLabels(ledger, input);
+  const { edit, editTimes } = currentEdit(resolvedInput, stored?.editTimes, work);
   const customer = applyCustomer(stored, edit, editor);
   let row = { ...(stored ?? newCustomerRow(customer)), ...customer, editTimes };
   let ownerBefore = stored?.ownerId;

@@ -9,6 +9,9 @@ import type { Visit } from '../../../src/domain/visits';
 /** A removed record stays as a tombstone, so that the feed can tell the phones. */
 type Removable = { deleted: boolean };
 
+/** A deleted category or grade has the id of the one that took its customers, if any did. */
+type RemovableLabel = Removable & { replacementId?: string | null };
+
 /** When each field was last set, by the editor's own account. */
 export type EditTimes = Record<string, Instant>;
 
@@ -19,8 +22,8 @@ type LineRows = { [T in LineTable]: Visit[T][number] & { visitId: string; seq: n
 export interface Rows extends LineRows {
   teams: Records['teams'];
   members: Records['members'];
-  categories: Records['categories'] & Removable;
-  grades: Records['grades'] & Removable;
+  categories: Records['categories'] & RemovableLabel;
+  grades: Records['grades'] & RemovableLabel;
   products: Records['products'] & { skuKey: string | null; editTimes: EditTimes };
   customers: Records['customers'] &
     Removable & {

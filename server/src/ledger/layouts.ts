@@ -33,8 +33,8 @@ function lines<T extends LineTable>(name: T): Layout<T> {
 export const LAYOUTS: { [T in TableName]: Layout<T> } = {
   teams: collection('teams'),
   members: collection('members'),
-  categories: collection('categories', 'deleted'),
-  grades: collection('grades', 'deleted'),
+  categories: collection('categories', 'deleted', 'replacementId'),
+  grades: collection('grades', 'deleted', 'replacementId'),
   products: collection('products', 'skuKey', 'editTimes'),
   customers: collection('customers', 'deleted', 'codeKey', 'editTimes', 'earlierPins', 'fromVisit'),
   attendance: collection('attendance'),

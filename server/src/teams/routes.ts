@@ -1,4 +1,3 @@
-import type { FastifyRequest } from 'fastify';
 import {
   inviteSchema,
   memberChangeSchema,
@@ -8,26 +7,13 @@ import {
   newTeamSchema,
   redemptionSchema,
 } from '../../../src/domain/teams';
-import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
-import { writeTeam, type Ledger } from '../ledger/ledger';
 import type { SubjectRoutes } from '../parts';
-import { currentMember, requireAdmin } from './access';
 import { createInvite, foundTeam, redeemInvite } from './joining';
 import { changeMember } from './members';
+import { writeAsAdmin } from './writeAsAdmin';
 
 export const teamRoutes: SubjectRoutes = async (app, { db }) => {
-  async function asAdmin<T>(
-    caller: FastifyRequest['caller'],
-    write: (ledger: Ledger) => Promise<T>,
-  ): Promise<T> {
-    const { result } = await writeTeam(db, inTeam(caller).teamId, async (ledger) => {
-      requireAdmin(await currentMember(ledger, caller.userId));
-      return write(ledger);
-    });
-    return result;
-  }
-
   app.post(
     '/teams',
     {
@@ -50,7 +36,8 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
         response: { 200: inviteSchema },
       },
     },
-    ({ caller, body, now }) => asAdmin(caller, (ledger) => createInvite(ledger, body, now)),
+    ({ caller, body, now }) =>
+      writeAsAdmin(db, caller, (ledger) => createInvite(ledger, body, now)),
   );
 
   app.post(
@@ -77,6 +64,6 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
       },
     },
     ({ caller, params, body }) =>
-      asAdmin(caller, (ledger) => changeMember(ledger, params.id, body)),
+      writeAsAdmin(db, caller, (ledger) => changeMember(ledger, params.id, body)),
   );
 };

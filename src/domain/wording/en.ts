@@ -56,6 +56,8 @@ export const problems = {
   last_admin: 'The team needs at least one active admin.',
   taken: '{{field}}: “{{value}}” is already in use.',
   customer_has_visits: 'This customer has visits and cannot be deleted. Archive it instead.',
+  label_taken: '“{{value}}” is already in the list.',
+  label_in_use: 'Customers still have it. Choose where they go.',
   not_clocked_in: 'There is no clock-in on {{date}}, and a visit needs one.',
   visit_locked: 'This visit is submitted and cannot be changed.',
   report_locked: 'The report for {{date}} is submitted and cannot be changed.',

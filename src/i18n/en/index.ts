@@ -5,6 +5,7 @@ import { common } from './common';
 import { customers } from './customers';
 import { device } from './device';
 import { home } from './home';
+import { labels } from './labels';
 import { map } from './map';
 import { products } from './products';
 import { report } from './report';
@@ -20,6 +21,7 @@ export const en = {
   customers,
   device,
   home,
+  labels,
   map,
   problems,
   products,

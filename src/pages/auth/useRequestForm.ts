@@ -19,13 +19,13 @@ export interface RequestState {
   requestError: { message: string; isRetryable: boolean } | null;
 }
 
-export type RequestForm<Values extends FieldValues> = RequestState &
-  UseFormReturn<Values, unknown, Values>;
+export type RequestForm<Values extends FieldValues, Output = Values> = RequestState &
+  UseFormReturn<Values, unknown, Output>;
 
-interface RequestFormOptions<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+interface RequestFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
-  send(values: Values): Promise<unknown>;
+  send(values: Output): Promise<unknown>;
   /** Maps a server error code to the field that shows its message. */
   fieldByErrorCode?: Partial<Record<ProblemCode, NoInfer<FieldPath<Values>>>>;
   /** Returns the message for an unreachable server, or undefined for the default message. */
@@ -33,13 +33,13 @@ interface RequestFormOptions<Values extends FieldValues> {
 }
 
 /** A form that submits its validated values with `send`, and keeps them if the request fails. */
-export function useRequestForm<Values extends FieldValues>({
+export function useRequestForm<Values extends FieldValues, Output = Values>({
   schema,
   defaultValues,
   send,
   fieldByErrorCode,
   getUnreachableMessage,
-}: RequestFormOptions<Values>): RequestForm<Values> {
+}: RequestFormOptions<Values, Output>): RequestForm<Values, Output> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [requestError, setRequestError] = useState<RequestState['requestError']>(null);
 

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native-paper';
+import { AdminGuard } from '../../components/AdminGuard';
 import { Banner } from '../../components/Banner';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
@@ -22,13 +23,12 @@ import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { dotted } from '../../i18n/formats';
 import { readProduct, type ProductState } from '../../services/products/reads';
 import type { ScreenProps } from '../navigation';
-import { AdminGuard } from './AdminGuard';
 import { useProductForm } from './useProductForm';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactNode {
   const id = route.params?.productId;
   return (
-    <AdminGuard>
+    <AdminGuard namespace="products">
       {id ? (
         <ExistingProductForm key={id} id={id} />
       ) : (

@@ -3,6 +3,7 @@ import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdminGuard } from '../../components/AdminGuard';
 import { RowSlice } from '../../components/Card';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
@@ -10,13 +11,12 @@ import { Page, PageList } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import { useScreens } from '../navigation';
-import { AdminGuard } from './AdminGuard';
 import { ProductRow } from './ProductRow';
 import { useProductList } from './useProductList';
 
 export function ProductListScreen(): ReactNode {
   return (
-    <AdminGuard>
+    <AdminGuard namespace="products">
       <ProductList />
     </AdminGuard>
   );

@@ -13,6 +13,7 @@ import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
+import { LABEL_COLLECTIONS } from '../../domain/labels';
 import { formatServerUrl } from '../../domain/serverAddress';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
@@ -21,11 +22,14 @@ import { dotted } from '../../i18n/formats';
 import { useStoreState } from '../../redux/storeHooks';
 import { readTeamSummary, type TeamSummary } from '../../services/membership';
 import { InviteForm } from '../auth/InviteForm';
+import { LABEL_ICONS } from '../labels/labelIcons';
 import { useScreens } from '../navigation';
 import { NameForm, PasswordForm } from './accountForms';
 import { ProfileCard } from './ProfileCard';
 import { ValueRow, SettingRow } from './rows';
 import { useSignOut } from './useSignOut';
+
+const LABEL_SCREENS = { categories: 'Categories', grades: 'Grades' } as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
@@ -72,7 +76,7 @@ function AccountGroup(): ReactNode {
 }
 
 function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'labels']);
   const { user, team, zone } = useIdentity();
   const screens = useScreens();
   const [isInviteSheetOpen, setInviteSheetOpen] = useState(false);
@@ -88,6 +92,17 @@ function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
             onPress={() => screens.navigate('Products')}
           />
         )}
+        {user.role === 'admin' &&
+          LABEL_COLLECTIONS.map((collection) => (
+            <SettingRow
+              key={collection}
+              icon={LABEL_ICONS[collection]}
+              aria-label={t(`labels:${collection}.title`)}
+              title={t(`labels:${collection}.title`)}
+              body={t(`labels:${collection}.description`)}
+              onPress={() => screens.navigate(LABEL_SCREENS[collection])}
+            />
+          ))}
         {summary?.isEmpty && (
           <SettingRow
             icon={Ticket}

@@ -109,6 +109,9 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
       visit: notServed,
       report: notServed,
       workedMonth: notServed,
+      saveCategory: notServed,
+      saveGrade: notServed,
+      removeLabel: notServed,
     };
   }
 
