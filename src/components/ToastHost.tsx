@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     // Touches pass through to the controls that the toast overlaps.
     pointerEvents: 'none',
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });
