@@ -4,6 +4,7 @@ import { dayOf, toInstant, type Day, type Instant } from '../domain/days';
 import type { Membership } from '../domain/teams';
 import { readIdentity, type Identity } from './identity';
 import { enqueue, type Outgoing } from './outbox/enqueue';
+import { enqueueBatch, type BatchOperation } from './outbox/enqueueBatch';
 import type { Device, PhotoFolder } from './platform';
 import type { LocalDatabase, Transaction } from './store/database';
 import { storeChanges } from './store/serverCopies';
@@ -18,6 +19,8 @@ export interface Action extends Identity {
   today: Day;
   /** Puts an operation in the outbox. */
   send(outgoing: Outgoing): Promise<void>;
+  /** Puts many operations in the outbox at once; see `enqueueBatch`. */
+  sendBatch(batch: readonly BatchOperation[]): Promise<void>;
 }
 
 /** Everything that one user has on this device for one server: records, outbox, photos, and their sync. */
@@ -44,19 +47,24 @@ export class Book {
 
   /** Runs something that the user did as one transaction, and starts a sync if it sent anything. */
   async act<T>(work: (action: Action) => Promise<T>): Promise<T> {
-    let sent = false;
+    let hasEnqueued = false;
     const result = await this.db.write(async (tx) => {
       const identity = await readIdentity(tx, this.userId);
       const now = toInstant(this.clock.now());
       const send = async (outgoing: Outgoing): Promise<void> => {
-        sent = true;
+        hasEnqueued = true;
         // The server counts a report's distance from the pings that reach it first.
         await queuePings(tx, this);
         await enqueue(tx, outgoing, { id: this.newId(), now });
       };
-      return work({ ...identity, tx, now, today: dayOf(now, identity.zone), send });
+      const sendBatch = async (batch: readonly BatchOperation[]): Promise<void> => {
+        if (batch.length === 0) return;
+        hasEnqueued = true;
+        await enqueueBatch(tx, batch, { createId: () => this.newId(), now });
+      };
+      return work({ ...identity, tx, now, today: dayOf(now, identity.zone), send, sendBatch });
     });
-    if (sent) void this.sync.run();
+    if (hasEnqueued) void this.sync.run();
     return result;
   }
 

@@ -3,7 +3,7 @@ import { isRemoval } from '../../domain/fields';
 import type { OperationKind, SentRecords } from '../../domain/operations';
 import { IN_LIST, type Transaction } from '../store/database';
 import { readNote, writeNote } from '../store/notes';
-import { addOverlay, type Overlay } from '../store/overlays';
+import { addOverlays, type Overlay } from '../store/overlays';
 import { readUnsent, subjectOf, type OutboxEntry, type Subject } from './entries';
 import { discardOperations } from './failures';
 
@@ -47,7 +47,7 @@ export async function enqueue(
   const parts = [...merged, outgoing];
   const record = JSON.stringify(Object.assign({}, ...parts.map((part) => part.record)));
   // Pings are queued whenever a sync runs, so they say nothing of when the user last made a record.
-  const ranBackMs = outgoing.kind === 'pings' ? 0 : await noteClock(tx, by.now);
+  const ranBackMs = outgoing.kind === 'pings' ? 0 : await storeActionTime(tx, by.now);
   await tx.run(
     `INSERT INTO outbox (seq, id, kind, subject, needs, prerequisite, at, ran_back_ms, record)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
@@ -64,11 +64,8 @@ export async function enqueue(
     ],
   );
 
-  for (const { seq } of await tx.all<{ seq: number }>('SELECT seq FROM outbox WHERE id = ?', [
-    by.id,
-  ])) {
-    for (const overlay of outgoing.overlays ?? []) await addOverlay(tx, seq, overlay);
-  }
+  const overlays = (outgoing.overlays ?? []).map((overlay) => ({ ...overlay, operationId: by.id }));
+  await addOverlays(tx, overlays);
   if (outgoing.supersedes || isRemoval(outgoing.record)) {
     await tx.run(
       "UPDATE photos SET state = 'taken', error = NULL WHERE subject = ? AND instr(?, id) = 0",
@@ -110,8 +107,8 @@ async function foldInto(
   await tx.run(`DELETE FROM outbox WHERE seq IN ${IN_LIST}`, [places]);
 }
 
-/** Notes the time of this record, and answers how far the clock has gone back since the last. */
-async function noteClock(tx: Transaction, now: Instant): Promise<number> {
+/** Stores `now` as the time of the latest action. Returns the milliseconds by which it precedes the previous one, or 0. */
+export async function storeActionTime(tx: Transaction, now: Instant): Promise<number> {
   const last = (await readNote(tx, 'lastRecordAt')) ?? now;
   await writeNote(tx, 'lastRecordAt', now);
   return Math.max(0, Date.parse(last) - Date.parse(now));

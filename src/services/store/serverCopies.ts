@@ -2,7 +2,7 @@ import { COLLECTIONS, type Changes, type Collection, type Records } from '../../
 import { isRemoval, type Removal } from '../../domain/fields';
 import { IN_LIST, type Reader, type Transaction } from './database';
 import { readEpoch } from './notes';
-import { redrawRecord } from './overlays';
+import { rebuildRecords } from './overlays';
 import { getRecord } from './records';
 import { writeRows } from './rows';
 import { keyOf, TABLES } from './tables';
@@ -38,20 +38,22 @@ async function storeCollection<C extends Collection>(
     [collection],
   );
   if (shadows.length === 0) return;
-  const arrived = new Map(records.map((record) => [keyOf(collection, record), record]));
-  const removed = new Set<string | null>(removedIds);
-  for (const { key, id } of shadows) {
-    const record = arrived.get(key);
-    if (record || removed.has(id)) {
-      await tx.run('UPDATE shadows SET epoch = ?, data = ? WHERE collection = ? AND key = ?', [
-        epoch,
-        record ? JSON.stringify(record) : null,
-        collection,
-        key,
-      ]);
-    }
-    if (record || removed.size > 0) await redrawRecord(tx, { collection, key });
-  }
+  const recordsByKey = new Map(records.map((record) => [keyOf(collection, record), record]));
+  const removedIdSet = new Set<string | null>(removedIds);
+  const changedShadows = shadows
+    .filter(({ key, id }) => recordsByKey.has(key) || removedIdSet.has(id))
+    .map(({ key }) => ({ key, data: recordsByKey.get(key) }));
+  await tx.run(
+    `INSERT OR REPLACE INTO shadows (collection, key, epoch, data)
+     SELECT ?, value ->> 'key', ?, value -> 'data' FROM json_each(?)`,
+    [collection, epoch, JSON.stringify(changedShadows)],
+  );
+  // A deletion by id may also have matched an overlaid row whose shadow has another id.
+  const staleRows = removedIds.length > 0 ? shadows : changedShadows;
+  await rebuildRecords(
+    tx,
+    staleRows.map(({ key }) => ({ collection, key })),
+  );
 }
 
 /** After a whole fresh pull, forgets the server's copies that did not come again. */
@@ -62,7 +64,7 @@ export async function sweepEarlierEpochs(tx: Transaction, epoch: number): Promis
   const shadowed = await tx.all<{ collection: Collection; key: string }>(
     'SELECT collection, key FROM shadows',
   );
-  for (const record of shadowed) await redrawRecord(tx, record);
+  await rebuildRecords(tx, shadowed);
 }
 
 /** A record as the server last gave it, without the changes laid over it. */
