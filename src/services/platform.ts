@@ -109,6 +109,16 @@ export interface Handoff {
   openServer: ((serverUrl: string) => void) | null;
 }
 
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** YYYY-MM-DD in `date` mode, HH:mm in `time` mode. It has no time zone. */
+  value: string;
+  /** Called with the confirmed value, after `onClose`. */
+  onChange(value: string): void;
+  onClose(): void;
+}
+
 export type Haptic = 'tap' | 'success' | 'warning';
 
 export interface DeviceLocale {
@@ -134,6 +144,8 @@ export interface AppPlatform extends Device {
   /** The server's address from the build's settings; empty if the user must give one. */
   defaultServerUrl: string;
   locator: Locator;
+  /** A modal picker, open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   pictures: PictureSource;
   /** A map that fills its parent. */
   MapView: ComponentType<MapViewProps>;

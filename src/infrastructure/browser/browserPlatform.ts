@@ -3,6 +3,7 @@ import { receiveSightings } from '../../services/tracking';
 import { createBasics } from '../common/basics';
 import LeafletMap from '../common/leaflet/LeafletMap';
 import { openDatabase } from './database';
+import { DateTimePicker } from './DateTimePicker';
 import { handoff } from './handoff';
 import { createLocator } from './locator';
 import { network } from './network';
@@ -25,6 +26,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     tracker: createTracker(locator, basics.clock, (sightings) =>
       receiveSightings(platform, sightings),
     ),
+    DateTimePicker,
     pictures,
     MapView: LeafletMap,
     network,

@@ -2,6 +2,7 @@ import type { AppPlatform } from '../../services/platform';
 import { receiveSightings } from '../../services/tracking';
 import { createBasics } from '../common/basics';
 import { openDatabase } from './database';
+import { DateTimePicker } from './DateTimePicker';
 import { handoff } from './handoff';
 import { haptic } from './haptic';
 import { locator } from './locator';
@@ -22,6 +23,7 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     vault,
     locator,
     tracker: createTracker((sightings) => receiveSightings(platform, sightings)),
+    DateTimePicker,
     pictures,
     MapView: selectMapView(),
     network,

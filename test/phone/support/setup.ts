@@ -10,6 +10,9 @@ Reflect.deleteProperty(Intl, 'PluralRules');
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
 
 jest.mock('@expo/dom-webview', () => jest.requireActual('./native/domWebView'));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('./native/dateTimePicker'),
+);
 jest.mock('expo-camera', () => jest.requireActual('./native/camera'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', () => jest.requireActual('./native/fileSystem'));
