@@ -20,6 +20,14 @@
       #root {
         display: flex;
       }
+      /* The list's gesture handler sets `touch-action: none` inline, which disables touch scrolling. */
+      #reorderable-list {
+        touch-action: pan-y !important;
+      }
+      #reorderable-list [data-testid='drag-handle'] {
+        touch-action: none;
+        cursor: grab;
+      }
     </style>
   </head>
   <body>

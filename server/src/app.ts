@@ -20,6 +20,7 @@ import { labelRoutes } from './labels/routes';
 import { mapRoutes } from './maps/routes';
 import type { Parts } from './parts';
 import { photoRoutes } from './photos/routes';
+import { planRoutes } from './plans/routes';
 import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './teams/routes';
@@ -41,6 +42,7 @@ const SUBJECTS = [
   syncRoutes,
   photoRoutes,
   mapRoutes,
+  planRoutes,
   visitRoutes,
   attendanceRoutes,
   reportRoutes,

@@ -13,6 +13,7 @@ import type { Point } from '../domain/geo';
 import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
 import type { MapInfo, ReverseGeocodeResult } from '../domain/mapData';
 import type { Push, PushAnswer } from '../domain/operations';
+import type { PlanList, PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
@@ -45,6 +46,7 @@ export interface SyncCalls {
 }
 
 export interface HistoryCalls {
+  listPlanItems(query: PlanQuery): Promise<PlanList>;
   visits(query: VisitQuery): Promise<VisitPage>;
   visit(id: string): Promise<Visit>;
   report(id: string): Promise<DailyReport>;

@@ -107,6 +107,7 @@ export function httpConnector(clock: Clock): Connect {
       getMapInfo: () => get('/map'),
       reverseGeocode: ({ lat, lng }) => post('/geo/reverse', { lat, lng }),
 
+      listPlanItems: (query) => get('/plans', query),
       visits: (query) => get('/visits', query),
       visit: (id) => get(`/visits/${encodeURIComponent(id)}`),
       report: (id) => get(`/reports/${encodeURIComponent(id)}`),

@@ -7,6 +7,8 @@ import {
   StyleSheet,
   View,
   type FlatListProps,
+  type StyleProp,
+  type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/tokens';
@@ -67,19 +69,19 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
   );
 }
 
+/** Returns the `contentContainerStyle` of a list inside a <Page list>. */
+export function usePageListStyle(): StyleProp<ViewStyle> {
+  return [styles.column, styles.listContent, { paddingBottom: useContext(Clearance) }];
+}
+
 /** The virtualised content of a <Page list>. */
 export function PageList<Item>({ contentContainerStyle, ...rest }: FlatListProps<Item>): ReactNode {
-  const paddingBottom = useContext(Clearance);
+  const listStyle = usePageListStyle();
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
-      contentContainerStyle={[
-        styles.column,
-        styles.listContent,
-        { paddingBottom },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={[listStyle, contentContainerStyle]}
       {...rest}
     />
   );

@@ -8,3 +8,15 @@ export function getCalendarWeeks(month: Month): Day[][] {
     Array.from({ length: 7 }, (_, dayIndex) => addDays(firstMonday, weekIndex * 7 + dayIndex)),
   );
 }
+
+/** Returns the Monday and the Sunday of the week that contains `date`. */
+export function getWeekRange(date: Day): { from: Day; to: Day } {
+  const from = addDays(date, -weekdayOf(date));
+  return { from, to: addDays(from, 6) };
+}
+
+/** Returns the seven dates, Monday first, of the week that contains `date`. */
+export function getWeekDates(date: Day): Day[] {
+  const { from } = getWeekRange(date);
+  return Array.from({ length: 7 }, (_, dayIndex) => addDays(from, dayIndex));
+}

@@ -6,6 +6,8 @@ export const LIMITS = {
   categories: 200,
   visitIntervalDays: 365,
   linesPerVisit: 500,
+  stopsPerDay: 100,
+  planQueryDays: 62,
   displayPhotos: 6,
   quantity: 99_999,
   expense: '100000.00',

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { addDays, daysBetween, type Day } from './days';
 import * as field from './fields';
+import { LIMITS } from './limits';
+import { Problem } from './problems';
 import { breaks } from './rules';
 
 const statusSchema = z.enum(['planned', 'visited', 'skipped']);
@@ -17,6 +20,10 @@ export const planItemSchema = z.object({
 });
 export type PlanItem = z.infer<typeof planItemSchema>;
 
+/** Identifies one member's plan for one day. */
+export type PlanKey = Pick<PlanItem, 'userId' | 'date'>;
+export type StopIdentity = PlanKey & Pick<PlanItem, 'id' | 'customerId'>;
+
 const stopFields = {
   id: field.id.optional(),
   userId: field.id.optional(),
@@ -32,6 +39,7 @@ export const planInputSchema = z
     seq: z.int().min(0).max(1_000_000).optional(),
     status: statusSchema.optional(),
     skipReason: field.freeText.optional(),
+    unlessDeleted: z.boolean().optional().describe('If true, a deleted stop stays deleted.'),
   })
   .refine(({ status, skipReason }) => status !== 'skipped' || Boolean(skipReason), {
     ...breaks('required'),
@@ -44,6 +52,23 @@ export const planWriteSchema = z.discriminatedUnion('deleted', [
   planInputSchema,
   z.object(stopFields).partial().extend(field.removalSchema.shape),
 ]);
+
+/** A write as the app sends it, with every identifying field. */
+export type PlanWrite = z.infer<typeof planWriteSchema> & StopIdentity;
+
+export const skipFormSchema = z.object({ skipReason: field.freeText.min(1) });
+
+export const planQuerySchema = z
+  .object({ userId: field.id.optional(), from: field.day, to: field.day })
+  .refine(({ from, to }) => from <= to, { ...breaks('beforeStart'), path: ['to'] })
+  .refine(({ from, to }) => daysBetween(from, to) < LIMITS.planQueryDays, {
+    ...breaks('tooManyDays', LIMITS.planQueryDays),
+    path: ['to'],
+  });
+export type PlanQuery = z.infer<typeof planQuerySchema>;
+
+export const planListSchema = z.object({ items: z.array(planItemSchema) });
+export type PlanList = z.infer<typeof planListSchema>;
 
 interface Planning {
   newId: string;
@@ -71,4 +96,55 @@ export function applyPlanItem(stored: PlanItem | null, input: PlanInput, by: Pla
     skipReason: status === 'skipped' ? (input.skipReason ?? stored?.skipReason ?? '') : '',
     createdBy: stored?.createdBy ?? by.editorId,
   };
+}
+
+/** Returns the `seq` that appends a stop to `dayItems`. */
+export function getNextSeq(dayItems: readonly Pick<PlanItem, 'seq'>[]): number {
+  return dayItems.reduce((maxSeq, { seq }) => Math.max(maxSeq, seq), 0) + 1;
+}
+
+/** Throws `plan_full` if `stopCount` exceeds the limit for one day. */
+export function assertStopLimit(date: Day, stopCount: number): void {
+  if (stopCount > LIMITS.stopsPerDay)
+    throw new Problem('plan_full', { date, limit: LIMITS.stopsPerDay });
+}
+
+/** Returns one member's `items` as the server will store them after `writes`, sorted by `seq`. */
+export function applyPlanWrites(
+  items: readonly PlanItem[],
+  writes: readonly PlanWrite[],
+  editorId: string,
+): PlanItem[] {
+  let result = [...items];
+  for (const write of writes) {
+    const dayItems = result.filter(({ date }) => date === write.date);
+    const stored = dayItems.find(({ customerId }) => customerId === write.customerId) ?? null;
+    const otherItems = result.filter((item) => item !== stored);
+    if (write.deleted) {
+      if (stored?.status !== 'visited') result = otherItems;
+    } else if (stored || !write.unlessDeleted) {
+      const item = applyPlanItem(stored, write, {
+        newId: write.id,
+        userId: write.userId,
+        editorId,
+        nextSeq: getNextSeq(dayItems),
+        visited: false,
+      });
+      result = [...otherItems, item];
+    }
+  }
+  return result.sort((a, b) => a.seq - b.seq || (a.customerId < b.customerId ? -1 : 1));
+}
+
+export interface Recurrence {
+  intervalWeeks: 1 | 2;
+  /** The length of the period after the source date. */
+  weekCount: number;
+}
+
+/** Returns the dates after `date` on which it recurs. */
+export function getRecurrenceDates(date: Day, { intervalWeeks, weekCount }: Recurrence): Day[] {
+  return Array.from({ length: Math.floor(weekCount / intervalWeeks) }, (_, index) =>
+    addDays(date, (index + 1) * intervalWeeks * 7),
+  );
 }

@@ -32,6 +32,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   not_clocked_in: 409,
   visit_locked: 409,
   report_locked: 409,
+  plan_full: 409,
   history_changed: 409,
   too_large: 413,
   too_many_tries: 429,

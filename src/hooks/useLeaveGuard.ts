@@ -4,28 +4,32 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 
-/** Asks before a changed form is left, by any way back. Call the returned function once the form is saved. */
-export function useLeaveGuard(changed: boolean): () => void {
+/** Returns a function that asks whether to discard unsaved input. */
+export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const saved = useRef(false);
+  return () =>
+    confirm({
+      title: t('leave.title'),
+      body: t('leave.body'),
+      confirm: t('discard'),
+      decline: t('leave.stay'),
+      icon: Trash,
+      destructive: true,
+    });
+}
 
-  usePreventRemove(changed, async ({ data }) => {
-    const leave =
-      saved.current ||
-      (await confirm({
-        title: t('leave.title'),
-        body: t('leave.body'),
-        confirm: t('discard'),
-        decline: t('leave.stay'),
-        icon: Trash,
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+/** Requires confirmation to leave the screen while `isDirty`. Call the returned function after saving. */
+export function useLeaveGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isSaved = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {
-    saved.current = true;
+    isSaved.current = true;
   };
 }

@@ -4,15 +4,20 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Day } from '../domain/days';
+import type { PlanKey } from '../domain/plans';
 
 export type TabParams = {
   Home: undefined;
+  /** `userId` defaults to the user, and `date` to today. */
+  Plan: Partial<PlanKey> | undefined;
   Customers: undefined;
 };
 
 /** The screens of a signed-in member, with what each is opened with. */
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Takes the same parameters as `Plan`. */
+  AddStops: Partial<PlanKey> | undefined;
   /** With `clockIn`, clocking starts as the screen opens. */
   Attendance: { clockIn?: boolean } | undefined;
   Customer: { customerId: string };

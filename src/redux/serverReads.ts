@@ -1,10 +1,14 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Backend } from '../api/backend';
 import { BackendError } from '../api/backendError';
+import { HOUR, SECOND } from '../domain/clock';
+import { toInstant } from '../domain/days';
 import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
+import type { PlanList, PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Visit } from '../domain/visits';
 import { errorText } from '../feedback/errorText';
+import type { PlanSnapshot } from '../services/plans/reads';
 import type { Device } from '../services/platform';
 import type { Session } from '../services/session';
 import { expireSession } from './sessionThunks';
@@ -52,6 +56,15 @@ export const serverReads = createApi({
         (backend) =>
           backend.visits({ ...queryArg, after: pageParam ?? undefined }),
     }),
+    planSnapshot: build.query<PlanSnapshot, PlanQuery>({
+      // Keeps the weeks that a manager has opened available during a loss of connectivity.
+      keepUnusedDataFor: HOUR / SECOND,
+      async queryFn(query, { extra }, _options, baseQuery) {
+        const requestedAt = toInstant((extra as Device).clock.now());
+        const { data, error } = await baseQuery((backend) => backend.listPlanItems(query));
+        return error ? { error } : { data: { ...(data as PlanList), requestedAt } };
+      },
+    }),
     visit: build.query<Visit, string>({ query: (id) => (backend) => backend.visit(id) }),
     report: build.query<DailyReport, string>({ query: (id) => (backend) => backend.report(id) }),
     workedMonth: build.query<WorkedMonth, WorkedMonthQuery>({
@@ -60,5 +73,10 @@ export const serverReads = createApi({
   }),
 });
 
-export const { useVisitsInfiniteQuery, useVisitQuery, useReportQuery, useWorkedMonthQuery } =
-  serverReads;
+export const {
+  usePlanSnapshotQuery,
+  useVisitsInfiniteQuery,
+  useVisitQuery,
+  useReportQuery,
+  useWorkedMonthQuery,
+} = serverReads;

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { CustomerListScreen } from '../pages/customers/CustomerListScreen';
 import { TodayScreen } from '../pages/home/TodayScreen';
 import type { ScreenParams, TabParams } from '../pages/navigation';
+import { PlanScreen } from '../pages/plan/PlanScreen';
 import { useReopenVisit } from '../pages/visit/useReopenVisit';
 import { colors, radii } from '../theme/tokens';
 import { DrawerMenu } from './DrawerMenu';
@@ -26,6 +27,7 @@ function TabbedScreens(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <PillTabs.Screen name="Home" component={TodayScreen} />
+      <PillTabs.Screen name="Plan" component={PlanScreen} />
       <PillTabs.Screen name="Customers" component={CustomerListScreen} />
     </PillTabs.Navigator>
   );

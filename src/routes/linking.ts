@@ -20,7 +20,7 @@ export const linking: LinkingOptions<DrawerParams> = {
       Screens: {
         initialRouteName: 'Tabs',
         screens: {
-          Tabs: { screens: { Home: '', Customers: 'customers' } },
+          Tabs: { screens: { Home: '', Plan: 'plan', Customers: 'customers' } },
           ...Object.fromEntries(
             Object.entries(STACKED_SCREENS).map(([name, { path }]) => [name, path]),
           ),

@@ -8,6 +8,7 @@ import { GradeFormScreen } from '../pages/labels/GradeFormScreen';
 import { GradeListScreen } from '../pages/labels/GradeListScreen';
 import type { ScreenParams, ScreenProps } from '../pages/navigation';
 import { NearbyScreen } from '../pages/nearby/NearbyScreen';
+import { AddStopsScreen } from '../pages/plan/AddStopsScreen';
 import { ProductFormScreen } from '../pages/products/ProductFormScreen';
 import { ProductListScreen } from '../pages/products/ProductListScreen';
 import { DailyReportScreen } from '../pages/report/DailyReportScreen';
@@ -22,6 +23,7 @@ export type StackedName = Exclude<keyof ScreenParams, 'Tabs'>;
 export const STACKED_SCREENS: {
   [Name in StackedName]: { path: string; component: ComponentType<ScreenProps<Name>> };
 } = {
+  AddStops: { path: 'plan/add', component: AddStopsScreen },
   Attendance: { path: 'attendance', component: AttendanceScreen },
   Customer: { path: 'customers/:customerId', component: CustomerScreen },
   CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },

@@ -4,6 +4,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import type { common } from '../i18n/en/common';
@@ -21,6 +22,7 @@ export interface AppSection {
 /** The drawer's entries, in order. */
 export const SECTIONS: readonly AppSection[] = [
   { screen: 'Home', name: 'home', icon: Home2, tab: true },
+  { screen: 'Plan', name: 'plan', icon: Routing, tab: true },
   { screen: 'Customers', name: 'customers', icon: Shop, tab: true },
   { screen: 'Nearby', name: 'nearby', icon: Map1 },
   { screen: 'Attendance', name: 'attendance', icon: Clock },

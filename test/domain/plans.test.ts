@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   applyPlanItem,
+  getRecurrenceDates,
   planInputSchema,
   type PlanInput,
   type PlanItem,
@@ -46,3 +47,13 @@ test('only a visit marks a stop as visited, and no edit undoes that', () => {
     }),
   );
 });
+
+test.each([
+  { intervalWeeks: 1, weekCount: 2, expectedDates: ['2027-01-28', '2027-02-04'] },
+  { intervalWeeks: 2, weekCount: 5, expectedDates: ['2027-02-04', '2027-02-18'] },
+] as const)(
+  'getRecurrenceDates repeats every $intervalWeeks week(s) within $weekCount weeks',
+  ({ expectedDates, ...recurrence }) => {
+    expect(getRecurrenceDates('2027-01-21', recurrence)).toEqual(expectedDates);
+  },
+);

@@ -1,5 +1,10 @@
 import type { CheckedRecords } from '../../../src/domain/operations';
-import { applyPlanItem, type PlanInput } from '../../../src/domain/plans';
+import {
+  applyPlanItem,
+  assertStopLimit,
+  getNextSeq,
+  type PlanInput,
+} from '../../../src/domain/plans';
 import { Problem } from '../../../src/domain/problems';
 import { byIds } from '../ledger/sheet';
 import { isOutdated, unusedId, type Handler, type Receipt, type Work } from '../sync/work';
@@ -31,6 +36,10 @@ async function setStop(input: PlanInput, userId: string, work: Work): Promise<Re
   const stops = await ledger.plans.find({ userId, date });
   const stored = stops.find((stop) => stop.customerId === customerId);
   if (stored && isOutdated(work, stored.editedAt)) return stored;
+  if (stored?.deleted && input.unlessDeleted) return stored;
+
+  const activeStops = stops.filter(({ deleted }) => !deleted);
+  if (!stored || stored.deleted) assertStopLimit(date, activeStops.length + 1);
 
   const id = stored?.id ?? (await unusedId(ledger.plans, input.id));
   const visits = await visitsOn(ledger, { userId, date });
@@ -41,11 +50,13 @@ async function setStop(input: PlanInput, userId: string, work: Work): Promise<Re
       newId: id,
       userId,
       editorId: sender.id,
-      nextSeq: stops.reduce((last, one) => (one.deleted ? last : Math.max(last, one.seq)), 0) + 1,
-      visited: visits.some((one) => one.customerId === customerId && one.status === 'submitted'),
+      nextSeq: getNextSeq(activeStops),
+      visited: visits.some(
+        (visit) => visit.customerId === customerId && visit.status === 'submitted',
+      ),
     },
   );
-  // The planner could not know offline that the customer is gone, and its stops with it.
+  // An offline sender may plan a customer that is already deleted; the stop is then deleted too.
   ledger.plans.put({ ...stop, deleted: customer.deleted, editedAt: at });
   return stop;
 }

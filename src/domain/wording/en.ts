@@ -27,6 +27,7 @@ export const rules = {
   currency: 'This must be a currency code, such as USD.',
   pin: 'A pin is required, with both latitude and longitude.',
   beforeStart: 'The end cannot come before the start.',
+  tooManyDays: 'Choose a period of at most {{limit, number}} days.',
   workdayLength: 'The clock-out must be within {{limit}} hours of the clock-in.',
   rangeReason: 'Give a reason for checking in more than {{limit}} m from the shop.',
 } as const;
@@ -61,6 +62,7 @@ export const problems = {
   not_clocked_in: 'There is no clock-in on {{date}}, and a visit needs one.',
   visit_locked: 'This visit is submitted and cannot be changed.',
   report_locked: 'The report for {{date}} is submitted and cannot be changed.',
+  plan_full: 'The plan for {{date}} can have at most {{limit, number}} stops.',
   not_an_image: 'That file is not a picture that the server can read.',
   storage_full: 'The server has no room for photos. They will be sent again later.',
   history_changed:

@@ -64,8 +64,8 @@ export const home = {
   plan: {
     title: 'Today’s plan',
     empty: 'Nothing planned for today',
-    emptyBody: 'You can visit any customer without a plan.',
-    status: { planned: 'Planned', visited: 'Visited', skipped: 'Skipped', open: 'In progress' },
+    emptyBody: 'Add stops, or visit any customer without a plan.',
+    route: 'Route',
   },
   firstSync: {
     title: 'Getting your team’s data',

@@ -7,6 +7,7 @@ import { device } from './device';
 import { home } from './home';
 import { labels } from './labels';
 import { map } from './map';
+import { plan } from './plan';
 import { products } from './products';
 import { report } from './report';
 import { settings } from './settings';
@@ -23,6 +24,7 @@ export const en = {
   home,
   labels,
   map,
+  plan,
   problems,
   products,
   report,

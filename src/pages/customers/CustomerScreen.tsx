@@ -12,6 +12,7 @@ import { readCustomerDetails } from '../../services/customers/details';
 import { readLabels } from '../../services/customers/labels';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import type { ScreenProps } from '../navigation';
+import { AddToPlanButton } from '../plan/AddToPlanButton';
 import { useStartVisit } from '../visit/useStartVisit';
 import { CustomerProfile } from './CustomerProfile';
 import { distanceTo } from './distanceTo';
@@ -47,11 +48,14 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
         />
       }
       dock={
-        <MainButton
-          fill
-          label={t(openVisit?.customerId === customerId ? 'resumeVisit' : 'startVisit')}
-          onPress={() => startVisit(customerId)}
-        />
+        <>
+          {!customer.archived && <AddToPlanButton customerId={customerId} />}
+          <MainButton
+            fill
+            label={t(openVisit?.customerId === customerId ? 'resumeVisit' : 'startVisit')}
+            onPress={() => startVisit(customerId)}
+          />
+        </>
       }
     >
       <CustomerProfile

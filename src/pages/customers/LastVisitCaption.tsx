@@ -11,17 +11,24 @@ interface LastVisitCaptionProps {
   customer: Customer;
   grade: Grade | undefined;
   today: Day;
+  /** The date for which the due state is evaluated. Defaults to `today`. */
+  dueDate?: Day;
 }
 
 /** Shows when `customer` was last visited, and whether it is due. */
-export function LastVisitCaption({ customer, grade, today }: LastVisitCaptionProps): ReactNode {
+export function LastVisitCaption({
+  customer,
+  grade,
+  today,
+  dueDate = today,
+}: LastVisitCaptionProps): ReactNode {
   const { t } = useTranslation('customers');
   const format = useFormats();
   const { zone } = useIdentity();
   const { lastVisitAt } = customer;
   const when = lastVisitAt && format.daysAgo(lastVisitAt, today);
 
-  if (isCustomerDue(customer, grade, { day: today, zone }))
+  if (isCustomerDue(customer, grade, { day: dueDate, zone }))
     return (
       <Words type="caption" color="accentText">
         {when ? t('dueVisited', { when }) : t('dueNeverVisited')}

@@ -27,6 +27,8 @@ export interface CustomerSearch {
   sortBy(sort: Sort): void;
   /** What the list is sorted by: with no position, name stands in for distance. */
   order: Sort;
+  /** The `order` argument of `searchCustomers`. */
+  queryOrder: CustomerOrder;
   position: Point | null;
   labels: Labels | undefined;
   found: CustomerPage | undefined;
@@ -74,6 +76,7 @@ export function useCustomerSearch({ dueFirstOn }: CustomerSearchOptions = {}): C
       setLimit(PAGE_SIZE);
     },
     order: order.by,
+    queryOrder,
     position,
     labels: useLocal(readLabels),
     found,

@@ -2,7 +2,6 @@ import { getNextAction, type NextAction } from '../../domain/nextAction';
 import { attendanceState, type Attendance } from '../../domain/attendance';
 import type { DayCounts } from '../../domain/counts';
 import { addDays, monthOf, type Day } from '../../domain/days';
-import { metresBetween, pinOf } from '../../domain/geo';
 import type { VisitDraft } from '../../domain/visitDraft';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
@@ -12,16 +11,11 @@ import { useWorkday } from '../../hooks/useWorkday';
 import { readSetupStatus, type SetupSteps } from '../../services/home/setupStatus';
 import { readGuidancePreviews, type GuidancePreview } from '../../services/home/guidancePreviews';
 import { readMonthProgress, type MonthProgress } from '../../services/home/monthProgress';
-import { readStops, type Stop } from '../../services/home/stops';
+import { readStops } from '../../services/plans/reads';
 import { readOwnReport } from '../../services/reports/reads';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import { readAttendance } from '../../services/workday';
-
-export interface StopView extends Stop {
-  distanceM: number | null;
-  /** Whether the open visit is to this stop's customer. */
-  isInProgress: boolean;
-}
+import { createStopViews, type StopView } from '../plan/stopViews';
 
 export interface TodayOverview {
   nextAction: NextAction<VisitDraft, StopView>;
@@ -57,14 +51,7 @@ export function useTodayOverview(): TodayOverview | undefined {
   if (!plan || !guidance || !progress || !setup) return undefined;
 
   const { attendance, counts } = workday;
-  const stops = plan.map((stop) => {
-    const pin = pinOf(stop.customer);
-    return {
-      ...stop,
-      distanceM: pin && position && metresBetween(position, pin),
-      isInProgress: stop.customerId === openVisit?.customerId,
-    };
-  });
+  const stops = createStopViews(plan, position, openVisit?.customerId);
   return {
     nextAction: getNextAction({
       state: attendanceState(attendance),

@@ -5,7 +5,7 @@ import type { Book } from '../../../src/services/book';
 import { readGuidancePreviews } from '../../../src/services/home/guidancePreviews';
 import { readMonthProgress } from '../../../src/services/home/monthProgress';
 import { readSetupStatus } from '../../../src/services/home/setupStatus';
-import { readStops } from '../../../src/services/home/stops';
+import { readStops } from '../../../src/services/plans/reads';
 import { save } from '../../support/calls';
 import { fakeClock } from '../../support/fakeClock';
 import { memoryBackend } from '../../support/memoryBackend';

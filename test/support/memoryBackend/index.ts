@@ -105,6 +105,7 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
         return { address: null, alternatives: [] };
       }),
 
+      listPlanItems: notServed,
       visits: notServed,
       visit: notServed,
       report: notServed,

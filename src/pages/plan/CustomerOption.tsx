@@ -1,0 +1,77 @@
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StateChip } from '../../components/chips';
+import { GradeTile } from '../../components/GradeTile';
+import { Row } from '../../components/Row';
+import type { Grade } from '../../domain/catalogue';
+import type { Customer } from '../../domain/customers';
+import type { Day } from '../../domain/days';
+import type { Point } from '../../domain/geo';
+import { useFormats } from '../../hooks/contexts';
+import { dotted } from '../../i18n/formats';
+import { colors, radii } from '../../theme/tokens';
+import { distanceTo } from '../customers/distanceTo';
+import { LastVisitCaption } from '../customers/LastVisitCaption';
+
+interface CustomerOptionProps {
+  customer: Customer;
+  grade: Grade | undefined;
+  position: Point | null;
+  today: Day;
+  planDate: Day;
+  isPlanned: boolean;
+  isSelected: boolean;
+  onToggle(customerId: string): void;
+}
+
+/** A customer as a checkbox row. It is disabled if the customer is already in the plan. */
+export function CustomerOption({
+  customer,
+  grade,
+  position,
+  today,
+  planDate,
+  isPlanned,
+  isSelected,
+  onToggle,
+}: CustomerOptionProps): ReactNode {
+  const { t } = useTranslation('plan');
+  const format = useFormats();
+  const checkbox = isSelected ? (
+    <TickCircle variant="Bold" size={28} color={colors.accent} />
+  ) : (
+    <View style={styles.unchecked} />
+  );
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isPlanned || isSelected}
+      disabled={isPlanned}
+      lines={1}
+      leading={<GradeTile grade={grade} />}
+      title={customer.name}
+      body={dotted(distanceTo(customer, position, format), customer.address)}
+      trailing={isPlanned ? <StateChip tone="neutral" label={t('add.inPlan')} /> : checkbox}
+      chevron={false}
+      onPress={() => onToggle(customer.id)}
+    >
+      <View style={styles.caption}>
+        <LastVisitCaption customer={customer} grade={grade} today={today} dueDate={planDate} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  unchecked: {
+    width: 24,
+    height: 24,
+    margin: 2,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
+  },
+  caption: { alignItems: 'flex-start' },
+});

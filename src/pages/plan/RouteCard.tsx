@@ -1,0 +1,124 @@
+import Maximize4 from 'iconsax-react-nativejs/dist/esm/Maximize4';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { MapCard } from '../../components/map/MapCard';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Words } from '../../components/Words';
+import { pinOf, type Point } from '../../domain/geo';
+import { estimateFullRoute, estimateRemainingRoute, getWaypoints } from '../../domain/planRoute';
+import { estimateTravelMinutes, MAX_OPTIMIZED_STOPS } from '../../domain/routeOrder';
+import { useFormats } from '../../hooks/contexts';
+import { space } from '../../theme/tokens';
+import { OptimizeButton } from './OptimizeButton';
+import { STATUS_STYLES, type StopView } from './stopViews';
+
+interface RouteCardProps {
+  stops: readonly StopView[];
+  position: Point | null;
+  isOwnPlan: boolean;
+  isReorderable: boolean;
+  onSelectStop(customerId: string): void;
+}
+
+/** The numbered stops and the route line on a map, with the estimated distance and travel time. */
+export function RouteCard({
+  stops,
+  position,
+  isOwnPlan,
+  isReorderable,
+  onSelectStop,
+}: RouteCardProps): ReactNode {
+  const { t } = useTranslation('plan');
+  const format = useFormats();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const markers = stops.flatMap(({ customer, displayStatus }, index) => {
+    const point = pinOf(customer);
+    if (!point) return [];
+    const label = format.number(index + 1);
+    const accessibleName = t('route.marker', { number: label, name: customer.name });
+    return {
+      id: customer.id,
+      point,
+      label,
+      accessibleName,
+      color: STATUS_STYLES[displayStatus].color,
+    };
+  });
+  const mapContent = { markers, position, route: getWaypoints(stops, ['visited', 'planned']) };
+  const estimate = isReorderable
+    ? estimateRemainingRoute(stops, position)
+    : estimateFullRoute(stops);
+  const movableCount = isReorderable ? getWaypoints(stops, ['planned']).length : 0;
+  const unpinnedCount = stops.length - markers.length;
+
+  function formatTravelTime(lengthM: number): string {
+    const minutes = estimateTravelMinutes(lengthM);
+    return minutes < 60
+      ? format.minutes(minutes)
+      : t('route.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+  }
+
+  return (
+    <View style={styles.container}>
+      {markers.length > 0 && (
+        <View>
+          <MapCard {...mapContent} onMarkerPress={onSelectStop}>
+            {estimate && (
+              <Row
+                title={t(`route.${estimate.scope}`, {
+                  distance: format.distance(estimate.lengthM),
+                })}
+                body={t('route.duration', { duration: formatTravelTime(estimate.lengthM) })}
+                trailing={
+                  movableCount > 1 && (
+                    <OptimizeButton stops={stops} position={position} isOwnPlan={isOwnPlan} />
+                  )
+                }
+              >
+                <Words type="caption" color="secondary">
+                  {t(`route.start.${estimate.startType}`)}
+                </Words>
+              </Row>
+            )}
+          </MapCard>
+          <View style={styles.expandButton}>
+            <RoundButton
+              icon={Maximize4}
+              label={t('route.expand')}
+              onPress={() => setIsExpanded(true)}
+            />
+          </View>
+        </View>
+      )}
+      {movableCount > MAX_OPTIMIZED_STOPS && (
+        <Banner tone="accent" message={t('route.optimizeLimit', { limit: MAX_OPTIMIZED_STOPS })} />
+      )}
+      {unpinnedCount > 0 && (
+        <Banner tone="warning" message={t('route.unpinned', { count: unpinnedCount })} />
+      )}
+      {isExpanded && (
+        <Sheet list title={t('route.title')} onClose={() => setIsExpanded(false)}>
+          <MapCard
+            {...mapContent}
+            height="fill"
+            isInteractive
+            onMarkerPress={(customerId) => {
+              setIsExpanded(false);
+              onSelectStop(customerId);
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: space.cards },
+  expandButton: { position: 'absolute', top: 6, right: 6 },
+});

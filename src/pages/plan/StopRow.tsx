@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StateChip } from '../../components/chips';
+import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
+import { Words } from '../../components/Words';
+import type { Day } from '../../domain/days';
+import { pinOf } from '../../domain/geo';
+import { useFormats } from '../../hooks/contexts';
+import { dotted } from '../../i18n/formats';
+import { subjectOf } from '../../services/outbox/entries';
+import { stopKey } from '../../services/store/tables';
+import { radii } from '../../theme/tokens';
+import { formatVisitResult } from '../report/formatVisitResult';
+import { STATUS_STYLES, type StopView } from './stopViews';
+
+interface StopRowProps {
+  stop: StopView;
+  stopNumber: number;
+  today: Day;
+  hasStatusChip?: boolean;
+  onSelect(customerId: string): void;
+}
+
+export function StopRow({
+  stop,
+  stopNumber,
+  today,
+  hasStatusChip = true,
+  onSelect,
+}: StopRowProps): ReactNode {
+  const { t } = useTranslation(['plan', 'customers']);
+  const format = useFormats();
+  const { customer, visit, distanceM, displayStatus, skipReason } = stop;
+  const { tone, color } = STATUS_STYLES[displayStatus];
+  const customerSummary = dotted(
+    !pinOf(customer) && t('customers:needsPin'),
+    distanceM !== null && format.distance(distanceM),
+    customer.lastVisitAt
+      ? t('lastVisit', { when: format.daysAgo(customer.lastVisitAt, today) })
+      : t('neverVisited'),
+  );
+
+  return (
+    <Row
+      leading={
+        <View style={[styles.badge, { backgroundColor: color }]}>
+          <Words type="link" color="onAction" figures allowFontScaling={false}>
+            {format.number(stopNumber)}
+          </Words>
+        </View>
+      }
+      title={customer.name}
+      body={visit ? formatVisitResult(visit, format) : skipReason || customerSummary}
+      lines={2}
+      trailing={hasStatusChip && <StateChip tone={tone} label={t(`status.${displayStatus}`)} />}
+      chevron={false}
+      onPress={() => onSelect(customer.id)}
+    >
+      <View style={styles.syncState}>
+        <SyncChip
+          subject={visit ? subjectOf('visits', visit.id) : subjectOf('plans', stopKey(stop))}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  syncState: { alignItems: 'flex-start' },
+});

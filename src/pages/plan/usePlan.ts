@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useEffectEvent } from 'react';
+import { getWeekRange } from '../../domain/calendar';
+import { dayOf, daysBetween, type Day, type Instant } from '../../domain/days';
+import * as field from '../../domain/fields';
+import { LOCAL_HISTORY_DAYS } from '../../domain/limits';
+import type { PlanKey } from '../../domain/plans';
+import { zoneOf, type Member } from '../../domain/teams';
+import { useIdentity } from '../../hooks/contexts';
+import { useLocal } from '../../hooks/useLocal';
+import { useNow } from '../../hooks/useNow';
+import {
+  isNotFoundError,
+  usePlanSnapshotQuery,
+  useVisitsInfiniteQuery,
+} from '../../redux/serverReads';
+import { useStoreState } from '../../redux/storeHooks';
+import { readPlan, readSubordinates, type DayPlan } from '../../services/plans/reads';
+
+export interface PlanState extends PlanKey {
+  /** The current date in the plan owner's time zone. */
+  today: Day;
+  subordinates: Member[];
+  /** Undefined while loading. */
+  dayPlan: DayPlan | undefined;
+  isNotFound: boolean;
+  /** Whether the server's part is missing, so that `dayPlan` has only the user's unsent edits. */
+  isPartial: boolean;
+  /** Null if the plan is read from the local database. */
+  remoteStatus: { updatedAt: Instant | undefined; hasError: boolean } | null;
+}
+
+/**
+ * Loads the plan that the route `params` name; the defaults are the user and today. Another
+ * member's plan, and the user's own beyond the local history, come from the server.
+ */
+export function usePlan(params: Partial<PlanKey> = {}): PlanState {
+  const { user, team } = useIdentity();
+  const subordinates = useLocal(readSubordinates, user) ?? [];
+  const userId = params.userId ?? user.id;
+  const owner = subordinates.find(({ id }) => id === userId) ?? user;
+  const today = dayOf(useNow(), zoneOf(owner, team));
+  const date = field.day.safeParse(params.date).data ?? today;
+  const week = getWeekRange(date);
+  const isRemote = userId !== user.id || daysBetween(week.from, today) >= LOCAL_HISTORY_DAYS;
+
+  const planQuery = usePlanSnapshotQuery(isRemote ? { userId, ...week } : skipToken);
+  const visitQuery = useVisitsInfiniteQuery(
+    isRemote ? { userId, from: date, to: date } : skipToken,
+  );
+  const refetchQueries = useEffectEvent(() => {
+    if (!isRemote) return;
+    void planQuery.refetch();
+    void visitQuery.refetch();
+  });
+  const isFocused = useIsFocused();
+  const syncedAt = useStoreState(({ sync }) => (isRemote ? sync.status.syncedAt : null));
+  const isOffline = useStoreState(({ sync }) => sync.status.obstacle === 'offline');
+  useEffect(() => {
+    if (isFocused) refetchQueries();
+  }, [isFocused, syncedAt]);
+
+  const { currentData: snapshot, error } = planQuery;
+  const visits = visitQuery.currentData?.pages.flatMap(({ items }) => items) ?? [];
+  const remoteSource = isRemote ? { editorId: user.id, snapshot, visits } : null;
+  const dayPlan = useLocal(readPlan, { userId, date }, remoteSource);
+
+  const isPartial = isRemote && !snapshot;
+  const hasError = error !== undefined || isOffline;
+  return {
+    userId,
+    date,
+    today,
+    subordinates,
+    dayPlan: isPartial && !hasError ? undefined : dayPlan,
+    isNotFound: isRemote && isNotFoundError(error),
+    isPartial,
+    remoteStatus: isRemote ? { updatedAt: snapshot?.requestedAt, hasError } : null,
+  };
+}
