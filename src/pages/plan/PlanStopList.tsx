@@ -15,7 +15,7 @@ import { stopKey } from '../../services/store/tables';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import { colors, sizes, space } from '../../theme/tokens';
 import { CopySheet } from './CopySheet';
-import { RouteCard } from './RouteCard';
+import { PlanMapCard } from './PlanMapCard';
 import { StopRow } from './StopRow';
 import { StopSheet } from './StopSheet';
 import { createStopViews } from './stopViews';
@@ -62,7 +62,7 @@ export function PlanStopList({
         onReorder={({ from, to }) => order.moveStop(from, to)}
         ListHeaderComponent={
           <View style={styles.header}>
-            <RouteCard
+            <PlanMapCard
               stops={stops}
               position={position}
               isOwnPlan={isOwnPlan}

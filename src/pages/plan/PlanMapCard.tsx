@@ -16,7 +16,7 @@ import { space } from '../../theme/tokens';
 import { OptimizeButton } from './OptimizeButton';
 import { STATUS_STYLES, type StopView } from './stopViews';
 
-interface RouteCardProps {
+interface PlanMapCardProps {
   stops: readonly StopView[];
   position: Point | null;
   isOwnPlan: boolean;
@@ -25,13 +25,13 @@ interface RouteCardProps {
 }
 
 /** The numbered stops and the route line on a map, with the estimated distance and travel time. */
-export function RouteCard({
+export function PlanMapCard({
   stops,
   position,
   isOwnPlan,
   isReorderable,
   onSelectStop,
-}: RouteCardProps): ReactNode {
+}: PlanMapCardProps): ReactNode {
   const { t } = useTranslation('plan');
   const format = useFormats();
   const [isExpanded, setIsExpanded] = useState(false);
