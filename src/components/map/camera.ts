@@ -10,11 +10,11 @@ export const STREET_ZOOM = 17;
 export const WORLD_CAMERA: MapCamera = { center: { lat: 0, lng: 0 }, zoom: MIN_ZOOM };
 
 const TILE_SIZE = 256;
-const FIT_PADDING = 32;
+const FIT_PADDING = 28;
 const MAX_MERCATOR_LATITUDE = 85.05;
 /** Adapters round the camera that they report, so smaller differences are not movement. */
 const CENTER_TOLERANCE_POINTS = 4;
-export const ZOOM_TOLERANCE = 0.1;
+const ZOOM_TOLERANCE = 0.1;
 
 /** `west` is less than `east`, so either may be beyond ±180 near the antimeridian. */
 export interface MapBounds {

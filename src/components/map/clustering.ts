@@ -1,13 +1,16 @@
 import Supercluster from 'supercluster';
 import type { Point } from '../../domain/geo';
 import type { MapCamera, MapSize } from '../../services/mapView';
-import { getVisibleBounds, MAX_ZOOM, ZOOM_TOLERANCE } from './camera';
+import { getVisibleBounds, MAX_ZOOM } from './camera';
 import type { MapMarker } from './mapContent';
 
 /** With the user's position, a map has at most 200 pins. */
 const MAX_VISIBLE_COUNT = 199;
-/** Markers closer than one touch target are merged. */
-const CLUSTER_RADIUS_POINTS = 44;
+/** Markers whose pins would overlap are merged. */
+const CLUSTER_RADIUS_POINTS = 30;
+
+/** The index has integer zoom levels. Rounding up from further below would let pins overlap. */
+const getIndexZoom = (cameraZoom: number): number => Math.floor(cameraZoom + 0.3);
 
 export interface MarkerCluster {
   id: number;
@@ -50,7 +53,7 @@ export function getVisibleMarkers(
     width: size.width + CLUSTER_RADIUS_POINTS,
     height: size.height + CLUSTER_RADIUS_POINTS,
   });
-  let zoom = Math.min(Math.floor(camera.zoom + ZOOM_TOLERANCE), MAX_ZOOM);
+  let zoom = Math.min(getIndexZoom(camera.zoom), MAX_ZOOM);
   let features = index.getClusters([west, south, east, north], zoom);
   while (features.length > MAX_VISIBLE_COUNT && zoom > 0) {
     zoom -= 1;
@@ -81,7 +84,7 @@ export function getExpansionCamera(
   cluster: MarkerCluster,
   currentZoom: number,
 ): MapCamera | null {
-  const nextZoom = Math.floor(currentZoom + ZOOM_TOLERANCE) + 1;
+  const nextZoom = getIndexZoom(currentZoom) + 1;
   const zoom = Math.max(index.getClusterExpansionZoom(cluster.id), nextZoom);
   return zoom <= MAX_ZOOM ? { center: cluster.point, zoom } : null;
 }
