@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = process.env.ROUNDBOOK_APP_ID ?? 'app.roundbook';
-const GOOGLE_MAPS_KEY = process.env.ROUNDBOOK_GOOGLE_MAPS_KEY;
+const ANDROID_MAPS_API_KEY = process.env.ROUNDBOOK_GOOGLE_MAPS_KEY;
 const ACCENT = '#EA7600';
 const PAGE = '#F2F2F7';
 
@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   updates: { enabled: false },
   experiments: { baseUrl: '/app' },
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -90,7 +90,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
   ],
 };
 

@@ -12,6 +12,8 @@ import { createAppStore } from '../../src/redux/createAppStore';
 import { northOfShop, SHOP } from '../support/samples';
 import { launchApp } from './support/launchApp';
 
+jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
+
 const ROUTE = [SHOP, northOfShop(100)];
 const MARKERS = ROUTE.map((point, index) => ({
   id: `stop-${index + 1}`,
@@ -22,7 +24,7 @@ const MARKERS = ROUTE.map((point, index) => ({
 }));
 
 function setBuildConfig(extra: { hasGoogleMapsKey: boolean }) {
-  Object.defineProperty(Constants, 'expoConfig', { value: { extra }, configurable: true });
+  Object.assign(Constants, { expoConfig: { extra } });
 }
 
 async function renderMap(props: ContentMapProps = {}) {
@@ -38,6 +40,8 @@ async function renderMap(props: ContentMapProps = {}) {
   );
   const nativeEvent = { layout: { width: 354, height: 400 } };
   await act(async () => fireEvent(screen.getByTestId('map-frame'), 'layout', { nativeEvent }));
+  // The store notifies its subscribers of the map info query's result on the next frame.
+  await act(() => new Promise(requestAnimationFrame));
 }
 
 const getWebViewProps = () =>

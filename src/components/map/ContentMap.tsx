@@ -7,6 +7,7 @@ import {
   getClusterMarkerIds,
   getExpansionCamera,
   getVisibleMarkers,
+  type ClusterIndex,
   type VisibleMarkers,
 } from './clustering';
 import type { MapContent } from './mapContent';
@@ -34,6 +35,10 @@ export interface ContentMapProps extends MapContent {
   onClusterPress?(markerIds: string[]): void;
 }
 
+function useClusterIndex(markers: MapContent['markers']): ClusterIndex | undefined {
+  return useMemo(() => markers && createClusterIndex(markers), [markers]);
+}
+
 /** Fits the camera to the content, clusters the markers and converts them to pins. */
 export function ContentMap({
   size,
@@ -49,11 +54,7 @@ export function ContentMap({
   const cameraControl = useMapCamera(fitCamera(content, size), fitKey);
   const { camera, moveCamera } = cameraControl;
 
-  const isClustered = onClusterPress !== undefined;
-  const clusterIndex = useMemo(
-    () => (isClustered && markers ? createClusterIndex(markers) : null),
-    [isClustered, markers],
-  );
+  const clusterIndex = useClusterIndex(onClusterPress ? markers : undefined);
   const visible: VisibleMarkers = clusterIndex
     ? getVisibleMarkers(clusterIndex, camera, size)
     : { markers: markers ?? [], clusters: [] };

@@ -25,6 +25,11 @@ jest.mock('expo-sqlite', () => jest.requireActual('./native/sqlite'));
 jest.mock('expo-task-manager', () => jest.requireActual('./native/taskManager'));
 jest.mock('react-native-maps', () => jest.requireActual('./native/maps'));
 
+// Outside release builds, Expo loads a DOM component's page from Metro.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost:8081/', bundleLoadedFromServer: false }),
+}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
