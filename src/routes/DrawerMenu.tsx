@@ -11,7 +11,7 @@ import { Touch } from '../components/Touch';
 import { Words } from '../components/Words';
 import { useIdentity } from '../hooks/contexts';
 import { colors, radii, space } from '../theme/tokens';
-import { SECTIONS, sectionInView, type AppSection } from './sections';
+import { getSectionsForRole, sectionInView, type AppSection } from './sections';
 import { useSectionBadges } from './useSectionBadges';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactNode {
@@ -45,7 +45,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
         </Words>
       </View>
       <View role="navigation" aria-label={t('menu')} style={styles.sections}>
-        {SECTIONS.map((section) => {
+        {getSectionsForRole(user.role).map((section) => {
           const { screen, name, icon: Glyph } = section;
           const selected = section === current;
           return (

@@ -7,6 +7,7 @@ import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
+import type { Role } from '../domain/teams';
 import type { common } from '../i18n/en/common';
 import type { TabParams } from '../pages/navigation';
 import type { StackedName } from './screens';
@@ -17,6 +18,8 @@ export interface AppSection {
   icon: Icon;
   /** It is on the tab bar as well as in the drawer. */
   tab?: boolean;
+  /** The roles whose drawer lists it. Default: every role. */
+  roles?: readonly Role[];
 }
 
 /** The drawer's entries, in order. */
@@ -30,6 +33,10 @@ export const SECTIONS: readonly AppSection[] = [
   { screen: 'Sync', name: 'sync', icon: Refresh2 },
   { screen: 'Settings', name: 'settings', icon: Setting2 },
 ];
+
+export function getSectionsForRole(role: Role): AppSection[] {
+  return SECTIONS.filter(({ roles }) => !roles || roles.includes(role));
+}
 
 interface NestedState {
   index?: number;
