@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,9 +13,12 @@ interface ProgressBarProps {
   valueText: string;
   /** From 0 to 1. Omit it for an indeterminate bar. */
   progress?: number;
+  /** The `progress` expected by today, from `getMonthPace`. It is drawn as a marker on the bar. */
+  pace?: number;
 }
 
-export function ProgressBar({ label, valueText, progress }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, valueText, progress, pace }: ProgressBarProps): ReactNode {
+  const { t } = useTranslation();
   const isAnimated = !useReducedMotion();
   return (
     <View
@@ -24,7 +28,11 @@ export function ProgressBar({ label, valueText, progress }: ProgressBarProps): R
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={progress === undefined ? undefined : Math.round(progress * 100)}
-      aria-valuetext={valueText}
+      aria-valuetext={
+        pace === undefined
+          ? valueText
+          : t((progress ?? 0) < pace ? 'pace.behind' : 'pace.onTrack', { value: valueText })
+      }
       style={styles.container}
     >
       <View style={styles.labelRow}>
@@ -35,17 +43,20 @@ export function ProgressBar({ label, valueText, progress }: ProgressBarProps): R
           {valueText}
         </Words>
       </View>
-      <Bar
-        progress={progress ?? 0}
-        indeterminate={progress === undefined && isAnimated}
-        animated={isAnimated}
-        useNativeDriver={NATIVE_DRIVER}
-        width={null}
-        height={8}
-        borderWidth={0}
-        color={colors.accent}
-        unfilledColor={colors.hairline}
-      />
+      <View>
+        <Bar
+          progress={progress ?? 0}
+          indeterminate={progress === undefined && isAnimated}
+          animated={isAnimated}
+          useNativeDriver={NATIVE_DRIVER}
+          width={null}
+          height={8}
+          borderWidth={0}
+          color={colors.accent}
+          unfilledColor={colors.hairline}
+        />
+        {pace !== undefined && <View style={[styles.paceMarker, { start: `${pace * 100}%` }]} />}
+      </View>
     </View>
   );
 }
@@ -59,4 +70,13 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   valueText: { flexShrink: 1 },
+  paceMarker: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginStart: -2,
+    borderRadius: 1,
+    backgroundColor: colors.heading,
+  },
 });

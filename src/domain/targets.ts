@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { daysBetween, monthOf, monthSpan, type Day, type Month } from './days';
 import * as field from './fields';
 import { NO_MONEY, type Money } from './money';
 
@@ -32,4 +33,11 @@ export function targetShare(
   target: number | Money | undefined,
 ): number | null {
   return Number(target ?? 0) > 0 ? Math.min(1, Number(actual) / Number(target)) : null;
+}
+
+/** Returns the fraction of `month` elapsed by the end of `today`, or undefined in any other month. */
+export function getMonthPace(month: Month, today: Day): number | undefined {
+  if (monthOf(today) !== month) return undefined;
+  const { from, to } = monthSpan(month);
+  return (daysBetween(from, today) + 1) / (daysBetween(from, to) + 1);
 }

@@ -35,6 +35,7 @@ export const common = {
     hours: 'Hours',
     hoursUnconfirmed: 'Unconfirmed hours',
   },
+  pace: { onTrack: '{{value}}, on pace', behind: '{{value}}, behind today’s pace' },
   units: {
     metres: '{{value}} m',
     kilometres: '{{value}} km',

@@ -5,8 +5,9 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Words } from '../../components/Words';
 import type { Money } from '../../domain/money';
-import { targetShare } from '../../domain/targets';
+import { getMonthPace, targetShare } from '../../domain/targets';
 import { useFormats } from '../../hooks/contexts';
+import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
 import type { MonthProgress } from '../../services/home/monthProgress';
 
@@ -19,6 +20,7 @@ export function TargetCard({
 }): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormats();
+  const pace = getMonthPace(month, useToday());
   const formatValue = (value: number | Money): string =>
     typeof value === 'number' ? format.number(value) : format.roundMoney(value);
   return (
@@ -33,6 +35,7 @@ export function TargetCard({
             key={metric}
             label={t(`targets.${metric}`)}
             progress={ratio ?? 0}
+            pace={ratio === null ? undefined : pace}
             valueText={
               target && ratio !== null
                 ? t('targets.of', {
