@@ -11,10 +11,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { sizes, space } from '../theme/tokens';
 import { Ground } from './Ground';
-import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { BackButton, PageHeader, type PageHeaderProps } from './PageHeader';
 import { Rise } from './Rise';
+import { CloseDetailContext } from './SplitView';
 
 /** The room that scrolling content leaves at its end, to clear the tab bar or the home bar. */
 const Clearance = createContext(0);
@@ -33,6 +35,8 @@ interface PageProps extends PageHeaderProps {
 export function Page({ pinned, dock, list, children, ...header }: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
   const underTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isWide = useIsWideLayout();
+  const closeDetail = useContext(CloseDetailContext);
   const edge = Math.max(insets.bottom, sizes.tabBarInset);
   const clearance = space.cards + (dock ? 0 : edge) + (underTabBar ? sizes.tabBar : 0);
 
@@ -46,7 +50,11 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
             { paddingTop: Math.max(insets.top + 8, space.sections) },
           ]}
         >
-          <PageHeader {...(underTabBar && { leading: null })} {...header} />
+          <PageHeader
+            {...(underTabBar && { leading: null })}
+            {...(closeDetail && { leading: isWide ? null : <BackButton onPress={closeDetail} /> })}
+            {...header}
+          />
           {pinned}
         </View>
         <Rise style={styles.fill}>

@@ -1,7 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space, type ColorName } from '../theme/tokens';
+import { colors, radii, shadows, space, type ColorName } from '../theme/tokens';
 import { Touch, type TouchProps } from './Touch';
 import { Words } from './Words';
 
@@ -22,6 +22,8 @@ interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'aria-labe
   chevron?: boolean;
   /** A card of its own, instead of a row in a <RowGroup>. */
   card?: boolean;
+  /** Marks the card whose detail is open in a <SplitView>. */
+  isSelected?: boolean;
 }
 
 export function Row({
@@ -35,9 +37,10 @@ export function Row({
   onPress,
   chevron = Boolean(onPress),
   card,
+  isSelected,
   ...touch
 }: RowProps): ReactNode {
-  const style = [styles.row, card && styles.card];
+  const style = [styles.row, card && styles.card, isSelected && styles.selected];
   const content = (
     <>
       {leading}
@@ -57,7 +60,7 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Touch style={style} onPress={onPress} {...touch}>
+    <Touch aria-current={isSelected} style={style} onPress={onPress} {...touch}>
       {content}
     </Touch>
   ) : (
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderRadius: radii.card,
   },
+  selected: { boxShadow: shadows.selected },
   words: { flex: 1, gap: 1 },
 });

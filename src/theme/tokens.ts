@@ -61,9 +61,13 @@ export const sizes = {
   photo: 104,
   form: 420,
   column: 720,
+  listPane: 416,
+  /** The window width from which the drawer is permanent and split views show both panes. */
+  wideLayout: 1000,
 } as const;
 
 export const shadows = {
   floating: '0 8px 20px rgba(28, 25, 23, 0.2)',
   dock: '0 4px 18px rgba(28, 25, 23, 0.12)',
+  selected: `inset 0 0 0 2px ${colors.accent}`,
 } as const;
