@@ -4,5 +4,5 @@ import { View } from 'react-native';
 export const DateTimePickerAndroid = { open: jest.fn(), dismiss: jest.fn() };
 
 export default function FakeDateTimePicker(props: object) {
-  return <View {...props} />;
+  return <View testID="native-date-picker" {...props} />;
 }
