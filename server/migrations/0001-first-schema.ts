@@ -20,6 +20,7 @@ create table accounts (
   name text not null,
   password_hash text not null,
   team_id uuid references teams,
+  last_synced_at timestamptz,
   created_at timestamptz not null
 );
 
@@ -184,6 +185,7 @@ create table customers (
   foreign key (team_id, grade_id) references grades
 );
 create index on customers (team_id, version) where version >= 0;
+create index on customers (team_id, owner_id) where owner_id is not null;
 create unique index on customers (team_id, code_key) where code_key is not null;
 
 create table pin_moves (

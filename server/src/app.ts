@@ -11,6 +11,7 @@ import { Problem, SERVER_HEADER } from '../../src/domain/problems';
 import { requireTokens } from './accounts/callers';
 import { accountRoutes } from './accounts/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { handoverRoutes } from './handover/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
 import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
@@ -39,6 +40,7 @@ const SUBJECTS = [
   accountRoutes,
   teamRoutes,
   labelRoutes,
+  handoverRoutes,
   syncRoutes,
   photoRoutes,
   mapRoutes,

@@ -17,6 +17,7 @@ import type { PlanList, PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
+import type { AdminCalls } from './adminCalls';
 import type { LabelCalls } from './labelCalls';
 
 export interface AccountCalls {
@@ -60,7 +61,7 @@ export interface MapCalls {
 }
 
 /** The server as the app sees it. A call that fails rejects with a `BackendError`. */
-export type Backend = AccountCalls & SyncCalls & HistoryCalls & LabelCalls & MapCalls;
+export type Backend = AccountCalls & AdminCalls & SyncCalls & HistoryCalls & LabelCalls & MapCalls;
 
 export interface Connection {
   serverUrl: string;

@@ -2,6 +2,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { SECOND, type Clock } from '../domain/clock';
 import { toInstant } from '../domain/days';
 import { errorBodySchema, SERVER_HEADER, type ErrorBody } from '../domain/problems';
+import { createAdminCalls } from './adminCalls';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
 import { createLabelCalls } from './labelCalls';
@@ -75,6 +76,7 @@ export function httpConnector(clock: Clock): Connect {
       createTeam: (team) => post('/teams', team),
       createInvite: (invite) => post('/invites', invite),
       redeemInvite: (code) => post('/invites/redeem', { code }),
+      ...createAdminCalls(call),
       ...createLabelCalls(post),
 
       push: (data) =>

@@ -8,6 +8,7 @@ export const LIMITS = {
   linesPerVisit: 500,
   stopsPerDay: 100,
   planQueryDays: 62,
+  handoverChunk: 500,
   displayPhotos: 6,
   quantity: 99_999,
   expense: '100000.00',

@@ -40,12 +40,23 @@ export const newTeamSchema = z.object({
 });
 export type NewTeam = z.infer<typeof newTeamSchema>;
 
+export const teamChangeSchema = newTeamSchema.partial();
+export type TeamChange = z.infer<typeof teamChangeSchema>;
+
+export const teamDetailsSchema = teamSchema.extend({
+  isCurrencyLocked: z.boolean().describe('True once the team has an order.'),
+});
+export type TeamDetails = z.infer<typeof teamDetailsSchema>;
+
 export const memberChangeSchema = z
   .object({
     role: roleSchema,
     managerId: field.id.nullable(),
     active: z.boolean(),
     timeZone: field.timeZone.nullable(),
+    subordinatesTo: field.id
+      .nullable()
+      .describe("The new manager of the member's direct reports; null for none."),
   })
   .partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;
@@ -69,6 +80,9 @@ export const inviteSchema = z.object({
   usedBy: z.string().nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteListSchema = z.object({ items: z.array(inviteSchema) });
+export type InviteList = z.infer<typeof inviteListSchema>;
 
 export const redemptionSchema = z.object({
   code: z

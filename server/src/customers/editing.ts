@@ -2,6 +2,7 @@ import { applyCustomer, type CustomerInput } from '../../../src/domain/customers
 import { pinOf } from '../../../src/domain/geo';
 import { LABEL_COLLECTIONS, LABEL_FIELDS } from '../../../src/domain/labels';
 import { Problem } from '../../../src/domain/problems';
+import { authorizeOwnerChange } from '../handover/customers';
 import { resolveLabelId } from '../labels/removeLabel';
 import { requireRoom, type Ledger } from '../ledger/ledger';
 import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
@@ -32,18 +33,6 @@ async function resolveLabels(ledger: Ledger, input: CustomerInput): Promise<Cust
   return resolvedInput;
 }
 
-/** A customer can be handed only from and to people whom the sender may see. */
-async function checkHandOver(
-  from: string | undefined,
-  to: string | undefined,
-  { sight }: Work,
-): Promise<void> {
-  if (to === undefined || to === from) return;
-  await sight.require({ userId: to }, 'ownerId');
-  if (from !== undefined && !(await sight.memberIds()).has(from))
-    throw new Problem('managers_only');
-}
-
 async function editCustomer(
   stored: CustomerRow | null,
   input: CustomerInput,
@@ -65,7 +54,7 @@ async function editCustomer(
     if (!stored.editTimes.ownerId) [row.ownerId, ownerBefore] = [ownerId, undefined];
   } else row = withPinMoveNoted(stored, row, work);
 
-  await checkHandOver(ownerBefore, edit.ownerId, work);
+  await authorizeOwnerChange(work.sight, ownerBefore, edit.ownerId);
   ledger.customers.put(row.deleted ? row : await withCodeClaimed(ledger, row, stored?.code));
 }
 

@@ -86,6 +86,7 @@ export interface Tables extends Omit<LedgerTables, 'teams'> {
     name: string;
     passwordHash: string;
     teamId: string | null;
+    lastSyncedAt: Instant | null;
     createdAt: Instant;
   };
   tokens: { hash: string; accountId: string; usedAt: Instant };

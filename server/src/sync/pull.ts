@@ -1,9 +1,11 @@
 import type { FastifyRequest } from 'fastify';
+import type { Instant } from '../../../src/domain/days';
 import { PULL_PAGE_RECORDS, type PullPage, type PullQuery } from '../../../src/domain/feed';
 import { Problem } from '../../../src/domain/problems';
 import { identify, inTeam } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import type { Mark } from '../ledger/ledger';
+import { recordSyncTime } from './lastSync';
 import { cursorText, markText, readCursor, readMark } from './marks';
 import { emptyPage, readPage } from './pages';
 
@@ -11,6 +13,7 @@ interface Poll extends Mark {
   /** The version of the latest change that concerns this reader. */
   latest: number;
   knowsMarks: boolean;
+  lastSyncedAt: Instant | null;
   travel: PullPage['travel'];
 }
 
@@ -20,7 +23,7 @@ const knows = (version: string, tag: string): string =>
 
 /** Read in the token's own statement, which is all that a poll with nothing new costs. */
 const POLL = {
-  columns: `team_heads.version, team_heads.tag,
+  columns: `team_heads.version, team_heads.tag, accounts.last_synced_at,
     greatest(team_heads.shared_version, member_heads.own_version) as latest,
     ${knows('$2', '$3')} and ${knows('$4', '$5')} as knows_marks,
     (select json_build_object('date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)
@@ -44,6 +47,8 @@ export async function pullChanges(
   const poll = await identify<Poll>(db, request, { ...POLL, values });
   const reader = inTeam(poll);
   if (!poll.knowsMarks) throw new Problem('history_changed');
+  // A device pulls after it has pushed, so a pull implies that its outbox was sent.
+  await recordSyncTime(db, poll, now);
 
   const position = cursor?.position ?? 0;
   const page =

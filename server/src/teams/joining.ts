@@ -18,7 +18,7 @@ import { spendTry } from '../accounts/throttles';
 import type { Database } from '../database/tables';
 import { inTeamsTurn, openLedger, saveLedger, type Ledger } from '../ledger/ledger';
 import { readRoster } from './access';
-import { managerProblem, requireSeat } from './members';
+import { findManagerProblem, requireSeat } from './members';
 
 const INVITE_LIFE_MS = 7 * DAY;
 
@@ -69,7 +69,7 @@ export async function createInvite(
   now: Instant,
 ): Promise<Invite> {
   const roster = await readRoster(tx, teamId);
-  const problem = managerProblem(roster, place.managerId);
+  const problem = findManagerProblem(roster, place.managerId);
   if (problem) throw problem;
   requireSeat(roster);
 
@@ -132,7 +132,7 @@ export async function redeemInvite(
     const roster = await readRoster(tx, teamId);
     requireSeat(roster);
     await tx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
-    const managerId = managerProblem(roster, invite.managerId) ? null : invite.managerId;
+    const managerId = findManagerProblem(roster, invite.managerId) ? null : invite.managerId;
     return { team, user: await enrol(ledger, account, { role: invite.role, managerId }) };
   });
 }

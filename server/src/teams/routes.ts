@@ -1,4 +1,5 @@
 import {
+  inviteListSchema,
   inviteSchema,
   memberChangeSchema,
   memberSchema,
@@ -6,9 +7,18 @@ import {
   newInviteSchema,
   newTeamSchema,
   redemptionSchema,
+  teamChangeSchema,
+  teamDetailsSchema,
+  teamSchema,
 } from '../../../src/domain/teams';
-import { idParamsSchema } from '../http/validation';
+import { inTeam } from '../accounts/callers';
+import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
+import { openLedger } from '../ledger/ledger';
+import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
+import { currentMember, requireAdmin } from './access';
+import { changeTeam, hasOrders, loadTeam } from './details';
+import { listOpenInvites, withdrawInvite } from './invites';
 import { createInvite, foundTeam, redeemInvite } from './joining';
 import { changeMember } from './members';
 import { writeAsAdmin } from './writeAsAdmin';
@@ -27,6 +37,38 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
     ({ caller, body, now }) => foundTeam(db, caller.userId, body, now),
   );
 
+  app.get(
+    '/teams/current',
+    { schema: { summary: 'Get your team', response: { 200: teamDetailsSchema } } },
+    async ({ caller }) => {
+      const { teamId } = inTeam(caller);
+      const team = await loadTeam(openSheets(db, teamId), teamId);
+      return { ...team, isCurrencyLocked: await hasOrders(db, teamId) };
+    },
+  );
+
+  app.patch(
+    '/teams/current',
+    {
+      schema: {
+        summary: "Change the team's name, time zone or currency (admins)",
+        body: teamChangeSchema,
+        response: { 200: teamSchema },
+      },
+    },
+    ({ caller, body }) => writeAsAdmin(db, caller, (ledger) => changeTeam(ledger, body)),
+  );
+
+  app.get(
+    '/invites',
+    { schema: { summary: 'List the open invites (admins)', response: { 200: inviteListSchema } } },
+    async ({ caller, now }) => {
+      const { teamId, userId } = inTeam(caller);
+      requireAdmin(await currentMember(await openLedger(db, teamId, false), userId));
+      return { items: await listOpenInvites(db, teamId, now) };
+    },
+  );
+
   app.post(
     '/invites',
     {
@@ -38,6 +80,21 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
     },
     ({ caller, body, now }) =>
       writeAsAdmin(db, caller, (ledger) => createInvite(ledger, body, now)),
+  );
+
+  app.post(
+    '/invites/withdraw',
+    {
+      schema: {
+        summary: 'Withdraw an unused invite (admins)',
+        body: redemptionSchema,
+        response: { 200: emptyAnswerSchema },
+      },
+    },
+    async ({ caller, body }) => {
+      await writeAsAdmin(db, caller, (ledger) => withdrawInvite(ledger, body.code));
+      return {};
+    },
   );
 
   app.post(

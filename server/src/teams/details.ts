@@ -1,0 +1,32 @@
+import { Problem } from '../../../src/domain/problems';
+import type { Team, TeamChange } from '../../../src/domain/teams';
+import type { Database } from '../database/tables';
+import type { Ledger } from '../ledger/ledger';
+import type { Sheets } from '../ledger/sheet';
+
+export async function loadTeam(tables: Sheets, teamId: string): Promise<Team> {
+  const team = await tables.teams.one({ id: teamId });
+  if (!team) throw new Problem('no_team');
+  return team;
+}
+
+/** Whether the team has a submitted visit with at least one order line. */
+export async function hasOrders(db: Database, teamId: string): Promise<boolean> {
+  const order = await db
+    .selectFrom('visits')
+    .select('id')
+    .where((where) => where.and({ teamId, status: 'submitted' }))
+    .where('orderLineCount', '>', 0)
+    .limit(1)
+    .executeTakeFirst();
+  return order !== undefined;
+}
+
+export async function changeTeam(ledger: Ledger, change: TeamChange): Promise<Team> {
+  const stored = await loadTeam(ledger, ledger.teamId);
+  const team = { ...stored, ...change };
+  if (team.currency !== stored.currency && (await hasOrders(ledger.tx, team.id)))
+    throw new Problem('currency_locked');
+  ledger.teams.put(team);
+  return team;
+}
