@@ -216,8 +216,8 @@ create table attendance (
   time_zone text not null,
   state text not null check (state in ('in', 'out')),
   in_at timestamptz not null,
-  in_lat double precision not null,
-  in_lng double precision not null,
+  in_lat double precision,
+  in_lng double precision,
   in_accuracy_m double precision,
   in_mocked boolean not null,
   in_weak boolean not null,
@@ -230,6 +230,8 @@ create table attendance (
   out_weak boolean not null,
   out_photo uuid,
   auto_closed boolean not null,
+  recorded_times jsonb,
+  corrections jsonb not null default '[]',
   distance_km double precision not null,
   tracking_stopped boolean not null,
   flags jsonb not null,
@@ -344,6 +346,8 @@ create table guidance (
 create index on guidance (team_id, user_id, version) where version >= 0;`;
 
 // Lines name their product without a foreign key: after a restore, an order may come back before its product.
+// order_lines, order_total and order_line_count hold the order as corrected. order_corrections is
+// append-only: its length is the order's revision, and entry n has the lines of revision n.
 const VISITS = `
 create table visits (
   team_id uuid not null,
@@ -369,6 +373,7 @@ create table visits (
   display_photos uuid[] not null,
   display_score smallint,
   summary text not null,
+  order_corrections jsonb not null default '[]',
   order_total numeric(22, 2) not null,
   order_line_count integer not null,
   lines_length integer not null,

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { HOUR } from './clock';
+import { correctionSchema } from './corrections';
 import { dayOf, instantAt, type Day, type Instant } from './days';
 import * as field from './fields';
 import { carriedClockFlags, distinctFlags, fixFlags, flagSchema, type Flag } from './flags';
-import { breaks } from './rules';
+import type { BrokenRule } from './rules';
 
 export type AttendanceState = 'not_in' | 'in' | 'out';
+
+const workdayTimesSchema = z.object({ inAt: z.string(), outAt: z.string().nullable() });
+export type WorkdayTimes = z.infer<typeof workdayTimesSchema>;
 
 /** One person's working day. A day without a record is `not_in`. */
 export const attendanceSchema = z.object({
@@ -15,8 +19,8 @@ export const attendanceSchema = z.object({
   timeZone: z.string(),
   state: z.enum(['in', 'out']),
   inAt: z.string(),
-  inLat: z.number(),
-  inLng: z.number(),
+  inLat: z.number().nullable().describe('Null for a day that a manager added.'),
+  inLng: z.number().nullable(),
   inAccuracyM: z.number().nullable(),
   inMocked: z.boolean(),
   inWeak: z.boolean(),
@@ -34,11 +38,31 @@ export const attendanceSchema = z.object({
   distanceKm: z.number(),
   trackingStopped: z.boolean().describe('The trail has a gap, so the distance is probably short.'),
   flags: z.array(flagSchema),
+  recordedTimes: workdayTimesSchema
+    .nullable()
+    .describe("The member's own clock-in and clock-out, if the day is corrected and has them."),
+  corrections: z
+    .array(correctionSchema.extend(workdayTimesSchema.shape))
+    .describe('Oldest first. The last one determines `inAt` and `outAt`.'),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
 /** The longest that one date lasts across all time zones, so a change of zone never exceeds it. */
 const MAX_WORKDAY_HOURS = 50;
+
+/** Returns the rule that `outAt` breaks relative to `inAt`, if any. */
+export function findClockOutViolation({ inAt, outAt }: WorkdayTimes): BrokenRule | undefined {
+  if (outAt === null) return undefined;
+  if (outAt < inAt) return { rule: 'beforeStart' };
+  const isTooLong = Date.parse(outAt) - Date.parse(inAt) > MAX_WORKDAY_HOURS * HOUR;
+  return isTooLong ? { rule: 'workdayLength', limit: MAX_WORKDAY_HOURS } : undefined;
+}
+
+/** `findClockOutViolation` as a zod check. */
+export function checkWorkdayTimes({ value, issues }: z.core.ParsePayload<WorkdayTimes>): void {
+  const violation = findClockOutViolation(value);
+  if (violation) issues.push({ code: 'custom', input: value, path: ['outAt'], params: violation });
+}
 
 /** A clock-in, or the same record again with its clock-out. */
 export const attendanceInputSchema = z
@@ -61,21 +85,13 @@ export const attendanceInputSchema = z
     outWeak: z.boolean().default(false),
     outPhoto: field.id.nullable().default(null),
   })
-  .refine(({ inAt, outAt }) => outAt === null || outAt >= inAt, {
-    ...breaks('beforeStart'),
-    path: ['outAt'],
-  })
-  .refine(
-    ({ inAt, outAt }) =>
-      outAt === null || Date.parse(outAt) - Date.parse(inAt) <= MAX_WORKDAY_HOURS * HOUR,
-    { ...breaks('workdayLength', MAX_WORKDAY_HOURS), path: ['outAt'] },
-  );
+  .check(checkWorkdayTimes);
 export type AttendanceInput = z.infer<typeof attendanceInputSchema>;
 
 type ClockIn = Pick<Attendance, Extract<keyof Attendance, `in${string}`>>;
 type ClockOut = Pick<Attendance, Extract<keyof Attendance, `out${string}`>>;
 
-const NO_CLOCK_OUT: ClockOut = {
+export const NO_CLOCK_OUT: ClockOut = {
   outAt: null,
   outLat: null,
   outLng: null,
@@ -115,6 +131,37 @@ export function attendanceDay(input: AttendanceInput, memberZone: string): Day {
   return dayOf(input.inAt, input.timeZone ?? memberZone);
 }
 
+/** Returns `day` with the member's own times, or null if the member never clocked in. */
+export function getRecordedAttendance(
+  day: Attendance,
+): (Attendance & { inLat: number; inLng: number }) | null {
+  const { inLat, inLng, recordedTimes } = day;
+  if (inLat === null || inLng === null) return null;
+  return { ...day, inLat, inLng, outAt: day.autoClosed ? null : day.outAt, ...recordedTimes };
+}
+
+/**
+ * Sets the times of `day` from the last of `day.corrections`, which has priority over the member's
+ * own clock-in and clock-out. Those are kept in `recordedTimes`.
+ */
+export function applyCorrectedTimes(day: Attendance): Attendance {
+  const correction = day.corrections.at(-1);
+  if (!correction) return day;
+  const recorded = getRecordedAttendance(day);
+  const { inAt } = correction;
+  const outAt = correction.outAt ?? recorded?.outAt ?? null;
+  return {
+    ...day,
+    state: outAt === null ? 'in' : 'out',
+    inAt,
+    // The member's own clock-out may precede the corrected clock-in.
+    outAt: outAt !== null && outAt < inAt ? inAt : outAt,
+    autoClosed: false,
+    flags: day.flags.filter(({ kind }) => kind !== 'no_clock_out'),
+    recordedTimes: recorded && { inAt: recorded.inAt, outAt: recorded.outAt },
+  };
+}
+
 interface Clocking {
   /** Used when neither the stored day nor the input has an id. */
   newId: string;
@@ -124,21 +171,22 @@ interface Clocking {
 }
 
 /**
- * Folds a clocking into the person's day. The earlier clock-in and the earlier real clock-out win,
- * whichever arrives first, and a real clock-out replaces the automatic one. The result is open
- * unless it has a real clock-out: pass it through `closedIfForgotten`.
+ * Merges `input` into `stored`. The earlier clock-in and the earlier real clock-out are kept,
+ * whichever arrives first. A real clock-out replaces the automatic one, but not a correction.
+ * The result may be open: pass it through `closedIfForgotten`.
  */
 export function applyAttendance(
   stored: Attendance | null,
   input: AttendanceInput,
   by: Clocking,
 ): Attendance {
-  const clockIn = clockInOf(stored && stored.inAt <= input.inAt ? stored : input);
-  const storedOut = stored && !stored.autoClosed ? stored : NO_CLOCK_OUT;
+  const recorded = stored && getRecordedAttendance(stored);
+  const clockIn = clockInOf(recorded && recorded.inAt <= input.inAt ? recorded : input);
+  const storedOut = recorded ?? NO_CLOCK_OUT;
   const keepsOut =
     storedOut.outAt !== null && (input.outAt === null || storedOut.outAt <= input.outAt);
   const clockOut = clockOutOf(keepsOut ? storedOut : input);
-  return {
+  return applyCorrectedTimes({
     id: stored?.id ?? input.id ?? by.newId,
     userId: by.userId,
     date: stored?.date ?? attendanceDay(input, by.memberZone),
@@ -162,7 +210,9 @@ export function applyAttendance(
       }),
       ...carriedClockFlags(stored?.flags, by.clockFlags),
     ]),
-  };
+    recordedTimes: null,
+    corrections: stored?.corrections ?? [],
+  });
 }
 
 /** When the day ends if nobody clocks out: 23:59 in its own zone. */

@@ -25,7 +25,7 @@ export const flagSchema = z.discriminatedUnion('kind', [
 ]);
 export type Flag = z.infer<typeof flagSchema>;
 
-const CLOCK_TOLERANCE_MS = 5 * MINUTE;
+export const CLOCK_TOLERANCE_MS = 5 * MINUTE;
 
 export function fixFlags({ accuracyM, mocked, weak }: Omit<Fix, 'lat' | 'lng'>): Flag[] {
   const flags: Flag[] = [];

@@ -6,6 +6,7 @@ export const LIMITS = {
   categories: 200,
   visitIntervalDays: 365,
   linesPerVisit: 500,
+  correctionsPerRecord: 20,
   stopsPerDay: 100,
   planQueryDays: 62,
   handoverChunk: 500,

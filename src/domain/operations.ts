@@ -1,12 +1,14 @@
 // What a push sends: operations, each with its own id and its own result.
 import { z } from 'zod';
 import { attendanceInputSchema } from './attendance';
+import { attendanceCorrectionInputSchema } from './attendanceCorrections';
 import { productInputSchema } from './catalogue';
 import { customerInputSchema } from './customers';
 import { markSchema } from './feed';
 import * as field from './fields';
 import { guidanceInputSchema } from './guidance';
 import { LIMITS } from './limits';
+import { orderCorrectionInputSchema } from './orderCorrections';
 import { planWriteSchema } from './plans';
 import { errorBodySchema } from './problems';
 import { reportInputSchema } from './reports';
@@ -22,6 +24,8 @@ export const INPUT_SCHEMAS = {
   visits: visitWriteSchema,
   reports: reportInputSchema,
   plans: planWriteSchema,
+  orderCorrections: orderCorrectionInputSchema,
+  attendanceCorrections: attendanceCorrectionInputSchema,
   targets: targetInputSchema,
   guidance: guidanceInputSchema,
   pings: pingsInputSchema,

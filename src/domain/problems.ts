@@ -34,6 +34,8 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   label_in_use: 409,
   not_clocked_in: 409,
   visit_locked: 409,
+  not_an_order: 409,
+  too_many_corrections: 409,
   report_locked: 409,
   plan_full: 409,
   history_changed: 409,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withinHours, type Attendance } from './attendance';
+import { getRecordedAttendance, withinHours, type Attendance } from './attendance';
 import { MINUTE } from './clock';
 import * as field from './fields';
 import { isInaccurate, metresBetween } from './geo';
@@ -36,6 +36,19 @@ export type CheckIn = Pick<
   'checkInAt' | 'checkInLat' | 'checkInLng' | 'checkInAccuracyM' | 'checkInWeak'
 >;
 
+/** Returns the positions of the member's own clock-in and clock-out, at their uncorrected times. */
+function getClockPoints(attendance: Attendance): TrailPoint[] {
+  const day = getRecordedAttendance(attendance);
+  if (!day) return [];
+  const points: TrailPoint[] = [
+    { at: day.inAt, lat: day.inLat, lng: day.inLng, accuracyM: day.inAccuracyM, weak: day.inWeak },
+  ];
+  const { outAt: at, outLat: lat, outLng: lng } = day;
+  if (at !== null && lat !== null && lng !== null)
+    points.push({ at, lat, lng, accuracyM: day.outAccuracyM, weak: day.outWeak });
+  return points;
+}
+
 /** Where the person was during the day's hours, in time order and without weak fixes. */
 export function trailOf(
   day: Attendance,
@@ -43,7 +56,7 @@ export function trailOf(
   checkIns: readonly CheckIn[],
 ): TrailPoint[] {
   const points: TrailPoint[] = [
-    { at: day.inAt, lat: day.inLat, lng: day.inLng, accuracyM: day.inAccuracyM, weak: day.inWeak },
+    ...getClockPoints(day),
     ...pings,
     ...checkIns.map((visit) => ({
       at: visit.checkInAt,
@@ -53,15 +66,6 @@ export function trailOf(
       weak: visit.checkInWeak,
     })),
   ];
-  if (day.outAt !== null && day.outLat !== null && day.outLng !== null) {
-    points.push({
-      at: day.outAt,
-      lat: day.outLat,
-      lng: day.outLng,
-      accuracyM: day.outAccuracyM,
-      weak: day.outWeak,
-    });
-  }
   const isWorkTime = withinHours(day);
   return points
     .filter(({ at, weak, accuracyM }) => isWorkTime(at) && !weak && !isInaccurate(accuracyM))

@@ -6,7 +6,7 @@ import type { Customer } from './customers';
 import { dayOf, type Day, type Instant } from './days';
 import { carriedClockFlags, fixFlags, type Flag } from './flags';
 import { metresBetween, pinOf } from './geo';
-import { lineTotal, sumMoney } from './money';
+import { lineTotal, sumMoney, type Money } from './money';
 import { FieldProblem, Problem } from './problems';
 import { CHECK_IN_RANGE_M, type OrderLine, type Visit, type VisitInput } from './visits';
 
@@ -32,7 +32,7 @@ export function workOutVisit(input: VisitInput, setting: VisitSetting): Visit {
   const { day, customer, products, now } = setting;
   const submitted = input.status === 'submitted';
   const { distanceM, flags: rangeFlags } = checkInRange(input, customer);
-  const lines = workOutLines(input, products);
+  const lines = buildVisitLines(input, products);
   return {
     id: input.id,
     userId: day.userId,
@@ -58,7 +58,8 @@ export function workOutVisit(input: VisitInput, setting: VisitSetting): Visit {
     displayPhotos: input.displayPhotos,
     displayScore: input.displayScore,
     summary: input.summary,
-    orderTotal: sumMoney(lines.orderLines.map((line) => line.lineTotal)),
+    orderTotal: sumLineTotals(lines.orderLines),
+    orderCorrections: [],
     ...lines,
     flags: withHoursFlag(input.checkInAt, day, [
       ...rangeFlags,
@@ -102,16 +103,24 @@ function checkInRange(
     : { distanceM: seenM, flags: [] };
 }
 
-function workOutLines(
-  input: VisitInput,
+export function sumLineTotals(lines: readonly OrderLine[]): Money {
+  return sumMoney(lines.map((line) => line.lineTotal));
+}
+
+/** Adds ids, product names, list prices and totals to the lines of `input`. */
+export function buildVisitLines(
+  input: Pick<VisitInput, 'id' | 'orderLines' | 'expenseLines' | 'stockLines'>,
   products: Products,
 ): Pick<Visit, 'orderLines' | 'expenseLines' | 'stockLines'> {
-  // A line without an id is numbered within its visit, so a repeat of the visit gives the same ids.
-  let numbered = 0;
-  const idOf = (line: { id?: string }): string =>
-    line.id ?? input.id.slice(0, -3) + (numbered++).toString(16).padStart(3, '0');
+  // A missing line id is derived from `input.id`, so the same input gives the same ids.
+  let lineIndex = 0;
+  const getLineId = (line: { id?: string }): string =>
+    line.id ?? input.id.slice(0, -3) + (lineIndex++).toString(16).padStart(3, '0');
 
-  const nameOf = (line: { productId: string; productName?: string }, path: string): string => {
+  const getProductName = (
+    line: { productId: string; productName?: string },
+    path: string,
+  ): string => {
     const name = products.get(line.productId)?.name ?? line.productName;
     if (name === undefined) throw new Problem('not_found', { field: `${path}.productId` });
     return name;
@@ -119,24 +128,24 @@ function workOutLines(
 
   return {
     orderLines: input.orderLines.map((line, index) => ({
-      id: idOf(line),
+      id: getLineId(line),
       productId: line.productId,
-      productName: nameOf(line, `orderLines.${index}`),
+      productName: getProductName(line, `orderLines.${index}`),
       qty: line.qty,
       listPrice: line.listPrice ?? products.get(line.productId)?.unitPrice ?? line.unitPrice,
       unitPrice: line.unitPrice,
       lineTotal: lineTotal(line.qty, line.unitPrice),
     })),
     expenseLines: input.expenseLines.map((line) => ({
-      id: idOf(line),
+      id: getLineId(line),
       type: line.type,
       amount: line.amount,
       note: line.note,
     })),
     stockLines: input.stockLines.map((line, index) => ({
-      id: idOf(line),
+      id: getLineId(line),
       productId: line.productId,
-      productName: nameOf(line, `stockLines.${index}`),
+      productName: getProductName(line, `stockLines.${index}`),
       qty: line.qty,
     })),
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { productFields } from './catalogue';
+import { correctionSchema } from './corrections';
 import * as field from './fields';
 import { flagSchema } from './flags';
 import { LIMITS } from './limits';
@@ -30,6 +31,11 @@ const orderLineSchema = stockLineSchema.extend({
   lineTotal: z.string(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
+
+const orderCorrectionSchema = correctionSchema.extend({
+  type: z.enum(['corrected', 'cancelled']),
+  previousLines: z.array(orderLineSchema).describe('The lines that this correction replaced.'),
+});
 
 const expenseLineSchema = z.object({
   id: z.string(),
@@ -63,7 +69,10 @@ export const visitSchema = z.object({
   displayScore: z.number().nullable(),
   summary: z.string(),
   orderTotal: z.string(),
-  orderLines: z.array(orderLineSchema),
+  orderLines: z.array(orderLineSchema).describe('The order after all its corrections.'),
+  orderCorrections: z
+    .array(orderCorrectionSchema)
+    .describe('Oldest first, so the first has the lines that the rep submitted.'),
   expenseLines: z.array(expenseLineSchema),
   stockLines: z.array(stockLineSchema),
   flags: z.array(flagSchema),
@@ -77,6 +86,13 @@ const productLine = {
   productId: field.id,
   productName: productFields.name.optional(),
 };
+
+export const orderLineInputSchema = z.object({
+  ...productLine,
+  qty: field.orderQuantity,
+  unitPrice: field.money,
+  listPrice: field.money.optional(),
+});
 
 function lines<T extends z.ZodType>(line: T): z.ZodDefault<z.ZodArray<T>> {
   return z.array(line).max(LIMITS.linesPerVisit).default([]);
@@ -110,14 +126,7 @@ export const visitInputSchema = z
     displayPhotos: z.array(field.id).max(LIMITS.displayPhotos).default([]),
     displayScore: z.int().min(1).max(5).nullable().default(null),
     summary: optionalText,
-    orderLines: lines(
-      z.object({
-        ...productLine,
-        qty: field.orderQuantity,
-        unitPrice: field.money,
-        listPrice: field.money.optional(),
-      }),
-    ),
+    orderLines: lines(orderLineInputSchema),
     expenseLines: lines(
       z.object({
         id: field.id.optional(),

@@ -2,6 +2,7 @@ import {
   applyAttendance,
   attendanceDay,
   closedIfForgotten,
+  getRecordedAttendance,
   withinHours,
   type Attendance,
 } from '../../../src/domain/attendance';
@@ -12,11 +13,25 @@ import { requireOwn, unusedId, type Handler } from '../sync/work';
 import { visitsOn } from '../visits/rows';
 import { daysAround } from './workdays';
 
-/** Judges a day's visits by its new hours, and drops the pings that now lie outside them. */
-async function applyNewHours(ledger: Ledger, day: Attendance): Promise<void> {
+/**
+ * Extends the hours of `day` to the member's own clock-in and clock-out, so that a mistaken
+ * correction does not delete the pings between them.
+ */
+function includeRecordedTimes(day: Attendance): Attendance {
+  if (!day.recordedTimes) return day;
+  const { inAt, outAt } = day.recordedTimes;
+  return {
+    ...day,
+    inAt: inAt < day.inAt ? inAt : day.inAt,
+    outAt: outAt && day.outAt && outAt > day.outAt ? outAt : day.outAt,
+  };
+}
+
+/** Updates the `outside_hours` flag of the visits on `day`, and deletes the pings outside its hours. */
+export async function applyNewHours(ledger: Ledger, day: Attendance): Promise<void> {
   for (const visit of await visitsOn(ledger, day))
     ledger.visits.put({ ...visit, flags: withHoursFlag(visit.checkInAt, day, visit.flags) });
-  const isWorkTime = withinHours(day);
+  const isWorkTime = withinHours(includeRecordedTimes(day));
   for (const ping of await ledger.pings.find({ userId: day.userId, date: day.date }))
     if (!isWorkTime(ping.at)) ledger.pings.remove(ping);
 }
@@ -37,7 +52,7 @@ export const attendanceHandler: Handler<'attendance'> = {
     const days = await daysAround(work, [input.inAt]);
     // The same clock-in is the same day, even if the member's zone has changed since.
     const stored =
-      days.find(({ inAt }) => inAt === input.inAt) ??
+      days.find((day) => getRecordedAttendance(day)?.inAt === input.inAt) ??
       days.find(({ date }) => date === attendanceDay(input, zone));
 
     const id = stored?.id ?? (await unusedId(ledger.attendance, input.id));

@@ -38,7 +38,7 @@ export interface Rows extends LineRows {
   visits: Omit<Visit, LineTable> &
     Removable & {
       orderLineCount: number;
-      /** The characters that its lines take as JSON; 0 when it has none. */
+      /** The characters that its lines and order corrections take as JSON; 0 when it has none. */
       linesLength: number;
     };
   reports: Records['reports'];

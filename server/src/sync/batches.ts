@@ -1,5 +1,4 @@
 import type { Instant } from '../../../src/domain/days';
-import type { Collection } from '../../../src/domain/feed';
 import { clockFlags } from '../../../src/domain/flags';
 import type { CheckedRecords, Operation, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
@@ -8,7 +7,7 @@ import type { TeamCaller } from '../accounts/callers';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import { currentMember, Sight } from '../teams/access';
-import { HANDLERS } from './handlers';
+import { getWrittenCollection, HANDLERS } from './handlers';
 import { notAfter, type Batch } from './work';
 
 /** Who sent a push, and when by both clocks. */
@@ -81,7 +80,7 @@ export function applyOperation<K extends OperationKind>(
     });
     // Pings are known by their own times, so their operations need not be remembered.
     if ('kept' in receipt) return receipt;
-    const written = { collection: kind as Collection, recordId: receipt.id };
+    const written = { collection: getWrittenCollection(kind), recordId: receipt.id };
     if (id) ledger.operations.put({ userId: sender.id, id, ...written, receivedAt: now });
     return written;
   });

@@ -1,6 +1,9 @@
+import type { Collection } from '../../../src/domain/feed';
 import type { OperationKind } from '../../../src/domain/operations';
 import { attendanceHandler } from '../attendance/clocking';
 import { pingsHandler } from '../attendance/pings';
+import { attendanceCorrectionHandler } from '../corrections/attendanceCorrectionHandler';
+import { orderCorrectionHandler } from '../corrections/orderCorrectionHandler';
 import { customerHandler } from '../customers/editing';
 import { guidanceHandler } from '../guidance/commenting';
 import { planHandler } from '../plans/planning';
@@ -18,9 +21,17 @@ export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
   visits: visitHandler,
   reports: reportHandler,
   plans: planHandler,
+  orderCorrections: orderCorrectionHandler,
+  attendanceCorrections: attendanceCorrectionHandler,
   targets: targetHandler,
   guidance: guidanceHandler,
   pings: pingsHandler,
 };
 
 export const OPERATION_KINDS = Object.keys(HANDLERS) as OperationKind[];
+
+/** Returns the collection of the record that an operation of `kind` writes. Pings have none. */
+export function getWrittenCollection(kind: OperationKind): Collection {
+  if (kind === 'orderCorrections') return 'visits';
+  return kind === 'attendanceCorrections' ? 'attendance' : (kind as Collection);
+}

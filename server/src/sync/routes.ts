@@ -8,7 +8,7 @@ import { pingsKeptSchema } from '../../../src/domain/trail';
 import { inTeam } from '../accounts/callers';
 import type { SubjectRoutes } from '../parts';
 import type { Delivery } from './batches';
-import { HANDLERS, OPERATION_KINDS } from './handlers';
+import { getWrittenCollection, HANDLERS, OPERATION_KINDS } from './handlers';
 import { pullChanges } from './pull';
 import { pushBacklog, pushRecord } from './push';
 
@@ -57,7 +57,9 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
 
   for (const kind of OPERATION_KINDS) {
     const answer: z.ZodType =
-      kind === 'pings' ? pingsKeptSchema : z.union([RECORD_SCHEMAS[kind], field.removalSchema]);
+      kind === 'pings'
+        ? pingsKeptSchema
+        : z.union([RECORD_SCHEMAS[getWrittenCollection(kind)], field.removalSchema]);
     app.post(
       `/${kind}`,
       {

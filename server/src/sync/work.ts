@@ -51,6 +51,18 @@ export function requireOwn({ userId }: { userId?: string }, { sender }: Batch): 
     throw new Problem('not_found', { field: 'userId' });
 }
 
+/** Returns `record` if its owner is below the sender. Only an admin manages their own records. */
+export async function requireManagedRecord<T extends { userId: string }>(
+  record: T | null,
+  field: string,
+  { sender, sight }: Batch,
+): Promise<T> {
+  const visibleRecord = await sight.require(record, field);
+  if (visibleRecord.userId === sender.id && sender.role !== 'admin')
+    throw new Problem('managers_only');
+  return visibleRecord;
+}
+
 /** The id for a new record that is matched by what it is: the phone's, unless another record has it. */
 export async function unusedId(
   sheet: { one(match: { id: string }): Promise<object | null> },

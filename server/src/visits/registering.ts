@@ -3,6 +3,7 @@ import { lastVisitAfter } from '../../../src/domain/customers';
 import { dayOf } from '../../../src/domain/days';
 import { isRemoval } from '../../../src/domain/fields';
 import { pinOf } from '../../../src/domain/geo';
+import { getOriginalOrderLines } from '../../../src/domain/orderCorrections';
 import { Problem } from '../../../src/domain/problems';
 import { visitDay, workOutVisit } from '../../../src/domain/visitRecord';
 import type { Visit, VisitInput } from '../../../src/domain/visits';
@@ -40,7 +41,9 @@ function contentOf(visit: Visit | VisitInput): string {
 async function requireRepeat(ledger: Ledger, stored: VisitRow, input: VisitInput): Promise<void> {
   if (input.status !== 'submitted') return;
   const sent = contentOf({ ...input, checkOutAt: input.checkOutAt ?? stored.checkOutAt });
-  const [submitted] = (await withLines(ledger, [stored])).map(contentOf);
+  const [submitted] = (await withLines(ledger, [stored])).map((visit) =>
+    contentOf({ ...visit, orderLines: getOriginalOrderLines(visit) }),
+  );
   if (sent !== submitted) throw new Problem('visit_locked');
 }
 

@@ -46,5 +46,7 @@ export async function storeVisit(
     await replaceLines(sheets[table], visit.id, lines, Boolean(stored?.linesLength));
     if (lines.length > 0) linesLength += JSON.stringify(lines).length;
   }
+  if (visit.orderCorrections.length > 0)
+    linesLength += JSON.stringify(visit.orderCorrections).length;
   sheets.visits.put({ ...visit, orderLineCount: visit.orderLines.length, linesLength });
 }

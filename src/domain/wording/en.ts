@@ -29,6 +29,8 @@ export const rules = {
   beforeStart: 'The end cannot come before the start.',
   tooManyDays: 'Choose a period of at most {{limit, number}} days.',
   workdayLength: 'The clock-out must be within {{limit}} hours of the clock-in.',
+  outsideDate: 'This time must be on {{limit}}.',
+  inFuture: 'This time has not come yet.',
   rangeReason: 'Give a reason for checking in more than {{limit}} m from the shop.',
 } as const;
 
@@ -64,6 +66,8 @@ export const problems = {
   label_in_use: 'Customers still have it. Choose where they go.',
   not_clocked_in: 'There is no clock-in on {{date}}, and a visit needs one.',
   visit_locked: 'This visit is submitted and cannot be changed.',
+  not_an_order: 'This visit has no submitted order to correct.',
+  too_many_corrections: 'A record can be corrected at most {{limit}} times.',
   report_locked: 'The report for {{date}} is submitted and cannot be changed.',
   plan_full: 'The plan for {{date}} can have at most {{limit, number}} stops.',
   not_an_image: 'That file is not a picture that the server can read.',

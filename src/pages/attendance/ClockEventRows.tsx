@@ -21,7 +21,7 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
   const { t } = useTranslation('attendance');
   const format = useFormats();
   const inLocation = useLocationLabel(
-    { lat: attendance.inLat, lng: attendance.inLng },
+    pinOf({ lat: attendance.inLat, lng: attendance.inLng }),
     attendance.inAccuracyM,
   );
   const outLocation = useLocationLabel(

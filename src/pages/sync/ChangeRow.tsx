@@ -7,6 +7,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
+import ReceiptEdit from 'iconsax-react-nativejs/dist/esm/ReceiptEdit';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import type { ReactNode } from 'react';
@@ -31,6 +32,9 @@ const ICONS: Record<ChangeType, Icon> = {
   checkIn: ClipboardTick,
   visit: ClipboardTick,
   visitDiscarded: ClipboardTick,
+  orderCorrected: ReceiptEdit,
+  orderCancelled: ReceiptEdit,
+  attendanceCorrected: Clock,
   report: DocumentText,
   plan: Calendar,
   target: Flag,

@@ -1,4 +1,9 @@
-import { applyAttendance, attendanceInputSchema, type Attendance } from '../../domain/attendance';
+import {
+  applyAttendance,
+  attendanceInputSchema,
+  getRecordedAttendance,
+  type Attendance,
+} from '../../domain/attendance';
 import type { Fix } from '../../domain/geo';
 import type { SentRecords } from '../../domain/operations';
 import type { Action, Book } from '../book';
@@ -34,11 +39,12 @@ export function clockOut(
   return book.act(async (action) => {
     const { tx, user, today, now } = action;
     const day = await readAttendance(tx, user.id, today, now);
-    if (!day || (day.state === 'out' && !day.autoClosed)) return day;
+    const recorded = day && getRecordedAttendance(day);
+    if (!recorded || (day.state === 'out' && !day.autoClosed)) return day;
     return sendDay(action, day, photoId, {
-      ...day,
+      ...recorded,
       // The phone's clock may have been set back since the clock-in.
-      outAt: now > day.inAt ? now : day.inAt,
+      outAt: now > recorded.inAt ? now : recorded.inAt,
       outLat: fix.lat,
       outLng: fix.lng,
       outAccuracyM: fix.accuracyM,

@@ -19,6 +19,9 @@ export type ChangeType =
   | 'checkIn'
   | 'visit'
   | 'visitDiscarded'
+  | 'orderCorrected'
+  | 'orderCancelled'
+  | 'attendanceCorrected'
   | 'report'
   | 'plan'
   | 'target'
@@ -48,7 +51,7 @@ const NAME_TABLES = ['shadows', 'visits', 'members', 'products', 'customers'];
 
 const getRecordKey = (subject: Subject): string => subject.slice(subject.indexOf(':') + 1);
 
-/** The keys of attendance, pings and plan items have the form `<userId>/<date>[/<customerId>]`. */
+/** The keys of attendance, pings, plan items and corrections start with `<userId>/<date>[/<customerId>]`. */
 const getKeyDate = (subject: Subject): Day | undefined => subject.split('/')[1];
 
 /** Reads the display name of every record whose id is part of one of `subjects`. */
@@ -74,6 +77,12 @@ function getCustomerChangeType(record: SentRecords['customers']): ChangeType {
   return archived ? 'customerArchived' : 'customerRestored';
 }
 
+/** Returns undefined if `lines` is empty. */
+function sumOrderTotal(lines: readonly { qty: number; unitPrice: Money }[]): Money | undefined {
+  if (lines.length === 0) return undefined;
+  return sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
+}
+
 function summarizeVisit(
   record: SentRecords['visits'],
   names: NamesById,
@@ -82,13 +91,12 @@ function summarizeVisit(
   const storedName = names.get(record.id);
   if (isRemoval(record)) return { type: 'visitDiscarded', name: storedName };
   const { status = 'submitted', orderLines = [], customerName = storedName } = record;
-  const lineTotals = orderLines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice));
   return {
     type: status === 'submitted' ? 'visit' : 'checkIn',
     name: customerName,
     date: dayOf(record.checkInAt, record.timeZone ?? timeZone),
     at: record.checkInAt,
-    orderTotal: lineTotals.length > 0 ? sumMoney(lineTotals) : undefined,
+    orderTotal: sumOrderTotal(orderLines),
   };
 }
 
@@ -113,6 +121,14 @@ export function summarizeEntry(
     }
     case 'visits':
       return summarizeVisit(entry.record, names, timeZone);
+    case 'orderCorrections': {
+      const [, , customerId] = entry.subject.split('/');
+      const orderTotal = sumOrderTotal(entry.record.orderLines);
+      const type = orderTotal ? 'orderCorrected' : 'orderCancelled';
+      return { type, name: names.get(customerId), date, orderTotal };
+    }
+    case 'attendanceCorrections':
+      return { type: 'attendanceCorrected', name: names.get(entry.record.userId), date };
     case 'reports':
       return { type: 'report', date: entry.record.date };
     case 'plans':

@@ -1,0 +1,48 @@
+import { closedIfForgotten } from '../../../src/domain/attendance';
+import {
+  applyAttendanceCorrection,
+  assertCorrectedTimes,
+} from '../../../src/domain/attendanceCorrections';
+import { assertCorrectionLimit } from '../../../src/domain/corrections';
+import { Problem } from '../../../src/domain/problems';
+import { zoneOf } from '../../../src/domain/teams';
+import { travelAlong } from '../../../src/domain/trail';
+import { applyNewHours } from '../attendance/clocking';
+import { readTrail } from '../attendance/travel';
+import type { Ledger } from '../ledger/ledger';
+import { requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { isRedundantCorrection } from './isRedundantCorrection';
+
+async function readMemberTimeZone(ledger: Ledger, userId: string): Promise<string> {
+  const member = await ledger.members.one({ id: userId });
+  const team = await ledger.teams.one({ id: ledger.teamId });
+  if (!member || !team) throw new Problem('not_found', { field: 'userId' });
+  return zoneOf(member, team);
+}
+
+export const attendanceCorrectionHandler: Handler<'attendanceCorrections'> = {
+  summary: 'Correct the times of someone below you, or add a missing day',
+
+  async apply(record, work) {
+    const { ledger, sender, at, now } = work;
+    const { userId, date } = await requireManagedRecord(record, 'userId', work);
+    const stored = await ledger.attendance.one({ userId, date });
+    if (stored && isRedundantCorrection(stored.corrections, record.id, work)) return stored;
+    assertCorrectionLimit(stored?.corrections ?? []);
+
+    const timeZone =
+      record.timeZone ?? stored?.timeZone ?? (await readMemberTimeZone(ledger, userId));
+    const input = { ...record, timeZone };
+    assertCorrectedTimes(stored, input, now);
+
+    const id = stored?.id ?? (await unusedId(ledger.attendance, input.id));
+    const metadata = { authorId: sender.id, correctedAt: at };
+    const day = closedIfForgotten(
+      { ...applyAttendanceCorrection(stored, input, metadata), id },
+      now,
+    );
+    await applyNewHours(ledger, day);
+    ledger.attendance.put({ ...day, ...travelAlong(await readTrail(ledger, day)) });
+    return day;
+  },
+};

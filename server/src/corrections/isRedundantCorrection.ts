@@ -1,0 +1,11 @@
+import { hasCorrection, type Correction } from '../../../src/domain/corrections';
+import { isOutdated, type Work } from '../sync/work';
+
+/** Whether the correction `id` is already in `corrections`, or is a replay older than the last one. */
+export function isRedundantCorrection(
+  corrections: readonly Correction[],
+  id: string,
+  work: Work,
+): boolean {
+  return hasCorrection(corrections, id) || isOutdated(work, corrections.at(-1)?.correctedAt);
+}
