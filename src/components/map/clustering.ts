@@ -8,6 +8,10 @@ import type { MapMarker } from './mapContent';
 const MAX_VISIBLE_COUNT = 199;
 /** Markers whose pins would overlap are merged. */
 const CLUSTER_RADIUS_POINTS = 30;
+/** Up to this many pins in view may partly overlap, so that their labels and colours show. */
+const MAX_OVERLAPPING_COUNT = 50;
+/** Each added zoom level halves the distance within which markers are merged. */
+const OVERLAP_ZOOM_OFFSET = 2;
 
 /** The index has integer zoom levels. Rounding up from further below would let pins overlap. */
 const getIndexZoom = (cameraZoom: number): number => Math.floor(cameraZoom + 0.3);
@@ -53,11 +57,15 @@ export function getVisibleMarkers(
     width: size.width + CLUSTER_RADIUS_POINTS,
     height: size.height + CLUSTER_RADIUS_POINTS,
   });
-  let zoom = Math.min(getIndexZoom(camera.zoom), MAX_ZOOM);
-  let features = index.getClusters([west, south, east, north], zoom);
+  const getFeatures = (indexZoom: number): ReturnType<ClusterIndex['getClusters']> =>
+    index.getClusters([west, south, east, north], Math.min(indexZoom, MAX_ZOOM));
+
+  let zoom = getIndexZoom(camera.zoom);
+  let features = getFeatures(zoom + OVERLAP_ZOOM_OFFSET);
+  if (features.length > MAX_OVERLAPPING_COUNT) features = getFeatures(zoom);
   while (features.length > MAX_VISIBLE_COUNT && zoom > 0) {
     zoom -= 1;
-    features = index.getClusters([west, south, east, north], zoom);
+    features = getFeatures(zoom);
   }
 
   const markers: MapMarker[] = [];

@@ -66,3 +66,13 @@ describe.for([
     expect(reachedCount).toBe(MARKER_COUNT);
   });
 });
+
+test('30 markers within 400 m are drawn as single pins in the 1 km view', () => {
+  const size = { width: 354, height: 600 };
+  const markers = Array.from({ length: 30 }, (_, index) => ({
+    id: String(index),
+    point: getSpiralPoint(index, 180),
+  }));
+  const camera = fitCamera({ markers, circle: { center: SHOP, radiusM: RADIUS_M } }, size);
+  expect(getVisibleMarkers(createClusterIndex(markers), camera, size).markers).toHaveLength(30);
+});
