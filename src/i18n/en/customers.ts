@@ -135,6 +135,7 @@ export const customers = {
     title: 'Choose the address',
     loading: 'Looking up the address…',
     nearest: 'Nearest to the pin',
+    credit: 'Town names: GeoNames, CC BY 4.0',
     none: 'No address is known near this pin. Type it yourself.',
     failed: 'The address could not be looked up. Type it yourself, or save without it.',
   },

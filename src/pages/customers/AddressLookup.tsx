@@ -9,6 +9,7 @@ import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
+import { Words } from '../../components/Words';
 import type { Point } from '../../domain/geo';
 import { useReverseGeocodeQuery } from '../../redux/mapQueries';
 
@@ -65,6 +66,9 @@ function AddressOptions({ pin: { lat, lng }, onSelect }: AddressOptionsProps): R
           />
         ))}
       </DividedRows>
+      <Words type="caption" color="secondary" centered>
+        {t('lookup.credit')}
+      </Words>
     </View>
   );
 }
