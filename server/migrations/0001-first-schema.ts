@@ -186,6 +186,7 @@ create table customers (
 );
 create index on customers (team_id, version) where version >= 0;
 create index on customers (team_id, owner_id) where owner_id is not null;
+create index on customers (team_id, created_by, created_at) where created_by is not null;
 create unique index on customers (team_id, code_key) where code_key is not null;
 
 create table pin_moves (
@@ -343,6 +344,7 @@ create table guidance (
   foreign key (team_id, author_id) references members,
   foreign key (team_id, user_id) references members
 );
+create index on guidance (team_id, ref_id) where ref_id is not null;
 create index on guidance (team_id, user_id, version) where version >= 0;`;
 
 // Lines name their product without a foreign key: after a restore, an order may come back before its product.
@@ -388,6 +390,9 @@ create table visits (
 create index on visits (team_id, user_id, version) where version >= 0;
 create index on visits (team_id, user_id, date) where date is not null;
 create index on visits (team_id, user_id, status) where status is not null;
+-- Monthly counts are index-only scans, which need a current visibility map for recent rows.
+create index on visits (team_id, user_id, date) where date is not null and status = 'submitted';
+alter table visits set (autovacuum_vacuum_insert_scale_factor = 0.01);
 create index on visits (team_id, customer_id, check_in_at) where customer_id is not null;
 create index on visits (team_id, check_in_at) where check_in_at is not null;
 

@@ -10,6 +10,7 @@ import { DAY, MINUTE, SECOND } from '../../src/domain/clock';
 import { Problem, SERVER_HEADER } from '../../src/domain/problems';
 import { requireTokens } from './accounts/callers';
 import { accountRoutes } from './accounts/routes';
+import { activityRoutes } from './activity/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { handoverRoutes } from './handover/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
@@ -46,6 +47,7 @@ const SUBJECTS = [
   mapRoutes,
   planRoutes,
   visitRoutes,
+  activityRoutes,
   attendanceRoutes,
   reportRoutes,
 ];

@@ -17,6 +17,7 @@ import type { PlanList, PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
+import type { ActivityCalls } from './activityCalls';
 import type { AdminCalls } from './adminCalls';
 import type { LabelCalls } from './labelCalls';
 
@@ -46,7 +47,7 @@ export interface SyncCalls {
   downloadPhoto(id: string): Promise<Uint8Array>;
 }
 
-export interface HistoryCalls {
+export interface HistoryCalls extends ActivityCalls {
   listPlanItems(query: PlanQuery): Promise<PlanList>;
   visits(query: VisitQuery): Promise<VisitPage>;
   visit(id: string): Promise<Visit>;

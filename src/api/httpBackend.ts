@@ -2,6 +2,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { SECOND, type Clock } from '../domain/clock';
 import { toInstant } from '../domain/days';
 import { errorBodySchema, SERVER_HEADER, type ErrorBody } from '../domain/problems';
+import { createActivityCalls } from './activityCalls';
 import { createAdminCalls } from './adminCalls';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
@@ -109,6 +110,7 @@ export function httpConnector(clock: Clock): Connect {
       getMapInfo: () => get('/map'),
       reverseGeocode: ({ lat, lng }) => post('/geo/reverse', { lat, lng }),
 
+      ...createActivityCalls(get),
       listPlanItems: (query) => get('/plans', query),
       visits: (query) => get('/visits', query),
       visit: (id) => get(`/visits/${encodeURIComponent(id)}`),

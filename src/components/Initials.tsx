@@ -3,13 +3,17 @@ import { colors } from '../theme/tokens';
 import { Well } from './IconWell';
 import { Words } from './Words';
 
-/** A person's avatar: the first letters of their first two names. */
-export function Initials({ name, size = 44 }: { name: string; size?: number }): ReactNode {
-  const letters = name
+/** Returns the first letters of the first two words of `name`, in upper case. */
+export function getInitials(name: string): string {
+  return name
     .split(/\s+/, 2)
     .map((word) => [...word][0])
     .join('')
     .toUpperCase();
+}
+
+/** An avatar with the initials of `name`. */
+export function Initials({ name, size = 44 }: { name: string; size?: number }): ReactNode {
   return (
     <Well color={colors.accent} size={size} round>
       <Words
@@ -18,7 +22,7 @@ export function Initials({ name, size = 44 }: { name: string; size?: number }): 
         color="heading"
         allowFontScaling={false}
       >
-        {letters}
+        {getInitials(name)}
       </Words>
     </Well>
   );

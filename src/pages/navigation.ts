@@ -30,6 +30,13 @@ export type ScreenParams = {
   VisitRecord: { visitId: string };
   /** The user's report for `date` (default: today), or the report `reportId` from the server. */
   DailyReport: { date?: Day; reportId?: string } | undefined;
+  /** The parameters select a member's day in the split view. */
+  Team: { userId?: string; date?: Day } | undefined;
+  TeamMap: undefined;
+  /** `date` defaults to the current date in the member's time zone. */
+  MemberDay: { userId: string; date?: Day };
+  /** `Plan` as a stacked screen, so that Back returns to the member's day. */
+  MemberPlan: Partial<PlanKey> | undefined;
   Sync: undefined;
   Settings: undefined;
   Categories: undefined;

@@ -6,6 +6,7 @@ import { Ground } from '../components/Ground';
 import { Notice } from '../components/Notice';
 import { errorText } from '../feedback/errorText';
 import { BookContext, FormatsContext, IdentityContext, usePlatform } from '../hooks/contexts';
+import { useAccessRevocation } from '../hooks/useAccessRevocation';
 import { useLocal } from '../hooks/useLocal';
 import { useSyncDriver } from '../hooks/useSyncDriver';
 import { useTrackingDriver } from '../hooks/useTrackingDriver';
@@ -81,5 +82,6 @@ function IdentityScope({ session, children }: ScopeProps): ReactNode {
 function BackgroundWork({ session }: { session: Session }): null {
   useSyncDriver(session);
   useTrackingDriver();
+  useAccessRevocation();
   return null;
 }

@@ -9,11 +9,15 @@ import { GradeListScreen } from '../pages/labels/GradeListScreen';
 import type { ScreenParams, ScreenProps } from '../pages/navigation';
 import { NearbyScreen } from '../pages/nearby/NearbyScreen';
 import { AddStopsScreen } from '../pages/plan/AddStopsScreen';
+import { PlanScreen } from '../pages/plan/PlanScreen';
 import { ProductFormScreen } from '../pages/products/ProductFormScreen';
 import { ProductListScreen } from '../pages/products/ProductListScreen';
 import { DailyReportScreen } from '../pages/report/DailyReportScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
+import { MemberDayScreen } from '../pages/team/MemberDayScreen';
+import { TeamMapScreen } from '../pages/team/TeamMapScreen';
+import { TeamScreen } from '../pages/team/TeamScreen';
 import { VisitRecordScreen } from '../pages/visit/VisitRecordScreen';
 import { VisitScreen } from '../pages/visit/VisitScreen';
 
@@ -31,6 +35,10 @@ export const STACKED_SCREENS: {
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
   VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },
+  Team: { path: 'team', component: TeamScreen },
+  TeamMap: { path: 'team-map', component: TeamMapScreen },
+  MemberDay: { path: 'team/:userId', component: MemberDayScreen },
+  MemberPlan: { path: 'team-plan', component: PlanScreen },
   Sync: { path: 'sync', component: SyncScreen },
   Settings: { path: 'settings', component: SettingsScreen },
   Categories: { path: 'categories', component: CategoryListScreen },

@@ -3,6 +3,7 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
@@ -25,6 +26,7 @@ export interface AppSection {
 /** The drawer's entries, in order. */
 export const SECTIONS: readonly AppSection[] = [
   { screen: 'Home', name: 'home', icon: Home2, tab: true },
+  { screen: 'Team', name: 'team', icon: People, roles: ['manager', 'admin'] },
   { screen: 'Plan', name: 'plan', icon: Routing, tab: true },
   { screen: 'Customers', name: 'customers', icon: Shop, tab: true },
   { screen: 'Nearby', name: 'nearby', icon: Map1 },

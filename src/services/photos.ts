@@ -33,3 +33,14 @@ export async function photoUri(book: Book, id: string): Promise<string | null> {
   await keep(book, id, await book.backend.downloadPhoto(id), 'fetched');
   return book.photos.uri(id);
 }
+
+/** Deletes every photo in the state `fetched`. `photoUri` downloads them again on demand. */
+export async function deleteDownloadedPhotos({ db, photos }: Book): Promise<void> {
+  const rows = await db.read((sql) =>
+    sql.all<{ id: string }>("SELECT id FROM photos WHERE state = 'fetched'"),
+  );
+  for (const { id } of rows) {
+    await photos.remove(id);
+    await db.write((tx) => tx.run('DELETE FROM photos WHERE id = ?', [id]));
+  }
+}

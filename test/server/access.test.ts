@@ -39,6 +39,7 @@ describe('read access', () => {
   const READ_ROUTES = [
     ['/visits/', 'visit'],
     ['/reports/', 'report'],
+    ['/activity/', 'rep'],
     ['/visits?userId=', 'rep'],
     ['/attendance?month=2027-01&userId=', 'rep'],
   ];

@@ -19,6 +19,7 @@ export const common = {
   menu: 'Menu',
   sections: {
     home: 'Home',
+    team: 'Team',
     plan: 'Plan',
     customers: 'Customers',
     nearby: 'Nearby map',

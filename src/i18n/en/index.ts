@@ -12,6 +12,7 @@ import { products } from './products';
 import { report } from './report';
 import { settings } from './settings';
 import { sync } from './sync';
+import { team } from './team';
 import { visit } from './visit';
 
 /** One namespace for each area of the app. */
@@ -31,5 +32,6 @@ export const en = {
   rules,
   settings,
   sync,
+  team,
   visit,
 };

@@ -2,6 +2,7 @@ export const map = {
   name: 'Map',
   position: 'Your position',
   cluster: 'Group of {{count, number}}',
+  expand: 'Enlarge the map',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   picker: { confirm: 'Use this spot', zoomFirst: 'Zoom in to place the pin' },

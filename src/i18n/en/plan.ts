@@ -31,7 +31,6 @@ export const plan = {
   },
   route: {
     title: 'Route',
-    expand: 'Enlarge the map',
     marker: 'Stop {{number}}: {{name}}',
     remaining: '{{distance}} left',
     total: '{{distance}} in total',

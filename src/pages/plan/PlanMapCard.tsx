@@ -1,12 +1,9 @@
-import Maximize4 from 'iconsax-react-nativejs/dist/esm/Maximize4';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { MapCard } from '../../components/map/MapCard';
-import { RoundButton } from '../../components/RoundButton';
+import { ExpandableMapCard } from '../../components/map/ExpandableMapCard';
 import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import { pinOf, type Point } from '../../domain/geo';
 import { estimateFullRoute, estimateRemainingRoute, getWaypoints } from '../../domain/planRoute';
@@ -34,7 +31,6 @@ export function PlanMapCard({
 }: PlanMapCardProps): ReactNode {
   const { t } = useTranslation('plan');
   const format = useFormats();
-  const [isExpanded, setIsExpanded] = useState(false);
 
   const markers = stops.flatMap(({ customer, displayStatus }, index) => {
     const point = pinOf(customer);
@@ -66,34 +62,29 @@ export function PlanMapCard({
   return (
     <View style={styles.container}>
       {markers.length > 0 && (
-        <View>
-          <MapCard {...mapContent} onMarkerPress={onSelectStop}>
-            {estimate && (
-              <Row
-                title={t(`route.${estimate.scope}`, {
-                  distance: format.distance(estimate.lengthM),
-                })}
-                body={t('route.duration', { duration: formatTravelTime(estimate.lengthM) })}
-                trailing={
-                  movableCount > 1 && (
-                    <OptimizeButton stops={stops} position={position} isOwnPlan={isOwnPlan} />
-                  )
-                }
-              >
-                <Words type="caption" color="secondary">
-                  {t(`route.start.${estimate.startType}`)}
-                </Words>
-              </Row>
-            )}
-          </MapCard>
-          <View style={styles.expandButton}>
-            <RoundButton
-              icon={Maximize4}
-              label={t('route.expand')}
-              onPress={() => setIsExpanded(true)}
-            />
-          </View>
-        </View>
+        <ExpandableMapCard
+          {...mapContent}
+          sheetTitle={t('route.title')}
+          onMarkerPress={onSelectStop}
+        >
+          {estimate && (
+            <Row
+              title={t(`route.${estimate.scope}`, {
+                distance: format.distance(estimate.lengthM),
+              })}
+              body={t('route.duration', { duration: formatTravelTime(estimate.lengthM) })}
+              trailing={
+                movableCount > 1 && (
+                  <OptimizeButton stops={stops} position={position} isOwnPlan={isOwnPlan} />
+                )
+              }
+            >
+              <Words type="caption" color="secondary">
+                {t(`route.start.${estimate.startType}`)}
+              </Words>
+            </Row>
+          )}
+        </ExpandableMapCard>
       )}
       {movableCount > MAX_OPTIMIZED_STOPS && (
         <Banner tone="accent" message={t('route.optimizeLimit', { limit: MAX_OPTIMIZED_STOPS })} />
@@ -101,24 +92,10 @@ export function PlanMapCard({
       {unpinnedCount > 0 && (
         <Banner tone="warning" message={t('route.unpinned', { count: unpinnedCount })} />
       )}
-      {isExpanded && (
-        <Sheet list title={t('route.title')} onClose={() => setIsExpanded(false)}>
-          <MapCard
-            {...mapContent}
-            height="fill"
-            isInteractive
-            onMarkerPress={(customerId) => {
-              setIsExpanded(false);
-              onSelectStop(customerId);
-            }}
-          />
-        </Sheet>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: space.cards },
-  expandButton: { position: 'absolute', top: 6, right: 6 },
 });

@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
@@ -13,17 +12,21 @@ import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import type { Day } from '../../domain/days';
+import type { PlanKey } from '../../domain/plans';
 import { useIdentity, usePlatform } from '../../hooks/contexts';
-import { useScreens, type TabParams } from '../navigation';
+import { useScreens } from '../navigation';
 import { PlanStopList } from './PlanStopList';
 import { RemotePlanBanner } from './RemotePlanBanner';
 import { usePlan } from './usePlan';
 import { WeekStrip } from './WeekStrip';
 
-export function PlanScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabParams, 'Plan'>): ReactNode {
+/** The props that the `Plan` tab and the stacked `MemberPlan` screen have in common. */
+interface PlanScreenProps {
+  route: { params?: Partial<PlanKey> };
+  navigation: { setParams(params: Partial<PlanKey>): void };
+}
+
+export function PlanScreen({ route, navigation }: PlanScreenProps): ReactNode {
   const { t } = useTranslation(['plan', 'common']);
   const { DateTimePicker } = usePlatform();
   const { user } = useIdentity();

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
+import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
 import type { Day } from '../../domain/days';
 import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { stopKey } from '../../services/store/tables';
-import { radii } from '../../theme/tokens';
 import { formatVisitResult } from '../report/formatVisitResult';
 import { STATUS_STYLES, type StopView } from './stopViews';
 
@@ -44,13 +43,7 @@ export function StopRow({
 
   return (
     <Row
-      leading={
-        <View style={[styles.badge, { backgroundColor: color }]}>
-          <Words type="link" color="onAction" figures allowFontScaling={false}>
-            {format.number(stopNumber)}
-          </Words>
-        </View>
-      }
+      leading={<NumberBadge value={stopNumber} color={color} />}
       title={customer.name}
       body={visit ? formatVisitResult(visit, format) : skipReason || customerSummary}
       lines={2}
@@ -68,12 +61,5 @@ export function StopRow({
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
   syncState: { alignItems: 'flex-start' },
 });

@@ -12,9 +12,12 @@ import { SyncChip } from '../../components/SyncChip';
 import { dayOf } from '../../domain/days';
 import type { DailyReport } from '../../domain/reports';
 import { useFormats, useIdentity } from '../../hooks/contexts';
+import { useMemberProfile } from '../../hooks/useMemberProfile';
+import { dotted } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
 import { GuidanceNotes } from '../guidance/GuidanceNotes';
+import { useScreens } from '../navigation';
 import { DayVisitList } from './DayVisitList';
 import { ReportTextCard } from './ReportTextCard';
 
@@ -22,10 +25,16 @@ import { ReportTextCard } from './ReportTextCard';
 export function SubmittedReport({ report }: { report: DailyReport }): ReactNode {
   const { t } = useTranslation(['report', 'common']);
   const format = useFormats();
-  const { user, zone } = useIdentity();
+  const { user } = useIdentity();
   const { id, userId, date, countedAt, flags } = report;
+  const { name, timeZone } = useMemberProfile(userId);
+  const screens = useScreens();
+  const isOwnReport = userId === user.id;
   return (
-    <Page title={t('common:sections.report')} status={format.day(date, 'long')}>
+    <Page
+      title={t('common:sections.report')}
+      status={dotted(format.day(date, 'long'), !isOwnReport && name)}
+    >
       <RowGroup>
         <Row
           leading={<IconWell icon={Lock1} tone="good" />}
@@ -38,14 +47,23 @@ export function SubmittedReport({ report }: { report: DailyReport }): ReactNode 
       <GuidanceNotes refId={id} />
       <Section
         title={t('countedAt', {
-          time: format.time(countedAt),
-          day: format.day(dayOf(countedAt, zone), 'short'),
+          time: format.time(countedAt, timeZone),
+          day: format.day(dayOf(countedAt, timeZone), 'short'),
         })}
       >
         <DayFigures counts={report} />
       </Section>
       <ReportTextCard text={report} />
-      {userId === user.id && <DayVisitList date={date} />}
+      {isOwnReport ? (
+        <DayVisitList date={date} />
+      ) : (
+        <RowGroup>
+          <Row
+            title={t('visits')}
+            onPress={() => screens.navigate('MemberDay', { userId, date })}
+          />
+        </RowGroup>
+      )}
     </Page>
   );
 }

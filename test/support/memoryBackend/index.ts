@@ -105,6 +105,8 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
         return { address: null, alternatives: [] };
       }),
 
+      getTeamOverview: notServed,
+      getMemberDay: notServed,
       listPlanItems: notServed,
       visits: notServed,
       visit: notServed,

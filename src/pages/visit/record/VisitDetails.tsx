@@ -15,6 +15,7 @@ import { SyncChip } from '../../../components/SyncChip';
 import { Words } from '../../../components/Words';
 import { isOrder, type Visit } from '../../../domain/visits';
 import { useFormats } from '../../../hooks/contexts';
+import { useMemberProfile } from '../../../hooks/useMemberProfile';
 import { dotted } from '../../../i18n/formats';
 import { subjectOf } from '../../../services/outbox/entries';
 import { space } from '../../../theme/tokens';
@@ -74,14 +75,15 @@ function TimeAndLocation({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
   const { checkOutAt, outOfRange, outOfRangeReason: reason } = visit;
-  const time = format.time(visit.checkInAt);
+  const { timeZone } = useMemberProfile(visit.userId);
+  const time = format.time(visit.checkInAt, timeZone);
   return (
     <RowGroup>
       <Row
         leading={<IconWell icon={Clock} />}
         title={
           checkOutAt
-            ? t('record.span', { from: time, to: format.time(checkOutAt) })
+            ? t('record.span', { from: time, to: format.time(checkOutAt, timeZone) })
             : t('checkIn.at', { time })
         }
         body={formatVisitDuration(visit, format) ?? undefined}

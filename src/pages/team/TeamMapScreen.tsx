@@ -1,0 +1,96 @@
+import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { EmptyNote } from '../../components/EmptyNote';
+import { getInitials, Initials } from '../../components/Initials';
+import { MapCard } from '../../components/map/MapCard';
+import type { MapMarker } from '../../components/map/mapContent';
+import { Page, PageBody } from '../../components/Page';
+import type { MemberSummary } from '../../domain/teamOverview';
+import { i18n } from '../../i18n';
+import { dotted } from '../../i18n/formats';
+import { tones } from '../../theme/tokens';
+import type { ScreenProps } from '../navigation';
+import { MemberCard } from './MemberCard';
+import { QueryFallback, StaleDataBanner, useUpdatedText } from './queryStatus';
+import { MEMBER_STATUS_TONES } from './statusStyles';
+import { useTeamOverview } from './useLiveQueries';
+
+function createMarkers(members: readonly MemberSummary[] = []): MapMarker[] {
+  return members.flatMap(({ userId, name, status, lastPosition }) => {
+    if (!lastPosition) return [];
+    return {
+      id: userId,
+      point: lastPosition,
+      label: getInitials(name),
+      color: tones[MEMBER_STATUS_TONES[status]].text,
+      accessibleName: dotted(name, i18n.t(`team:status.${status}`)),
+    };
+  });
+}
+
+/** Every subordinate's last position, with the card of the selected one. */
+export function TeamMapScreen({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
+  const { t } = useTranslation('team');
+  const query = useTeamOverview();
+  const updatedText = useUpdatedText(query);
+  const [pressedId, setPressedId] = useState<string>();
+  const [clusterUserIds, setClusterUserIds] = useState<string[]>();
+  const members = query.data?.items;
+  const markers = useMemo(() => createMarkers(members), [members]);
+  const selectedMarker = markers.find(({ id }) => id === pressedId) ?? markers[0];
+  const selectedMember = members?.find(({ userId }) => userId === selectedMarker?.id);
+
+  if (!members || !selectedMember)
+    return (
+      <Page title={t('map.title')}>
+        {members ? (
+          <EmptyNote icon={Map1} {...t('map.empty', { returnObjects: true })} />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Page>
+    );
+
+  const counts = { positionedCount: markers.length, memberCount: members.length };
+  return (
+    <Page
+      list
+      title={t('map.title')}
+      status={dotted(t('map.positioned', counts), updatedText)}
+      pinned={<StaleDataBanner query={query} />}
+    >
+      <PageBody>
+        <MapCard
+          isInteractive
+          height="fill"
+          markers={markers}
+          selectedMarkerId={selectedMember.userId}
+          onMarkerPress={setPressedId}
+          onClusterPress={setClusterUserIds}
+        />
+        <MemberCard
+          member={selectedMember}
+          onSelect={(userId) => navigation.navigate('MemberDay', { userId })}
+        />
+      </PageBody>
+      {clusterUserIds && (
+        <ChoiceSheet
+          title={t('map.sameSpot', { count: clusterUserIds.length })}
+          options={members
+            .filter(({ userId }) => clusterUserIds.includes(userId))
+            .map(({ userId, name, status }) => ({
+              value: userId,
+              label: name,
+              detail: t(`status.${status}`),
+              leading: <Initials name={name} />,
+            }))}
+          value={selectedMember.userId}
+          onChange={setPressedId}
+          onClose={() => setClusterUserIds(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

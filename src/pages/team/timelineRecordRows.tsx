@@ -1,0 +1,119 @@
+import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StateChip } from '../../components/chips';
+import { IconWell } from '../../components/IconWell';
+import { NumberBadge } from '../../components/NumberBadge';
+import { Row } from '../../components/Row';
+import { Words } from '../../components/Words';
+import {
+  isOutsidePlan,
+  type DayReport,
+  type DayVisit,
+  type MemberDay,
+} from '../../domain/memberDay';
+import { useFormats } from '../../hooks/contexts';
+import { i18n } from '../../i18n';
+import { flagText } from '../../i18n/flagText';
+import { dotted, type Formats } from '../../i18n/formats';
+import { useScreens } from '../navigation';
+import { formatOutcome } from '../visit/visitLine';
+import { VISIT_STATUS_COLORS } from './statusStyles';
+
+/** Returns "08:40–09:05 · $186.00 · display 4/5 · 3 photos", or "since 10:42" for an open visit. */
+function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats): string {
+  const { status, outcome, checkOutAt, displayScore: score } = visit;
+  const from = format.time(visit.checkInAt, timeZone);
+  if (status === 'in_progress') return i18n.t('team:day.since', { time: from });
+  if (status === 'draft') return dotted(from, i18n.t('visit:status.draft'));
+
+  const to = checkOutAt && format.time(checkOutAt, timeZone);
+  const photoCount = visit.displayPhotos.length + (visit.checkInPhoto ? 1 : 0);
+  return dotted(
+    to ? i18n.t('team:day.timeRange', { from, to }) : from,
+    outcome !== 'visited' && formatOutcome(outcome),
+    visit.orderLineCount > 0 && format.money(visit.orderTotal),
+    score !== null && i18n.t('team:day.displayScore', { score }),
+    photoCount > 0 && i18n.t('visit:summary.photos', { count: photoCount }),
+  );
+}
+
+/** The first flag of `record`, and its number of comments. */
+function RecordAnnotations({ record }: { record: DayVisit | DayReport }): ReactNode {
+  const { t } = useTranslation('team');
+  const { t: translateCommon } = useTranslation();
+  const format = useFormats();
+  const [firstFlag, ...otherFlags] = record.flags;
+  return (
+    <>
+      {firstFlag && (
+        <Words type="status" color="warning" numberOfLines={2}>
+          {dotted(
+            flagText(firstFlag, translateCommon, format),
+            otherFlags.length > 0 && t('day.moreFlags', { count: otherFlags.length }),
+          )}
+        </Words>
+      )}
+      {record.commentCount > 0 && (
+        <Words type="link" color="accentText">
+          {t('day.comments', { count: record.commentCount })}
+        </Words>
+      )}
+    </>
+  );
+}
+
+export function TimelineVisitRow({
+  day,
+  visit,
+  markerNumber,
+}: {
+  day: MemberDay;
+  visit: DayVisit;
+  markerNumber: number;
+}): ReactNode {
+  const { t } = useTranslation('team');
+  const format = useFormats();
+  const screens = useScreens();
+  return (
+    <Row
+      leading={
+        <NumberBadge value={markerNumber} color={VISIT_STATUS_COLORS[visit.status]} size={38} />
+      }
+      title={visit.customerName}
+      body={dotted(
+        formatVisitSummary(visit, day.timeZone, format),
+        isOutsidePlan(visit, day.stops) && t('day.outsidePlan'),
+      )}
+      trailing={
+        visit.status === 'in_progress' && <StateChip tone="good" label={t('status.in_visit')} />
+      }
+      onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
+    >
+      <RecordAnnotations record={visit} />
+    </Row>
+  );
+}
+
+export function TimelineReportRow({
+  day,
+  report,
+}: {
+  day: MemberDay;
+  report: DayReport;
+}): ReactNode {
+  const { t } = useTranslation('team');
+  const format = useFormats();
+  const screens = useScreens();
+  return (
+    <Row
+      leading={<IconWell icon={DocumentText} />}
+      title={t('day.report')}
+      body={dotted(format.time(report.countedAt, day.timeZone), report.summary)}
+      lines={2}
+      onPress={() => screens.navigate('DailyReport', { reportId: report.id })}
+    >
+      <RecordAnnotations record={report} />
+    </Row>
+  );
+}
