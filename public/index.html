@@ -19,6 +19,11 @@
       }
       #root {
         display: flex;
+        /* Unlike `hidden`, `clip` cannot be scrolled to the closed drawer. */
+        overflow: clip;
+      }
+      :focus-visible {
+        outline-offset: 2px;
       }
       /* The list's gesture handler sets `touch-action: none` inline, which disables touch scrolling. */
       #reorderable-list {

@@ -1,6 +1,9 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useCoverRegistration } from './CoverHost';
+import { InertView } from './InertView';
 
 interface CoverProps {
   /** Its accessible name. */
@@ -15,7 +18,11 @@ interface CoverProps {
  * its text in a component that is inside the cover too.
  */
 export function Cover(props: CoverProps): ReactNode {
+  const navigation = useContext(NavigationContext);
+  const closeCover = useEffectEvent(() => props.onClose());
   useEffect(() => Keyboard.dismiss(), []);
+  // A link or the browser's history can hide the owning screen without unmounting it.
+  useEffect(() => navigation?.addListener('blur', () => closeCover()), [navigation]);
   return (
     <Portal>
       {Platform.OS === 'web' ? <BrowserCover {...props} /> : <PhoneCover {...props} />}
@@ -25,6 +32,9 @@ export function Cover(props: CoverProps): ReactNode {
 
 /** The browser's Modal traps the focus and closes on Escape. */
 function BrowserCover({ label, onClose, children }: CoverProps): ReactNode {
+  // Modal records the element to refocus too late if a child has `autoFocus`.
+  const [triggerElement] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => triggerElement?.focus(), [triggerElement]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}
@@ -34,6 +44,8 @@ function BrowserCover({ label, onClose, children }: CoverProps): ReactNode {
 
 /** No native modal here: iOS shows only one at a time, and a sheet may open the camera. */
 function PhoneCover({ label, onClose, children }: CoverProps): ReactNode {
+  // `aria-modal` is iOS-only, so the views underneath are made inert for TalkBack.
+  const { isObscured } = useCoverRegistration();
   const close = useEffectEvent(onClose);
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -50,7 +62,7 @@ function PhoneCover({ label, onClose, children }: CoverProps): ReactNode {
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      {children}
+      <InertView isInert={isObscured}>{children}</InertView>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -21,6 +22,9 @@ import { CloseDetailContext } from './SplitView';
 /** The room that scrolling content leaves at its end, to clear the tab bar or the home bar. */
 const Clearance = createContext(0);
 
+/** True in a drawer section's first screen, which has no back button in the wide layout. */
+export const IsSectionRootContext = createContext(false);
+
 interface PageProps extends PageHeaderProps {
   /** Stays under the header while the content scrolls: a search field, chips, a step rail. */
   pinned?: ReactNode;
@@ -31,14 +35,24 @@ interface PageProps extends PageHeaderProps {
   children?: ReactNode;
 }
 
-/** A screen: the glowing ground, our header, content that scrolls clear of everything, and a dock. */
+/** A screen's layout: background, header, scrollable content and dock. `title` is also the route's. */
 export function Page({ pinned, dock, list, children, ...header }: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const underTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const navigation = useNavigation();
+  const isSectionRoot = useContext(IsSectionRootContext);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isWide = useIsWideLayout();
   const closeDetail = useContext(CloseDetailContext);
-  const edge = Math.max(insets.bottom, sizes.tabBarInset);
-  const clearance = space.cards + (dock ? 0 : edge) + (underTabBar ? sizes.tabBar : 0);
+  const isDetailPane = closeDetail !== undefined;
+  const hasBackButton = isDetailPane ? !isWide : !isTab && !(isWide && isSectionRoot);
+  const tabBarHeight = isTab && !isWide ? sizes.tabBar + space.cards : 0;
+  const bottomInset =
+    Math.max(insets.bottom, isWide ? space.sections : sizes.tabBarInset) + tabBarHeight;
+  const clearance = space.cards + (dock ? 0 : bottomInset);
+
+  useEffect(() => {
+    if (!isDetailPane) navigation.setOptions({ title: header.title });
+  }, [isDetailPane, navigation, header.title]);
 
   return (
     <Ground>
@@ -50,11 +64,7 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
             { paddingTop: Math.max(insets.top + 8, space.sections) },
           ]}
         >
-          <PageHeader
-            {...(underTabBar && { leading: null })}
-            {...(closeDetail && { leading: isWide ? null : <BackButton onPress={closeDetail} /> })}
-            {...header}
-          />
+          <PageHeader leading={hasBackButton && <BackButton onPress={closeDetail} />} {...header} />
           {pinned}
         </View>
         <Rise style={styles.fill}>
@@ -70,7 +80,7 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
           )}
         </Rise>
         {dock ? (
-          <View style={[styles.column, styles.dock, { paddingBottom: edge }]}>{dock}</View>
+          <View style={[styles.column, styles.dock, { paddingBottom: bottomInset }]}>{dock}</View>
         ) : null}
       </KeyboardAvoidingView>
     </Ground>

@@ -16,12 +16,7 @@ export interface PageHeaderProps {
   actions?: ReactNode;
 }
 
-export function PageHeader({
-  title,
-  status,
-  leading = <BackButton />,
-  actions,
-}: PageHeaderProps): ReactNode {
+export function PageHeader({ title, status, leading, actions }: PageHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       {leading}

@@ -60,7 +60,13 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Touch aria-current={isSelected} style={style} onPress={onPress} {...touch}>
+    <Touch
+      aria-current={isSelected}
+      style={style}
+      hoverStyle={card ? styles.hoveredCard : styles.hoveredRow}
+      onPress={onPress}
+      {...touch}
+    >
       {content}
     </Touch>
   ) : (
@@ -78,5 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   selected: { boxShadow: shadows.selected },
+  hoveredCard: { backgroundColor: colors.hover },
+  hoveredRow: { backgroundColor: colors.hover, borderRadius: radii.well, boxShadow: shadows.hover },
   words: { flex: 1, gap: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { colors, radii, space } from '../theme/tokens';
 import { Cover } from './Cover';
 import { Rise } from './Rise';
@@ -17,18 +18,26 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. See <Cover> for where its children are drawn. */
+/**
+ * A bottom sheet, or a centred dialog in the wide layout, open while it is mounted. See <Cover> for
+ * where `children` are rendered.
+ */
 export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const content = [styles.content, { paddingBottom: Math.max(insets.bottom, space.gutter) }];
   return (
     <Cover label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.stage, { paddingTop: insets.top + 48 }]}
+        style={[styles.stage, { paddingTop: insets.top + 48 }, isWide && styles.centered]}
       >
-        <Rise distance={80} duration={320} style={[styles.sheet, list && styles.fill]}>
+        <Rise
+          distance={isWide ? 18 : 80}
+          duration={320}
+          style={[styles.sheet, isWide && styles.dialog, list && styles.fill]}
+        >
           <View style={styles.titleRow}>
             <Words
               role="heading"
@@ -57,6 +66,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centered: { justifyContent: 'center', paddingTop: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: {
     zIndex: 1,
@@ -67,6 +77,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  dialog: { maxHeight: '86%', borderRadius: radii.sheet, overflow: 'hidden' },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

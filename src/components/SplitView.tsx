@@ -4,8 +4,8 @@ import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { sizes, space } from '../theme/tokens';
 import { EmptyNote, type EmptyNoteProps } from './EmptyNote';
 
-/** Provides `onCloseDetail` to the <Page> in the detail pane; null elsewhere. */
-export const CloseDetailContext = createContext<(() => void) | null>(null);
+/** Provides `onCloseDetail` to the <Page> in the detail pane. */
+export const CloseDetailContext = createContext<(() => void) | undefined>(undefined);
 
 interface SplitViewProps {
   /** The list's <Page>. */
@@ -42,7 +42,13 @@ export function SplitView({ list, detail, placeholder, onCloseDetail }: SplitVie
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.listPane + sizes.column - space.gutter,
+  },
   // The negative margin collapses the two pages' adjacent gutters into one.
   listPane: { width: sizes.listPane, maxWidth: '50%', marginRight: -space.gutter, zIndex: 1 },
   fill: { flex: 1 },

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlatform } from './contexts';
 import { useConfirm } from './useConfirm';
 
 /** Returns a function that asks whether to discard unsaved input. */
@@ -23,8 +24,10 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 export function useLeaveGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
+  const { preventUnload } = usePlatform();
   const isSaved = useRef(false);
 
+  useEffect(() => (isDirty ? preventUnload?.() : undefined), [isDirty, preventUnload]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

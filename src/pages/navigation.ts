@@ -10,7 +10,8 @@ export type TabParams = {
   Home: undefined;
   /** `userId` defaults to the user, and `date` to today. */
   Plan: Partial<PlanKey> | undefined;
-  Customers: undefined;
+  /** `customerId` selects the customer in the split view. */
+  Customers: { customerId?: string } | undefined;
 };
 
 /** The screens of a signed-in member, with what each is opened with. */
@@ -24,6 +25,8 @@ export type ScreenParams = {
   /** Without an id, a new customer. */
   CustomerForm: { customerId?: string } | undefined;
   Nearby: undefined;
+  /** Opened by a link with an unknown path or a malformed parameter. */
+  NotFound: undefined;
   /** Starts a visit to the customer, or resumes the open one. */
   Visit: { customerId: string };
   /** A visit as it was recorded, read-only. */

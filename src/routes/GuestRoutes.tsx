@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Ground } from '../components/Ground';
@@ -11,7 +11,7 @@ import { ServerScreen } from '../pages/auth/ServerAddressForm';
 import { SignInScreen } from '../pages/auth/SignInScreen';
 import { SignUpScreen } from '../pages/auth/SignUpScreen';
 import { useStoreState } from '../redux/storeHooks';
-import { linking } from './linking';
+import { GUEST_PATHS, linking, removeBasePath } from './linking';
 import { NavigationFrame } from './NavigationFrame';
 
 const GuestStack = createNativeStackNavigator<GuestParams>();
@@ -19,15 +19,19 @@ const GuestStack = createNativeStackNavigator<GuestParams>();
 /** A separate linking config also resets the URL that the previous user's session left. */
 const SIGNED_OUT_LINKING: LinkingOptions<GuestParams> = {
   ...linking,
+  getStateFromPath: (path, config) => getStateFromPath(removeBasePath(path), config),
   config: {
     initialRouteName: 'SignIn',
-    screens: { SignIn: '', SignUp: 'sign-up', ForgotPassword: 'forgot-password' },
+    screens: { SignIn: '', SignUp: GUEST_PATHS.SignUp, ForgotPassword: GUEST_PATHS.ForgotPassword },
   },
 };
 
 const TEAM_SETUP_LINKING: LinkingOptions<GuestParams> = {
-  ...linking,
-  config: { initialRouteName: 'JoinTeam', screens: { JoinTeam: '', CreateTeam: 'create-team' } },
+  ...SIGNED_OUT_LINKING,
+  config: {
+    initialRouteName: 'JoinTeam',
+    screens: { JoinTeam: '', CreateTeam: GUEST_PATHS.CreateTeam },
+  },
 };
 
 /** Routes for a user who is signed out or has no team. */

@@ -1,77 +1,76 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createDrawerNavigator } from '@react-navigation/drawer';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { CustomerListScreen } from '../pages/customers/CustomerListScreen';
-import { TodayScreen } from '../pages/home/TodayScreen';
-import type { ScreenParams, TabParams } from '../pages/navigation';
-import { PlanScreen } from '../pages/plan/PlanScreen';
-import { useReopenVisit } from '../pages/visit/useReopenVisit';
-import { colors, radii } from '../theme/tokens';
+import {
+  createDrawerNavigator,
+  useDrawerStatus,
+  type DrawerNavigationOptions,
+} from '@react-navigation/drawer';
+import { useNavigationContainerRef, type InitialState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { InertView } from '../components/InertView';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { colors, radii, space } from '../theme/tokens';
+import { createSectionState, type DrawerState } from './createSectionState';
 import { DrawerMenu } from './DrawerMenu';
 import { linking, type DrawerParams } from './linking';
 import { NavigationFrame } from './NavigationFrame';
-import { PillBar } from './PillBar';
-import { STACKED_SCREENS, type StackedName } from './screens';
+import type { AppSection } from './sections';
+import { StackRoutes } from './StackRoutes';
 
-const SideMenu = createDrawerNavigator<DrawerParams>();
-const ScreenStack = createNativeStackNavigator<ScreenParams>();
-const PillTabs = createBottomTabNavigator<TabParams>();
+const Drawer = createDrawerNavigator<DrawerParams>();
 
-function TabbedScreens(): ReactNode {
-  useReopenVisit();
+const MODAL_DRAWER_OPTIONS: DrawerNavigationOptions = {
+  drawerType: 'front',
+  drawerPosition: 'right',
+  overlayColor: colors.scrim,
+  drawerStyle: {
+    width: 280,
+    borderTopLeftRadius: radii.sheet,
+    borderBottomLeftRadius: radii.sheet,
+  },
+};
+
+const PERMANENT_DRAWER_OPTIONS: DrawerNavigationOptions = {
+  drawerType: 'permanent',
+  drawerPosition: 'left',
+  drawerStyle: {
+    width: 232,
+    marginVertical: space.sections,
+    marginLeft: space.sections,
+    marginRight: 4,
+    borderRadius: radii.headline,
+    borderRightWidth: 0,
+  },
+};
+
+/** The routes of a signed-in member. `initialState` takes precedence over the current URL. */
+export function MemberRoutes({ initialState }: { initialState?: InitialState }): ReactNode {
+  const isWide = useIsWideLayout();
+  const navigationRef = useNavigationContainerRef<DrawerParams>();
+
+  function openSection(section: AppSection): void {
+    const rootState = navigationRef.getRootState() as DrawerState;
+    navigationRef.resetRoot(createSectionState(rootState, section));
+  }
+
   return (
-    <PillTabs.Navigator
-      tabBar={(props) => <PillBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <PillTabs.Screen name="Home" component={TodayScreen} />
-      <PillTabs.Screen name="Plan" component={PlanScreen} />
-      <PillTabs.Screen name="Customers" component={CustomerListScreen} />
-    </PillTabs.Navigator>
-  );
-}
-
-function StackedScreens(): ReactNode {
-  return (
-    <ScreenStack.Navigator screenOptions={{ headerShown: false }}>
-      <ScreenStack.Screen name="Tabs" component={TabbedScreens} />
-      {Object.entries(STACKED_SCREENS).map(([name, { component }]) => (
-        <ScreenStack.Screen
-          key={name}
-          name={name as StackedName}
-          component={component as ComponentType}
-        />
-      ))}
-    </ScreenStack.Navigator>
-  );
-}
-
-/** The screens of a signed-in member. With `fromHome` they ignore the address that the page has. */
-export function MemberRoutes({ fromHome }: { fromHome: boolean }): ReactNode {
-  return (
-    <NavigationFrame
-      linking={linking}
-      initialState={fromHome ? { routes: [{ name: 'Screens' }] } : undefined}
-    >
-      <SideMenu.Navigator
-        drawerContent={(props) => <DrawerMenu {...props} />}
+    <NavigationFrame ref={navigationRef} linking={linking} initialState={initialState}>
+      <Drawer.Navigator
+        drawerContent={({ state }) => <DrawerMenu state={state} onOpenSection={openSection} />}
+        screenLayout={({ children }) => <DrawerScreenLayout>{children}</DrawerScreenLayout>}
         screenOptions={{
           headerShown: false,
-          drawerType: 'front',
-          drawerPosition: 'right',
           swipeEnabled: false,
-          overlayColor: colors.scrim,
-          drawerStyle: styles.drawer,
+          ...(isWide ? PERMANENT_DRAWER_OPTIONS : MODAL_DRAWER_OPTIONS),
         }}
       >
-        <SideMenu.Screen name="Screens" component={StackedScreens} />
-      </SideMenu.Navigator>
+        <Drawer.Screen name="Screens" component={StackRoutes} />
+      </Drawer.Navigator>
     </NavigationFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  drawer: { width: 280, borderTopLeftRadius: radii.sheet, borderBottomLeftRadius: radii.sheet },
-});
+/** Keeps the keyboard focus out of the screens while the modal drawer is open. */
+function DrawerScreenLayout({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWideLayout();
+  const isDrawerOpen = useDrawerStatus() === 'open';
+  return <InertView isInert={isDrawerOpen && !isWide}>{children}</InertView>;
+}

@@ -1,30 +1,39 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { ConfirmHost } from '../components/ConfirmHost';
+import { CoverHost } from '../components/CoverHost';
+import { WindowBackground } from '../components/Ground';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { dotted } from '../i18n/formats';
 import { colors } from '../theme/tokens';
 
-const theme: Theme = {
+const createTheme = (background: string): Theme => ({
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page },
-};
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background },
+});
 
-/** A navigator with the layer on which its sheets and questions are drawn. */
+const OPAQUE_THEME = createTheme(colors.page);
+const TRANSPARENT_THEME = createTheme(colors.clear);
+
+/** A navigation container with the window's background and the hosts of sheets and confirmations. */
 export function NavigationFrame<Params extends object>({
   children,
-  ...container
+  ...containerProps
 }: ComponentProps<typeof NavigationContainer<Params>>): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   return (
     <NavigationContainer
-      theme={theme}
-      documentTitle={{ formatter: () => t('appName') }}
-      {...container}
+      theme={isWide ? TRANSPARENT_THEME : OPAQUE_THEME}
+      documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
+      {...containerProps}
     >
-      <Portal.Host>
-        <ConfirmHost>{children}</ConfirmHost>
-      </Portal.Host>
+      <WindowBackground>
+        <CoverHost>
+          <ConfirmHost>{children}</ConfirmHost>
+        </CoverHost>
+      </WindowBackground>
     </NavigationContainer>
   );
 }

@@ -4,22 +4,27 @@ import { Ground } from '../components/Ground';
 import { resumeSession } from '../redux/sessionThunks';
 import { useStoreDispatch, useStoreState } from '../redux/storeHooks';
 import { GuestRoutes } from './GuestRoutes';
+import { parseUrl } from './linking';
 import { MemberRoutes } from './MemberRoutes';
 import { MemberScope } from './MemberScope';
+import { usePendingLink } from './usePendingLink';
 
-/** Chooses the screens by who is signed in. */
+const HOME_STATE = { routes: [{ name: 'Screens' }] };
+
+/** Selects the guest or member routes from the session state. */
 export function RootRoutes(): ReactNode {
   const dispatch = useStoreDispatch();
   const { known, current: session } = useStoreState((state) => state.session);
+  const pendingUrl = usePendingLink(Boolean(session?.team));
   useEffect(() => void dispatch(resumeSession()), [dispatch]);
 
   if (!known) return <Ground />;
   return (
     <CrashGuard>
-      {(recovered) =>
+      {(hasCrashed) =>
         session?.team ? (
           <MemberScope key={`${session.user.id} ${session.team.id}`} session={session}>
-            <MemberRoutes fromHome={recovered} />
+            <MemberRoutes initialState={hasCrashed ? HOME_STATE : parseUrl(pendingUrl)} />
           </MemberScope>
         ) : (
           <GuestRoutes />

@@ -20,6 +20,7 @@ import { TeamMapScreen } from '../pages/team/TeamMapScreen';
 import { TeamScreen } from '../pages/team/TeamScreen';
 import { VisitRecordScreen } from '../pages/visit/VisitRecordScreen';
 import { VisitScreen } from '../pages/visit/VisitScreen';
+import { NotFoundScreen } from './NotFoundScreen';
 
 export type StackedName = Exclude<keyof ScreenParams, 'Tabs'>;
 
@@ -32,6 +33,7 @@ export const STACKED_SCREENS: {
   Customer: { path: 'customers/:customerId', component: CustomerScreen },
   CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },
   Nearby: { path: 'nearby', component: NearbyScreen },
+  NotFound: { path: 'not-found', component: NotFoundScreen },
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
   VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },

@@ -152,5 +152,7 @@ export interface AppPlatform extends Device {
   network: Network;
   handoff: Handoff;
   haptic(kind: Haptic): void;
+  /** Browser only: requires confirmation to unload the page, until the returned function is called. */
+  preventUnload?(): () => void;
   locale(): DeviceLocale;
 }

@@ -5,6 +5,7 @@ export const colors = {
   glow: '#F3B07A',
   card: '#FFFFFF',
   field: '#F3F1EC',
+  hover: '#FFF8F1',
   ink: '#1C1917',
   heading: '#4E3629',
   secondary: '#655E59',
@@ -69,5 +70,7 @@ export const sizes = {
 export const shadows = {
   floating: '0 8px 20px rgba(28, 25, 23, 0.2)',
   dock: '0 4px 18px rgba(28, 25, 23, 0.12)',
+  /** Extends a hovered row's background horizontally without changing its layout. */
+  hover: `-8px 0 0 ${colors.hover}, 8px 0 0 ${colors.hover}`,
   selected: `inset 0 0 0 2px ${colors.accent}`,
 } as const;

@@ -76,6 +76,12 @@ export const common = {
     body: 'Your work is saved on this device.',
     action: 'Back to Home',
   },
+  notFound: {
+    heading: 'Not found',
+    title: 'This link leads nowhere',
+    body: 'It may be mistyped, cut short or out of date.',
+    action: 'Go to Home',
+  },
   cannotOpen: {
     title: 'Your data could not be opened',
     newer: 'It was saved by a newer Roundbook. Update the app to go on; nothing has been changed.',

@@ -9,6 +9,10 @@ export const customers = {
   dueVisited: 'Due · {{when}}',
   dueNeverVisited: 'Due · never visited',
   locating: 'Finding your position…',
+  noSelection: {
+    title: 'Choose a customer',
+    body: 'Their details, map and visits appear here.',
+  },
   fields: {
     name: 'Name',
     code: 'Code',

@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import type { AppPlatform } from '../../services/platform';
 import { receiveSightings } from '../../services/tracking';
 import { createBasics } from '../common/basics';
@@ -11,6 +12,15 @@ import { openPhotoFolder } from './photoFolder';
 import { pictures } from './pictures';
 import { createTracker } from './tracker';
 import { vault } from './vault';
+
+// Off by default in a browser, where inactive tabs would stay visible and focusable.
+enableScreens();
+
+function preventUnload(): () => void {
+  const cancelEvent = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', cancelEvent);
+  return () => window.removeEventListener('beforeunload', cancelEvent);
+}
 
 /** `parts` replace adapters. The tracker follows whichever locator is in use. */
 export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlatform {
@@ -32,6 +42,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     network,
     handoff,
     haptic: () => undefined,
+    preventUnload,
     ...parts,
   };
   return platform;

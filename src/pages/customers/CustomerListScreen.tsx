@@ -1,6 +1,6 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page, PageList } from '../../components/Page';
@@ -18,7 +18,16 @@ import { useCustomerSearch } from './useCustomerSearch';
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
-export function CustomerListScreen(): ReactNode {
+interface CustomerListPageProps {
+  /** The customer whose detail is displayed beside the list. */
+  openCustomerId: string | undefined;
+  onOpenCustomer(customerId: string): void;
+}
+
+export function CustomerListPage({
+  openCustomerId,
+  onOpenCustomer,
+}: CustomerListPageProps): ReactNode {
   const { t } = useTranslation(['customers', 'common']);
   const format = useFormats();
   const screens = useScreens();
@@ -27,10 +36,6 @@ export function CustomerListScreen(): ReactNode {
   const { found, filter, labels, position, order } = search;
 
   const add = (): void => screens.navigate('CustomerForm');
-  const open = useCallback(
-    (customerId: string) => screens.navigate('Customer', { customerId }),
-    [screens],
-  );
   const count = found?.count ?? 0;
   const counted = filter.archived ? t('list.archivedCount', { count }) : format.number(count);
 
@@ -62,7 +67,8 @@ export function CustomerListScreen(): ReactNode {
             labels={labels}
             position={position}
             today={today}
-            onPress={open}
+            isOpen={item.id === openCustomerId}
+            onPress={onOpenCustomer}
           />
         )}
         ItemSeparatorComponent={Gap}

@@ -21,6 +21,8 @@ interface CustomerRowProps {
   labels: Labels | undefined;
   position: Point | null;
   today: Day;
+  /** Whether the customer's detail is displayed beside the list. */
+  isOpen?: boolean;
   onPress(customerId: string): void;
 }
 
@@ -29,6 +31,7 @@ export const CustomerRow = memo(function CustomerRow({
   labels,
   position,
   today,
+  isOpen,
   onPress,
 }: CustomerRowProps): ReactNode {
   const { t } = useTranslation('customers');
@@ -40,6 +43,7 @@ export const CustomerRow = memo(function CustomerRow({
   return (
     <Row
       card
+      isSelected={isOpen}
       lines={1}
       title={customer.name}
       body={dotted(labels?.categories.get(customer.categoryId)?.name, customer.address)}

@@ -11,16 +11,27 @@ import { dotted } from '../../i18n/formats';
 import { readCustomerDetails } from '../../services/customers/details';
 import { readLabels } from '../../services/customers/labels';
 import { readOpenVisit } from '../../services/visits/openVisit';
-import type { ScreenProps } from '../navigation';
+import { useScreens, type ScreenProps } from '../navigation';
 import { AddToPlanButton } from '../plan/AddToPlanButton';
 import { useStartVisit } from '../visit/useStartVisit';
 import { CustomerProfile } from './CustomerProfile';
 import { distanceTo } from './distanceTo';
 import { MissingCustomer } from './MissingCustomer';
+import { useSplitViewRedirect } from './useSplitViewRedirect';
 
 export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): ReactNode {
-  const { customerId } = route.params;
+  useSplitViewRedirect({ route, navigation });
+  return <CustomerPage customerId={route.params.customerId} onDeleted={navigation.goBack} />;
+}
+
+interface CustomerPageProps {
+  customerId: string;
+  onDeleted(): void;
+}
+
+export function CustomerPage({ customerId, onDeleted }: CustomerPageProps): ReactNode {
   const { t } = useTranslation('customers');
+  const screens = useScreens();
   const format = useFormats();
   const position = usePosition();
   const startVisit = useStartVisit();
@@ -44,7 +55,7 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
         <RoundButton
           icon={Edit2}
           label={t('detail.edit')}
-          onPress={() => navigation.push('CustomerForm', { customerId })}
+          onPress={() => screens.push('CustomerForm', { customerId })}
         />
       }
       dock={
@@ -58,12 +69,7 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
         </>
       }
     >
-      <CustomerProfile
-        key={customer.id}
-        details={details}
-        labels={labels}
-        onDeleted={navigation.goBack}
-      />
+      <CustomerProfile key={customer.id} details={details} labels={labels} onDeleted={onDeleted} />
     </Page>
   );
 }
