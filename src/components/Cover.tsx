@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useFocusRestoration } from '../hooks/useFocusRestoration';
 import { useCoverRegistration } from './CoverHost';
 import { InertView } from './InertView';
 
@@ -13,13 +14,15 @@ interface CoverProps {
 }
 
 /**
- * Lies over the whole app while it is mounted. Its children are drawn at the portal's host, a
- * render later: they see the app's contexts but not a screen's, and an input among them must keep
- * its text in a component that is inside the cover too.
+ * A full-window overlay, open while it is mounted. `children` are rendered in <CoverHost> one render
+ * later: they receive the app's contexts but not the screen's, and the state of a controlled input
+ * must be held inside the overlay.
  */
 export function Cover(props: CoverProps): ReactNode {
   const navigation = useContext(NavigationContext);
   const closeCover = useEffectEvent(() => props.onClose());
+  // Modal's own restoration records the element too late, after `autoFocus` and Keyboard.dismiss.
+  useFocusRestoration(true);
   useEffect(() => Keyboard.dismiss(), []);
   // A link or the browser's history can hide the owning screen without unmounting it.
   useEffect(() => navigation?.addListener('blur', () => closeCover()), [navigation]);
@@ -32,9 +35,6 @@ export function Cover(props: CoverProps): ReactNode {
 
 /** The browser's Modal traps the focus and closes on Escape. */
 function BrowserCover({ label, onClose, children }: CoverProps): ReactNode {
-  // Modal records the element to refocus too late if a child has `autoFocus`.
-  const [triggerElement] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => triggerElement?.focus(), [triggerElement]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

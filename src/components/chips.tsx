@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { colors, radii, sizes, space, tones, type Tone } from '../theme/tokens';
 import { Touch } from './Touch';
 import { Words } from './Words';
@@ -49,15 +50,16 @@ export function ChoiceChip({
   );
 }
 
-/** A line of chips on the page, which scrolls sideways to the screen's edges. */
+/** A row of chips that scrolls horizontally, or wraps in the wide layout, where a mouse cannot swipe. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWideLayout();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.stripContent}
+      contentContainerStyle={[styles.stripContent, isWide && styles.wrapped]}
     >
       {children}
     </ScrollView>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   onCard: { backgroundColor: colors.field },
   selected: { backgroundColor: colors.action },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -5 },
-  stripContent: { gap: 8, paddingHorizontal: space.gutter },
+  stripContent: { columnGap: 8, paddingHorizontal: space.gutter },
+  wrapped: { width: '100%', flexWrap: 'wrap' },
 });

@@ -6,6 +6,7 @@ import {
 import { useNavigationContainerRef, type InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { InertView } from '../components/InertView';
+import { useFocusRestoration } from '../hooks/useFocusRestoration';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { colors, radii, space } from '../theme/tokens';
 import { createSectionState, type DrawerState } from './createSectionState';
@@ -71,6 +72,7 @@ export function MemberRoutes({ initialState }: { initialState?: InitialState }):
 /** Keeps the keyboard focus out of the screens while the modal drawer is open. */
 function DrawerScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const isWide = useIsWideLayout();
-  const isDrawerOpen = useDrawerStatus() === 'open';
-  return <InertView isInert={isDrawerOpen && !isWide}>{children}</InertView>;
+  const isObscured = useDrawerStatus() === 'open' && !isWide;
+  useFocusRestoration(isObscured);
+  return <InertView isInert={isObscured}>{children}</InertView>;
 }
