@@ -28,21 +28,27 @@ export function zoneCountries(zone: string): string[] {
   return moment.tz.zone(zone)?.countries() ?? [];
 }
 
+function getZoneRules(zone: string): moment.MomentZone {
+  const rules = moment.tz.zone(zone);
+  if (!rules) throw new RangeError(`Unknown time zone ${zone}`);
+  return rules;
+}
+
 /** A date whose UTC fields show what a wall clock in the zone shows. */
 export function wallClock(at: Instant | number, zone: string): Date {
   const ms = new Date(at).getTime();
-  const rules = moment.tz.zone(zone);
-  if (!rules) throw new RangeError(`Unknown time zone ${zone}`);
-  return new Date(ms - rules.utcOffset(ms) * MINUTE);
+  return new Date(ms - getZoneRules(zone).utcOffset(ms) * MINUTE);
 }
 
 export function dayOf(at: Instant | number, zone: string): Day {
   return wallClock(at, zone).toISOString().slice(0, 10);
 }
 
-/** The moment at which the zone's clocks show `time` (HH:mm) on `day`. */
+/** Converts the local `time` (HH:mm) on `day` in `zone` to an instant. */
 export function instantAt(day: Day, time: string, zone: string): Instant {
-  return moment.tz(`${day}T${time}`, moment.ISO_8601, zone).toISOString();
+  // Equivalent to `moment.tz(text, zone)`, whose string parser is too slow to run per team member.
+  const localMs = Date.parse(`${day}T${time}Z`);
+  return toInstant(localMs + getZoneRules(zone).parse(localMs) * MINUTE);
 }
 
 export function addDays(day: Day, count: number): Day {

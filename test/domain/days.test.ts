@@ -62,3 +62,13 @@ test('a time is stored in UTC, and needs an offset and a date that exists', () =
   expect(ruleBroken(instant, '0000-01-01T00:00:00Z')).toBe('instant');
   expect(ruleBroken(day, '2027-02-29')).toBe('day');
 });
+
+test.each([
+  ['a skipped', '2027-03-14', '02:30', '2027-03-14T07:30:00.000Z'],
+  ['a repeated', '2027-11-07', '01:30', '2027-11-07T05:30:00.000Z'],
+])(
+  'instantAt resolves %s time with the offset before the transition',
+  (_type, day, time, expected) => {
+    expect(instantAt(day, time, 'America/New_York')).toBe(expected);
+  },
+);
