@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../../src/domain/days';
 import { aClockIn, aCustomer, aPing, at, northOfShop, SHOP, TODAY } from '../support/samples';
@@ -144,6 +145,13 @@ describe('the last position', () => {
     fixture.clock.set(at('07:00', addDays(TODAY, 3)));
     const { lastPosition } = await fetchOnlyMember(manager);
     expect(lastPosition).toMatchObject({ lat: 1, lng: 2, at: at('11:00') });
+  });
+
+  test('keeps its recorded time after an attendance correction', async () => {
+    const { manager, rep } = await fixture.createTeam();
+    const correction = { id: randomUUID(), userId: rep.id, date: TODAY, reason: 'Started late' };
+    await manager.post('/attendanceCorrections', { ...correction, inAt: at('11:55') });
+    expect((await fetchOnlyMember(manager)).lastPosition.at).toBe(at('08:00'));
   });
 
   test('is null for a member who has never clocked in', async () => {

@@ -53,6 +53,7 @@ const OPEN_VISIT_QUERY = `
     limit 1
   ) as open_visit`;
 
+// A corrected workday has the times of its clock-in and clock-out positions in `recorded_times`.
 const LAST_POSITION_QUERY = `
   select member.user_id, last_position.* from ${MEMBER_DATES}
   cross join lateral (
@@ -62,9 +63,10 @@ const LAST_POSITION_QUERY = `
   ) as workday
   cross join lateral (
     select * from (
-      select workday.in_at, workday.in_lat, workday.in_lng
+      select coalesce((recorded_times ->> 'inAt')::timestamptz, in_at), in_lat, in_lng
       union all
-      select workday.out_at, workday.out_lat, workday.out_lng where workday.out_lat is not null
+      select coalesce((recorded_times ->> 'outAt')::timestamptz, out_at), out_lat, out_lng
+      where out_lat is not null
       union all
       select check_in_at, check_in_lat, check_in_lng from visits
       where ${IS_MEMBER_ROW} and date = workday.date and not deleted

@@ -2,7 +2,7 @@ export const team = {
   title: 'Team',
   clockedIn: '{{clockedInCount, number}} of {{memberCount, number}} clocked in',
   updated: 'updated {{when}}',
-  outdated: 'Cannot refresh. These figures are from {{time}}, {{when}}.',
+  outdated: 'Cannot refresh. Last updated {{when}}, at {{time}}.',
   unavailable: 'This could not be loaded',
   search: 'Search by name',
   people: 'People',

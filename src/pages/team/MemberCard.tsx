@@ -50,9 +50,11 @@ export const MemberCard = memo(function MemberCard({
         <Initials name={name} />
         <View style={styles.fill}>
           <View style={styles.nameRow}>
-            <Words type="strong" numberOfLines={2} style={styles.fill}>
-              {name}
-            </Words>
+            <View style={styles.fill}>
+              <Words type="strong" numberOfLines={2}>
+                {name}
+              </Words>
+            </View>
             <StateChip tone={MEMBER_STATUS_TONES[status]} label={statusText} />
           </View>
           <Words type="detail" color="secondary" numberOfLines={3}>

@@ -20,6 +20,8 @@ import { useScreens } from '../navigation';
 import { formatOutcome } from '../visit/visitLine';
 import { VISIT_STATUS_COLORS } from './statusStyles';
 
+const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00A0');
+
 /** Returns "08:40–09:05 · $186.00 · display 4/5 · 3 photos", or "since 10:42" for an open visit. */
 function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats): string {
   const { status, outcome, checkOutAt, displayScore: score } = visit;
@@ -33,8 +35,8 @@ function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats):
     to ? i18n.t('team:day.timeRange', { from, to }) : from,
     outcome !== 'visited' && formatOutcome(outcome),
     visit.orderLineCount > 0 && format.money(visit.orderTotal),
-    score !== null && i18n.t('team:day.displayScore', { score }),
-    photoCount > 0 && i18n.t('visit:summary.photos', { count: photoCount }),
+    score !== null && preventLineBreaks(i18n.t('team:day.displayScore', { score })),
+    photoCount > 0 && preventLineBreaks(i18n.t('visit:summary.photos', { count: photoCount })),
   );
 }
 
