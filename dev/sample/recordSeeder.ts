@@ -92,7 +92,7 @@ export class RecordSeeder {
     const managerSession = this.findManagerSession(session);
     if (!managerSession) return;
     await this.pushOperations(managerSession, listOperations('guidance'));
-    await this.pushOperations(session, listOperations('readReceipt'));
+    await this.pushOperations(session, listOperations('response'));
   }
 
   /** Returns the missing stops of the plan for `day`, then that day's events up to the present. */

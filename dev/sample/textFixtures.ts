@@ -89,6 +89,12 @@ export const REPORT_NEXT_DAY_PLANS = [
   'Look for new shops near the station.',
 ];
 
+export const GUIDANCE_REPLIES = [
+  'Will do, thank you.',
+  'Understood. I will let you know how it goes.',
+  'Noted. Can we talk it over at the depot?',
+];
+
 export const GUIDANCE = {
   visit: [
     'Ask for the end shelf next time.',

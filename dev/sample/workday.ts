@@ -10,6 +10,7 @@ import { pickNearbyBuilding } from './streets';
 import { generatePlan, getRound, type PlannedStop } from './territories';
 import {
   GUIDANCE,
+  GUIDANCE_REPLIES,
   REPORT_NEXT_DAY_PLANS,
   REPORT_PROBLEMS,
   REPORT_REMARKS,
@@ -23,8 +24,8 @@ import {
 } from './timeline';
 import { generateCheckIn, generateVisitDetails, type VisitRecord } from './visits';
 
-/** The push order: the user's activity, the manager's guidance, then the user's read receipts. */
-export type Phase = 'activity' | 'guidance' | 'readReceipt';
+/** The push order: the user's activity, the manager's guidance, then the user's read receipts and replies. */
+export type Phase = 'activity' | 'guidance' | 'response';
 
 export interface WorkdayEvent {
   operation: Operation;
@@ -47,6 +48,7 @@ const PROBABILITY = {
   reportProblem: 0.3,
   visitGuidance: 0.02,
   reportGuidance: 0.1,
+  guidanceReply: 0.15,
 };
 
 export function generateWorkday(options: WorkdayOptions): WorkdayEvent[] {
@@ -215,9 +217,20 @@ class WorkdayBuilder {
     const text = random.pickItem(GUIDANCE[refType]);
     const record = { id, refType, refId, text, createdAt: this.timeline.getInstant(minute) };
     this.addEvent(minute, createOperation('guidance', id, record), 'guidance');
-    // Guidance from the current day stays unread until a top-up on a later day.
-    const operation = createOperation('guidance', `${id}/read`, { id, read: true });
-    this.events.push({ operation, phase: 'readReceipt', isBeforeSeedTime: false });
+    this.addResponse(createOperation('guidance', `${id}/read`, { id, read: true }));
+    if (!random.nextBoolean(PROBABILITY.guidanceReply)) return;
+
+    const reply = {
+      ...record,
+      id: createStableId('reply', refId),
+      text: random.pickItem(GUIDANCE_REPLIES),
+    };
+    this.addResponse(createOperation('guidance', reply.id, reply));
+  }
+
+  /** A response to guidance from the current day is pushed only by a top-up on a later day. */
+  private addResponse(operation: Operation): void {
+    this.events.push({ operation, phase: 'response', isBeforeSeedTime: false });
   }
 
   private addEvent(minute: number, operation: Operation, phase: Phase = 'activity'): void {

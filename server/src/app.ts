@@ -13,6 +13,8 @@ import { accountRoutes } from './accounts/routes';
 import { activityRoutes } from './activity/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { handoverRoutes } from './handover/routes';
+import { flagRoutes } from './flags/routes';
+import { guidanceRoutes } from './guidance/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
 import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
@@ -44,6 +46,8 @@ const SUBJECTS = [
   handoverRoutes,
   syncRoutes,
   photoRoutes,
+  flagRoutes,
+  guidanceRoutes,
   mapRoutes,
   planRoutes,
   visitRoutes,

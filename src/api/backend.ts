@@ -19,6 +19,8 @@ import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
 import type { ActivityCalls } from './activityCalls';
 import type { AdminCalls } from './adminCalls';
+import type { FlagCalls } from './flagCalls';
+import type { GuidanceCalls } from './guidanceCalls';
 import type { LabelCalls } from './labelCalls';
 
 export interface AccountCalls {
@@ -62,7 +64,14 @@ export interface MapCalls {
 }
 
 /** The server as the app sees it. A call that fails rejects with a `BackendError`. */
-export type Backend = AccountCalls & AdminCalls & SyncCalls & HistoryCalls & LabelCalls & MapCalls;
+export type Backend = AccountCalls &
+  AdminCalls &
+  SyncCalls &
+  HistoryCalls &
+  FlagCalls &
+  GuidanceCalls &
+  LabelCalls &
+  MapCalls;
 
 export interface Connection {
   serverUrl: string;

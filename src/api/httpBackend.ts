@@ -6,6 +6,8 @@ import { createActivityCalls } from './activityCalls';
 import { createAdminCalls } from './adminCalls';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
+import { createFlagCalls } from './flagCalls';
+import { createGuidanceCalls } from './guidanceCalls';
 import { createLabelCalls } from './labelCalls';
 
 /** How long someone watching a spinner waits. */
@@ -78,6 +80,8 @@ export function httpConnector(clock: Clock): Connect {
       createInvite: (invite) => post('/invites', invite),
       redeemInvite: (code) => post('/invites/redeem', { code }),
       ...createAdminCalls(call),
+      ...createFlagCalls(get),
+      ...createGuidanceCalls(get),
       ...createLabelCalls(post),
 
       push: (data) =>

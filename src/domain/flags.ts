@@ -12,6 +12,7 @@ const flag = <K extends string, S extends z.ZodRawShape>(
 /** Something about a kept record that a manager would want to know, with its evidence. */
 export const flagSchema = z.discriminatedUnion('kind', [
   flag('out_of_range', { distanceM: z.number() }),
+  flag('pin_moved', { distanceM: z.number() }),
   flag('pin_moved_since', { distanceM: z.number() }),
   flag('weak_fix', { accuracyM: z.number().nullable() }),
   flag('mocked_fix', {}),

@@ -11,6 +11,7 @@ export const LIMITS = {
   planQueryDays: 62,
   handoverChunk: 500,
   displayPhotos: 6,
+  commentsPerThread: 200,
   quantity: 99_999,
   expense: '100000.00',
   amount: '999999999999.99',

@@ -6,6 +6,7 @@ import { productInputSchema } from './catalogue';
 import { customerInputSchema } from './customers';
 import { markSchema } from './feed';
 import * as field from './fields';
+import { flagReviewSchema } from './flagReview';
 import { guidanceInputSchema } from './guidance';
 import { LIMITS } from './limits';
 import { orderCorrectionInputSchema } from './orderCorrections';
@@ -27,6 +28,7 @@ export const INPUT_SCHEMAS = {
   orderCorrections: orderCorrectionInputSchema,
   attendanceCorrections: attendanceCorrectionInputSchema,
   targets: targetInputSchema,
+  flags: flagReviewSchema,
   guidance: guidanceInputSchema,
   pings: pingsInputSchema,
 };

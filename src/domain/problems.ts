@@ -38,6 +38,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   too_many_corrections: 409,
   report_locked: 409,
   plan_full: 409,
+  thread_full: 409,
   history_changed: 409,
   too_large: 413,
   too_many_tries: 429,

@@ -7,6 +7,7 @@ import type { Formats } from './formats';
 export function flagText(flag: Flag, t: TFunction, format: Formats): string {
   switch (flag.kind) {
     case 'out_of_range':
+    case 'pin_moved':
     case 'pin_moved_since':
       return t(`flags.${flag.kind}`, { distance: format.distance(flag.distanceM) });
     case 'weak_fix':

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Day } from '../domain/days';
+import type { FlagStatus } from '../domain/flagReview';
 import type { PlanKey } from '../domain/plans';
 
 export type TabParams = {
@@ -24,6 +25,9 @@ export type ScreenParams = {
   Customer: { customerId: string };
   /** Without an id, a new customer. */
   CustomerForm: { customerId?: string } | undefined;
+  /** The flags of everyone below the user. `status` defaults to unseen. */
+  Flags: { status?: FlagStatus } | undefined;
+  PinMove: { pinMoveId: string };
   Nearby: undefined;
   /** Opened by a link with an unknown path or a malformed parameter. */
   NotFound: undefined;

@@ -1,13 +1,14 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Backend } from '../api/backend';
 import { BackendError } from '../api/backendError';
-import { HOUR, SECOND } from '../domain/clock';
+import { HOUR, SECOND, type Clock } from '../domain/clock';
 import { toInstant } from '../domain/days';
 import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
-import type { PlanList, PlanQuery } from '../domain/plans';
+import type { PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Visit } from '../domain/visits';
 import { errorText } from '../feedback/errorText';
+import type { Snapshot } from '../services/outbox/snapshots';
 import type { PlanSnapshot } from '../services/plans/reads';
 import type { Device } from '../services/platform';
 import type { Session } from '../services/session';
@@ -27,25 +28,39 @@ export function isNotFoundError(error: { code?: string } | undefined): boolean {
   return error?.code === 'not_found' || error?.code === 'invalid';
 }
 
-const askServer: BaseQueryFn<(backend: Backend) => Promise<unknown>, unknown, ReadFailure> = async (
-  ask,
+type ServerRequest<Response = unknown> = (backend: Backend, clock: Clock) => Promise<Response>;
+
+/** Wraps `sendRequest`, adding the time of the request to its response. */
+export function requestSnapshot<Response>(
+  sendRequest: (backend: Backend) => Promise<Response>,
+): ServerRequest<Snapshot<Response>> {
+  return async (backend, clock) => {
+    const requestedAt = toInstant(clock.now());
+    return { ...(await sendRequest(backend)), requestedAt };
+  };
+}
+
+const queryServer: BaseQueryFn<ServerRequest, unknown, ReadFailure> = async (
+  sendRequest,
   { getState, dispatch, extra },
 ) => {
   const session = (getState() as { session: { current: Session | null } }).session.current;
   try {
     if (!session) throw new BackendError('signed_out');
-    return { data: await ask((extra as Device).connect(session)) };
+    const device = extra as Device;
+    return { data: await sendRequest(device.connect(session), device.clock) };
   } catch (error) {
-    const refusal = error instanceof BackendError ? error : undefined;
-    if (session && refusal?.failure === 'signed_out') void dispatch(expireSession(session.token));
-    return { error: { code: refusal?.body?.code, message: errorText(error) } };
+    const backendError = error instanceof BackendError ? error : undefined;
+    if (session && backendError?.failure === 'signed_out')
+      void dispatch(expireSession(session.token));
+    return { error: { code: backendError?.body?.code, message: errorText(error) } };
   }
 };
 
 /** What the phone does not carry: other people's records, and older history. */
 export const serverReads = createApi({
   reducerPath: 'serverReads',
-  baseQuery: askServer,
+  baseQuery: queryServer,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   endpoints: (build) => ({
@@ -59,11 +74,7 @@ export const serverReads = createApi({
     planSnapshot: build.query<PlanSnapshot, PlanQuery>({
       // Keeps the weeks that a manager has opened available during a loss of connectivity.
       keepUnusedDataFor: HOUR / SECOND,
-      async queryFn(query, { extra }, _options, baseQuery) {
-        const requestedAt = toInstant((extra as Device).clock.now());
-        const { data, error } = await baseQuery((backend) => backend.listPlanItems(query));
-        return error ? { error } : { data: { ...(data as PlanList), requestedAt } };
-      },
+      query: (query) => requestSnapshot((backend) => backend.listPlanItems(query)),
     }),
     visit: build.query<Visit, string>({ query: (id) => (backend) => backend.visit(id) }),
     report: build.query<DailyReport, string>({ query: (id) => (backend) => backend.report(id) }),

@@ -51,7 +51,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
             role="tab"
             aria-label={t(`sections.${name}`)}
             aria-selected={index === current}
-            onPress={() => navigation.navigate(screen)}
+            onPress={() => navigation.navigate<string>(screen)}
             style={styles.tab}
           >
             <View>

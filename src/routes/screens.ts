@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
 import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
+import { FlagsScreen } from '../pages/flags/FlagsScreen';
+import { PinMoveScreen } from '../pages/flags/PinMoveScreen';
 import { CategoryFormScreen } from '../pages/labels/CategoryFormScreen';
 import { CategoryListScreen } from '../pages/labels/CategoryListScreen';
 import { GradeFormScreen } from '../pages/labels/GradeFormScreen';
@@ -32,6 +34,8 @@ export const STACKED_SCREENS: {
   Attendance: { path: 'attendance', component: AttendanceScreen },
   Customer: { path: 'customers/:customerId', component: CustomerScreen },
   CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },
+  Flags: { path: 'flags', component: FlagsScreen },
+  PinMove: { path: 'pin-moves/:pinMoveId', component: PinMoveScreen },
   Nearby: { path: 'nearby', component: NearbyScreen },
   NotFound: { path: 'not-found', component: NotFoundScreen },
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },

@@ -1,16 +1,15 @@
-import { useLocal } from '../hooks/useLocal';
 import { useSyncSummary } from '../hooks/useSyncSummary';
-import { readUnreadGuidance } from '../services/guidance';
+import { useUnreadGuidance } from '../pages/guidance/useUnreadGuidance';
 import type { AppSection } from './sections';
 
-/** What wants attention in each section. */
+/** Returns the badge of each section that has one. */
 export function useSectionBadges(): Partial<
   Record<AppSection['screen'], { count: number; urgent?: boolean }>
 > {
-  const unread = useLocal(readUnreadGuidance);
+  const unreadComments = useUnreadGuidance();
   const { waiting, failed } = useSyncSummary();
   return {
-    Home: { count: unread?.length ?? 0 },
+    Home: { count: unreadComments?.length ?? 0 },
     Sync: { count: failed || waiting, urgent: failed > 0 },
   };
 }

@@ -180,6 +180,7 @@ describe('edge values cause no 5xx', () => {
       deleted: false,
     }),
     targets: () => ({ id, userId: team.rep.id, month: '2027-01', visits: 1, orderAmount: '1' }),
+    flags: () => ({ id, status: 'seen' }),
     guidance: () => ({
       id,
       refType: 'visit',
@@ -216,6 +217,10 @@ describe('edge values cause no 5xx', () => {
     '/visits?from=',
     '/visits?after=',
     '/visits/',
+    '/flags?after=',
+    '/flags?category=',
+    '/pin-moves/',
+    '/guidance?refType=visit&refId=',
     '/photos/',
     '/attendance?month=',
   ])('in GET %s', async (prefix) => {

@@ -1,6 +1,8 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Day, Instant } from '../../../src/domain/days';
 import type { Collection, Records } from '../../../src/domain/feed';
+import type { FlagEntry } from '../../../src/domain/flagReview';
+import type { Flag } from '../../../src/domain/flags';
 import type { Point } from '../../../src/domain/geo';
 import type { Invite } from '../../../src/domain/teams';
 import type { Ping } from '../../../src/domain/trail';
@@ -44,14 +46,25 @@ export interface Rows extends LineRows {
   reports: Records['reports'];
   plans: Records['plans'] & Removable & { editedAt: Instant };
   targets: Records['targets'] & { editedAt: Instant };
-  guidance: Records['guidance'] & { updatedAt: Instant };
+  guidance: Records['guidance'] & {
+    updatedAt: Instant;
+    /** The ids of the managers who have yet to open this reply. Empty for a manager's comment. */
+    unreadBy: string[];
+  };
   pinMoves: Records['pinMoves'];
+  /** Triggers insert and delete these rows. The server only updates their review columns. */
+  flags: FlagEntry & {
+    customerId: string | null;
+    kind: Flag['kind'];
+    reviewedBy: string | null;
+    reviewedAt: Instant | null;
+  };
   pings: Ping & { userId: string; date: Day };
   photos: { id: string; userId: string };
   operations: {
     userId: string;
     id: string;
-    collection: Collection;
+    collection: Collection | 'flags';
     recordId: string;
     receivedAt: Instant;
   };

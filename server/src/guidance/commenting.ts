@@ -1,62 +1,111 @@
-import type { GuidanceInput } from '../../../src/domain/guidance';
+import { visibleMemberIds } from '../../../src/domain/access';
+import { toInstant, type Instant } from '../../../src/domain/days';
+import { isReply, type GuidanceInput } from '../../../src/domain/guidance';
+import { LIMITS } from '../../../src/domain/limits';
 import { FieldProblem, Problem } from '../../../src/domain/problems';
-import type { Rows } from '../database/tables';
 import { notAfter, type Handler, type Work } from '../sync/work';
+import { readRoster } from '../teams/access';
+import { loadThread, type GuidanceRow } from './threads';
 
-type GuidanceRow = Rows['guidance'];
-
-function given<T>(value: T | undefined, field: string): T {
-  if (value === undefined) throw new FieldProblem(field, { rule: 'required' });
+function requireField<T>(value: T | undefined, fieldName: string): T {
+  if (value === undefined) throw new FieldProblem(fieldName, { rule: 'required' });
   return value;
 }
 
-async function newComment(input: GuidanceInput, work: Work): Promise<GuidanceRow> {
-  const { ledger, sender, sight, at, now } = work;
+/**
+ * Returns the ids of the members to notify of the sender's reply: the authors of `comments` who are
+ * still above the sender, or else the sender's current manager.
+ */
+async function listReplyRecipients(
+  comments: readonly GuidanceRow[],
+  { ledger, sender }: Work,
+): Promise<string[]> {
+  const roster = await readRoster(ledger.tx, ledger.teamId);
+  const authorIds = new Set(comments.map(({ authorId }) => authorId));
+  const recipientIds = roster
+    .filter(({ id, active }) => active && id !== sender.id && authorIds.has(id))
+    .filter((author) => visibleMemberIds(author, roster).has(sender.id))
+    .map(({ id }) => id);
+  return recipientIds.length === 0 && sender.managerId ? [sender.managerId] : recipientIds;
+}
+
+/** Returns a time after all of `comments`, so that a slow device clock cannot reorder the thread. */
+function getCreationTime(
+  input: GuidanceInput,
+  comments: readonly GuidanceRow[],
+  { now, at, replay }: Work,
+): Instant {
+  const statedTime = notAfter(now, input.createdAt ?? at);
+  if (replay) return statedTime;
+  const lowerBounds = comments.map(({ createdAt }) => Date.parse(createdAt) + 1);
+  return toInstant(Math.max(Date.parse(statedTime), ...lowerBounds));
+}
+
+async function createComment(input: GuidanceInput, work: Work): Promise<GuidanceRow> {
+  const { ledger, sender, sight, now } = work;
   if (input.read !== undefined && input.text === undefined)
     throw new Problem('not_found', { field: 'id' });
-  const refType = given(input.refType, 'refType');
-  const refId = given(input.refId, 'refId');
-  const text = given(input.text, 'text');
+  const refType = requireField(input.refType, 'refType');
+  const refId = requireField(input.refId, 'refId');
+  const text = requireField(input.text, 'text');
 
-  const subject: { userId: string } | null =
-    refType === 'visit'
-      ? await ledger.visits.one({ id: refId })
-      : await ledger.reports.one({ id: refId });
-  const { userId } = await sight.require(subject, 'refId');
-  if (userId === sender.id) throw new Problem('managers_only');
+  const { ownerId, comments } = await loadThread(ledger, sight, { refType, refId });
+  const isOwner = ownerId === sender.id;
+  if (isOwner && comments.length === 0) throw new Problem('managers_only');
+  if (comments.length >= LIMITS.commentsPerThread)
+    throw new Problem('thread_full', { limit: LIMITS.commentsPerThread });
 
   return {
     id: input.id,
     authorId: sender.id,
-    userId,
+    userId: ownerId,
     refType,
     refId,
     text,
     read: false,
-    createdAt: notAfter(now, input.createdAt ?? at),
+    unreadBy: isOwner ? await listReplyRecipients(comments, work) : [],
+    createdAt: getCreationTime(input, comments, work),
     updatedAt: now,
   };
 }
 
-/** Its reader may mark a comment read. Its author may reword it, which makes it unread again. */
-async function changedComment(
+/** A changed `text` makes the comment unread again. */
+async function updateText(stored: GuidanceRow, text: string, work: Work): Promise<GuidanceRow> {
+  if (text === stored.text) return stored;
+  const { comments } = await loadThread(work.ledger, work.sight, stored);
+  const unreadBy = isReply(stored) ? await listReplyRecipients(comments, work) : [];
+  return { ...stored, text, read: false, unreadBy, updatedAt: work.now };
+}
+
+function updateReadState(stored: GuidanceRow, isRead: boolean, { sender, now }: Work): GuidanceRow {
+  return {
+    ...stored,
+    read: isRead,
+    unreadBy: isRead ? stored.unreadBy.filter((id) => id !== sender.id) : stored.unreadBy,
+    updatedAt: isRead === stored.read ? stored.updatedAt : now,
+  };
+}
+
+/** The author may change `text`, and a recipient may change `read`. Other fields are ignored. */
+async function updateComment(
   stored: GuidanceRow,
-  { read = stored.read, text = stored.text }: GuidanceInput,
-  { sender, sight, now }: Work,
+  { text = stored.text, read }: GuidanceInput,
+  work: Work,
 ): Promise<GuidanceRow> {
-  if (sender.id === stored.userId)
-    return read === stored.read ? stored : { ...stored, read, updatedAt: now };
-  await sight.require(sender.id === stored.authorId ? stored : null, 'id');
-  return text === stored.text ? stored : { ...stored, text, read: false, updatedAt: now };
+  const { sender, sight } = work;
+  await sight.require(stored, 'id');
+  if (sender.id === stored.authorId) return updateText(stored, text, work);
+  const isRecipient = isReply(stored) || sender.id === stored.userId;
+  return isRecipient && read !== undefined ? updateReadState(stored, read, work) : stored;
 }
 
 export const guidanceHandler: Handler<'guidance'> = {
-  summary: 'Comment on a visit or report of someone below you, or mark a comment as read',
+  summary: 'Comment on a visit or report of someone below you, reply on your own, or mark as read',
 
   async apply(input, work) {
     const { guidance } = work.ledger;
     const stored = await guidance.one({ id: input.id });
-    guidance.put(await (stored ? changedComment(stored, input, work) : newComment(input, work)));
+    guidance.put(await (stored ? updateComment(stored, input, work) : createComment(input, work)));
     return input;
   },
 };

@@ -5,6 +5,7 @@ import { pingsHandler } from '../attendance/pings';
 import { attendanceCorrectionHandler } from '../corrections/attendanceCorrectionHandler';
 import { orderCorrectionHandler } from '../corrections/orderCorrectionHandler';
 import { customerHandler } from '../customers/editing';
+import { flagReviewHandler } from '../flags/reviewHandler';
 import { guidanceHandler } from '../guidance/commenting';
 import { planHandler } from '../plans/planning';
 import { productHandler } from '../products/editing';
@@ -24,6 +25,7 @@ export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
   orderCorrections: orderCorrectionHandler,
   attendanceCorrections: attendanceCorrectionHandler,
   targets: targetHandler,
+  flags: flagReviewHandler,
   guidance: guidanceHandler,
   pings: pingsHandler,
 };
@@ -31,7 +33,7 @@ export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
 export const OPERATION_KINDS = Object.keys(HANDLERS) as OperationKind[];
 
 /** Returns the collection of the record that an operation of `kind` writes. Pings have none. */
-export function getWrittenCollection(kind: OperationKind): Collection {
+export function getWrittenCollection(kind: OperationKind): Collection | 'flags' {
   if (kind === 'orderCorrections') return 'visits';
-  return kind === 'attendanceCorrections' ? 'attendance' : (kind as Collection);
+  return kind === 'attendanceCorrections' ? 'attendance' : (kind as Collection | 'flags');
 }

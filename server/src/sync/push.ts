@@ -161,6 +161,7 @@ export async function pushRecord(
       const written = duplicate || (await applyOperation(batch, delivery, operation));
       await recalculateDistances(batch);
       if ('kept' in written) return written;
+      if (written.collection === 'flags') return {};
 
       const record = await loadVisibleRecord(batch, written.collection, written.recordId);
       if (record) return record;

@@ -3,9 +3,15 @@ import { z } from 'zod';
 import { pullPageSchema, pullQuerySchema, RECORD_SCHEMAS } from '../../../src/domain/feed';
 import * as field from '../../../src/domain/fields';
 import { LIMITS } from '../../../src/domain/limits';
-import { INPUT_SCHEMAS, pushAnswerSchema, pushSchema } from '../../../src/domain/operations';
+import {
+  INPUT_SCHEMAS,
+  pushAnswerSchema,
+  pushSchema,
+  type OperationKind,
+} from '../../../src/domain/operations';
 import { pingsKeptSchema } from '../../../src/domain/trail';
 import { inTeam } from '../accounts/callers';
+import { emptyAnswerSchema } from '../http/validation';
 import type { SubjectRoutes } from '../parts';
 import type { Delivery } from './batches';
 import { getWrittenCollection, HANDLERS, OPERATION_KINDS } from './handlers';
@@ -25,6 +31,13 @@ function deliveryOf({
   headers,
 }: Pick<FastifyRequest, 'caller' | 'now'> & { headers: z.infer<typeof pushHeaders> }): Delivery {
   return { ...inTeam(caller), now, deviceTime: headers['device-time'] };
+}
+
+function getResponseSchema(kind: OperationKind): z.ZodType {
+  if (kind === 'pings') return pingsKeptSchema;
+  const collection = getWrittenCollection(kind);
+  if (collection === 'flags') return emptyAnswerSchema;
+  return z.union([RECORD_SCHEMAS[collection], field.removalSchema]);
 }
 
 export const syncRoutes: SubjectRoutes = async (app, { db }) => {
@@ -56,10 +69,6 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
   );
 
   for (const kind of OPERATION_KINDS) {
-    const answer: z.ZodType =
-      kind === 'pings'
-        ? pingsKeptSchema
-        : z.union([RECORD_SCHEMAS[getWrittenCollection(kind)], field.removalSchema]);
     app.post(
       `/${kind}`,
       {
@@ -68,7 +77,7 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
           summary: HANDLERS[kind].summary,
           headers: recordHeaders,
           body: INPUT_SCHEMAS[kind],
-          response: { 200: answer },
+          response: { 200: getResponseSchema(kind) },
         },
       },
       (request) =>

@@ -33,6 +33,11 @@ export class Sight {
     return this.visible;
   }
 
+  /** Returns the ids of everyone below the viewer, deactivated members included. */
+  async listSubordinateIds(): Promise<string[]> {
+    return [...(await this.memberIds())].filter((id) => id !== this.viewer.userId);
+  }
+
   /** The record, if it is the viewer's or of someone below. Any other is refused like one that does not exist. */
   async require<T extends { userId: string }>(record: T | null, field: string): Promise<T> {
     if (record?.userId === this.viewer.userId) return record;

@@ -1,16 +1,14 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
-import * as field from '../../../src/domain/fields';
 import {
   visitPageSchema,
   visitQuerySchema,
   type VisitPage,
   type VisitQuery,
 } from '../../../src/domain/history';
-import { FieldProblem } from '../../../src/domain/problems';
 import { visitSchema, type Visit } from '../../../src/domain/visits';
 import { inTeam, type TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
+import { formatPageCursor, parsePageCursor } from '../http/pageCursor';
 import { idParamsSchema } from '../http/validation';
 import { withLines } from '../ledger/records';
 import { openSheets } from '../ledger/sheet';
@@ -18,9 +16,6 @@ import type { SubjectRoutes } from '../parts';
 import { Sight } from '../teams/access';
 
 const PAGE_SIZE = 50;
-
-/** The check-in time and id of the last visit of the previous page. */
-const cursorSchema = z.tuple([field.instant, field.id]);
 
 async function listVisits(
   db: Database,
@@ -52,8 +47,7 @@ async function listVisits(
     query = query.where(sql<boolean>`check_in_at < ${to}::date + 3`);
   }
   if (after) {
-    const cursor = cursorSchema.safeParse(after.split('_')).data;
-    if (!cursor) throw new FieldProblem('after', { rule: 'invalid' });
+    const cursor = parsePageCursor(after);
     query = query.where(sql<boolean>`(check_in_at, id) < (${sql.join(cursor)})`);
   }
 
@@ -61,7 +55,7 @@ async function listVisits(
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: await withLines(openSheets(db, viewer.teamId), rows.slice(0, PAGE_SIZE)),
-    next: last ? `${last.checkInAt}_${last.id}` : null,
+    next: last ? formatPageCursor(last.checkInAt, last.id) : null,
   };
 }
 

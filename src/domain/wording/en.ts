@@ -70,6 +70,7 @@ export const problems = {
   too_many_corrections: 'A record can be corrected at most {{limit}} times.',
   report_locked: 'The report for {{date}} is submitted and cannot be changed.',
   plan_full: 'The plan for {{date}} can have at most {{limit, number}} stops.',
+  thread_full: 'A visit or a report can have at most {{limit, number}} comments.',
   not_an_image: 'That file is not a picture that the server can read.',
   storage_full: 'The server has no room for photos. They will be sent again later.',
   history_changed:

@@ -126,6 +126,7 @@ export const common = {
   },
   flags: {
     out_of_range: 'Checked in {{distance}} from the shop',
+    pin_moved: 'Moved the shop’s pin {{distance}}',
     pin_moved_since: 'The pin has since moved, to {{distance}} from the check-in',
     weak_fix: 'Weak position fix',
     weak_fix_accuracy: 'Weak position fix, ±{{distance}}',

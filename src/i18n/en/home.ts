@@ -44,14 +44,6 @@ export const home = {
     orders_one: '{{count}} order today',
     orders_other: '{{count, number}} orders today',
   },
-  guidance: {
-    title: 'Guidance',
-    someone: 'Manager',
-    unread: 'Unread',
-    onShop: '{{author}} on {{shop}}',
-    onReportOf: '{{author}} on your report of {{day}}',
-    on: { visit: '{{author}} on an earlier visit', report: '{{author}} on an earlier report' },
-  },
   lateReport: { title: 'Write yesterday’s report', body: 'It can still be submitted today.' },
   targets: {
     title: '{{month}} targets',

@@ -4,6 +4,8 @@ import { auth } from './auth';
 import { common } from './common';
 import { customers } from './customers';
 import { device } from './device';
+import { flags } from './flags';
+import { guidance } from './guidance';
 import { home } from './home';
 import { labels } from './labels';
 import { map } from './map';
@@ -22,6 +24,8 @@ export const en = {
   common,
   customers,
   device,
+  flags,
+  guidance,
   home,
   labels,
   map,

@@ -50,6 +50,8 @@ export const settings = {
     attendanceCorrections_other: '{{count, number}} attendance corrections',
     targets_one: '{{count}} target',
     targets_other: '{{count, number}} targets',
+    flags_one: '{{count}} reviewed flag',
+    flags_other: '{{count, number}} reviewed flags',
     guidance_one: '{{count}} comment',
     guidance_other: '{{count, number}} comments',
     pings_one: '{{count}} day’s location trail',

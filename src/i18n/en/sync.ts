@@ -49,6 +49,8 @@ export const sync = {
     report: 'Daily report',
     plan: 'Plan change',
     target: 'Monthly target',
+    flagSeen: 'Flag marked as seen',
+    flagUnseen: 'Flag marked as not seen',
     guidance: 'Guidance comment',
     guidanceRead: 'Guidance marked as read',
     pings_one: '{{count}} location point',

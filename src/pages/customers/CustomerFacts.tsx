@@ -19,6 +19,7 @@ import { dotted } from '../../i18n/formats';
 import type { CustomerDetails } from '../../services/customers/details';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
+import { useScreens } from '../navigation';
 import { CustomerMapCard } from './CustomerMapCard';
 import { DirectionsButton } from './DirectionsButton';
 
@@ -34,6 +35,7 @@ export function CustomerFacts({
   const format = useFormats();
   const { user } = useIdentity();
   const { handoff } = usePlatform();
+  const screens = useScreens();
   const { name, address, code, contact, phone, notes } = customer;
   // `call` rejects on a device without a dialer, and on iOS when the user cancels the prompt.
   const call = useAction(
@@ -81,6 +83,7 @@ export function CustomerFacts({
           leading={<IconWell icon={Routing} tone="warning" />}
           title={t('detail.pinMoved', { distance: format.distance(distanceM) })}
           body={dotted(format.day(date, 'short'), t('detail.pinMoveSeen'))}
+          onPress={() => screens.navigate('PinMove', { pinMoveId: id })}
         />
       ))}
     </CustomerMapCard>

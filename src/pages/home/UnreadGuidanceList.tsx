@@ -1,59 +1,69 @@
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../components/buttons';
 import { RowGroup } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
+import { isReply, type GuidancePreview } from '../../domain/guidance';
 import { useFormats } from '../../hooks/contexts';
-import type { GuidancePreview } from '../../services/home/guidancePreviews';
 import { colors, radii } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { getFirstName } from './getFirstName';
 
-/** Unread comments, each linking to its visit or report. */
+const COLLAPSED_ROW_COUNT = 3;
+
+/** Unread comments and replies, each linking to its visit or report. */
 export function UnreadGuidanceList({
   comments,
 }: {
   comments: readonly GuidancePreview[];
 }): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('guidance');
   const format = useFormats();
   const screens = useScreens();
+  const [isExpanded, setIsExpanded] = useState(false);
   if (comments.length === 0) return null;
 
-  function formatTitle({
-    author: name,
-    refType,
-    customerName,
-    reportDate,
-  }: GuidancePreview): string {
-    const author = name ? getFirstName(name) : t('guidance.someone');
-    if (customerName) return t('guidance.onShop', { author, shop: customerName });
-    if (reportDate)
-      return t('guidance.onReportOf', { author, day: format.day(reportDate, 'short') });
-    return t(`guidance.on.${refType}`, { author });
+  function formatTitle(comment: GuidancePreview): string {
+    const { authorName, refType, customerName: shop, reportDate } = comment;
+    const author = authorName ? getFirstName(authorName) : t('unknownAuthor');
+    if (shop)
+      return t(isReply(comment) ? 'preview.replyOnShop' : 'preview.onShop', { author, shop });
+    if (!reportDate) return t(`preview.onEarlier.${refType}`, { author });
+    const day = format.day(reportDate, 'short');
+    return t(isReply(comment) ? 'preview.replyOnReport' : 'preview.onReport', { author, day });
   }
 
-  function openRecord({ refType, refId, reportDate }: GuidancePreview): void {
-    if (refType === 'visit') screens.navigate('VisitRecord', { visitId: refId });
-    else screens.navigate('DailyReport', reportDate ? { date: reportDate } : { reportId: refId });
+  function openRecord(comment: GuidancePreview): void {
+    const { refType, refId, reportDate } = comment;
+    if (refType === 'visit') return screens.navigate('VisitRecord', { visitId: refId });
+    const isLocal = reportDate !== null && !isReply(comment);
+    screens.navigate('DailyReport', isLocal ? { date: reportDate } : { reportId: refId });
   }
 
+  const visibleComments = isExpanded ? comments : comments.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <RowGroup>
-      {comments.map((comment) => (
+      {visibleComments.map((comment) => (
         <Row
           key={comment.id}
           leading={<IconWell icon={Message} />}
           title={formatTitle(comment)}
           body={comment.text}
           lines={2}
-          trailing={<View role="img" aria-label={t('guidance.unread')} style={styles.dot} />}
+          trailing={<View role="img" aria-label={t('preview.unread')} style={styles.dot} />}
           chevron={false}
           onPress={() => openRecord(comment)}
         />
       ))}
+      {visibleComments.length < comments.length && (
+        <LinkButton
+          label={t('preview.showAll', { count: comments.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -2,6 +2,7 @@ import { getNextAction, type NextAction } from '../../domain/nextAction';
 import { attendanceState, type Attendance } from '../../domain/attendance';
 import type { DayCounts } from '../../domain/counts';
 import { addDays, monthOf, type Day } from '../../domain/days';
+import type { GuidancePreview } from '../../domain/guidance';
 import type { VisitDraft } from '../../domain/visitDraft';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
@@ -9,12 +10,12 @@ import { useNow, useToday } from '../../hooks/useNow';
 import { usePosition } from '../../hooks/usePosition';
 import { useWorkday } from '../../hooks/useWorkday';
 import { readSetupStatus, type SetupSteps } from '../../services/home/setupStatus';
-import { readGuidancePreviews, type GuidancePreview } from '../../services/home/guidancePreviews';
 import { readMonthProgress, type MonthProgress } from '../../services/home/monthProgress';
 import { readStops } from '../../services/plans/reads';
 import { readOwnReport } from '../../services/reports/reads';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import { readAttendance } from '../../services/workday';
+import { useUnreadGuidance } from '../guidance/useUnreadGuidance';
 import { createStopViews, type StopView } from '../plan/stopViews';
 
 export interface TodayOverview {
@@ -44,7 +45,7 @@ export function useTodayOverview(): TodayOverview | undefined {
   const report = useLocal(readOwnReport, user.id, today);
   const workday = useWorkday(today);
   const plan = useLocal(readStops, user.id, today);
-  const guidance = useLocal(readGuidancePreviews);
+  const guidance = useUnreadGuidance();
   const progress = useLocal(readMonthProgress, user.id, monthOf(today), zone);
   const setup = useLocal(readSetupStatus);
   if (openVisit === undefined || !yesterdayReport || !report || !workday) return undefined;

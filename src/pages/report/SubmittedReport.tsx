@@ -16,8 +16,8 @@ import { useMemberProfile } from '../../hooks/useMemberProfile';
 import { dotted } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
-import { GuidanceNotes } from '../guidance/GuidanceNotes';
 import { useScreens } from '../navigation';
+import { GuidanceThread } from '../guidance/GuidanceThread';
 import { DayVisitList } from './DayVisitList';
 import { ReportTextCard } from './ReportTextCard';
 
@@ -44,7 +44,7 @@ export function SubmittedReport({ report }: { report: DailyReport }): ReactNode 
         />
       </RowGroup>
       <FlagList flags={flags} />
-      <GuidanceNotes refId={id} />
+      <GuidanceThread key={id} refType="report" refId={id} record={report} />
       <Section
         title={t('countedAt', {
           time: format.time(countedAt, timeZone),

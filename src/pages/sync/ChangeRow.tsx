@@ -13,6 +13,7 @@ import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import type { ReactNode } from 'react';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
+import { Words } from '../../components/Words';
 import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import type { ChangeSummary, ChangeType } from '../../services/queue/summaries';
@@ -38,6 +39,8 @@ const ICONS: Record<ChangeType, Icon> = {
   report: DocumentText,
   plan: Calendar,
   target: Flag,
+  flagSeen: Flag,
+  flagUnseen: Flag,
   guidance: Message,
   guidanceRead: Message,
   pings: Routing,
@@ -53,7 +56,7 @@ interface ChangeRowProps {
 /** One unsent change. The title is the record's name, or the change type if it has no name. */
 export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNode {
   const format = useFormats();
-  const { type, name, date, month, at, orderTotal } = summary;
+  const { type, name, date, month, at, orderTotal, text } = summary;
   const typeText = formatChangeType(summary);
   return (
     <Row
@@ -67,6 +70,11 @@ export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNod
         at && format.time(at),
       )}
     >
+      {text ? (
+        <Words type="detail" selectable>
+          {text}
+        </Words>
+      ) : null}
       {children}
     </Row>
   );

@@ -9,6 +9,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { calculateTeamTotals } from '../../domain/teamOverview';
 import { useIdentity } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
+import { FlagsSection } from '../flags/FlagsSection';
 import { useScreens } from '../navigation';
 import { EMPTY_FILTER, MemberList } from './MemberList';
 import { QueryFallback, StaleDataBanner, useUpdatedText } from './queryStatus';
@@ -64,7 +65,12 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
         members={members}
         filter={filter}
         selectedUserId={selectedUserId}
-        summary={<TeamTotalsStrip totals={totals} />}
+        summary={
+          <>
+            <TeamTotalsStrip totals={totals} />
+            <FlagsSection />
+          </>
+        }
         onFilterChange={setFilter}
         onSelect={onSelect}
       />

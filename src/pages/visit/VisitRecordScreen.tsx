@@ -9,6 +9,7 @@ import { Spinner } from '../../components/Spinner';
 import { useLocal } from '../../hooks/useLocal';
 import { isNotFoundError, useVisitQuery } from '../../redux/serverReads';
 import { readVisit } from '../../services/visits/reads';
+import { GuidanceThread } from '../guidance/GuidanceThread';
 import type { ScreenProps } from '../navigation';
 import { VisitRecord } from './record/VisitRecord';
 
@@ -27,6 +28,8 @@ export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactN
   const hasFailed = error && !isNotFound && !isFetching;
   return (
     <Page title={t('title')}>
+      {/* A visit that was discarded after a comment still has its thread. */}
+      {isNotFound && <GuidanceThread key={visitId} refType="visit" refId={visitId} />}
       {isNotFound && (
         <EmptyNote icon={ShopRemove} {...t('record.not_found', { returnObjects: true })} />
       )}

@@ -25,6 +25,8 @@ export type ChangeType =
   | 'report'
   | 'plan'
   | 'target'
+  | 'flagSeen'
+  | 'flagUnseen'
   | 'guidance'
   | 'guidanceRead'
   | 'pings'
@@ -41,6 +43,8 @@ export interface ChangeSummary {
   orderTotal?: Money;
   /** The number of photos or pings. */
   count?: number;
+  /** The text of a comment. */
+  text?: string;
 }
 
 /** Display names by record id. A visit id maps to the name of the visit's customer. */
@@ -135,8 +139,10 @@ export function summarizeEntry(
       return { type: 'plan', name: names.get(entry.record.customerId), date };
     case 'targets':
       return { type: 'target', name: names.get(entry.record.userId), month: entry.record.month };
+    case 'flags':
+      return { type: entry.record.status === 'seen' ? 'flagSeen' : 'flagUnseen' };
     case 'guidance':
-      return { type: entry.record.text ? 'guidance' : 'guidanceRead' };
+      return { type: entry.record.text ? 'guidance' : 'guidanceRead', text: entry.record.text };
     case 'pings':
       return { type: 'pings', date, count: entry.record.pings.length };
   }

@@ -1,7 +1,7 @@
 // Work in progress, saved as it is typed. A pull never touches it.
 import type { Reader, Transaction } from './database';
 
-type DraftKind = 'visit' | 'report';
+type DraftKind = 'visit' | 'report' | 'comment';
 
 export async function readDrafts<T>(sql: Reader, kind: DraftKind): Promise<T[]> {
   const rows = await sql.all<{ data: string }>(

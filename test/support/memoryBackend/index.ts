@@ -107,6 +107,10 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
 
       getTeamOverview: notServed,
       getMemberDay: notServed,
+      listFlags: notServed,
+      getPinMove: notServed,
+      getThread: notServed,
+      listUnreadReplies: notServed,
       listPlanItems: notServed,
       visits: notServed,
       visit: notServed,

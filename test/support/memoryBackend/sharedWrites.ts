@@ -104,7 +104,8 @@ export function guidance(write: Write, input: CheckedRecords['guidance']) {
   if (!text) throw new FieldProblem('text', { rule: 'required' });
   const about = ledger.get(`${refType}s`, refId);
   if (!about || !sees(write, about.userId)) throw new Problem('not_found', { field: 'refId' });
-  if (!leadsPeople(user)) throw new Problem('managers_only');
+  if (about.userId === user.id && !ledger.find('guidance', { refType, refId }))
+    throw new Problem('managers_only');
   const comment = { id, refType, refId, text, read: false, createdAt: at };
   ledger.put('guidance', { ...comment, authorId: user.id, userId: about.userId });
 }

@@ -20,7 +20,10 @@ import { answerTo, checked } from './refusals';
 import * as sharedWrites from './sharedWrites';
 import { sees } from './write';
 
-const HANDLERS = { ...sharedWrites, attendance, pings, reports, visits };
+// This backend lists no flags, so every review has an unknown id, which the server ignores too.
+const flags = () => undefined;
+
+const HANDLERS = { ...sharedWrites, flags, attendance, pings, reports, visits };
 
 /** Answers with the problem to refuse an operation for, or with nothing to let it through. */
 export type Veto = (operation: Operation) => Problem | false | undefined;

@@ -19,7 +19,7 @@ import { useMemberProfile } from '../../../hooks/useMemberProfile';
 import { dotted } from '../../../i18n/formats';
 import { subjectOf } from '../../../services/outbox/entries';
 import { space } from '../../../theme/tokens';
-import { GuidanceNotes } from '../../guidance/GuidanceNotes';
+import { GuidanceThread } from '../../guidance/GuidanceThread';
 import { formatAccuracy, formatOutcome, formatVisitDuration } from '../visitLine';
 
 /** A visit's outcome, flags, time, location, summary and photos. */
@@ -50,8 +50,8 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
             : t(status === 'submitted' ? 'order.none' : 'record.open')}
         </Words>
       </Card>
-      <GuidanceNotes refId={visit.id} />
       <FlagList flags={visit.flags} />
+      <GuidanceThread key={visit.id} refType="visit" refId={visit.id} record={visit} />
       <TimeAndLocation visit={visit} />
       {visit.summary ? (
         <Section title={t('steps.summary')}>

@@ -1,0 +1,22 @@
+import type { ThreadKey } from '../../../src/domain/guidance';
+import type { Rows } from '../database/tables';
+import type { Sheets } from '../ledger/sheet';
+import type { Sight } from '../teams/access';
+
+export type GuidanceRow = Rows['guidance'];
+
+/** Loads a record's owner and comments, oldest first. Throws not_found if `sight` excludes the record. */
+export async function loadThread(
+  tables: Sheets,
+  sight: Sight,
+  { refType, refId }: ThreadKey,
+): Promise<{ ownerId: string; comments: GuidanceRow[] }> {
+  const record: { userId: string } | null =
+    refType === 'visit'
+      ? await tables.visits.one({ id: refId })
+      : await tables.reports.one({ id: refId });
+  const { userId } = await sight.require(record, 'refId');
+  const comments = await tables.guidance.find({ refType, refId });
+  comments.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  return { ownerId: userId, comments };
+}

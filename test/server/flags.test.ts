@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { aClockIn, at, northOfShop, SHOP, TODAY } from '../support/samples';
+import { buildArray, buildOperation, buildOrderLines, buildVisit } from './support/builders';
+import { createServerFixture } from './support/fixture';
+
+const fixture = createServerFixture();
+const YESTERDAY = '2027-01-20';
+const OUT_OF_RANGE = { checkInLat: northOfShop(520).lat, outOfRangeReason: 'Flooded street' };
+
+async function listKinds(viewer, query = '') {
+  const { items } = await viewer.get(`/flags?${query}`);
+  return items.map(({ flag }) => flag.kind);
+}
+
+/** Returns a team whose `rep` has an open `visit` with one flag, out_of_range, whose id is `flagId`. */
+async function createTeamWithFlag() {
+  const team = await fixture.createTeam();
+  const visit = buildVisit(team.customer, { ...OUT_OF_RANGE, status: 'in_progress' });
+  await team.rep.post('/visits', visit);
+  const { items } = await team.manager.get('/flags');
+  return { ...team, visit, flagId: items[0].id };
+}
+
+const buildDiscountedLines = () =>
+  buildOrderLines().map((line) => ({ ...line, unitPrice: '1.00' }));
+
+describe('GET /flags', () => {
+  test('an item has its record, evidence, reason and names', async () => {
+    const { manager, visit } = await createTeamWithFlag();
+    expect((await manager.get('/flags')).items).toMatchObject([
+      {
+        recordType: 'visit',
+        recordId: visit.id,
+        flag: { kind: 'out_of_range', distanceM: 520 },
+        reason: 'Flooded street',
+        userName: 'Dewi',
+        customerName: 'Toko Sari',
+      },
+    ]);
+  });
+
+  test('merges the four record types, newest first', async () => {
+    const { manager, rep, customer } = await createTeamWithFlag();
+    await rep.post('/attendance', aClockIn({ inAt: at('08:00', YESTERDAY) }));
+    await rep.post(
+      '/reports',
+      { date: TODAY, countedAt: at('10:00') },
+      { 'device-time': at('10:20') },
+    );
+    await rep.post('/customers', { id: customer.id, ...northOfShop(900) });
+    expect((await manager.get('/flags')).items).toMatchObject([
+      { recordType: 'pinMove', flag: { kind: 'pin_moved', distanceM: 900 } },
+      { recordType: 'report', flag: { kind: 'wrong_clock', minutes: 100 } },
+      { recordType: 'visit', flag: { kind: 'out_of_range' } },
+      { recordType: 'attendance', flag: { kind: 'no_clock_out' }, date: YESTERDAY },
+    ]);
+  });
+
+  test("groups a record's flags of one kind into one item", async () => {
+    const { manager, rep, customer } = await fixture.createTeam();
+    await rep.post('/visits', buildVisit(customer, { orderLines: buildDiscountedLines() }));
+    expect((await manager.get('/flags')).items).toMatchObject([
+      { flag: { kind: 'price_changed', listPrice: '12.50' }, flagCount: 2 },
+    ]);
+  });
+
+  test('category filters the items but not the counts', async () => {
+    const { manager, rep, customer } = await createTeamWithFlag();
+    await rep.post('/visits', buildVisit(customer, { checkInMocked: true }));
+    expect(await manager.get('/flags?category=mockedFix')).toMatchObject({
+      items: [{ flag: { kind: 'mocked_fix' } }],
+      counts: { range: 1, mockedFix: 1 },
+    });
+  });
+
+  test('paging returns each item once when their times are equal', async () => {
+    const { manager, rep, customer } = await fixture.createTeam();
+    const visits = buildArray(60, () => buildVisit(customer, { checkInMocked: true }));
+    await rep.pushOperations(...visits.map((visit) => buildOperation('visits', visit)));
+    const firstPage = await manager.get('/flags');
+    const lastPage = await manager.get(`/flags?after=${firstPage.next}`);
+    const recordIds = [...firstPage.items, ...lastPage.items].map(({ recordId }) => recordId);
+    expect(recordIds.sort()).toEqual(visits.map(({ id }) => id).sort());
+  });
+
+  test('a late clock-out removes no_clock_out', async () => {
+    const { manager, rep } = await fixture.createTeam();
+    const clockIn = aClockIn({ inAt: at('08:00', YESTERDAY) });
+    await rep.post('/attendance', clockIn);
+    await rep.post('/attendance', {
+      ...clockIn,
+      outAt: at('17:00', YESTERDAY),
+      outLat: SHOP.lat,
+      outLng: SHOP.lng,
+    });
+    expect(await listKinds(manager)).toEqual([]);
+  });
+
+  test('discarding a visit removes its flags', async () => {
+    const { manager, rep, visit } = await createTeamWithFlag();
+    await rep.post('/visits', { id: visit.id, deleted: true });
+    expect(await listKinds(manager)).toEqual([]);
+  });
+
+  test.each([
+    ['admin', ['out_of_range']],
+    ['peer', []],
+    ['rep', []],
+  ])("%s lists %j for the rep's flag", async (viewer, expectedKinds) => {
+    const team = await createTeamWithFlag();
+    expect(await listKinds(team[viewer])).toEqual(expectedKinds);
+  });
+
+  test('a former manager gets neither items nor counts', async () => {
+    const { admin, manager, rep } = await createTeamWithFlag();
+    await admin.patch(`/members/${rep.id}`, { managerId: admin.id });
+    expect(await manager.get('/flags')).toEqual({ items: [], counts: {}, next: null });
+  });
+});
+
+describe('POST /flags', () => {
+  test('moves a flag to the seen list of every superior', async () => {
+    const { admin, manager, flagId } = await createTeamWithFlag();
+    await manager.post('/flags', { id: flagId, status: 'seen' });
+    expect(await listKinds(admin)).toEqual([]);
+    expect(await listKinds(admin, 'status=seen')).toEqual(['out_of_range']);
+  });
+
+  test('a seen flag can be marked as unseen', async () => {
+    const { manager, flagId } = await createTeamWithFlag();
+    for (const status of ['seen', 'unseen']) await manager.post('/flags', { id: flagId, status });
+    expect(await listKinds(manager)).toEqual(['out_of_range']);
+  });
+
+  test('only the later flag of a seen record is unseen', async () => {
+    const { manager, rep, visit, flagId } = await createTeamWithFlag();
+    await manager.post('/flags', { id: flagId, status: 'seen' });
+    await rep.post('/visits', {
+      ...visit,
+      status: 'submitted',
+      orderLines: buildDiscountedLines(),
+    });
+    expect(await listKinds(manager)).toEqual(['price_changed']);
+  });
+
+  test('changed evidence makes a seen flag unseen', async () => {
+    const { manager, rep, visit, flagId } = await createTeamWithFlag();
+    await manager.post('/flags', { id: flagId, status: 'seen' });
+    await rep.post('/visits', { ...visit, checkInLat: northOfShop(4_000).lat });
+    expect((await manager.get('/flags')).items).toMatchObject([{ flag: { distanceM: 4_000 } }]);
+  });
+
+  test('a replay does not overwrite a later review', async () => {
+    const { admin, manager, flagId } = await createTeamWithFlag();
+    await admin.post('/flags', { id: flagId, status: 'unseen' });
+    const review = { id: flagId, status: 'seen' };
+    await manager.pushOperations(
+      buildOperation('flags', review, { at: at('10:00'), replay: true }),
+    );
+    expect(await listKinds(manager)).toEqual(['out_of_range']);
+  });
+
+  test.each(['rep', 'peer'])("%s cannot mark the rep's flag as seen", async (sender) => {
+    const team = await createTeamWithFlag();
+    await team[sender].post('/flags', { id: team.flagId, status: 'seen' });
+    expect(await listKinds(team.manager)).toEqual(['out_of_range']);
+  });
+
+  test('accepts the review of a flag that no longer exists', async () => {
+    const admin = await fixture.createAdmin();
+    expect(await admin.fetchStatus('POST', '/flags', { id: randomUUID(), status: 'seen' })).toBe(
+      '200',
+    );
+  });
+});
+
+test.each([
+  ['rep', '200'],
+  ['manager', '200'],
+  ['peer', '404 not_found'],
+])("%s reading the rep's pin move gets %s", async (viewer, expectedStatus) => {
+  const team = await fixture.createTeam();
+  await team.rep.post('/customers', { id: team.customer.id, ...northOfShop(900) });
+  const [{ id }] = (await team.rep.pullChanges()).pinMoves;
+  expect(await team[viewer].fetchStatus('GET', `/pin-moves/${id}`)).toBe(expectedStatus);
+});
