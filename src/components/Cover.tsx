@@ -19,17 +19,35 @@ interface CoverProps {
  * must be held inside the overlay.
  */
 export function Cover(props: CoverProps): ReactNode {
-  const navigation = useContext(NavigationContext);
-  const closeCover = useEffectEvent(() => props.onClose());
+  useCloseOnNavigation(props.onClose);
   // Modal's own restoration records the element too late, after `autoFocus` and Keyboard.dismiss.
   useFocusRestoration(true);
   useEffect(() => Keyboard.dismiss(), []);
-  // A link or the browser's history can hide the owning screen without unmounting it.
-  useEffect(() => navigation?.addListener('blur', () => closeCover()), [navigation]);
   return (
     <Portal>
       {Platform.OS === 'web' ? <BrowserCover {...props} /> : <PhoneCover {...props} />}
     </Portal>
+  );
+}
+
+/**
+ * Calls `onClose` when the owning screen loses the focus, and instead of letting the browser's Back
+ * remove that screen, so that `onClose` can ask about unsaved input.
+ */
+function useCloseOnNavigation(onClose: () => void): void {
+  // Undefined for a confirmation, which no screen owns.
+  const navigation = useContext(NavigationContext);
+  const closeCover = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => closeCover()), [navigation]);
+  useEffect(
+    () =>
+      navigation?.addListener('beforeRemove', (event) => {
+        const isDispatchedByScreen = event.data.action.source !== undefined;
+        if (isDispatchedByScreen) return;
+        event.preventDefault();
+        closeCover();
+      }),
+    [navigation],
   );
 }
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 /**
  * In a browser, records the focused element when `isObscured` becomes true. When it becomes false or
- * the caller unmounts, refocuses that element unless another one has the focus.
+ * the caller unmounts, refocuses that element unless a visible one has the focus.
  */
 export function useFocusRestoration(isObscured: boolean): void {
   useLayoutEffect(() => {
@@ -12,7 +12,9 @@ export function useFocusRestoration(isObscured: boolean): void {
     return () => {
       // The element is hidden or inert until the current commit ends.
       requestAnimationFrame(() => {
-        if (document.activeElement === document.body) element?.focus({ preventScroll: true });
+        const { activeElement, body } = document;
+        const isFocusLost = activeElement === body || activeElement?.closest('[aria-hidden=true]');
+        if (isFocusLost) element?.focus({ preventScroll: true });
       });
     };
   }, [isObscured]);

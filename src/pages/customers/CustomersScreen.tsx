@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SplitView } from '../../components/SplitView';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useScreens, type TabParams } from '../navigation';
-import { CustomerListPage } from './CustomerListScreen';
+import { CustomerListPage } from './CustomerListPage';
 import { CustomerPage } from './CustomerScreen';
 
 /** The Customers tab: the list, and in the wide layout the selected customer beside it. */
