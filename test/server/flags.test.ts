@@ -97,6 +97,30 @@ describe('GET /flags', () => {
     expect(await listKinds(manager)).toEqual([]);
   });
 
+  test('a correction removes no_clock_out, even if its batch also marks that flag as seen', async () => {
+    const { manager, rep } = await fixture.createTeam();
+    const { date, inAt } = await rep.post(
+      '/attendance',
+      aClockIn({ inAt: at('08:00', YESTERDAY) }),
+    );
+    const { items } = await manager.get('/flags');
+    const correction = {
+      id: randomUUID(),
+      userId: rep.id,
+      date,
+      inAt,
+      outAt: at('17:00', date),
+      reason: 'Phone was flat',
+    };
+    await manager.pushOperations(
+      buildOperation('attendanceCorrections', correction),
+      buildOperation('flags', { id: items[0].id, status: 'seen' }),
+    );
+    expect([...(await listKinds(manager)), ...(await listKinds(manager, 'status=seen'))]).toEqual(
+      [],
+    );
+  });
+
   test('discarding a visit removes its flags', async () => {
     const { manager, rep, visit } = await createTeamWithFlag();
     await rep.post('/visits', { id: visit.id, deleted: true });
