@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Day } from '../../../src/domain/days';
 import type { HandoverResult, StopHandover } from '../../../src/domain/handover';
 import { LIMITS } from '../../../src/domain/limits';
 import { applyPlanItem, assertStopLimit, getNextSeq } from '../../../src/domain/plans';
@@ -13,12 +14,14 @@ async function assertPlanCapacity(
   { tx, teamId }: Ledger,
   query: StopQuery,
   userId: string,
+  firstDate: Day,
 ): Promise<void> {
   const mergedStops = tx
     .selectFrom('plans')
     .select(['date', 'customerId'])
     .where(({ and }) => and({ teamId, userId, deleted: false }))
-    .where('date', 'in', query.select('date'))
+    // A join on the dates of `query` is quadratic while the table's statistics are out of date.
+    .where('date', '>=', firstDate)
     .union(query.select(['date', 'customerId']));
   const fullestDay = await tx
     .selectFrom(mergedStops.as('stops'))
@@ -82,10 +85,13 @@ export async function moveStops(
     .limit(LIMITS.handoverChunk + 1)
     .execute();
   const stops = await ledger.plans.findAny(matches.slice(0, LIMITS.handoverChunk));
-  stops.sort((a, b) => a.userId.localeCompare(b.userId) || a.seq - b.seq);
+  stops.sort(
+    (a, b) => a.date.localeCompare(b.date) || a.userId.localeCompare(b.userId) || a.seq - b.seq,
+  );
 
-  if (recipientId !== null && stops.length > 0) {
-    await assertPlanCapacity(ledger, query, recipientId);
+  const [firstStop] = stops;
+  if (recipientId !== null && firstStop) {
+    await assertPlanCapacity(ledger, query, recipientId, firstStop.date);
     await appendStops(context, stops, recipientId);
   }
   for (const stop of stops) ledger.plans.put({ ...stop, deleted: true, editedAt: now });
