@@ -16,6 +16,11 @@ export function isEligibleManager(member: ReportingNode): boolean {
   return member.active && leadsPeople(member);
 }
 
+/** Returns the members who can take the direct reports of `member`. */
+export function listSuccessors(member: Member, members: readonly Member[]): Member[] {
+  return members.filter((other) => other.id !== member.id && isEligibleManager(other));
+}
+
 /**
  * Returns the new `managerId` by member id when `successorId` takes the direct reports of `member`.
  * A successor from within that subtree gets the manager of `member`, which prevents a cycle.

@@ -46,6 +46,12 @@ export type ScreenParams = {
   MemberPlan: Partial<PlanKey> | undefined;
   Sync: undefined;
   Settings: undefined;
+  TeamForm: undefined;
+  Members: undefined;
+  MemberForm: { memberId: string };
+  Invites: undefined;
+  /** `ownerId` is the initial value of the owner filter. */
+  CustomerHandover: { ownerId?: string } | undefined;
   Categories: undefined;
   /** Without an id, a new category. */
   CategoryForm: { categoryId?: string } | undefined;

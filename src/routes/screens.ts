@@ -4,10 +4,14 @@ import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
 import { FlagsScreen } from '../pages/flags/FlagsScreen';
 import { PinMoveScreen } from '../pages/flags/PinMoveScreen';
+import { CustomerHandoverScreen } from '../pages/handover/CustomerHandoverScreen';
 import { CategoryFormScreen } from '../pages/labels/CategoryFormScreen';
 import { CategoryListScreen } from '../pages/labels/CategoryListScreen';
 import { GradeFormScreen } from '../pages/labels/GradeFormScreen';
 import { GradeListScreen } from '../pages/labels/GradeListScreen';
+import { InviteListScreen } from '../pages/members/InviteListScreen';
+import { MemberFormScreen } from '../pages/members/MemberFormScreen';
+import { MemberListScreen } from '../pages/members/MemberListScreen';
 import type { ScreenParams, ScreenProps } from '../pages/navigation';
 import { NearbyScreen } from '../pages/nearby/NearbyScreen';
 import { AddStopsScreen } from '../pages/plan/AddStopsScreen';
@@ -16,6 +20,7 @@ import { ProductFormScreen } from '../pages/products/ProductFormScreen';
 import { ProductListScreen } from '../pages/products/ProductListScreen';
 import { DailyReportScreen } from '../pages/report/DailyReportScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { TeamFormScreen } from '../pages/settings/TeamFormScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { MemberDayScreen } from '../pages/team/MemberDayScreen';
 import { TeamMapScreen } from '../pages/team/TeamMapScreen';
@@ -47,6 +52,11 @@ export const STACKED_SCREENS: {
   MemberPlan: { path: 'team-plan', component: PlanScreen },
   Sync: { path: 'sync', component: SyncScreen },
   Settings: { path: 'settings', component: SettingsScreen },
+  TeamForm: { path: 'team-form', component: TeamFormScreen },
+  Members: { path: 'members', component: MemberListScreen },
+  MemberForm: { path: 'member-form/:memberId', component: MemberFormScreen },
+  Invites: { path: 'invites', component: InviteListScreen },
+  CustomerHandover: { path: 'handover', component: CustomerHandoverScreen },
   Categories: { path: 'categories', component: CategoryListScreen },
   CategoryForm: { path: 'category-form/:categoryId?', component: CategoryFormScreen },
   Grades: { path: 'grades', component: GradeListScreen },

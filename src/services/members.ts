@@ -1,3 +1,4 @@
+import { visibleMemberIds } from '../domain/access';
 import type { Member, MemberChange } from '../domain/teams';
 import type { Book } from './book';
 import type { Reader } from './store/database';
@@ -7,6 +8,13 @@ import { storeChanges } from './store/serverCopies';
 /** Returns all members, deactivated ones included, sorted by name. */
 export function readMembers(sql: Reader): Promise<Member[]> {
   return findRecords(sql, 'members', 'ORDER BY sort_name');
+}
+
+/** Like `readMembers`, limited to those that the access rule covers for `viewer`. */
+export async function readVisibleMembers(sql: Reader, viewer: Member): Promise<Member[]> {
+  const members = await readMembers(sql);
+  const visibleIds = visibleMemberIds(viewer, members);
+  return members.filter(({ id }) => visibleIds.has(id));
 }
 
 /** Needs the server. Stores the changed member at once, and pulls any reassigned subordinates. */

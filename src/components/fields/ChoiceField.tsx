@@ -8,10 +8,11 @@ import { Touch } from '../Touch';
 import { Words } from '../Words';
 import { FieldFrame, type FieldNotes } from './FieldFrame';
 
-interface ChoiceFieldProps<Value> extends FieldNotes, Choices<Value> {
+export interface ChoiceFieldProps<Value> extends FieldNotes, Choices<Value> {
   icon?: Icon;
   /** Shown while the value is none of the options. */
   placeholder?: string;
+  disabled?: boolean;
 }
 
 /** A field whose value is picked in a sheet. */
@@ -21,29 +22,31 @@ export function ChoiceField<Value>({
   hint,
   icon: Glyph,
   placeholder = '',
+  disabled,
   ...choices
 }: ChoiceFieldProps<Value>): ReactNode {
-  const [open, setOpen] = useState(false);
-  const chosen = choices.options.find(({ value }) => value === choices.value)?.label;
+  const [isOpen, setOpen] = useState(false);
+  const selectedLabel = choices.options.find(({ value }) => value === choices.value)?.label;
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <Touch
-        aria-label={`${label}: ${chosen ?? placeholder}`}
+        aria-label={`${label}: ${selectedLabel ?? placeholder}`}
+        disabled={disabled}
         onPress={() => setOpen(true)}
         style={[styles.box, Boolean(error) && styles.failed]}
       >
         {Glyph && <Glyph size={20} color={colors.secondary} />}
         <Words
           type="input"
-          color={chosen ? 'ink' : 'secondary'}
+          color={selectedLabel && !disabled ? 'ink' : 'secondary'}
           numberOfLines={1}
           style={styles.value}
         >
-          {chosen ?? placeholder}
+          {selectedLabel ?? placeholder}
         </Words>
-        <ArrowDown2 size={16} color={colors.secondary} />
+        {!disabled && <ArrowDown2 size={16} color={colors.secondary} />}
       </Touch>
-      {open && <ChoiceSheet title={label} onClose={() => setOpen(false)} {...choices} />}
+      {isOpen && <ChoiceSheet title={label} onClose={() => setOpen(false)} {...choices} />}
     </FieldFrame>
   );
 }

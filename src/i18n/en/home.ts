@@ -70,6 +70,7 @@ export const home = {
     done: 'Done',
     product: { title: 'Add a product', body: 'What you sell, with its price' },
     customer: { title: 'Add a customer', body: 'A shop on your round' },
+    member: { title: 'Invite your team', body: 'A code for each rep and manager' },
     clockIn: { title: 'Clock in for the first time', body: 'Then you can record a visit' },
   },
 } as const;

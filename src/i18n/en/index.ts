@@ -6,9 +6,11 @@ import { customers } from './customers';
 import { device } from './device';
 import { flags } from './flags';
 import { guidance } from './guidance';
+import { handover } from './handover';
 import { home } from './home';
 import { labels } from './labels';
 import { map } from './map';
+import { members } from './members';
 import { plan } from './plan';
 import { products } from './products';
 import { report } from './report';
@@ -26,9 +28,11 @@ export const en = {
   device,
   flags,
   guidance,
+  handover,
   home,
   labels,
   map,
+  members,
   plan,
   problems,
   products,

@@ -1,4 +1,10 @@
 export const settings = {
+  title: 'Settings',
+  adminsOnly: {
+    title: 'Only admins run the team',
+    body: 'Ask your admin to invite someone, or to change a member or the team.',
+  },
+  deactivated: 'Deactivated',
   roles: { rep: 'Sales rep', manager: 'Manager', admin: 'Admin' },
   stats: { memberCount: 'Members', customerCount: 'Customers', productCount: 'Products' },
   account: {
@@ -11,14 +17,32 @@ export const settings = {
       'You stay signed in here. Your other devices will ask for the new password.',
     passwordSaved: 'Password changed',
   },
+  people: {
+    title: 'People',
+    members: { title: 'Members', body: 'Roles, managers and people who leave' },
+    invites: { title: 'Invites', body: 'Codes that let people join' },
+    handover: { title: 'Hand over customers', body: 'To another owner, with their stops' },
+  },
+  catalogue: {
+    title: 'Lists',
+    products: 'Products',
+    productsBody: 'What reps can order, and at what price',
+  },
+  teamForm: {
+    title: 'Edit team',
+    description: 'Name, time zone and currency',
+    saved: 'Team saved',
+    currencyHint: 'It is fixed by the first order. Prices and targets are not converted.',
+    currencyLocked: 'Fixed, because the team has orders.',
+    zoneNote:
+      'A new time zone applies to everyone who has none of their own. Days already recorded keep their dates.',
+  },
   team: {
     title: 'Team',
     name: 'Team',
     manager: 'Manager',
     zone: 'Time zone',
     currency: 'Currency',
-    products: 'Products',
-    productsBody: 'What reps can order, and at what price',
     join: 'Join another team',
     joinBody: 'With an invite code, while this team is empty',
     joinDescription: 'You will leave {{team}}, which has no other members and no records.',

@@ -11,6 +11,7 @@ import { GradeTile } from '../../components/GradeTile';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
+import { leadsPeople } from '../../domain/access';
 import { pinOf } from '../../domain/geo';
 import { toastFailure } from '../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
@@ -19,6 +20,7 @@ import { dotted } from '../../i18n/formats';
 import type { CustomerDetails } from '../../services/customers/details';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
+import { CustomerHandoverButton } from '../handover/CustomerHandoverButton';
 import { useScreens } from '../navigation';
 import { CustomerMapCard } from './CustomerMapCard';
 import { DirectionsButton } from './DirectionsButton';
@@ -54,6 +56,7 @@ export function CustomerFacts({
         body={
           owner && t(owner.id === user.id ? 'detail.yours' : 'detail.owner', { name: owner.name })
         }
+        trailing={leadsPeople(user) && <CustomerHandoverButton customer={customer} />}
       >
         <View style={styles.chip}>
           <SyncChip subject={subjectOf('customers', customer.id)} />

@@ -38,17 +38,27 @@ export interface CustomerSearch {
   showMore(): void;
 }
 
-interface CustomerSearchOptions {
+export interface CustomerSearchOptions {
   /** Lists the customers that are due on this day first. The due filter then uses it for today. */
   dueFirstOn?: Day;
+  initialOwnerId?: string;
+  /** Limits the results to the customers of these members. The user cannot clear this filter. */
+  ownerIds?: readonly string[];
 }
 
 /** The state and the results of any screen that looks through the customers. */
-export function useCustomerSearch({ dueFirstOn }: CustomerSearchOptions = {}): CustomerSearch {
+export function useCustomerSearch({
+  dueFirstOn,
+  initialOwnerId,
+  ownerIds,
+}: CustomerSearchOptions = {}): CustomerSearch {
   const today = useToday();
   const { zone } = useIdentity();
   const position = usePosition();
-  const [chosenFilter, setChosenFilter] = useState(NO_FILTER);
+  const [chosenFilter, setChosenFilter] = useState({
+    ...NO_FILTER,
+    ownerId: initialOwnerId ?? null,
+  });
   const [chosenSort, setChosenSort] = useState<Sort>();
   const [limit, setLimit] = useState(PAGE_SIZE);
 
@@ -57,7 +67,7 @@ export function useCustomerSearch({ dueFirstOn }: CustomerSearchOptions = {}): C
   const order = sort === 'distance' ? nearest : { by: sort };
   const dueDay = { day: dueFirstOn ?? today, zone };
   // Derived on each render, so that an active due filter follows the date past midnight.
-  const filter = { ...chosenFilter, dueOn: chosenFilter.dueOn && dueDay };
+  const filter = { ...chosenFilter, ownerIds, dueOn: chosenFilter.dueOn && dueDay };
   const queryOrder = dueFirstOn ? { ...order, dueFirstOn: dueDay } : order;
   const found = useLocal(searchCustomers, filter, queryOrder, limit);
   const dueCount = useLocal(countCustomers, { ...filter, dueOn: dueDay });

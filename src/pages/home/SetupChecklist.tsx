@@ -2,6 +2,7 @@ import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
@@ -25,6 +26,7 @@ export function SetupChecklist({
   const items = [
     { step: 'product', icon: Box, onPress: () => screens.navigate('ProductForm') },
     { step: 'customer', icon: Shop, onPress: () => screens.navigate('CustomerForm') },
+    { step: 'member', icon: UserAdd, onPress: () => screens.navigate('Invites') },
     { step: 'clockIn', icon: Clock, onPress: onClockIn },
   ] as const;
   return (

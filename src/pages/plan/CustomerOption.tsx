@@ -8,19 +8,17 @@ import { Row } from '../../components/Row';
 import type { Grade } from '../../domain/catalogue';
 import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
-import type { Point } from '../../domain/geo';
-import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { colors, radii } from '../../theme/tokens';
-import { distanceTo } from '../customers/distanceTo';
 import { LastVisitCaption } from '../customers/LastVisitCaption';
 
 interface CustomerOptionProps {
   customer: Customer;
   grade: Grade | undefined;
-  position: Point | null;
+  /** Shown before the address. */
+  detail: string | null | undefined;
   today: Day;
-  planDate: Day;
+  dueDate: Day;
   isPlanned: boolean;
   isSelected: boolean;
   onToggle(customerId: string): void;
@@ -30,15 +28,14 @@ interface CustomerOptionProps {
 export function CustomerOption({
   customer,
   grade,
-  position,
+  detail,
   today,
-  planDate,
+  dueDate,
   isPlanned,
   isSelected,
   onToggle,
 }: CustomerOptionProps): ReactNode {
   const { t } = useTranslation('plan');
-  const format = useFormats();
   const checkbox = isSelected ? (
     <TickCircle variant="Bold" size={28} color={colors.accent} />
   ) : (
@@ -52,13 +49,13 @@ export function CustomerOption({
       lines={1}
       leading={<GradeTile grade={grade} />}
       title={customer.name}
-      body={dotted(distanceTo(customer, position, format), customer.address)}
+      body={dotted(detail, customer.address)}
       trailing={isPlanned ? <StateChip tone="neutral" label={t('add.inPlan')} /> : checkbox}
       chevron={false}
       onPress={() => onToggle(customer.id)}
     >
       <View style={styles.caption}>
-        <LastVisitCaption customer={customer} grade={grade} today={today} dueDate={planDate} />
+        <LastVisitCaption customer={customer} grade={grade} today={today} dueDate={dueDate} />
       </View>
     </Row>
   );

@@ -14,6 +14,7 @@ import type { Stop } from '../../services/plans/reads';
 import { stopKey } from '../../services/store/tables';
 import { readOpenVisit } from '../../services/visits/openVisit';
 import { colors, sizes, space } from '../../theme/tokens';
+import { StopHandoverSheet } from '../handover/StopHandoverSheet';
 import { CopySheet } from './CopySheet';
 import { PlanMapCard } from './PlanMapCard';
 import { StopRow } from './StopRow';
@@ -34,11 +35,12 @@ export function PlanStopList({
   plan: PlanState;
   storedStops: Stop[];
 }): ReactNode {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan', 'handover']);
   const contentStyle = usePageListStyle();
   const userPosition = usePosition();
   const openVisit = useLocal(readOpenVisit);
-  const [isCopying, setIsCopying] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'copy' | 'handover' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const { userId, date, today } = plan;
   const isOwnPlan = userId === useBook().userId;
@@ -72,11 +74,19 @@ export function PlanStopList({
             <Section
               title={t('list.title')}
               action={
-                <LinkButton
-                  label={t('list.copy')}
-                  disabled={plan.isPartial}
-                  onPress={() => setIsCopying(true)}
-                />
+                <View style={styles.links}>
+                  {isReorderable && plan.subordinates.length > 0 && (
+                    <LinkButton
+                      label={t('handover:stops.title')}
+                      onPress={() => setOpenSheet('handover')}
+                    />
+                  )}
+                  <LinkButton
+                    label={t('list.copy')}
+                    disabled={plan.isPartial}
+                    onPress={() => setOpenSheet('copy')}
+                  />
+                </View>
               }
             />
           </View>
@@ -110,14 +120,11 @@ export function PlanStopList({
           onClose={clearSelection}
         />
       )}
-      {isCopying && (
-        <CopySheet
-          userId={userId}
-          date={date}
-          stops={stops}
-          today={today}
-          onClose={() => setIsCopying(false)}
-        />
+      {openSheet === 'handover' && (
+        <StopHandoverSheet userId={userId} date={date} today={today} onClose={closeSheet} />
+      )}
+      {openSheet === 'copy' && (
+        <CopySheet userId={userId} date={date} stops={stops} today={today} onClose={closeSheet} />
       )}
     </>
   );
@@ -145,6 +152,7 @@ function DragHandle(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 4 },
+  links: { flexDirection: 'row', gap: space.sections },
   item: { flexDirection: 'row' },
   row: { flex: 1 },
   handle: {

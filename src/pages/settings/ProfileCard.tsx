@@ -6,36 +6,40 @@ import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { StatStrip } from '../../components/StatStrip';
 import { Words } from '../../components/Words';
-import { useFormats, useIdentity } from '../../hooks/contexts';
-import type { TeamSummary } from '../../services/membership';
+import type { Member } from '../../domain/teams';
+import { useFormats } from '../../hooks/contexts';
 
-const COUNT_KEYS = ['memberCount', 'customerCount', 'productCount'] as const;
+interface ProfileCardProps {
+  member: Member;
+  /** An undefined `count` is shown as a dash. */
+  counts: readonly { label: string; count: number | undefined }[];
+}
 
-export function ProfileCard({ summary }: { summary?: TeamSummary }): ReactNode {
+export function ProfileCard({ member, counts }: ProfileCardProps): ReactNode {
   const { t } = useTranslation('settings');
-  const { user } = useIdentity();
   const formats = useFormats();
   return (
     <Card headline>
       <View style={styles.person}>
-        <Initials name={user.name} size={64} />
-        <View style={styles.words}>
+        <Initials name={member.name} size={64} />
+        <View style={styles.text}>
           <Words role="heading" aria-level={2} type="stat">
-            {user.name}
+            {member.name}
           </Words>
           <Words type="detail" color="secondary" selectable>
-            {user.email}
+            {member.email}
           </Words>
-          <View style={styles.role}>
-            <StateChip tone="accent" label={t(`roles.${user.role}`)} />
+          <View style={styles.chips}>
+            <StateChip tone="accent" label={t(`roles.${member.role}`)} />
+            {!member.active && <StateChip tone="error" label={t('deactivated')} />}
           </View>
         </View>
       </View>
       <StatStrip
         onCard
-        stats={COUNT_KEYS.map((name) => ({
-          label: t(`stats.${name}`),
-          value: summary ? formats.number(summary[name]) : '–',
+        stats={counts.map(({ label, count }) => ({
+          label,
+          value: count === undefined ? '–' : formats.number(count),
         }))}
       />
     </Card>
@@ -44,6 +48,6 @@ export function ProfileCard({ summary }: { summary?: TeamSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  words: { flex: 1 },
-  role: { alignSelf: 'flex-start', paddingTop: 6 },
+  text: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6 },
 });

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
-import Box from 'iconsax-react-nativejs/dist/esm/Box';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
-import { LABEL_COLLECTIONS } from '../../domain/labels';
+import { leadsPeople } from '../../domain/access';
 import { formatServerUrl } from '../../domain/serverAddress';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
@@ -22,14 +22,15 @@ import { dotted } from '../../i18n/formats';
 import { useStoreState } from '../../redux/storeHooks';
 import { readTeamSummary, type TeamSummary } from '../../services/membership';
 import { InviteForm } from '../auth/InviteForm';
-import { LABEL_ICONS } from '../labels/labelIcons';
+import { formatZoneName } from '../auth/teamChoices';
 import { useScreens } from '../navigation';
 import { NameForm, PasswordForm } from './accountForms';
+import { CatalogueGroup, PeopleGroup } from './managementGroups';
 import { ProfileCard } from './ProfileCard';
 import { ValueRow, SettingRow } from './rows';
 import { useSignOut } from './useSignOut';
 
-const LABEL_SCREENS = { categories: 'Categories', grades: 'Grades' } as const;
+const COUNT_KEYS = ['memberCount', 'customerCount', 'productCount'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
@@ -37,10 +38,16 @@ export function SettingsScreen(): ReactNode {
   const summary = useLocal(readTeamSummary, user.managerId);
   const sync = useSyncSummary();
   const signOut = useSignOut();
+  const isAdmin = user.role === 'admin';
   return (
     <Page title={t('common:sections.settings')} status={dotted(team.name, sync.text)}>
-      <ProfileCard summary={summary} />
+      <ProfileCard
+        member={user}
+        counts={COUNT_KEYS.map((key) => ({ label: t(`stats.${key}`), count: summary?.[key] }))}
+      />
       <AccountGroup />
+      {leadsPeople(user) && <PeopleGroup isAdmin={isAdmin} />}
+      {isAdmin && <CatalogueGroup />}
       <TeamGroup summary={summary} />
       <DeviceGroup />
       <SideButton destructive icon={Logout} label={t('signOut.action')} onPress={signOut.run} />
@@ -76,7 +83,7 @@ function AccountGroup(): ReactNode {
 }
 
 function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
-  const { t } = useTranslation(['settings', 'labels']);
+  const { t } = useTranslation('settings');
   const { user, team, zone } = useIdentity();
   const screens = useScreens();
   const [isInviteSheetOpen, setInviteSheetOpen] = useState(false);
@@ -85,24 +92,13 @@ function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
       <RowGroup>
         {user.role === 'admin' && (
           <SettingRow
-            icon={Box}
-            aria-label={t('team.products')}
-            title={t('team.products')}
-            body={t('team.productsBody')}
-            onPress={() => screens.navigate('Products')}
+            icon={People}
+            aria-label={t('teamForm.title')}
+            title={t('teamForm.title')}
+            body={t('teamForm.description')}
+            onPress={() => screens.navigate('TeamForm')}
           />
         )}
-        {user.role === 'admin' &&
-          LABEL_COLLECTIONS.map((collection) => (
-            <SettingRow
-              key={collection}
-              icon={LABEL_ICONS[collection]}
-              aria-label={t(`labels:${collection}.title`)}
-              title={t(`labels:${collection}.title`)}
-              body={t(`labels:${collection}.description`)}
-              onPress={() => screens.navigate(LABEL_SCREENS[collection])}
-            />
-          ))}
         {summary?.isEmpty && (
           <SettingRow
             icon={Ticket}
@@ -116,7 +112,7 @@ function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
         {summary?.managerName ? (
           <ValueRow label={t('team.manager')} value={summary.managerName} />
         ) : null}
-        <ValueRow label={t('team.zone')} value={zone.replaceAll('_', ' ')} />
+        <ValueRow label={t('team.zone')} value={formatZoneName(zone)} />
         <ValueRow label={t('team.currency')} value={team.currency} />
       </RowGroup>
       {isInviteSheetOpen && (

@@ -4,7 +4,7 @@ import { phoneSpellings } from '../../domain/duplicates';
 import { radians, type Point } from '../../domain/geo';
 import { cleanPhone } from '../../domain/text';
 import type { SqlValue } from '../platform';
-import type { Reader } from '../store/database';
+import { IN_LIST, type Reader } from '../store/database';
 import { readNote } from '../store/notes';
 import { findRecords, matchingWords } from '../store/records';
 
@@ -13,6 +13,8 @@ export interface CustomerFilter {
   categoryId: string | null;
   gradeId: string | null;
   ownerId: string | null;
+  /** Keeps only the customers of these members, in addition to `ownerId`. */
+  ownerIds?: readonly string[];
   /** The archive instead of the customers in use. */
   archived: boolean;
   /** Keeps only the customers that are due on this day. */
@@ -84,6 +86,8 @@ async function buildWhereClause(sql: Reader, filter: CustomerFilter): Promise<Cl
     ...columnValues.map(([column, value]) => ({ text: `${column} = ?`, params: [value] })),
     buildSearchClause(filter.search),
   ];
+  if (filter.ownerIds)
+    clauses.push({ text: `owner_id IN ${IN_LIST}`, params: [JSON.stringify(filter.ownerIds)] });
   if (filter.dueOn) clauses.push(await buildDueClause(sql, filter.dueOn));
   return joinClauses(clauses, ' AND ');
 }
@@ -138,6 +142,22 @@ export async function searchCustomers(
   );
   if (customers.length < limit) return { customers, count: customers.length };
   return { customers, count: await countCustomers(sql, filter) };
+}
+
+/** Returns the ids of the first `limit` matches. */
+export async function searchCustomerIds(
+  sql: Reader,
+  filter: CustomerFilter,
+  order: CustomerOrder,
+  limit: number,
+): Promise<string[]> {
+  const where = await buildWhereClause(sql, filter);
+  const orderBy = await buildOrderClause(sql, order);
+  const rows = await sql.all<{ key: string }>(
+    `SELECT key FROM customers WHERE ${where.text} ORDER BY ${orderBy.text} LIMIT ?`,
+    [...where.params, ...orderBy.params, limit],
+  );
+  return rows.map(({ key }) => key);
 }
 
 /** What an empty list needs to know to say why it is empty. */

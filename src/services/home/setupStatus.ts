@@ -1,7 +1,7 @@
 import type { Reader } from '../store/database';
 import { readNote } from '../store/notes';
 
-export type SetupSteps = Record<'product' | 'customer' | 'clockIn', boolean>;
+export type SetupSteps = Record<'product' | 'customer' | 'member' | 'clockIn', boolean>;
 
 export interface SetupStatus {
   /** Until the first pull completes, an empty table does not imply an empty team. */
@@ -17,10 +17,10 @@ export async function readSetupStatus(sql: Reader): Promise<SetupStatus> {
   const steps = {
     product: await hasRows('products'),
     customer: await hasRows('customers'),
+    member: await hasRows('members', 2),
     clockIn: await hasRows('attendance'),
   };
-  // An office-based admin may never clock in, so a second member also completes the setup.
-  const isSetupComplete =
-    steps.product && steps.customer && (steps.clockIn || (await hasRows('members', 2)));
+  // An office-based admin may never clock in, and a sole rep may never invite anyone.
+  const isSetupComplete = steps.product && steps.customer && (steps.clockIn || steps.member);
   return { isFirstSyncComplete: true, steps: isSetupComplete ? null : steps };
 }

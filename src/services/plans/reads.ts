@@ -1,10 +1,10 @@
-import { visibleMemberIds } from '../../domain/access';
 import { getWeekRange } from '../../domain/calendar';
 import type { Customer } from '../../domain/customers';
 import type { Day, Instant } from '../../domain/days';
 import { applyPlanWrites, type PlanItem, type PlanKey, type PlanWrite } from '../../domain/plans';
 import type { Member } from '../../domain/teams';
 import type { Visit } from '../../domain/visits';
+import { readVisibleMembers } from '../members';
 import { UNSENT } from '../outbox/entries';
 import type { Reader } from '../store/database';
 import { findRecords, recordsById } from '../store/records';
@@ -113,7 +113,6 @@ export function readPlan(
 
 /** Returns the active members below `manager` at any depth, sorted by name. */
 export async function readSubordinates(sql: Reader, manager: Member): Promise<Member[]> {
-  const members = await findRecords(sql, 'members', 'ORDER BY sort_name');
-  const visibleIds = visibleMemberIds(manager, members);
-  return members.filter(({ id, active }) => active && id !== manager.id && visibleIds.has(id));
+  const members = await readVisibleMembers(sql, manager);
+  return members.filter(({ id, active }) => active && id !== manager.id);
 }

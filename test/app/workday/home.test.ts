@@ -117,7 +117,7 @@ describe('readSetupStatus', () => {
     await save(admin, 'products', aProduct());
     const { book } = await openPhone(admin);
     const { steps } = await book.db.read(readSetupStatus);
-    expect(steps).toEqual({ product: true, customer: false, clockIn: false });
+    expect(steps).toEqual({ product: true, customer: false, member: false, clockIn: false });
   });
 
   test('requires no clock-in once the team has a second member', async ({

@@ -1,0 +1,33 @@
+export const handover = {
+  action: 'Hand over',
+  choose: 'Choose',
+  alone: {
+    title: 'Nobody to hand over to',
+    body: 'Customers can be handed over between you and the people who report to you.',
+  },
+  customers: {
+    confirm_zero: 'Select customers',
+    confirm_one: 'Hand over {{count}} customer',
+    confirm_other: 'Hand over {{count, number}} customers',
+    owner: 'New owner',
+    hint: 'The current owner’s open stops there move too, from today on. Past visits stay with whoever made them.',
+    progress: 'Handing over',
+    progressValue: '{{movedCount, number}} / {{totalCount, number}}',
+    done_zero: 'They already had this owner',
+    done_one: '{{count}} customer handed over',
+    done_other: '{{count, number}} customers handed over',
+  },
+  stops: {
+    title: 'Move stops',
+    from: 'First day',
+    to: 'Last day',
+    recipient: 'Move to',
+    hint: 'Open stops keep their day and order, and nobody is planned twice. Customers keep their owner.',
+    emptyHint: 'There are no open stops on these days.',
+    confirm_one: 'Move {{count}} stop',
+    confirm_other: 'Move {{count, number}} stops',
+    done_zero: 'There were no open stops to move',
+    done_one: '{{count}} stop moved',
+    done_other: '{{count, number}} stops moved',
+  },
+} as const;

@@ -1,0 +1,143 @@
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
+import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
+import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdminGuard } from '../../components/AdminGuard';
+import { Banner } from '../../components/Banner';
+import { RowSlice } from '../../components/Card';
+import { EmptyNote } from '../../components/EmptyNote';
+import { IconWell } from '../../components/IconWell';
+import { Page, PageList } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { Words } from '../../components/Words';
+import { SECOND } from '../../domain/clock';
+import type { Invite } from '../../domain/teams';
+import { useLocal } from '../../hooks/useLocal';
+import { useListInvitesQuery } from '../../redux/adminQueries';
+import { readMembers } from '../../services/members';
+import { InviteSheet } from './InviteSheet';
+import { NewInviteSheet } from './NewInviteSheet';
+import { useFormatPosition } from './useFormatPosition';
+import { useInviteText } from './useInviteText';
+
+/** Invites are not in the sync feed, so the list polls to drop those that were redeemed. */
+const POLLING_INTERVAL_MS = 20 * SECOND;
+
+export function InviteListScreen(): ReactNode {
+  return (
+    <AdminGuard namespace="settings">
+      <InviteList />
+    </AdminGuard>
+  );
+}
+
+function InviteList(): ReactNode {
+  const { t } = useTranslation(['members', 'common']);
+  const members = useLocal(readMembers) ?? [];
+  const formatPosition = useFormatPosition(members);
+  const { data, error, refetch } = useListInvitesQuery(undefined, {
+    pollingInterval: POLLING_INTERVAL_MS,
+  });
+  const [openSheet, setOpenSheet] = useState<Invite | 'new' | null>(null);
+  const invites = data?.items;
+  const addAction = { icon: Add, label: t('invites.new'), onPress: () => setOpenSheet('new') };
+  const retryAction = { label: t('common:retry'), onPress: () => void refetch() };
+
+  function refetchAndShow(invite: Invite | null): void {
+    setOpenSheet(invite);
+    void refetch();
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (invites)
+      return (
+        <EmptyNote
+          icon={Ticket}
+          title={t('invites.empty.title')}
+          body={t('invites.empty.body')}
+          action={addAction}
+        />
+      );
+    if (!error) return <Spinner />;
+    return (
+      <EmptyNote
+        icon={CloudCross}
+        tone="warning"
+        title={t('invites.unavailable')}
+        body={error.message ?? ''}
+        action={{ ...retryAction, icon: Refresh }}
+      />
+    );
+  }
+
+  return (
+    <Page
+      list
+      title={t('invites.title')}
+      status={invites ? t('invites.count', { count: invites.length }) : ''}
+      actions={<RoundButton look="accent" {...addAction} />}
+      pinned={
+        invites &&
+        error && <Banner tone="warning" message={t('invites.outdated')} action={retryAction} />
+      }
+    >
+      <PageList
+        data={invites}
+        keyExtractor={({ code }) => code}
+        renderItem={({ item: invite, index }) => (
+          <RowSlice first={index === 0} last={invite === invites?.at(-1)}>
+            <InviteRow
+              invite={invite}
+              position={formatPosition(invite)}
+              onPress={() => setOpenSheet(invite)}
+            />
+          </RowSlice>
+        )}
+        ListEmptyComponent={renderEmptyState()}
+      />
+      {openSheet === 'new' && (
+        <NewInviteSheet
+          members={members}
+          onCreated={refetchAndShow}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet !== null && openSheet !== 'new' && (
+        <InviteSheet
+          invite={openSheet}
+          position={formatPosition(openSheet)}
+          onWithdrawn={() => refetchAndShow(null)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+interface InviteRowProps {
+  invite: Invite;
+  position: string;
+  onPress(): void;
+}
+
+function InviteRow({ invite, position, onPress }: InviteRowProps): ReactNode {
+  const { t } = useTranslation('members');
+  const { code, expiry } = useInviteText(invite);
+  return (
+    <Row
+      lines={2}
+      leading={<IconWell icon={Ticket} />}
+      title={code}
+      body={position}
+      onPress={onPress}
+    >
+      <Words type="caption" color="secondary">
+        {t('invites.until', { expiry })}
+      </Words>
+    </Row>
+  );
+}

@@ -1,0 +1,109 @@
+// The pinned bar and the list of a <Page list> on which the user selects customers.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '../../components/buttons';
+import { RowSlice } from '../../components/Card';
+import { PageList } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
+import type { Day } from '../../domain/days';
+import { useFormats } from '../../hooks/contexts';
+import { space } from '../../theme/tokens';
+import { CustomerFilterBar } from '../customers/CustomerFilterBar';
+import { distanceTo } from '../customers/distanceTo';
+import { NoCustomers } from '../customers/NoCustomers';
+import type { CustomerSearch } from '../customers/useCustomerSearch';
+import { useScreens } from '../navigation';
+import { CustomerOption } from './CustomerOption';
+import type { CustomerSelection } from './useCustomerSelection';
+
+interface SelectionProps {
+  search: CustomerSearch;
+  selection: CustomerSelection;
+}
+
+export function CustomerSelectionBar({ search, selection }: SelectionProps): ReactNode {
+  const { t } = useTranslation('plan');
+  const matchCount = search.found?.count ?? 0;
+  return (
+    <>
+      <CustomerFilterBar search={search} />
+      {matchCount > 0 && (
+        <View style={styles.summary}>
+          <Section
+            title={t('add.matchCount', { count: matchCount })}
+            action={
+              <View style={styles.links}>
+                {selection.selectedIds.size > 0 && (
+                  <LinkButton label={t('add.clearSelection')} onPress={selection.clearSelection} />
+                )}
+                <LinkButton label={t('add.selectAll')} onPress={selection.selectAllMatches} />
+              </View>
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+interface CustomerSelectionListProps extends SelectionProps {
+  today: Day;
+  /** The date for which the due state is evaluated. Defaults to `today`. */
+  dueDate?: Day;
+  /** Shows each customer's owner instead of its distance. */
+  isOwnerShown?: boolean;
+}
+
+export function CustomerSelectionList({
+  search,
+  selection,
+  today,
+  dueDate = today,
+  isOwnerShown,
+}: CustomerSelectionListProps): ReactNode {
+  const format = useFormats();
+  const screens = useScreens();
+  const { found, filter, order, labels, position } = search;
+  return (
+    <PageList
+      // Resets the scroll offset when the query changes.
+      key={JSON.stringify([filter, order])}
+      data={found?.customers}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: customer, index }) => (
+        <RowSlice first={index === 0} last={customer === found?.customers.at(-1)}>
+          <CustomerOption
+            customer={customer}
+            grade={labels?.grades.get(customer.gradeId)}
+            detail={
+              isOwnerShown
+                ? labels?.members.get(customer.ownerId)?.name
+                : distanceTo(customer, position, format)
+            }
+            today={today}
+            dueDate={dueDate}
+            isPlanned={selection.plannedIds.has(customer.id)}
+            isSelected={selection.selectedIds.has(customer.id)}
+            onToggle={selection.toggleCustomer}
+          />
+        </RowSlice>
+      )}
+      ListEmptyComponent={
+        found ? (
+          <NoCustomers search={search} onAdd={() => screens.navigate('CustomerForm')} />
+        ) : (
+          <Spinner />
+        )
+      }
+      onEndReached={search.showMore}
+      onEndReachedThreshold={2}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: -space.cards },
+  links: { flexDirection: 'row', gap: space.sections },
+});
