@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DAY } from '../../src/domain/clock';
 import { buildOrderLines, buildVisit } from './support/builders';
@@ -47,6 +48,21 @@ describe('changing the team', () => {
     expect(await admin.fetchStatus('PATCH', '/teams/current', { currency: 'EUR' })).toBe(
       '409 currency_locked',
     );
+  });
+
+  test('a cancelled order keeps the currency locked', async () => {
+    const { admin, rep, customer } = await fixture.createTeam();
+    const visit = await rep.post(
+      '/visits',
+      buildVisit(customer, { orderLines: buildOrderLines() }),
+    );
+    await admin.post('/orderCorrections', {
+      id: randomUUID(),
+      visitId: visit.id,
+      reason: 'Duplicate',
+      orderLines: [],
+    });
+    expect((await admin.get('/teams/current')).isCurrencyLocked).toBe(true);
   });
 
   test('accepts the unchanged currency once an order exists', async () => {

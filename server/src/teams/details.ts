@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Problem } from '../../../src/domain/problems';
 import type { Team, TeamChange } from '../../../src/domain/teams';
 import type { Database } from '../database/tables';
@@ -10,13 +11,13 @@ export async function loadTeam(tables: Sheets, teamId: string): Promise<Team> {
   return team;
 }
 
-/** Whether the team has a submitted visit with at least one order line. */
+/** Whether the team has a submitted order. A cancelled one counts, because its amounts are kept. */
 export async function hasOrders(db: Database, teamId: string): Promise<boolean> {
   const order = await db
     .selectFrom('visits')
     .select('id')
     .where((where) => where.and({ teamId, status: 'submitted' }))
-    .where('orderLineCount', '>', 0)
+    .where(sql<boolean>`(order_line_count > 0 or order_corrections <> '[]')`)
     .limit(1)
     .executeTakeFirst();
   return order !== undefined;
