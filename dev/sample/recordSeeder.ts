@@ -1,6 +1,7 @@
 import { addDays, dayOf, instantAt, monthOf, type Day } from '../../src/domain/days';
 import type { UserSession } from './accounts';
 import { createOperation, type Operation } from './apiClient';
+import { createCorrectionOperations } from './corrections';
 import { createCustomerOperation } from './customers';
 import { seedVisitIntervals } from './grades';
 import { hasManualChanges } from './manualChanges';
@@ -32,6 +33,8 @@ export class RecordSeeder {
       this.sessions.map(async (session) => {
         await this.seedTargets(session, days);
         await this.seedActivity(session, days);
+        if (!this.isTopUp && session.user.scenario === 'midRound')
+          await this.seedCorrections(session);
       }),
     );
   }
@@ -93,6 +96,13 @@ export class RecordSeeder {
     if (!managerSession) return;
     await this.pushOperations(managerSession, listOperations('guidance'));
     await this.pushOperations(session, listOperations('response'));
+  }
+
+  private async seedCorrections(session: UserSession): Promise<void> {
+    const managerSession = this.findManagerSession(session);
+    if (!managerSession) return;
+    const snapshot = await session.client.pullSnapshot();
+    await this.pushOperations(managerSession, createCorrectionOperations(snapshot, this.today));
   }
 
   /** Returns the missing stops of the plan for `day`, then that day's events up to the present. */

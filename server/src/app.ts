@@ -27,6 +27,7 @@ import { photoRoutes } from './photos/routes';
 import { planRoutes } from './plans/routes';
 import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
+import { targetRoutes } from './targets/routes';
 import { teamRoutes } from './teams/routes';
 import { visitRoutes } from './visits/routes';
 
@@ -50,6 +51,7 @@ const SUBJECTS = [
   guidanceRoutes,
   mapRoutes,
   planRoutes,
+  targetRoutes,
   visitRoutes,
   activityRoutes,
   attendanceRoutes,

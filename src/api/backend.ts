@@ -8,6 +8,7 @@ import type {
   SignUpVerification,
   Verification,
 } from '../domain/accounts';
+import type { Month } from '../domain/days';
 import type { PullPage, PullQuery } from '../domain/feed';
 import type { Point } from '../domain/geo';
 import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../domain/history';
@@ -15,6 +16,7 @@ import type { MapInfo, ReverseGeocodeResult } from '../domain/mapData';
 import type { Push, PushAnswer } from '../domain/operations';
 import type { PlanList, PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
+import type { TargetList } from '../domain/targets';
 import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
 import type { ActivityCalls } from './activityCalls';
@@ -51,6 +53,7 @@ export interface SyncCalls {
 
 export interface HistoryCalls extends ActivityCalls {
   listPlanItems(query: PlanQuery): Promise<PlanList>;
+  listTargets(month: Month): Promise<TargetList>;
   visits(query: VisitQuery): Promise<VisitPage>;
   visit(id: string): Promise<Visit>;
   report(id: string): Promise<DailyReport>;

@@ -116,6 +116,7 @@ export function httpConnector(clock: Clock): Connect {
 
       ...createActivityCalls(get),
       listPlanItems: (query) => get('/plans', query),
+      listTargets: (month) => get('/targets', { month }),
       visits: (query) => get('/visits', query),
       visit: (id) => get(`/visits/${encodeURIComponent(id)}`),
       report: (id) => get(`/reports/${encodeURIComponent(id)}`),

@@ -22,6 +22,13 @@ export function visibleMemberIds(viewer: Person, members: readonly Person[]): Se
   return visible;
 }
 
+/** Returns the members whose targets and corrections `viewer` writes. Only an admin is among their own. */
+export function getManagedMemberIds(viewer: Person, members: readonly Person[]): Set<string> {
+  const memberIds = visibleMemberIds(viewer, members);
+  if (viewer.role !== 'admin') memberIds.delete(viewer.id);
+  return memberIds;
+}
+
 export function leadsPeople({ role }: Pick<Member, 'role'>): boolean {
   return role !== 'rep';
 }

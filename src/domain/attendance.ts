@@ -58,12 +58,6 @@ export function findClockOutViolation({ inAt, outAt }: WorkdayTimes): BrokenRule
   return isTooLong ? { rule: 'workdayLength', limit: MAX_WORKDAY_HOURS } : undefined;
 }
 
-/** `findClockOutViolation` as a zod check. */
-export function checkWorkdayTimes({ value, issues }: z.core.ParsePayload<WorkdayTimes>): void {
-  const violation = findClockOutViolation(value);
-  if (violation) issues.push({ code: 'custom', input: value, path: ['outAt'], params: violation });
-}
-
 /** A clock-in, or the same record again with its clock-out. */
 export const attendanceInputSchema = z
   .object({
@@ -85,7 +79,11 @@ export const attendanceInputSchema = z
     outWeak: z.boolean().default(false),
     outPhoto: field.id.nullable().default(null),
   })
-  .check(checkWorkdayTimes);
+  .check(({ value, issues }) => {
+    const violation = findClockOutViolation(value);
+    if (violation)
+      issues.push({ code: 'custom', input: value, path: ['outAt'], params: violation });
+  });
 export type AttendanceInput = z.infer<typeof attendanceInputSchema>;
 
 type ClockIn = Pick<Attendance, Extract<keyof Attendance, `in${string}`>>;

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import {
   applyCorrectedTimes,
-  checkWorkdayTimes,
+  findClockOutViolation,
+  getRecordedAttendance,
   NO_CLOCK_OUT,
   type Attendance,
   type WorkdayTimes,
@@ -12,20 +13,16 @@ import * as field from './fields';
 import { CLOCK_TOLERANCE_MS } from './flags';
 import { FieldProblem } from './problems';
 
-export const attendanceCorrectionInputSchema = correctionInputSchema
-  .extend({
-    userId: field.id,
-    date: field.day,
-    timeZone: field.timeZone.optional().describe("Default: the day's zone, or else the member's."),
-    inAt: field.instant,
-    outAt: field.instant
-      .nullable()
-      .default(null)
-      .describe(
-        'Null leaves the clock-out to the member. Required if the member never clocked in.',
-      ),
-  })
-  .check(checkWorkdayTimes);
+export const attendanceCorrectionInputSchema = correctionInputSchema.extend({
+  userId: field.id,
+  date: field.day,
+  timeZone: field.timeZone.optional().describe("Default: the day's zone, or else the member's."),
+  inAt: field.instant,
+  outAt: field.instant
+    .nullable()
+    .default(null)
+    .describe('Null leaves the clock-out to the member. Required if the member never clocked in.'),
+});
 export type AttendanceCorrectionInput = Required<z.infer<typeof attendanceCorrectionInputSchema>>;
 
 /** Throws a `FieldProblem` for `inAt` or `outAt` if `input` is not valid for `stored` at `now`. */
@@ -36,18 +33,16 @@ export function assertCorrectedTimes(
 ): void {
   if (dayOf(input.inAt, input.timeZone) !== input.date)
     throw new FieldProblem('inAt', { rule: 'outsideDate', limit: input.date });
+  const violation = findClockOutViolation(input);
+  if (violation) throw new FieldProblem('outAt', violation);
   for (const name of ['inAt', 'outAt'] as const) {
     const time = input[name];
     if (time !== null && Date.parse(time) - Date.parse(now) > CLOCK_TOLERANCE_MS)
       throw new FieldProblem(name, { rule: 'inFuture' });
   }
   // An open day turns location tracking on, which only the member's own clock-in may do.
-  if (input.outAt === null && !hasOwnClockIn(stored))
+  if (input.outAt === null && !(stored && getRecordedAttendance(stored)))
     throw new FieldProblem('outAt', { rule: 'required' });
-}
-
-export function hasOwnClockIn(attendance: Attendance | null): boolean {
-  return attendance !== null && attendance.inLat !== null;
 }
 
 function createAddedDay({

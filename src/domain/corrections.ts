@@ -19,7 +19,7 @@ export const correctionInputSchema = correctionReasonSchema.extend({
   id: field.id.describe("The correction's own id. A repeated id changes nothing."),
 });
 
-export function hasCorrection(corrections: readonly Correction[], id: string): boolean {
+export function hasCorrection(corrections: readonly Pick<Correction, 'id'>[], id: string): boolean {
   return corrections.some((correction) => correction.id === id);
 }
 

@@ -6,8 +6,8 @@ import type { Instant } from './days';
 import * as field from './fields';
 import { planItemSchema } from './plans';
 import { reportSchema } from './reports';
-import { targetSchema } from './targets';
-import { visitSchema } from './visits';
+import { monthFiguresSchema } from './targets';
+import { orderCorrectionSchema, visitSchema } from './visits';
 
 export const memberDayQuerySchema = z.object({
   date: field.day.optional().describe("Default: the current date in the member's time zone."),
@@ -33,6 +33,7 @@ export const visitSummarySchema = visitSchema.pick({
 
 const dayVisitSchema = visitSummarySchema.extend({
   orderLineCount: z.number(),
+  orderCorrections: z.array(orderCorrectionSchema.pick({ id: true, type: true })),
   commentCount: z.number(),
 });
 export type DayVisit = z.infer<typeof dayVisitSchema>;
@@ -46,12 +47,6 @@ const dayStopSchema = planItemSchema
   .pick({ customerId: true, status: true, skipReason: true })
   .extend({ customerName: z.string(), lat: z.number().nullable(), lng: z.number().nullable() });
 export type DayStop = z.infer<typeof dayStopSchema>;
-
-const monthFiguresSchema = targetSchema.pick({
-  visits: true,
-  orderAmount: true,
-  newCustomers: true,
-});
 
 export const memberDaySchema = z.object({
   userId: z.string(),

@@ -20,3 +20,7 @@ export function sumMoney(amounts: readonly Money[]): Money {
 export function lineTotal(qty: number, unitPrice: Money): Money {
   return fromCents(BigInt(qty) * toCents(unitPrice));
 }
+
+export function calculateOrderTotal(lines: readonly { qty: number; unitPrice: Money }[]): Money {
+  return sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
+}

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { correctionInputSchema, hasCorrection, type CorrectionMetadata } from './corrections';
 import * as field from './fields';
 import { LIMITS } from './limits';
-import { buildVisitLines, sumLineTotals, type VisitSetting } from './visitRecord';
+import { calculateOrderTotal } from './money';
+import { buildVisitLines, type VisitSetting } from './visitRecord';
 import { isOrder, orderLineInputSchema, type OrderLine, type Visit } from './visits';
 
 export const orderCorrectionInputSchema = correctionInputSchema.extend({
@@ -15,6 +16,12 @@ export const orderCorrectionInputSchema = correctionInputSchema.extend({
     .describe('The complete corrected order. An empty array cancels the order.'),
 });
 export type OrderCorrectionInput = z.infer<typeof orderCorrectionInputSchema>;
+
+export function getCorrectionType(
+  orderLines: OrderCorrectionInput['orderLines'],
+): 'corrected' | 'cancelled' {
+  return orderLines.length > 0 ? 'corrected' : 'cancelled';
+}
 
 /** Whether `visit` was submitted with an order, including one that has since been cancelled. */
 export function hasSubmittedOrder(visit: Visit): boolean {
@@ -58,11 +65,11 @@ export function applyOrderCorrection(
   const { id, reason } = input;
   if (hasCorrection(visit.orderCorrections, id)) return visit;
   const { orderLines } = buildVisitLines({ ...input, expenseLines: [], stockLines: [] }, products);
-  const type = orderLines.length > 0 ? 'corrected' : 'cancelled';
+  const type = getCorrectionType(orderLines);
   return {
     ...visit,
     orderLines,
-    orderTotal: sumLineTotals(orderLines),
+    orderTotal: calculateOrderTotal(orderLines),
     orderCorrections: [
       ...visit.orderCorrections,
       { id, ...metadata, reason, type, previousLines: visit.orderLines },

@@ -14,7 +14,31 @@ export const targetSchema = z.object({
 export type Target = z.infer<typeof targetSchema>;
 
 /** A month's three figures, as a target or as what was done. */
-export type MonthFigures = Pick<Target, 'visits' | 'orderAmount' | 'newCustomers'>;
+export const monthFiguresSchema = targetSchema.pick({
+  visits: true,
+  orderAmount: true,
+  newCustomers: true,
+});
+export type MonthFigures = z.infer<typeof monthFiguresSchema>;
+
+export const TARGET_METRICS = monthFiguresSchema.keyof().options;
+export const ZERO_FIGURES: MonthFigures = { visits: 0, orderAmount: NO_MONEY, newCustomers: 0 };
+
+export const targetQuerySchema = z.object({ month: field.month });
+
+const memberTargetsSchema = z.object({
+  userId: z.string(),
+  actual: monthFiguresSchema,
+  target: monthFiguresSchema.describe('A figure of 0 means no target.'),
+  previousTarget: monthFiguresSchema.describe('The target of the month before.'),
+});
+export type MemberTargets = z.infer<typeof memberTargetsSchema>;
+
+export const targetListSchema = z.object({
+  month: z.string(),
+  items: z.array(memberTargetsSchema),
+});
+export type TargetList = z.infer<typeof targetListSchema>;
 
 /** Matched by person and month. A figure of 0 means no target. */
 export const targetInputSchema = z.object({
@@ -40,4 +64,26 @@ export function getMonthPace(month: Month, today: Day): number | undefined {
   if (monthOf(today) !== month) return undefined;
   const { from, to } = monthSpan(month);
   return (daysBetween(from, today) + 1) / (daysBetween(from, to) + 1);
+}
+
+export function hasSameFigures(first: MonthFigures, second: MonthFigures): boolean {
+  return TARGET_METRICS.every((metric) => first[metric] === second[metric]);
+}
+
+export function hasAnyFigure(figures: MonthFigures): boolean {
+  return !hasSameFigures(figures, ZERO_FIGURES);
+}
+
+/** Groups the members whose target a copy of `previousTarget` would change, by whether they have one. */
+export function groupCopyableTargets(
+  members: readonly MemberTargets[],
+): Record<'unset' | 'conflicting', MemberTargets[]> {
+  const candidates = members.filter(
+    ({ target, previousTarget }) =>
+      hasAnyFigure(previousTarget) && !hasSameFigures(target, previousTarget),
+  );
+  return {
+    unset: candidates.filter(({ target }) => !hasAnyFigure(target)),
+    conflicting: candidates.filter(({ target }) => hasAnyFigure(target)),
+  };
 }

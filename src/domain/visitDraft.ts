@@ -57,6 +57,9 @@ export interface VisitDraft extends Required<Omit<VisitInput, OverriddenField>> 
   promptedQuantities: Record<string, number>;
 }
 
+/** The part of a draft that the order editor changes. */
+export type OrderDraft = Pick<VisitDraft, 'orderLines'>;
+
 export type DraftUpdater = (draft: VisitDraft) => VisitDraft;
 
 /** The visit record sent to the server, including the names and the pin known at check-in. */

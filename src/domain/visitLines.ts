@@ -2,7 +2,7 @@
 import type { Product } from './catalogue';
 import { LIMITS } from './limits';
 import { parseOrderLine } from './visitValidation';
-import type { DraftProductLine, DraftOrderLine, VisitDraft } from './visitDraft';
+import type { DraftProductLine, DraftOrderLine, OrderDraft, VisitDraft } from './visitDraft';
 import type { OrderLine } from './visits';
 
 type PricedProduct = Pick<Product, 'id' | 'name' | 'unitPrice'>;
@@ -22,11 +22,11 @@ function upsertLine<Line extends DraftProductLine>(lines: Line[], line: Line): L
 }
 
 /** Merges `fields` into the product's line. A new line gets the current list price. */
-export function updateOrderLine(
-  draft: VisitDraft,
+export function updateOrderLine<Draft extends OrderDraft>(
+  draft: Draft,
   { id, name, unitPrice }: PricedProduct,
   fields: Partial<Pick<DraftOrderLine, 'qty' | 'unitPrice'>>,
-): VisitDraft {
+): Draft {
   const line = findLine(draft.orderLines, id) ?? {
     productId: id,
     productName: name,
@@ -37,16 +37,16 @@ export function updateOrderLine(
   return { ...draft, orderLines: upsertLine(draft.orderLines, { ...line, ...fields }) };
 }
 
-export function removeOrderLine(draft: VisitDraft, productId: string): VisitDraft {
+export function removeOrderLine<Draft extends OrderDraft>(draft: Draft, productId: string): Draft {
   return { ...draft, orderLines: draft.orderLines.filter((line) => line.productId !== productId) };
 }
 
 /** Adds `delta` to the product's quantity, and removes the line at zero. */
-export function adjustQuantity(
-  draft: VisitDraft,
+export function adjustQuantity<Draft extends OrderDraft>(
+  draft: Draft,
   product: PricedProduct,
   delta: 1 | -1,
-): VisitDraft {
+): Draft {
   const line = findLine(draft.orderLines, product.id);
   const qty = Math.min(LIMITS.quantity, ((line && parseOrderLine(line).qty) ?? 0) + delta);
   return qty > 0

@@ -6,7 +6,7 @@ import type { Customer } from './customers';
 import { dayOf, type Day, type Instant } from './days';
 import { carriedClockFlags, fixFlags, type Flag } from './flags';
 import { metresBetween, pinOf } from './geo';
-import { lineTotal, sumMoney, type Money } from './money';
+import { calculateOrderTotal, lineTotal } from './money';
 import { FieldProblem, Problem } from './problems';
 import { CHECK_IN_RANGE_M, type OrderLine, type Visit, type VisitInput } from './visits';
 
@@ -58,7 +58,7 @@ export function workOutVisit(input: VisitInput, setting: VisitSetting): Visit {
     displayPhotos: input.displayPhotos,
     displayScore: input.displayScore,
     summary: input.summary,
-    orderTotal: sumLineTotals(lines.orderLines),
+    orderTotal: calculateOrderTotal(lines.orderLines),
     orderCorrections: [],
     ...lines,
     flags: withHoursFlag(input.checkInAt, day, [
@@ -101,10 +101,6 @@ function checkInRange(
   return currentM > CHECK_IN_RANGE_M
     ? { distanceM: currentM, flags: [{ kind: 'pin_moved_since', distanceM: currentM }] }
     : { distanceM: seenM, flags: [] };
-}
-
-export function sumLineTotals(lines: readonly OrderLine[]): Money {
-  return sumMoney(lines.map((line) => line.lineTotal));
 }
 
 /** Adds ids, product names, list prices and totals to the lines of `input`. */

@@ -56,6 +56,14 @@ export function parseOrderLine(line: DraftOrderLine): ParsedOrderLine {
   return parsed;
 }
 
+/** Returns the lines that have a valid quantity and price, with both parsed. */
+export function parseOrderLines(lines: readonly DraftOrderLine[]): VisitPayload['orderLines'] {
+  return lines.flatMap((line) => {
+    const { qty, unitPrice } = parseOrderLine(line);
+    return qty && unitPrice ? { ...line, qty, unitPrice } : [];
+  });
+}
+
 /** Returns neither `qty` nor `error` for a blank input, which means "not counted". */
 export function parseStockLine({ qty }: DraftProductLine): { qty?: number; error?: string } {
   if (isBlank(qty)) return {};
@@ -157,10 +165,7 @@ export function buildSubmittedVisit(draft: VisitDraft, now: Instant): VisitPaylo
     outOfRangeReason: isOutOfRange(draft) ? visit.outOfRangeReason : '',
     // The clock may have been set back since the check-in.
     checkOutAt: visit.checkOutAt ?? (now > visit.checkInAt ? now : visit.checkInAt),
-    orderLines: visit.orderLines.flatMap((line) => {
-      const { qty, unitPrice } = parseOrderLine(line);
-      return qty && unitPrice ? { ...line, qty, unitPrice } : [];
-    }),
+    orderLines: parseOrderLines(visit.orderLines),
     expenseLines: visit.expenseLines.flatMap((line) => {
       const { amount } = parseExpenseLine(line);
       return amount ? { ...line, amount } : [];

@@ -32,7 +32,7 @@ const orderLineSchema = stockLineSchema.extend({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-const orderCorrectionSchema = correctionSchema.extend({
+export const orderCorrectionSchema = correctionSchema.extend({
   type: z.enum(['corrected', 'cancelled']),
   previousLines: z.array(orderLineSchema).describe('The lines that this correction replaced.'),
 });

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Day } from '../domain/days';
+import type { Day, Month } from '../domain/days';
 import type { FlagStatus } from '../domain/flagReview';
 import type { PlanKey } from '../domain/plans';
 
@@ -35,6 +35,9 @@ export type ScreenParams = {
   Visit: { customerId: string };
   /** A visit as it was recorded, read-only. */
   VisitRecord: { visitId: string };
+  OrderCorrection: { visitId: string };
+  /** `month` defaults to the current month. */
+  Targets: { month?: Month } | undefined;
   /** The user's report for `date` (default: today), or the report `reportId` from the server. */
   DailyReport: { date?: Day; reportId?: string } | undefined;
   /** The parameters select a member's day in the split view. */

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
+import { OrderCorrectionScreen } from '../pages/corrections/OrderCorrectionScreen';
 import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
 import { FlagsScreen } from '../pages/flags/FlagsScreen';
@@ -25,6 +26,7 @@ import { SyncScreen } from '../pages/sync/SyncScreen';
 import { MemberDayScreen } from '../pages/team/MemberDayScreen';
 import { TeamMapScreen } from '../pages/team/TeamMapScreen';
 import { TeamScreen } from '../pages/team/TeamScreen';
+import { TargetsScreen } from '../pages/targets/TargetsScreen';
 import { VisitRecordScreen } from '../pages/visit/VisitRecordScreen';
 import { VisitScreen } from '../pages/visit/VisitScreen';
 import { NotFoundScreen } from './NotFoundScreen';
@@ -45,6 +47,8 @@ export const STACKED_SCREENS: {
   NotFound: { path: 'not-found', component: NotFoundScreen },
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
   VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
+  OrderCorrection: { path: 'visits/:visitId/correct', component: OrderCorrectionScreen },
+  Targets: { path: 'targets', component: TargetsScreen },
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },
   Team: { path: 'team', component: TeamScreen },
   TeamMap: { path: 'team-map', component: TeamMapScreen },

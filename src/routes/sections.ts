@@ -1,4 +1,5 @@
 import type { Icon } from 'iconsax-react-nativejs';
+import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
@@ -27,6 +28,7 @@ export interface AppSection {
 export const SECTIONS: readonly AppSection[] = [
   { screen: 'Home', name: 'home', icon: Home2, tab: true },
   { screen: 'Team', name: 'team', icon: People, roles: ['manager', 'admin'] },
+  { screen: 'Targets', name: 'targets', icon: Chart, roles: ['manager', 'admin'] },
   { screen: 'Plan', name: 'plan', icon: Routing, tab: true },
   { screen: 'Customers', name: 'customers', icon: Shop, tab: true },
   { screen: 'Nearby', name: 'nearby', icon: Map1 },

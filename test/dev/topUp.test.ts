@@ -53,6 +53,15 @@ describe('a top-up on the next day', () => {
     );
   });
 
+  test('keeps exactly one corrected and one cancelled order', async () => {
+    const rows = await fixture.queryRows(
+      `SELECT correction ->> 'type' AS type
+       FROM visits, jsonb_array_elements(order_corrections) AS correction ORDER BY type`,
+    );
+
+    expect(rows).toEqual([{ type: 'cancelled' }, { type: 'corrected' }]);
+  });
+
   test('creates no duplicate visits', async () => {
     const duplicates = await fixture.queryRows(
       'SELECT customer_id, date FROM visits GROUP BY customer_id, date HAVING count(*) > 1',

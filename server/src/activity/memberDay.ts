@@ -35,7 +35,13 @@ function readVisits(db: Database, dayKey: DayKey): Promise<(DayVisit & CheckIn)[
   return db
     .selectFrom('visits')
     .select(visitSummarySchema.keyof().options)
-    .select(['orderLineCount', 'checkInAccuracyM', 'checkInWeak', selectCommentCount('visits')])
+    .select([
+      'orderLineCount',
+      'orderCorrections',
+      'checkInAccuracyM',
+      'checkInWeak',
+      selectCommentCount('visits'),
+    ])
     .where((where) => where.and({ ...dayKey, deleted: false }))
     .orderBy('checkInAt')
     .orderBy('id')
@@ -98,7 +104,10 @@ export async function readMemberDay(
     date,
     attendance,
     counts: countDay(attendance, visits.map(asCounted), now),
-    visits: visits.map(({ checkInAccuracyM, checkInWeak, ...visit }) => visit),
+    visits: visits.map(({ checkInAccuracyM, checkInWeak, ...visit }) => ({
+      ...visit,
+      orderCorrections: visit.orderCorrections.map(({ id, type }) => ({ id, type })),
+    })),
     report: report ?? null,
     stops,
     trail: trail.map(({ lat, lng }) => ({ lat, lng })),

@@ -35,11 +35,16 @@ function filterVisibleMembers(members: ZonedMember[], viewerId: string): ZonedMe
   return members.filter(({ id }) => visibleIds.has(id));
 }
 
+/** Returns `viewer` and the active members below, at any depth. */
+export async function listVisibleMembers(db: Database, viewer: TeamCaller): Promise<ZonedMember[]> {
+  const members = await runPrepared<ZonedMember>(db, ALL_MEMBERS_QUERY, [viewer.teamId]);
+  return filterVisibleMembers(members, viewer.userId).filter(({ active }) => active);
+}
+
 /** Returns the active members below `viewer` at any depth, sorted by name. */
 export async function listSubordinates(db: Database, viewer: TeamCaller): Promise<ZonedMember[]> {
-  const members = await runPrepared<ZonedMember>(db, ALL_MEMBERS_QUERY, [viewer.teamId]);
-  return filterVisibleMembers(members, viewer.userId)
-    .filter(({ id, active }) => active && id !== viewer.userId)
+  return (await listVisibleMembers(db, viewer))
+    .filter(({ id }) => id !== viewer.userId)
     .sort((a, b) => nameCollator.compare(a.name, b.name));
 }
 

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
-import { addDays, instantAt, monthSpan, type Month } from '../../../src/domain/days';
+import type { Month } from '../../../src/domain/days';
 import type { MemberDay } from '../../../src/domain/memberDay';
-import type { Money } from '../../../src/domain/money';
+import { ZERO_FIGURES } from '../../../src/domain/targets';
 import type { Database } from '../database/tables';
+import { readActualFigures, readTargets } from '../targets/monthFigures';
 
 /** Reads a member's totals and target for `month`. `timeZone` dates the new customers. */
 export async function readMonthProgress(
@@ -10,27 +10,14 @@ export async function readMonthProgress(
   { teamId, userId, month }: { teamId: string; userId: string; month: Month },
   timeZone: string,
 ): Promise<MemberDay['monthProgress']> {
-  const { from, to } = monthSpan(month);
-  const newCustomerCount = db
-    .selectFrom('customers')
-    .select(db.fn.countAll<number>().as('count'))
-    .where((where) => where.and({ teamId, createdBy: userId, deleted: false }))
-    .where('createdAt', '>=', instantAt(from, '00:00', timeZone))
-    .where('createdAt', '<', instantAt(addDays(to, 1), '00:00', timeZone));
-  const actual = await db
-    .selectFrom('visits')
-    .select([
-      db.fn.countAll<number>().as('visits'),
-      sql<Money>`coalesce(sum(order_total), 0.00)`.as('orderAmount'),
-      sql<number>`${newCustomerCount}`.as('newCustomers'),
-    ])
-    .where((where) => where.and({ teamId, userId, status: 'submitted' }))
-    .where((where) => where.between('date', from, to))
-    .executeTakeFirstOrThrow();
-  const target = await db
-    .selectFrom('targets')
-    .select(['visits', 'orderAmount', 'newCustomers'])
-    .where((where) => where.and({ teamId, userId, month }))
-    .executeTakeFirst();
-  return { month, actual, target: target ?? null };
+  const query = { teamId, month, members: [{ id: userId, timeZone }] };
+  const [actualFigures, targets] = await Promise.all([
+    readActualFigures(db, query),
+    readTargets(db, query),
+  ]);
+  return {
+    month,
+    actual: actualFigures.get(userId) ?? ZERO_FIGURES,
+    target: targets.get(userId) ?? null,
+  };
 }

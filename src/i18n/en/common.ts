@@ -25,6 +25,7 @@ export const common = {
     nearby: 'Nearby map',
     attendance: 'Attendance',
     report: 'Daily report',
+    targets: 'Targets',
     sync: 'Sync',
     settings: 'Settings',
   },

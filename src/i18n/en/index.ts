@@ -2,6 +2,7 @@ import { problems, rules } from '../../domain/wording/en';
 import { attendance } from './attendance';
 import { auth } from './auth';
 import { common } from './common';
+import { corrections } from './corrections';
 import { customers } from './customers';
 import { device } from './device';
 import { flags } from './flags';
@@ -17,6 +18,7 @@ import { report } from './report';
 import { settings } from './settings';
 import { sync } from './sync';
 import { team } from './team';
+import { targets } from './targets';
 import { visit } from './visit';
 
 /** One namespace for each area of the app. */
@@ -24,6 +26,7 @@ export const en = {
   attendance,
   auth,
   common,
+  corrections,
   customers,
   device,
   flags,
@@ -41,5 +44,6 @@ export const en = {
   settings,
   sync,
   team,
+  targets,
   visit,
 };

@@ -13,6 +13,7 @@ import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
+import { AttendanceCorrectionRows } from '../corrections/AttendanceCorrectionRows';
 import { formatAttendanceState, getAttendanceTone } from './attendanceLabels';
 import { useLocationLabel } from './useLocationLabel';
 
@@ -52,6 +53,12 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
             trailing={syncChip}
           />
           <Selfie photoId={attendance.outPhoto} />
+        </>
+      )}
+      {attendance.corrections.length > 0 && (
+        <>
+          <Divider />
+          <AttendanceCorrectionRows attendance={attendance} />
         </>
       )}
     </View>

@@ -17,9 +17,10 @@ import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
+import { getOrderCorrectionKey } from '../../services/corrections/actions';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
-import { visitLine } from '../visit/visitLine';
+import { formatCorrectionStatus, visitLine } from '../visit/visitLine';
 import type { History } from './useVisitHistory';
 
 /** From this age on, a date box without its year could be misread. */
@@ -90,11 +91,21 @@ function VisitRow({ visit, today, rep }: { visit: Visit; today: Day; rep?: strin
       leading={<DateBox date={visit.date} />}
       title={title}
       titleColor={visit.status === 'in_progress' ? 'accentText' : 'ink'}
-      body={dotted(longAgo && format.day(visit.date, 'dated'), rep, body)}
+      body={dotted(
+        longAgo && format.day(visit.date, 'dated'),
+        rep,
+        formatCorrectionStatus(visit),
+        body,
+      )}
       onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
     >
       <View style={styles.chip}>
-        <SyncChip subject={subjectOf('visits', visit.id)} />
+        <SyncChip
+          subject={subjectOf('visits', visit.id)}
+          otherwise={
+            <SyncChip subject={subjectOf('orderCorrections', getOrderCorrectionKey(visit))} />
+          }
+        />
       </View>
     </Row>
   );

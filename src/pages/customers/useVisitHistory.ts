@@ -4,7 +4,9 @@ import type { Visit } from '../../domain/visits';
 import { useBook } from '../../hooks/contexts';
 import { useVisitsInfiniteQuery, type ReadFailure } from '../../redux/serverReads';
 import { useStoreState } from '../../redux/storeHooks';
+import { applyLocalOrderCorrections } from '../../services/corrections/localCorrections';
 import type { CustomerDetails } from '../../services/customers/details';
+import { useLocalCorrections } from '../corrections/useLocalCorrections';
 
 export interface History {
   visits: Visit[];
@@ -33,8 +35,12 @@ export function useVisitHistory({ customer, visits }: CustomerDetails): History 
       void refetch();
   }, [lastVisitAt, syncedAt, error, refetch]);
 
+  const corrections = useLocalCorrections();
+  const remoteVisits = (currentData?.pages.flatMap(({ items }) => items) ?? []).map((visit) =>
+    corrections ? applyLocalOrderCorrections(visit, corrections) : visit,
+  );
   return {
-    visits: mergeHistory(visits, currentData?.pages.flatMap(({ items }) => items) ?? [], userId),
+    visits: mergeHistory(visits, remoteVisits, userId),
     asking: isFetching,
     failure: error,
     showOlder: hasNextPage ? () => void fetchNextPage() : null,

@@ -1,6 +1,6 @@
 import { isOrder, type Visit } from '../../domain/visits';
 import { dotted, type Formats } from '../../i18n/formats';
-import { visitLine } from '../visit/visitLine';
+import { formatCorrectionStatus, visitLine } from '../visit/visitLine';
 
 /** Formats the check-in time and result of `visit`: "08:40 · $186.00", "09:15 · Shop closed". */
 export function formatVisitResult(visit: Visit, format: Formats): string {
@@ -8,6 +8,7 @@ export function formatVisitResult(visit: Visit, format: Formats): string {
   return dotted(
     format.time(visit.checkInAt),
     hasOrder && format.money(visit.orderTotal),
+    formatCorrectionStatus(visit),
     (!hasOrder || visit.outcome !== 'visited') && visitLine(visit, format),
   );
 }

@@ -32,6 +32,13 @@ export function useEditHandler(entry: OutboxEntry | null): (() => void) | null {
       return () => screens.navigate('ProductForm', { productId: entry.record.id });
     case 'reports':
       return () => screens.navigate('DailyReport', { date: entry.record.date });
+    case 'orderCorrections':
+      return () => screens.navigate('OrderCorrection', { visitId: entry.record.visitId });
+    case 'attendanceCorrections':
+      return () =>
+        screens.navigate('MemberDay', { userId: entry.record.userId, date: entry.record.date });
+    case 'targets':
+      return () => screens.navigate('Targets', { month: entry.record.month });
     case 'visits':
       return () => void editVisit.run(entry);
     default:

@@ -10,6 +10,7 @@ import { useIdentity } from '../../hooks/contexts';
 import { space } from '../../theme/tokens';
 import { AttendanceDaySheet } from '../attendance/AttendanceDaySheet';
 import { AttendanceNotices } from '../attendance/AttendanceNotices';
+import { AttendanceCorrectionSection } from '../corrections/AttendanceCorrectionSection';
 import { TargetCard } from '../home/TargetCard';
 import { DayMapCard } from './DayMapCard';
 import { DayPlan } from './DayPlan';
@@ -47,6 +48,7 @@ export function MemberDayContent({
       {attendance && <AttendanceNotices attendance={attendance} />}
       {timeZone !== zone && <Banner tone="accent" message={t('day.timeZone', { timeZone })} />}
       <DayTimeline day={day} onOpenAttendance={() => setIsAttendanceOpen(true)} />
+      <AttendanceCorrectionSection day={day} />
       <DayPlan stops={stops} timeZone={timeZone} hasEnded={hasEnded} action={planAction} />
       <TargetCard progress={day.monthProgress} />
       <MemberCalendar day={day} today={today} onSelectDate={onSelectDate} />

@@ -13,7 +13,9 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
 import { useNow } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
+import { correctMemberDay } from '../../services/corrections/correctMemberDay';
 import { formatAttendanceState } from '../attendance/attendanceLabels';
+import { useLocalCorrections } from '../corrections/useLocalCorrections';
 import { useScreens } from '../navigation';
 import { DateStepper } from './DateStepper';
 import { MemberDayContent } from './MemberDayContent';
@@ -41,12 +43,15 @@ export function MemberDayPage({
   const isWide = useIsWideLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const profile = useMemberProfile(userId);
-  const today = dayOf(useNow(), profile.timeZone);
+  const corrections = useLocalCorrections();
+  const now = useNow();
+  const today = dayOf(now, profile.timeZone);
   const selectedDate = field.day.safeParse(requestedDate).data;
   const query = useMemberDay({ userId, date: selectedDate });
   const updatedText = useUpdatedText(query);
 
-  const day = query.data;
+  const day =
+    query.data && corrections ? correctMemberDay(query.data, corrections, now) : query.data;
   if (day === null)
     return (
       <Page title={t('title')}>

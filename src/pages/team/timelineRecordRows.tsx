@@ -5,6 +5,7 @@ import { StateChip } from '../../components/chips';
 import { IconWell } from '../../components/IconWell';
 import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
 import { Words } from '../../components/Words';
 import {
   isOutsidePlan,
@@ -16,8 +17,10 @@ import { useFormats } from '../../hooks/contexts';
 import { i18n } from '../../i18n';
 import { flagText } from '../../i18n/flagText';
 import { dotted, type Formats } from '../../i18n/formats';
+import { getOrderCorrectionKey } from '../../services/corrections/actions';
+import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
-import { formatOutcome } from '../visit/visitLine';
+import { formatCorrectionStatus, formatOutcome } from '../visit/visitLine';
 import { VISIT_STATUS_COLORS } from './statusStyles';
 
 const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00A0');
@@ -35,6 +38,7 @@ function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats):
     to ? i18n.t('team:day.timeRange', { from, to }) : from,
     outcome !== 'visited' && formatOutcome(outcome),
     visit.orderLineCount > 0 && format.money(visit.orderTotal),
+    formatCorrectionStatus(visit),
     score !== null && preventLineBreaks(i18n.t('team:day.displayScore', { score })),
     photoCount > 0 && preventLineBreaks(i18n.t('visit:summary.photos', { count: photoCount })),
   );
@@ -77,6 +81,7 @@ export function TimelineVisitRow({
   const { t } = useTranslation('team');
   const format = useFormats();
   const screens = useScreens();
+  const correctionKey = getOrderCorrectionKey({ ...visit, userId: day.userId, date: day.date });
   return (
     <Row
       leading={
@@ -88,7 +93,11 @@ export function TimelineVisitRow({
         isOutsidePlan(visit, day.stops) && t('day.outsidePlan'),
       )}
       trailing={
-        visit.status === 'in_progress' && <StateChip tone="good" label={t('status.in_visit')} />
+        visit.status === 'in_progress' ? (
+          <StateChip tone="good" label={t('status.in_visit')} />
+        ) : (
+          <SyncChip subject={subjectOf('orderCorrections', correctionKey)} />
+        )
       }
       onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
     >

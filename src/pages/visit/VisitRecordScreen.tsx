@@ -6,23 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
 import { Spinner } from '../../components/Spinner';
-import { useLocal } from '../../hooks/useLocal';
-import { isNotFoundError, useVisitQuery } from '../../redux/serverReads';
-import { readVisit } from '../../services/visits/reads';
 import { GuidanceThread } from '../guidance/GuidanceThread';
 import type { ScreenProps } from '../navigation';
+import { useVisit } from './record/useVisit';
 import { VisitRecord } from './record/VisitRecord';
 
 /** Shows a visit read-only, from the local database or else from the server. */
 export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
   const { visitId } = route.params;
-  const localVisit = useLocal(readVisit, visitId);
-  const { currentData, error, isFetching, refetch } = useVisitQuery(visitId, {
-    skip: localVisit !== null,
-  });
-  const isNotFound = isNotFoundError(error);
-  const visit = localVisit ?? (isNotFound ? undefined : currentData);
+  const { visit, error, isNotFound, isFetching, refetch } = useVisit(visitId);
   if (visit) return <VisitRecord visit={visit} />;
 
   const hasFailed = error && !isNotFound && !isFetching;

@@ -1,4 +1,5 @@
 import { MINUTE } from '../../domain/clock';
+import type { DayVisit } from '../../domain/memberDay';
 import type { Outcome, Visit } from '../../domain/visits';
 import { i18n } from '../../i18n';
 import { dotted, type Formats } from '../../i18n/formats';
@@ -13,6 +14,14 @@ export function formatVisitDuration(
   if (checkOutAt === null) return null;
   const ms = Date.parse(checkOutAt) - Date.parse(checkInAt);
   return format.minutes(Math.max(1, Math.round(ms / MINUTE)));
+}
+
+/** Returns "Order corrected" or "Order cancelled", or null if the order has no correction. */
+export function formatCorrectionStatus({
+  orderCorrections,
+}: Pick<DayVisit, 'orderCorrections'>): string | null {
+  const correction = orderCorrections.at(-1);
+  return correction ? i18n.t(`corrections:order.${correction.type}`) : null;
 }
 
 /** A stored visit in one line: "Display 4/5 · 22 min", "Shop closed". */

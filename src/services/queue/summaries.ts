@@ -1,7 +1,7 @@
 // Extracts display data from unsent operations and photos. The Sync screen formats it as text.
 import { dayOf, type Day, type Instant, type Month } from '../../domain/days';
 import { isRemoval } from '../../domain/fields';
-import { lineTotal, sumMoney, type Money } from '../../domain/money';
+import { calculateOrderTotal, type Money } from '../../domain/money';
 import type { SentRecords } from '../../domain/operations';
 import type { OutboxEntry, Subject } from '../outbox/entries';
 import { IN_LIST, type Reader } from '../store/database';
@@ -81,12 +81,6 @@ function getCustomerChangeType(record: SentRecords['customers']): ChangeType {
   return archived ? 'customerArchived' : 'customerRestored';
 }
 
-/** Returns undefined if `lines` is empty. */
-function sumOrderTotal(lines: readonly { qty: number; unitPrice: Money }[]): Money | undefined {
-  if (lines.length === 0) return undefined;
-  return sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
-}
-
 function summarizeVisit(
   record: SentRecords['visits'],
   names: NamesById,
@@ -100,7 +94,7 @@ function summarizeVisit(
     name: customerName,
     date: dayOf(record.checkInAt, record.timeZone ?? timeZone),
     at: record.checkInAt,
-    orderTotal: sumOrderTotal(orderLines),
+    orderTotal: orderLines.length > 0 ? calculateOrderTotal(orderLines) : undefined,
   };
 }
 
@@ -127,9 +121,10 @@ export function summarizeEntry(
       return summarizeVisit(entry.record, names, timeZone);
     case 'orderCorrections': {
       const [, , customerId] = entry.subject.split('/');
-      const orderTotal = sumOrderTotal(entry.record.orderLines);
-      const type = orderTotal ? 'orderCorrected' : 'orderCancelled';
-      return { type, name: names.get(customerId), date, orderTotal };
+      const { orderLines } = entry.record;
+      const name = names.get(customerId);
+      if (orderLines.length === 0) return { type: 'orderCancelled', name, date };
+      return { type: 'orderCorrected', name, date, orderTotal: calculateOrderTotal(orderLines) };
     }
     case 'attendanceCorrections':
       return { type: 'attendanceCorrected', name: names.get(entry.record.userId), date };

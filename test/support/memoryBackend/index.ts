@@ -112,6 +112,7 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
       getThread: notServed,
       listUnreadReplies: notServed,
       listPlanItems: notServed,
+      listTargets: notServed,
       visits: notServed,
       visit: notServed,
       report: notServed,

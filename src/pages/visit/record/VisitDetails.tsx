@@ -20,7 +20,14 @@ import { dotted } from '../../../i18n/formats';
 import { subjectOf } from '../../../services/outbox/entries';
 import { space } from '../../../theme/tokens';
 import { GuidanceThread } from '../../guidance/GuidanceThread';
-import { formatAccuracy, formatOutcome, formatVisitDuration } from '../visitLine';
+import { OrderCorrectionButtons } from '../../corrections/OrderCorrectionButtons';
+import { OrderCorrectionHistory } from '../../corrections/OrderCorrectionHistory';
+import {
+  formatAccuracy,
+  formatCorrectionStatus,
+  formatOutcome,
+  formatVisitDuration,
+} from '../visitLine';
 
 /** A visit's outcome, flags, time, location, summary and photos. */
 export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
@@ -47,9 +54,12 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
         <Words type="figure" figures>
           {isOrder(visit)
             ? format.money(visit.orderTotal)
-            : t(status === 'submitted' ? 'order.none' : 'record.open')}
+            : (formatCorrectionStatus(visit) ??
+              t(status === 'submitted' ? 'order.none' : 'record.open'))}
         </Words>
+        <OrderCorrectionButtons visit={visit} />
       </Card>
+      <OrderCorrectionHistory visit={visit} />
       <FlagList flags={visit.flags} />
       <GuidanceThread key={visit.id} refType="visit" refId={visit.id} record={visit} />
       <TimeAndLocation visit={visit} />

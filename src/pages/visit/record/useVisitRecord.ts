@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { calculateOrderTotal } from '../../../domain/money';
+import { getOriginalOrderLines } from '../../../domain/orderCorrections';
 import { orderReference, type OrderLine, type Visit } from '../../../domain/visits';
 import { toastDone } from '../../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../../hooks/contexts';
@@ -31,16 +33,21 @@ export function useVisitRecord(visit: Visit): {
   entries: RecordEntry[];
   share: Task;
 } {
-  const { t } = useTranslation('visit');
+  const { t } = useTranslation(['visit', 'corrections']);
   const format = useFormats();
   const { team } = useIdentity();
   const { handoff } = usePlatform();
+  const isCorrected = visit.orderCorrections.length > 0;
+  const replacedLines = isCorrected ? getOriginalOrderLines(visit) : [];
   const names = useLocal(
     readVisitNames,
     visit.userId,
-    visit.orderLines.map(({ productId }) => productId),
+    [...visit.orderLines, ...replacedLines].map(({ productId }) => productId),
   );
-  const reference = t('record.order', { reference: orderReference(visit) });
+  const reference = orderReference(visit);
+  const orderTitle = t(isCorrected ? 'corrections:order.correctedReference' : 'record.order', {
+    reference,
+  });
   const total = format.money(visit.orderTotal);
 
   const toOrderRow = ({
@@ -57,7 +64,10 @@ export function useVisitRecord(visit: Visit): {
     ),
     value: format.money(lineTotal),
   });
-  const orderRows = visit.orderLines.map(toOrderRow);
+  const buildOrderSection = (heading: string, lines: readonly OrderLine[]): RecordEntry[] => {
+    const totalRow = { title: t('record.total'), value: format.money(calculateOrderTotal(lines)) };
+    return lines.length > 0 ? buildSection(heading, [...lines.map(toOrderRow), totalRow]) : [];
+  };
 
   const share = useAction(async () => {
     const lines = visit.orderLines.map(({ productId, productName, qty, unitPrice, lineTotal }) => {
@@ -70,17 +80,15 @@ export function useVisitRecord(visit: Visit): {
         total: format.money(lineTotal),
       });
     });
-    const header = [reference, dotted(visit.customerName, format.day(visit.date, 'dated'))];
+    const header = [orderTitle, dotted(visit.customerName, format.day(visit.date, 'dated'))];
     const footer = [t('share.total', { total }), dotted(names?.repName, team.name)];
     const text = [header, lines, footer].map((part) => part.join('\n')).join('\n\n');
     if ((await handoff.shareText(text)) === 'copied') toastDone(t('share.copied'));
   });
 
   const entries = [
-    ...buildSection(
-      reference,
-      orderRows.length > 0 ? [...orderRows, { title: t('record.total'), value: total }] : [],
-    ),
+    ...buildOrderSection(orderTitle, visit.orderLines),
+    ...buildOrderSection(t('corrections:order.originalReference', { reference }), replacedLines),
     ...buildSection(
       t('steps.expenses'),
       visit.expenseLines.map(({ type, note, amount }) => ({

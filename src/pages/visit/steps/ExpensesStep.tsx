@@ -15,7 +15,7 @@ import type { DraftExpense } from '../../../domain/visitDraft';
 import { expenseTypeSchema } from '../../../domain/visits';
 import { useBook } from '../../../hooks/contexts';
 import type { StepProps } from '../useOpenVisit';
-import { StepPage } from './StepPage';
+import { NextButton, StepPage } from './StepPage';
 import { TotalDock } from './TotalDock';
 
 export function ExpensesStep({ visit }: StepProps): ReactNode {
@@ -42,7 +42,13 @@ export function ExpensesStep({ visit }: StepProps): ReactNode {
   return (
     <StepPage
       visit={visit}
-      dock={lines.length > 0 ? <TotalDock visit={visit} {...sumExpenseLines(lines)} /> : undefined}
+      dock={
+        lines.length > 0 ? (
+          <TotalDock {...sumExpenseLines(lines)}>
+            <NextButton visit={visit} />
+          </TotalDock>
+        ) : undefined
+      }
     >
       {lines.length === 0 && (
         <EmptyNote icon={EmptyWallet} title={t('expenses.none')} body={t('expenses.noneBody')} />

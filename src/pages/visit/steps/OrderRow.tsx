@@ -16,12 +16,14 @@ import { useFormats } from '../../../hooks/contexts';
 import { dotted } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
 import { QuantityInput, QuantityError } from './QuantityInput';
-import type { OrderLineActions } from './useOrder';
+import type { OrderLineActions } from './useOrderLineActions';
 
 interface OrderRowProps extends ProductRow {
   line?: DraftOrderLine;
   lastQty?: number;
   lastStockCount?: number;
+  /** True in a manager's correction, where a changed price is not flagged. */
+  isCorrection?: boolean;
   actions: OrderLineActions;
 }
 
@@ -33,6 +35,7 @@ export const OrderRow = memo(function OrderRow({
   line,
   lastQty,
   lastStockCount,
+  isCorrection,
   actions,
 }: OrderRowProps): ReactNode {
   const { t } = useTranslation('visit');
@@ -113,7 +116,9 @@ export const OrderRow = memo(function OrderRow({
           <TextField
             label={t('order.price')}
             aria-label={t('order.priceOf', { name })}
-            hint={t('order.listPrice', { price: format.money(line.listPrice) })}
+            hint={t(isCorrection ? 'order.listPrice' : 'order.listPriceFlagged', {
+              price: format.money(line.listPrice),
+            })}
             error={parsed?.priceError}
             value={line.unitPrice}
             autoFocus={isEditingPrice}

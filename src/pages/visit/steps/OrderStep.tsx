@@ -8,6 +8,7 @@ import { findLine } from '../../../domain/visitLines';
 import type { StepProps } from '../useOpenVisit';
 import { OrderRow } from './OrderRow';
 import { ProductStepPage } from './ProductStepPage';
+import { NextButton } from './StepPage';
 import { TotalDock } from './TotalDock';
 import { useOrder } from './useOrder';
 
@@ -25,7 +26,11 @@ export function OrderStep({ visit }: StepProps): ReactNode {
     <ProductStepPage
       visit={visit}
       products={products}
-      dock={<TotalDock visit={visit} {...sumOrderLines(lines)} />}
+      dock={
+        <TotalDock {...sumOrderLines(lines)}>
+          <NextButton visit={visit} />
+        </TotalDock>
+      }
       banners={
         <>
           {invalidLine && (

@@ -1,39 +1,25 @@
-import Box from 'iconsax-react-nativejs/dist/esm/Box';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { EmptyNote } from '../../../components/EmptyNote';
 import { SearchField } from '../../../components/fields/SearchField';
-import { PageList } from '../../../components/Page';
-import { Spinner } from '../../../components/Spinner';
-import type { ProductGroup, ProductRow } from '../../../domain/productGroups';
-import { space } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
+import { ProductEntryList, type ProductEntryListProps } from './ProductEntryList';
 import { StepPage } from './StepPage';
-import type { ProductListView } from './useProductList';
 
-interface ProductStepPageProps extends StepProps {
-  products: ProductListView<never>;
+interface ProductStepPageProps extends StepProps, ProductEntryListProps {
   /** Pinned below the search field. */
   banners: ReactNode;
   dock?: ReactNode;
-  renderHeading(group: ProductGroup): ReactNode;
-  renderRow(row: ProductRow): ReactElement;
 }
 
 /** The layout of the order and inventory steps: a searchable product list. */
 export function ProductStepPage({
   visit,
-  products,
   banners,
   dock,
-  renderHeading,
-  renderRow,
+  ...listProps
 }: ProductStepPageProps): ReactNode {
   const { t } = useTranslation('visit');
-  const { entries, search, setSearch } = products;
-  const isSearching = search.trim() !== '';
+  const { search, setSearch } = listProps.products;
   return (
     <StepPage
       list
@@ -50,32 +36,7 @@ export function ProductStepPage({
         </>
       }
     >
-      {entries ? (
-        <PageList
-          // The key resets the scroll offset when a search starts or ends.
-          key={String(isSearching)}
-          data={entries}
-          // Android blurs an input whose row is clipped when the keyboard opens.
-          removeClippedSubviews={false}
-          renderItem={({ item, index }) =>
-            'row' in item ? (
-              renderRow(item.row)
-            ) : (
-              <View style={index > 0 && styles.subsequentHeading}>{renderHeading(item.key)}</View>
-            )
-          }
-          ListEmptyComponent={
-            <EmptyNote
-              icon={isSearching ? SearchNormal1 : Box}
-              {...t(isSearching ? 'products.noMatch' : 'products.none', { returnObjects: true })}
-            />
-          }
-        />
-      ) : (
-        <Spinner />
-      )}{' '}
+      <ProductEntryList {...listProps} />
     </StepPage>
   );
 }
-
-const styles = StyleSheet.create({ subsequentHeading: { marginTop: space.cards } });

@@ -5,14 +5,16 @@ import { Words } from '../../../components/Words';
 import type { LineTotals } from '../../../domain/visitValidation';
 import { useFormats } from '../../../hooks/contexts';
 import { colors, radii, shadows } from '../../../theme/tokens';
-import type { StepProps } from '../useOpenVisit';
-import { NextButton } from './StepPage';
 
 /** Longer amounts use a smaller font, to fit beside the button. */
 const MAX_FULL_SIZE_LENGTH = 9;
 
-/** The running total and the next-step button. */
-export function TotalDock({ visit, count, total }: StepProps & LineTotals): ReactNode {
+/** The running total beside `children`, the main button. */
+export function TotalDock({
+  count,
+  total,
+  children,
+}: LineTotals & { children: ReactNode }): ReactNode {
   const { t } = useTranslation('visit');
   const amount = useFormats().money(total);
   return (
@@ -25,9 +27,7 @@ export function TotalDock({ visit, count, total }: StepProps & LineTotals): Reac
           {amount}
         </Words>
       </View>
-      <View style={styles.next}>
-        <NextButton visit={visit} />
-      </View>
+      <View style={styles.next}>{children}</View>
     </View>
   );
 }

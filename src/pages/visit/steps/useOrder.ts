@@ -1,26 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
-import type { SearchableProduct } from '../../../domain/productGroups';
 import { isInvalidOrderLine } from '../../../domain/visitValidation';
 import type { DraftOrderLine } from '../../../domain/visitDraft';
-import {
-  findLine,
-  updateOrderLine,
-  repeatOrder,
-  removeOrderLine,
-  adjustQuantity,
-} from '../../../domain/visitLines';
+import { findLine, repeatOrder } from '../../../domain/visitLines';
 import { toastFailure } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
+import { useOrderLineActions, type OrderLineActions } from './useOrderLineActions';
 import { useProductList, type ProductListView } from './useProductList';
-
-/** Referentially stable, so that an edit re-renders only its own row. */
-export interface OrderLineActions {
-  adjustQuantity(product: SearchableProduct, delta: 1 | -1): void;
-  updateLine(product: SearchableProduct, fields: { qty: string } | { unitPrice: string }): void;
-  removeLine(product: SearchableProduct): void;
-}
 
 interface OrderView {
   products: ProductListView<DraftOrderLine>;
@@ -46,18 +33,7 @@ export function useOrder({ draft, catalogue, history, updateDraft }: OpenVisit):
   const [omittedNames, setOmittedNames] = useState<string[]>([]);
   const lineLimitMessage = t('order.limitReached', { limit: LIMITS.linesPerVisit });
 
-  const actions = useMemo<OrderLineActions>(
-    () => ({
-      adjustQuantity(product, delta) {
-        const { orderLines } = updateDraft((previous) => adjustQuantity(previous, product, delta));
-        if (delta > 0 && !findLine(orderLines, product.id)) toastFailure(lineLimitMessage);
-      },
-      updateLine: (product, fields) =>
-        updateDraft((previous) => updateOrderLine(previous, product, fields)),
-      removeLine: ({ id }) => updateDraft((previous) => removeOrderLine(previous, id)),
-    }),
-    [updateDraft, lineLimitMessage],
-  );
+  const actions = useOrderLineActions(updateDraft);
 
   function repeatLastOrder(): void {
     if (!catalogue || !history) return;

@@ -1,0 +1,38 @@
+import { shiftMonth } from '../../../src/domain/days';
+import { targetListSchema, targetQuerySchema, ZERO_FIGURES } from '../../../src/domain/targets';
+import { inTeam } from '../accounts/callers';
+import { listVisibleMembers } from '../activity/members';
+import type { SubjectRoutes } from '../parts';
+import { readActualFigures, readTargets } from './monthFigures';
+
+export const targetRoutes: SubjectRoutes = async (app, { db }) => {
+  app.get(
+    '/targets',
+    {
+      schema: {
+        summary: "List a month's targets and results, for you and the active members below you",
+        querystring: targetQuerySchema,
+        response: { 200: targetListSchema },
+      },
+    },
+    async ({ caller, query: { month } }) => {
+      const viewer = inTeam(caller);
+      const { teamId } = viewer;
+      const members = await listVisibleMembers(db, viewer);
+      const [actualFigures, targets, previousTargets] = await Promise.all([
+        readActualFigures(db, { teamId, month, members }),
+        readTargets(db, { teamId, month, members }),
+        readTargets(db, { teamId, month: shiftMonth(month, -1), members }),
+      ]);
+      return {
+        month,
+        items: members.map(({ id }) => ({
+          userId: id,
+          actual: actualFigures.get(id) ?? ZERO_FIGURES,
+          target: targets.get(id) ?? ZERO_FIGURES,
+          previousTarget: previousTargets.get(id) ?? ZERO_FIGURES,
+        })),
+      };
+    },
+  );
+};

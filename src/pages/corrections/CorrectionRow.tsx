@@ -1,0 +1,56 @@
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconWell } from '../../components/IconWell';
+import { Row } from '../../components/Row';
+import { SyncChip } from '../../components/SyncChip';
+import { Words } from '../../components/Words';
+import type { Correction } from '../../domain/corrections';
+import { dayOf } from '../../domain/days';
+import { useFormats, useIdentity } from '../../hooks/contexts';
+import { useMemberProfile } from '../../hooks/useMemberProfile';
+import { dotted } from '../../i18n/formats';
+import type { Subject } from '../../services/outbox/entries';
+
+interface CorrectionRowProps {
+  correction: Correction;
+  formatTitle(authorName: string): string;
+  /** The values that the correction set. */
+  changeText: string;
+  /** The outbox subject whose sync state is displayed. Set only for a record's last correction. */
+  subject?: Subject;
+}
+
+/** The author, time, values and reason of `correction`. */
+export function CorrectionRow({
+  correction,
+  formatTitle,
+  changeText,
+  subject,
+}: CorrectionRowProps): ReactNode {
+  const { t } = useTranslation('corrections');
+  const format = useFormats();
+  const { zone } = useIdentity();
+  const { authorId, correctedAt, reason } = correction;
+  const author = useMemberProfile(authorId);
+  return (
+    <Row
+      leading={<IconWell icon={Edit2} />}
+      title={formatTitle(author.name ?? t('unknownAuthor'))}
+      body={dotted(format.day(dayOf(correctedAt, zone), 'dated'), format.time(correctedAt))}
+    >
+      <Words type="link">{changeText}</Words>
+      <Words type="status" selectable>
+        {reason}
+      </Words>
+      {subject && (
+        <View style={styles.chip}>
+          <SyncChip subject={subject} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

@@ -1,0 +1,96 @@
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { MainButton } from '../../components/buttons';
+import { EmptyNote } from '../../components/EmptyNote';
+import { SearchField } from '../../components/fields/SearchField';
+import { Page } from '../../components/Page';
+import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
+import { hasSubmittedOrder } from '../../domain/orderCorrections';
+import { findLine } from '../../domain/visitLines';
+import { sumOrderLines } from '../../domain/visitValidation';
+import { isOrder, orderReference, type Visit } from '../../domain/visits';
+import { dotted } from '../../i18n/formats';
+import type { ScreenProps } from '../navigation';
+import { useVisit } from '../visit/record/useVisit';
+import { OrderRow } from '../visit/steps/OrderRow';
+import { ProductEntryList } from '../visit/steps/ProductEntryList';
+import { TotalDock } from '../visit/steps/TotalDock';
+import { OrderReasonSheet } from './OrderReasonSheet';
+import { useManagedMemberIds } from './useManagedMemberIds';
+import { useOrderCorrection } from './useOrderCorrection';
+
+export function OrderCorrectionScreen({ route }: ScreenProps<'OrderCorrection'>): ReactNode {
+  const { t } = useTranslation(['corrections', 'problems']);
+  const { visit, error } = useVisit(route.params.visitId);
+  const managedMemberIds = useManagedMemberIds();
+
+  function renderPlaceholder(errorMessage: string | undefined): ReactNode {
+    return (
+      <Page title={t('order.correct')}>
+        {errorMessage ? (
+          <EmptyNote icon={Lock} title={t('order.unavailable')} body={errorMessage} />
+        ) : (
+          <Spinner />
+        )}
+      </Page>
+    );
+  }
+
+  if (!visit || !managedMemberIds) return renderPlaceholder(visit ? undefined : error?.message);
+  // A deep link can name the user's own visit, or one without an order.
+  if (!managedMemberIds.has(visit.userId)) return renderPlaceholder(t('problems:managers_only'));
+  if (!hasSubmittedOrder(visit)) return renderPlaceholder(t('problems:not_an_order'));
+  return <OrderEditor key={visit.id} visit={visit} />;
+}
+
+function OrderEditor({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation(['corrections', 'visit']);
+  const correction = useOrderCorrection(visit);
+  const { draftLines, products, errorMessage } = correction;
+  return (
+    <Page
+      list
+      title={t(isOrder(visit) ? 'order.correct' : 'order.reinstate')}
+      status={dotted(visit.customerName, orderReference(visit))}
+      pinned={
+        <>
+          <SearchField
+            placeholder={t('visit:products.search')}
+            value={products.search}
+            onChangeText={(text) => products.setSearch(text)}
+          />
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+        </>
+      }
+      dock={
+        <TotalDock {...sumOrderLines(draftLines)}>
+          <MainButton fill label={t('order.continue')} onPress={correction.requestReason} />
+        </TotalDock>
+      }
+    >
+      <ProductEntryList
+        products={products}
+        renderHeading={(group) => <Section title={t(`visit:order.groups.${group}`)} />}
+        renderRow={(row) => (
+          <OrderRow
+            {...row}
+            isCorrection
+            line={findLine(draftLines, row.product.id)}
+            actions={correction.actions}
+          />
+        )}
+      />
+      {correction.isReasonSheetOpen && (
+        <OrderReasonSheet
+          visit={visit}
+          orderLines={correction.orderLines}
+          onSaved={correction.leaveAfterSave}
+          onClose={correction.closeReasonSheet}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Initials } from '../../components/Initials';
+import { RoundButton } from '../../components/RoundButton';
+import { SyncChip } from '../../components/SyncChip';
+import { Words } from '../../components/Words';
+import type { Month } from '../../domain/days';
+import { subjectOf } from '../../services/outbox/entries';
+import { periodKey } from '../../services/store/tables';
+import type { TargetRow } from '../../services/targets/reads';
+import { space } from '../../theme/tokens';
+import { TargetBars } from './TargetBars';
+
+interface MemberTargetCardProps {
+  row: TargetRow;
+  month: Month;
+  onEdit(row: TargetRow): void;
+}
+
+export const MemberTargetCard = memo(function MemberTargetCard({
+  row,
+  month,
+  onEdit,
+}: MemberTargetCardProps): ReactNode {
+  const { t } = useTranslation('targets');
+  const { userId, name, actual, target } = row;
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.header}>
+        <Initials name={name} size={38} />
+        <View style={styles.name}>
+          <Words type="strong" numberOfLines={2}>
+            {name}
+          </Words>
+          <SyncChip subject={subjectOf('targets', periodKey(userId, month))} />
+        </View>
+        <RoundButton
+          look="field"
+          icon={Edit2}
+          label={t('edit', { name })}
+          onPress={() => onEdit(row)}
+        />
+      </View>
+      <TargetBars month={month} actual={actual} target={target} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 9, marginBottom: space.cards },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1, alignItems: 'flex-start' },
+});

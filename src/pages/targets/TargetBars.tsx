@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../components/ProgressBar';
+import { getMonthPace, TARGET_METRICS, targetShare } from '../../domain/targets';
+import { useFormats } from '../../hooks/contexts';
+import { useToday } from '../../hooks/useNow';
+import { dotted } from '../../i18n/formats';
+import type { MonthProgress } from '../../services/home/monthProgress';
+import { formatFigure } from './formatFigure';
+
+/** One progress bar for each of the month's three figures. */
+export function TargetBars({ month, actual, target }: MonthProgress): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormats();
+  const pace = getMonthPace(month, useToday());
+  return TARGET_METRICS.map((metric) => {
+    const ratio = targetShare(actual[metric], target?.[metric]);
+    const actualText = formatFigure(actual[metric], format);
+    return (
+      <ProgressBar
+        key={metric}
+        label={t(`targets.${metric}`)}
+        progress={ratio ?? 0}
+        pace={ratio === null ? undefined : pace}
+        valueText={
+          target && ratio !== null
+            ? t('targets.of', { actual: actualText, target: formatFigure(target[metric], format) })
+            : dotted(Number(actual[metric]) > 0 && actualText, t('targets.none'))
+        }
+      />
+    );
+  });
+}

@@ -1,0 +1,61 @@
+import { getManagedMemberIds } from '../../domain/access';
+import { shiftMonth, type Instant } from '../../domain/days';
+import type { MemberTargets, MonthFigures, TargetInput, TargetList } from '../../domain/targets';
+import type { Member } from '../../domain/teams';
+import { UNSENT } from '../outbox/entries';
+import type { Reader } from '../store/database';
+import { findRecords } from '../store/records';
+import { periodKey } from '../store/tables';
+
+export interface TargetSnapshot extends TargetList {
+  /** The device time at which the request was sent. */
+  requestedAt: Instant;
+}
+
+export interface TargetRow extends MemberTargets {
+  name: string;
+}
+
+/** Returns the active members whose targets `manager` sets, sorted by name. */
+export async function readManagedMembers(sql: Reader, manager: Member): Promise<Member[]> {
+  const members = await findRecords(sql, 'members', 'ORDER BY sort_name');
+  const managedIds = getManagedMemberIds(manager, members);
+  return members.filter(({ id, active }) => active && managedIds.has(id));
+}
+
+/** Reads the latest targets that are unsent or were sent since `requestedAt`, by `periodKey`. */
+export async function readLocalTargets(
+  sql: Reader,
+  requestedAt: Instant | null,
+): Promise<Map<string, MonthFigures>> {
+  const rows = await sql.all<{ record: string }>(
+    `SELECT record FROM outbox WHERE kind = 'targets' AND (${UNSENT} OR sent_at >= ?) ORDER BY seq`,
+    [requestedAt],
+  );
+  return new Map(
+    rows.map(({ record }) => {
+      const { id, userId, month, ...figures } = JSON.parse(record) as TargetInput;
+      return [periodKey(userId, month), figures];
+    }),
+  );
+}
+
+/** Returns a row for each of `members` that `targetList` includes, with `localTargets` applied. */
+export function buildTargetRows(
+  members: readonly Member[],
+  { month, items }: TargetList,
+  localTargets: ReadonlyMap<string, MonthFigures>,
+): TargetRow[] {
+  const itemsByUserId = new Map(items.map((item) => [item.userId, item]));
+  const previousMonth = shiftMonth(month, -1);
+  return members.flatMap(({ id, name }) => {
+    const item = itemsByUserId.get(id);
+    if (!item) return [];
+    return {
+      ...item,
+      name,
+      target: localTargets.get(periodKey(id, month)) ?? item.target,
+      previousTarget: localTargets.get(periodKey(id, previousMonth)) ?? item.previousTarget,
+    };
+  });
+}
