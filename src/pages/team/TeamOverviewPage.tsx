@@ -1,5 +1,6 @@
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import People from 'iconsax-react-nativejs/dist/esm/People';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
@@ -81,11 +82,18 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
 function NoSubordinates(): ReactNode {
   const { t } = useTranslation('team');
   const isAdmin = useIdentity().user.role === 'admin';
+  const screens = useScreens();
+  const inviteAction = {
+    label: t('empty.invite'),
+    icon: UserAdd,
+    onPress: () => screens.navigate('Invites'),
+  };
   return (
     <EmptyNote
       icon={People}
       title={t('empty.title')}
       body={t(isAdmin ? 'empty.adminBody' : 'empty.body')}
+      action={isAdmin ? inviteAction : undefined}
     />
   );
 }
