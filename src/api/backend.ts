@@ -21,6 +21,7 @@ import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
 import type { ActivityCalls } from './activityCalls';
 import type { AdminCalls } from './adminCalls';
+import type { FileCalls } from './fileCalls';
 import type { FlagCalls } from './flagCalls';
 import type { GuidanceCalls } from './guidanceCalls';
 import type { LabelCalls } from './labelCalls';
@@ -71,6 +72,7 @@ export type Backend = AccountCalls &
   AdminCalls &
   SyncCalls &
   HistoryCalls &
+  FileCalls &
   FlagCalls &
   GuidanceCalls &
   LabelCalls &

@@ -6,6 +6,7 @@ import { createActivityCalls } from './activityCalls';
 import { createAdminCalls } from './adminCalls';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
+import { createFileCalls } from './fileCalls';
 import { createFlagCalls } from './flagCalls';
 import { createGuidanceCalls } from './guidanceCalls';
 import { createLabelCalls } from './labelCalls';
@@ -80,6 +81,7 @@ export function httpConnector(clock: Clock): Connect {
       createInvite: (invite) => post('/invites', invite),
       redeemInvite: (code) => post('/invites/redeem', { code }),
       ...createAdminCalls(call),
+      ...createFileCalls({ serverUrl, token }, clock),
       ...createFlagCalls(get),
       ...createGuidanceCalls(get),
       ...createLabelCalls(post),

@@ -7,6 +7,7 @@ import { Notice } from '../components/Notice';
 import { errorText } from '../feedback/errorText';
 import { BookContext, FormatsContext, IdentityContext, usePlatform } from '../hooks/contexts';
 import { useAccessRevocation } from '../hooks/useAccessRevocation';
+import { useFileCacheCleanup } from '../hooks/useFileCacheCleanup';
 import { useLocal } from '../hooks/useLocal';
 import { useSyncDriver } from '../hooks/useSyncDriver';
 import { useTrackingDriver } from '../hooks/useTrackingDriver';
@@ -83,5 +84,6 @@ function BackgroundWork({ session }: { session: Session }): null {
   useSyncDriver(session);
   useTrackingDriver();
   useAccessRevocation();
+  useFileCacheCleanup();
   return null;
 }

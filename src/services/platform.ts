@@ -1,6 +1,7 @@
 // What the app needs from a device. Each entry builds its real adapters and hands them in.
 import type { ComponentType, Ref } from 'react';
 import type { Connect } from '../api/backend';
+import type { FileContent, UploadFile } from '../api/fileCalls';
 import type { Clock } from '../domain/clock';
 import type { Point } from '../domain/geo';
 import type { Ping } from '../domain/trail';
@@ -109,6 +110,20 @@ export interface Handoff {
   openServer: ((serverUrl: string) => void) | null;
 }
 
+export interface PickFileOptions {
+  mimeTypes: string[];
+  maxBytes: number;
+}
+
+export interface FileAccess {
+  /** Returns null if the user cancels. Rejects with `too_large` if the file exceeds `maxBytes`. */
+  pickFile(options: PickFileOptions): Promise<UploadFile | null>;
+  /** A browser downloads the file. A phone streams it to its cache and opens the share sheet. */
+  saveFile(fileName: string, content: FileContent): Promise<void>;
+  /** Deletes the app's copies of picked and saved files. */
+  clearCache(): void;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;
@@ -151,6 +166,7 @@ export interface AppPlatform extends Device {
   MapView: ComponentType<MapViewProps>;
   network: Network;
   handoff: Handoff;
+  files: FileAccess;
   haptic(kind: Haptic): void;
   /** Browser only: requires confirmation to unload the page, until the returned function is called. */
   preventUnload?(): () => void;

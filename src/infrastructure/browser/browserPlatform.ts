@@ -5,6 +5,7 @@ import { createBasics } from '../common/basics';
 import LeafletMap from '../common/leaflet/LeafletMap';
 import { openDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
 import { handoff } from './handoff';
 import { createLocator } from './locator';
 import { network } from './network';
@@ -41,6 +42,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     MapView: LeafletMap,
     network,
     handoff,
+    files,
     haptic: () => undefined,
     preventUnload,
     ...parts,

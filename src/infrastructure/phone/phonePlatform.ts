@@ -3,6 +3,7 @@ import { receiveSightings } from '../../services/tracking';
 import { createBasics } from '../common/basics';
 import { openDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
 import { handoff } from './handoff';
 import { haptic } from './haptic';
 import { locator } from './locator';
@@ -28,6 +29,7 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     MapView: selectMapView(),
     network,
     handoff,
+    files,
     haptic,
     ...parts,
   };

@@ -49,6 +49,10 @@ const createPhone = () => ({
   shouldKillAppInPicker: false,
   pendingPickerUris: [] as string[],
 
+  /** Null if the user cancels the document picker. */
+  documentSelection: null as { name: string; mimeType?: string; bytes: Uint8Array } | null,
+  sharedFiles: [] as { uri: string; mimeType?: string }[],
+
   connectivity: 'online' as Connectivity,
   fetchedUrls: [] as string[],
 

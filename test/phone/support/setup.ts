@@ -15,12 +15,14 @@ jest.mock('@react-native-community/datetimepicker', () =>
 );
 jest.mock('expo-camera', () => jest.requireActual('./native/camera'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-document-picker', () => jest.requireActual('./native/documentPicker'));
 jest.mock('expo-file-system', () => jest.requireActual('./native/fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./native/imageManipulator'));
 jest.mock('expo-image-picker', () => jest.requireActual('./native/imagePicker'));
 jest.mock('expo-localization', () => jest.requireActual('./native/localization'));
 jest.mock('expo-location', () => jest.requireActual('./native/location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./native/secureStore'));
+jest.mock('expo-sharing', () => jest.requireActual('./native/sharing'));
 jest.mock('expo-sqlite', () => jest.requireActual('./native/sqlite'));
 jest.mock('expo-task-manager', () => jest.requireActual('./native/taskManager'));
 jest.mock('react-native-maps', () => jest.requireActual('./native/maps'));

@@ -107,6 +107,7 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
 
       getTeamOverview: notServed,
       getMemberDay: notServed,
+      downloadFile: notServed,
       listFlags: notServed,
       getPinMove: notServed,
       getThread: notServed,

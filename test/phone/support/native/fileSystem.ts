@@ -31,6 +31,17 @@ export class Directory extends FileSystemEntry {
     if (!intermediates) assertParentExists(this.uri);
     phone.directoryUris.add(this.uri);
   }
+
+  get exists() {
+    return isDirectory(this.uri);
+  }
+
+  delete() {
+    if (!phone.directoryUris.delete(this.uri))
+      throw new Error(`Directory ${this.uri} does not exist`);
+    for (const uri of phone.filesByUri.keys())
+      if (uri.startsWith(`${this.uri}/`)) phone.filesByUri.delete(uri);
+  }
 }
 
 export class File extends FileSystemEntry {
@@ -42,6 +53,17 @@ export class File extends FileSystemEntry {
     assertParentExists(this.uri);
     phone.filesByUri.set(this.uri, phone.isDiskFull ? bytes.slice(0, 1) : bytes);
     if (phone.isDiskFull) throw new Error('No space left on device');
+  }
+
+  create({ overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error(`File ${this.uri} exists`);
+    this.write(new Uint8Array());
+  }
+
+  writableStream() {
+    return new WritableStream<Uint8Array>({
+      write: (chunk) => this.write(Buffer.concat([readFile(this.uri), chunk])),
+    });
   }
 
   async bytes() {
