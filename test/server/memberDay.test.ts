@@ -26,6 +26,14 @@ test('a visit has the count of its comments', async () => {
   expect(visits.map(({ commentCount }) => commentCount)).toEqual([1, 0]);
 });
 
+test("a report's comment count excludes the comments on a visit with the same id", async () => {
+  const { manager, rep, customer } = await fixture.createTeam();
+  const { id: refId } = await rep.post('/visits', buildVisit(customer));
+  await rep.post('/reports', { id: refId, date: TODAY });
+  await manager.post('/guidance', { id: randomUUID(), refType: 'visit', refId, text: 'Well done' });
+  expect((await fetchDay(manager, rep)).report).toMatchObject({ id: refId, commentCount: 0 });
+});
+
 test('the trail omits inaccurate pings', async () => {
   const { manager, rep } = await fixture.createTeam();
   await rep.post('/pings', { pings: [aPing(at('09:00'), 500), aPing(at('09:05'), 2_200, 1_500)] });

@@ -2,6 +2,7 @@ import { sql, type AliasedRawBuilder } from 'kysely';
 import { closedIfForgotten } from '../../../src/domain/attendance';
 import { countDay } from '../../../src/domain/counts';
 import { monthOf, type Day, type Instant } from '../../../src/domain/days';
+import type { Guidance } from '../../../src/domain/guidance';
 import {
   visitSummarySchema,
   type DayReport,
@@ -24,10 +25,12 @@ interface DayKey {
 
 function selectCommentCount(
   table: 'visits' | 'reports',
+  refType: Guidance['refType'],
 ): AliasedRawBuilder<number, 'commentCount'> {
   return sql<number>`(
     select count(*) from guidance
-    where guidance.team_id = ${sql.table(table)}.team_id and ref_id = ${sql.table(table)}.id
+    where guidance.team_id = ${sql.table(table)}.team_id
+      and ref_type = ${refType} and ref_id = ${sql.table(table)}.id
   )`.as('commentCount');
 }
 
@@ -40,7 +43,7 @@ function readVisits(db: Database, dayKey: DayKey): Promise<(DayVisit & CheckIn)[
       'orderCorrections',
       'checkInAccuracyM',
       'checkInWeak',
-      selectCommentCount('visits'),
+      selectCommentCount('visits', 'visit'),
     ])
     .where((where) => where.and({ ...dayKey, deleted: false }))
     .orderBy('checkInAt')
@@ -51,7 +54,7 @@ function readVisits(db: Database, dayKey: DayKey): Promise<(DayVisit & CheckIn)[
 function readReport(db: Database, dayKey: DayKey): Promise<DayReport | undefined> {
   return db
     .selectFrom('reports')
-    .select(['id', 'summary', 'countedAt', 'flags', selectCommentCount('reports')])
+    .select(['id', 'summary', 'countedAt', 'flags', selectCommentCount('reports', 'report')])
     .where((where) => where.and({ ...dayKey, status: 'submitted' }))
     .executeTakeFirst();
 }
