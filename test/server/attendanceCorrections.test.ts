@@ -101,6 +101,14 @@ test('distanceKm follows the corrected hours when they shrink and grow again', a
   expect([shortenedDay.distanceKm, restoredDay.distanceKm]).toEqual([1, 3]);
 });
 
+test('a ping that arrives during a mistaken correction counts once the hours are restored', async () => {
+  const { rep, correctDay, clockOut } = await createScenario();
+  await clockOut('11:00');
+  await correctDay({ inAt: at('10:00') });
+  await rep.post('/pings', { pings: [aPing(at('08:10'), 1_000)] });
+  expect((await correctDay()).distanceKm).toBe(1);
+});
+
 test('correcting a missing clock-out deletes the later pings', async () => {
   const { rep, correctDay } = await createScenario();
   await rep.post('/pings', { pings: [aPing(at('09:00')), aPing(at('11:45'))] });

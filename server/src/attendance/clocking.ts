@@ -3,7 +3,6 @@ import {
   attendanceDay,
   closedIfForgotten,
   getRecordedAttendance,
-  withinHours,
   type Attendance,
 } from '../../../src/domain/attendance';
 import { withHoursFlag } from '../../../src/domain/visitRecord';
@@ -11,29 +10,16 @@ import type { Ledger } from '../ledger/ledger';
 import { claimPhotos } from '../photos/claims';
 import { requireOwn, unusedId, type Handler } from '../sync/work';
 import { visitsOn } from '../visits/rows';
+import { createPingFilter } from './pings';
 import { daysAround } from './workdays';
-
-/**
- * Extends the hours of `day` to the member's own clock-in and clock-out, so that a mistaken
- * correction does not delete the pings between them.
- */
-function includeRecordedTimes(day: Attendance): Attendance {
-  if (!day.recordedTimes) return day;
-  const { inAt, outAt } = day.recordedTimes;
-  return {
-    ...day,
-    inAt: inAt < day.inAt ? inAt : day.inAt,
-    outAt: outAt && day.outAt && outAt > day.outAt ? outAt : day.outAt,
-  };
-}
 
 /** Updates the `outside_hours` flag of the visits on `day`, and deletes the pings outside its hours. */
 export async function applyNewHours(ledger: Ledger, day: Attendance): Promise<void> {
   for (const visit of await visitsOn(ledger, day))
     ledger.visits.put({ ...visit, flags: withHoursFlag(visit.checkInAt, day, visit.flags) });
-  const isWorkTime = withinHours(includeRecordedTimes(day));
+  const isRetained = createPingFilter(day);
   for (const ping of await ledger.pings.find({ userId: day.userId, date: day.date }))
-    if (!isWorkTime(ping.at)) ledger.pings.remove(ping);
+    if (!isRetained(ping.at)) ledger.pings.remove(ping);
 }
 
 export const attendanceHandler: Handler<'attendance'> = {

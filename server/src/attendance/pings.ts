@@ -1,28 +1,42 @@
-import { withinHours } from '../../../src/domain/attendance';
+import { withinHours, type Attendance } from '../../../src/domain/attendance';
 import type { Instant } from '../../../src/domain/days';
 import type { Handler } from '../sync/work';
 import { daysAround } from './workdays';
+
+/**
+ * Returns a predicate for the ping times that `day` retains: its hours, extended to the member's
+ * own clock-in and clock-out, so that a mistaken correction loses no ping between them.
+ */
+export function createPingFilter(day: Attendance): (at: Instant) => boolean {
+  const { inAt, outAt } = day.recordedTimes ?? day;
+  return withinHours({
+    ...day,
+    inAt: inAt < day.inAt ? inAt : day.inAt,
+    outAt: outAt && day.outAt && outAt > day.outAt ? outAt : day.outAt,
+  });
+}
 
 export const pingsHandler: Handler<'pings'> = {
   summary: 'Add positions. Those outside the hours of a day are dropped',
 
   async apply({ pings }, work) {
     const { ledger, movedDays } = work;
-    const kept = new Set<Instant>();
-    const moments = pings.map(({ at }) => at);
-    for (const day of await daysAround(work, moments)) {
+    const keptTimes = new Set<Instant>();
+    const pingTimes = pings.map(({ at }) => at);
+    for (const day of await daysAround(work, pingTimes)) {
       const { userId, date } = day;
-      const isWorkTime = withinHours(day);
-      const during = pings.filter(({ at }) => isWorkTime(at) && !kept.has(at));
-      if (during.length === 0) continue;
+      const isRetained = createPingFilter(day);
+      const dayPings = pings.filter(({ at }) => isRetained(at) && !keptTimes.has(at));
+      if (dayPings.length === 0) continue;
 
-      const known = new Set((await ledger.pings.find({ userId, date })).map(({ at }) => at));
-      for (const ping of during) {
-        if (!known.has(ping.at) && !kept.has(ping.at)) ledger.pings.put({ ...ping, userId, date });
-        kept.add(ping.at);
+      const storedTimes = new Set((await ledger.pings.find({ userId, date })).map(({ at }) => at));
+      for (const ping of dayPings) {
+        if (!storedTimes.has(ping.at) && !keptTimes.has(ping.at))
+          ledger.pings.put({ ...ping, userId, date });
+        keptTimes.add(ping.at);
       }
       movedDays.add(date);
     }
-    return { kept: kept.size };
+    return { kept: keptTimes.size };
   },
 };
