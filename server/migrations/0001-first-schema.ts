@@ -27,7 +27,8 @@ create table accounts (
 create table tokens (
   hash text primary key,
   account_id uuid not null references accounts,
-  used_at timestamptz not null
+  used_at timestamptz not null,
+  last_synced_at timestamptz
 );
 create index on tokens (account_id);
 
@@ -438,8 +439,7 @@ create table stock_lines (
 );`;
 
 // `flags` has one row per record and flag kind, so that managers page and count flags without
-// scanning the records. Triggers derive it from the source tables, whose record type they pass as
-// their argument. A row's id is a hash of its evidence, so changed evidence is a new, unseen row.
+// scanning the records. The server derives its rows in src/flags/flagIndex.ts.
 const FLAGS = `
 create table flags (
   team_id uuid not null,
@@ -462,52 +462,7 @@ create table flags (
 );
 create index on flags (team_id, record_id) where record_id is not null;
 create index on flags (team_id, status, at, id) where status is not null;
-create index on flags (team_id, status, user_id, kind) where status is not null;
-
-create function derive_flags() returns trigger language plpgsql as $$
-declare
-  source jsonb := to_jsonb(new);
-  source_flags jsonb := case
-    when tg_argv[0] = 'pinMove' then
-      jsonb_build_array(jsonb_build_object('kind', 'pin_moved', 'distanceM', source -> 'distance_m'))
-    when source ->> 'deleted' = 'true' then '[]'
-    else source -> 'flags'
-  end;
-  source_at timestamptz :=
-    coalesce(source ->> 'check_in_at', source ->> 'in_at', source ->> 'counted_at', source ->> 'at');
-begin
-  with current_flags as (
-    insert into flags
-      (team_id, id, user_id, record_type, record_id, customer_id, date, at, kind, flag, flag_count)
-    select new.team_id, md5(concat(tg_argv[0], new.id, jsonb_agg(item)))::uuid, new.user_id,
-      tg_argv[0], new.id, (source ->> 'customer_id')::uuid, new.date, source_at,
-      item ->> 'kind', jsonb_agg(item) -> 0, count(*)
-    from jsonb_array_elements(source_flags) as item
-    group by item ->> 'kind'
-    on conflict (team_id, id) do update
-      set customer_id = excluded.customer_id, date = excluded.date, at = excluded.at
-    returning id
-  )
-  delete from flags
-  where tg_op = 'UPDATE' and team_id = new.team_id and record_type = tg_argv[0]
-    and record_id = new.id and id not in (select id from current_flags);
-  return null;
-end $$;
-
-create trigger flags_inserted after insert on visits
-  for each row when (new.flags <> '[]') execute function derive_flags('visit');
-create trigger flags_updated after update on visits
-  for each row when (old.flags <> '[]' or new.flags <> '[]') execute function derive_flags('visit');
-create trigger flags_inserted after insert on attendance
-  for each row when (new.flags <> '[]') execute function derive_flags('attendance');
-create trigger flags_updated after update on attendance
-  for each row when (old.flags <> new.flags) execute function derive_flags('attendance');
-create trigger flags_inserted after insert on reports
-  for each row when (new.flags <> '[]') execute function derive_flags('report');
-create trigger flags_updated after update on reports
-  for each row when (old.flags <> new.flags) execute function derive_flags('report');
-create trigger flags_inserted after insert on pin_moves
-  for each row execute function derive_flags('pinMove');`;
+create index on flags (team_id, status, user_id, kind) where status is not null;`;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const part of [PEOPLE, HISTORY, CATALOGUE, CUSTOMERS, DAYS, MANAGEMENT, VISITS, FLAGS])

@@ -42,5 +42,9 @@ export type AssignmentsQuery = z.infer<typeof assignmentsQuerySchema>;
 /** The records that a hand-over from one member would move. */
 export const assignmentsSchema = handoverCountsSchema.extend({
   lastSyncedAt: z.string().nullable().describe('Up to 5 minutes before the latest sync.'),
+  oldestDeviceSyncAt: z
+    .string()
+    .nullable()
+    .describe('The last sync of the signed-in device that synced least recently.'),
 });
 export type Assignments = z.infer<typeof assignmentsSchema>;

@@ -168,6 +168,21 @@ describe('POST /flags', () => {
     expect(await listKinds(manager)).toEqual(['price_changed']);
   });
 
+  test('a flag stays seen when a correction changes the time of its record', async () => {
+    const { admin, peer } = await fixture.createTeam();
+    await peer.post('/attendance', aClockIn({ inAccuracyM: 400 }));
+    const [{ id }] = (await admin.get('/flags')).items;
+    await admin.post('/flags', { id, status: 'seen' });
+    await admin.post('/attendanceCorrections', {
+      id: randomUUID(),
+      userId: peer.id,
+      date: TODAY,
+      inAt: at('07:30'),
+      reason: 'Phone was flat',
+    });
+    expect((await admin.get('/flags?status=seen')).items).toMatchObject([{ id, at: at('07:30') }]);
+  });
+
   test('changed evidence makes a seen flag unseen', async () => {
     const { manager, rep, visit, flagId } = await createTeamWithFlag();
     await manager.post('/flags', { id: flagId, status: 'seen' });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { issueToken } from '../../server/src/accounts/tokens';
 import { addDays } from '../../src/domain/days';
 import { LIMITS } from '../../src/domain/limits';
 import { aClockIn, aCustomer, at, TODAY, TOMORROW } from '../support/samples';
 import { buildArray, buildOperation, buildVisit } from './support/builders';
+import { createClient } from './support/client';
 import { createServerFixture } from './support/fixture';
 
 const fixture = createServerFixture();
@@ -293,6 +295,18 @@ describe('GET /members/:id/assignments', () => {
     fixture.clock.set(at(time));
     await rep.pullChanges();
     expect((await admin.get(`/members/${rep.id}/assignments`)).lastSyncedAt).toBe(at(expectedTime));
+  });
+
+  test('oldestDeviceSyncAt reports a silent device after another device pulls', async () => {
+    const { admin, rep } = await fixture.createTeam();
+    await rep.pullChanges();
+    fixture.clock.set(at('15:00'));
+    const secondToken = await issueToken(fixture.server.db, rep.id, at('15:00'));
+    await createClient(fixture.server.url, secondToken).pullChanges();
+    expect(await admin.get(`/members/${rep.id}/assignments`)).toMatchObject({
+      lastSyncedAt: at('15:00'),
+      oldestDeviceSyncAt: at('12:00'),
+    });
   });
 
   test('applies the access rule', async () => {

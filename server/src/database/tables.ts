@@ -52,7 +52,7 @@ export interface Rows extends LineRows {
     unreadBy: string[];
   };
   pinMoves: Records['pinMoves'];
-  /** Triggers insert and delete these rows. The server only updates their review columns. */
+  /** `updateFlagIndex` inserts and deletes these rows. Handlers only set their review columns. */
   flags: FlagEntry & {
     customerId: string | null;
     kind: Flag['kind'];
@@ -102,7 +102,7 @@ export interface Tables extends Omit<LedgerTables, 'teams'> {
     lastSyncedAt: Instant | null;
     createdAt: Instant;
   };
-  tokens: { hash: string; accountId: string; usedAt: Instant };
+  tokens: { hash: string; accountId: string; usedAt: Instant; lastSyncedAt: Instant | null };
   mailedCodes: {
     email: string;
     purpose: 'signup' | 'reset';

@@ -1,9 +1,9 @@
 import type { Instant } from '../../../src/domain/days';
 import type { Assignments, AssignmentsQuery } from '../../../src/domain/handover';
 import type { TeamCaller } from '../accounts/callers';
-import { readAccount } from '../accounts/profiles';
 import type { Database } from '../database/tables';
 import { openSheets } from '../ledger/sheet';
+import { readSyncTimes } from '../sync/lastSync';
 import { Sight } from '../teams/access';
 import { loadTeam } from '../teams/details';
 import { loadVisibleMember } from './context';
@@ -18,7 +18,7 @@ export async function loadAssignments(
   const member = await loadVisibleMember(tables, new Sight(db, viewer), id, 'id');
   const team = await loadTeam(tables, viewer.teamId);
   const rowCount = db.fn.countAll<number>().as('rowCount');
-  const [customers, stops, { lastSyncedAt }] = await Promise.all([
+  const [customers, stops, syncTimes] = await Promise.all([
     db
       .selectFrom('customers')
       .select(rowCount)
@@ -27,7 +27,7 @@ export async function loadAssignments(
     queryOpenStops(db, { team, owners: [member], now, from, to })
       .select(rowCount)
       .executeTakeFirstOrThrow(),
-    readAccount(db, id),
+    readSyncTimes(db, id, now),
   ]);
-  return { customerCount: customers.rowCount, stopCount: stops.rowCount, lastSyncedAt };
+  return { customerCount: customers.rowCount, stopCount: stops.rowCount, ...syncTimes };
 }

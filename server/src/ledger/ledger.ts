@@ -8,6 +8,7 @@ import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows, TeamHead } from '../database/tables';
+import { updateFlagIndex } from '../flags/flagIndex';
 import { STATEMENTS, TABLE_NAMES } from './layouts';
 import { openSheets, type Journal, type Sheets } from './sheet';
 
@@ -88,6 +89,7 @@ function numberChanges(ledger: Ledger): { head: TeamHead; versions: Map<object, 
 
 /** Writes the ledger's changes. It is the last thing done with a ledger. */
 export async function saveLedger(ledger: Ledger): Promise<Mark> {
+  await updateFlagIndex(ledger);
   const { head, versions } = numberChanges(ledger);
   const values: unknown[] = [ledger.teamId];
   const bind = (value: unknown): string => `$${values.push(value)}`;

@@ -90,6 +90,11 @@ export class TableSheet<T extends TableName> {
     this.note({ action: 'remove', row });
   }
 
+  /** Returns the loaded database row with the key of `row`, without any pending change. */
+  getStoredRow(row: Rows[T]): Rows[T] | undefined {
+    return this.stored.get(this.keyOf(row));
+  }
+
   changes(): Change<Rows[T]>[] {
     return [...this.pending.values()];
   }

@@ -1,15 +1,44 @@
 import { MINUTE } from '../../../src/domain/clock';
 import type { Instant } from '../../../src/domain/days';
+import type { Assignments } from '../../../src/domain/handover';
+import { oldestLivingUse } from '../accounts/tokens';
 import type { Database } from '../database/tables';
 
-/** The minimum interval between writes of `lastSyncedAt`, which keeps most polls read-only. */
+/** The minimum interval between writes for one token, which keeps most polls read-only. */
 const WRITE_INTERVAL_MS = 5 * MINUTE;
 
+interface SyncingDevice {
+  userId: string;
+  tokenHash: string;
+  /** The stored sync time of the token. */
+  lastSyncedAt: Instant | null;
+}
+
+/** Stores `now` on the device's token, and on the account, where it outlasts a sign-out. */
 export async function recordSyncTime(
   db: Database,
-  { userId, lastSyncedAt }: { userId: string; lastSyncedAt: Instant | null },
+  { userId, tokenHash, lastSyncedAt }: SyncingDevice,
   now: Instant,
 ): Promise<void> {
   if (lastSyncedAt && Date.parse(now) - Date.parse(lastSyncedAt) < WRITE_INTERVAL_MS) return;
   await db.updateTable('accounts').set({ lastSyncedAt: now }).where('id', '=', userId).execute();
+  await db.updateTable('tokens').set({ lastSyncedAt: now }).where('hash', '=', tokenHash).execute();
+}
+
+export function readSyncTimes(
+  db: Database,
+  userId: string,
+  now: Instant,
+): Promise<Pick<Assignments, 'lastSyncedAt' | 'oldestDeviceSyncAt'>> {
+  const oldestDeviceSyncAt = db
+    .selectFrom('tokens')
+    .select(({ fn }) => fn.min('lastSyncedAt').as('syncedAt'))
+    .where('accountId', '=', userId)
+    .where('usedAt', '>=', oldestLivingUse(now))
+    .as('oldestDeviceSyncAt');
+  return db
+    .selectFrom('accounts')
+    .select(['lastSyncedAt', oldestDeviceSyncAt])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
 }

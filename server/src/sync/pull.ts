@@ -23,7 +23,7 @@ const knows = (version: string, tag: string): string =>
 
 /** Read in the token's own statement, which is all that a poll with nothing new costs. */
 const POLL = {
-  columns: `team_heads.version, team_heads.tag, accounts.last_synced_at,
+  columns: `team_heads.version, team_heads.tag, tokens.last_synced_at,
     greatest(team_heads.shared_version, member_heads.own_version) as latest,
     ${knows('$2', '$3')} and ${knows('$4', '$5')} as knows_marks,
     (select json_build_object('date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)

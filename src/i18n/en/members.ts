@@ -27,6 +27,7 @@ export const members = {
     title: 'Member',
     saved: '{{name}} saved',
     lastSynced: 'Last synced {{when}}',
+    lastSyncedPerDevice: 'Last synced {{when}}, but on another device {{oldestWhen}}',
     neverSynced: 'Has never synced',
   },
   stats: { customers: 'Customers', stops: 'Open stops', directReports: 'People' },

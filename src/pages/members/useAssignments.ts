@@ -1,13 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HOUR, MINUTE } from '../../domain/clock';
-import type { HandoverCounts } from '../../domain/handover';
+import type { Instant } from '../../domain/days';
+import type { Assignments, HandoverCounts } from '../../domain/handover';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useGetAssignmentsQuery } from '../../redux/adminQueries';
 
 /** A device that has not synced for this long is likely to hold unsent work. */
 const STALE_SYNC_AGE_MS = HOUR;
+
+const isStale = (syncedAt: Instant, referenceTime: Instant): boolean =>
+  Date.parse(referenceTime) - Date.parse(syncedAt) >= STALE_SYNC_AGE_MS;
 
 export interface AssignmentsState {
   /** Undefined until the server has responded. */
@@ -27,14 +31,20 @@ export function useAssignments(memberId: string): AssignmentsState {
     { memberId },
     { skip: !useIsFocused(), pollingInterval: MINUTE },
   );
-  const lastSyncedAt = data?.lastSyncedAt;
-  const lastSyncText = lastSyncedAt
-    ? t('form.lastSynced', { when: format.ago(lastSyncedAt, now) })
-    : t('form.neverSynced');
+
+  function formatSyncTimes({ lastSyncedAt, oldestDeviceSyncAt }: Assignments): string {
+    if (!lastSyncedAt) return t('form.neverSynced');
+    const when = format.ago(lastSyncedAt, now);
+    return oldestDeviceSyncAt && isStale(oldestDeviceSyncAt, lastSyncedAt)
+      ? t('form.lastSyncedPerDevice', { when, oldestWhen: format.ago(oldestDeviceSyncAt, now) })
+      : t('form.lastSynced', { when });
+  }
+
+  const oldestSyncAt = data?.oldestDeviceSyncAt ?? data?.lastSyncedAt;
   return {
     counts: data,
-    lastSyncText: data ? lastSyncText : '',
-    isSyncStale: !lastSyncedAt || Date.parse(now) - Date.parse(lastSyncedAt) >= STALE_SYNC_AGE_MS,
+    lastSyncText: data ? formatSyncTimes(data) : '',
+    isSyncStale: !oldestSyncAt || isStale(oldestSyncAt, now),
     errorMessage: error?.message,
     refetch: () => void refetch(),
   };
