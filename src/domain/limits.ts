@@ -24,6 +24,8 @@ export const LIMITS = {
   pingsPerRecord: 500,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 40_000_000,
+  importRows: 100_000,
+  importBytes: 25 * 1024 * 1024,
 } as const;
 
 /** How many days of the user's own records a phone carries. */
