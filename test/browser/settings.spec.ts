@@ -42,6 +42,17 @@ test('the profile shows an edited name', async ({ openApp, team }) => {
   await expect(page.getByRole('heading', { name: 'Sinta Maharani' })).toBeVisible();
 });
 
+test('the name sheet keeps its text when closing is not confirmed', async ({ openApp, team }) => {
+  const page = await openApp(team.admin);
+  await openSection(page, 'Settings');
+  await button(page, 'Edit name').click();
+  await field(page, 'Name').fill('Sinta Maharani');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+
+  await expect(field(page, 'Name')).toHaveValue('Sinta Maharani');
+});
+
 test('the session survives a password change', async ({ openApp, team, expectedErrors }) => {
   // A sync that is in flight during the change uses the revoked token.
   expectedErrors.push(/status of 401/);

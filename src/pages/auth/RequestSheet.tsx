@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { MainButton } from '../../components/buttons';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import type { RequestState } from './useRequestForm';
 
@@ -9,6 +9,8 @@ interface RequestSheetProps {
   request: RequestState;
   /** The props of the submit button. */
   action: Omit<ComponentProps<typeof MainButton>, 'busy' | 'onPress'>;
+  /** If true, closing requires confirmation. */
+  isDirty?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -18,6 +20,7 @@ export function RequestSheet({
   title,
   request,
   action,
+  isDirty = false,
   onClose,
   children,
 }: RequestSheetProps): ReactNode {
@@ -25,10 +28,10 @@ export function RequestSheet({
     if (!request.busy) onClose();
   }
   return (
-    <Sheet title={title} onClose={closeIfIdle}>
+    <FormSheet title={title} isDirty={isDirty && !request.busy} onClose={closeIfIdle}>
       {children}
       <RequestErrorBanner request={request} />
       <MainButton {...action} busy={request.busy} onPress={request.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

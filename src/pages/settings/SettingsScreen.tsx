@@ -24,7 +24,7 @@ import { readTeamSummary, type TeamSummary } from '../../services/membership';
 import { InviteForm } from '../auth/InviteForm';
 import { formatZoneName } from '../auth/teamChoices';
 import { useScreens } from '../navigation';
-import { NameForm, PasswordForm } from './accountForms';
+import { NameSheet, PasswordSheet } from './accountSheets';
 import { CatalogueGroup, PeopleGroup } from './managementGroups';
 import { ProfileCard } from './ProfileCard';
 import { ValueRow, SettingRow } from './rows';
@@ -69,15 +69,8 @@ function AccountGroup(): ReactNode {
           onPress={() => setOpenForm('password')}
         />
       </RowGroup>
-      {openForm && (
-        <Sheet title={t(`account.${openForm}`)} onClose={closeForm}>
-          {openForm === 'name' ? (
-            <NameForm onDone={closeForm} />
-          ) : (
-            <PasswordForm onDone={closeForm} />
-          )}
-        </Sheet>
-      )}
+      {openForm === 'name' && <NameSheet onClose={closeForm} />}
+      {openForm === 'password' && <PasswordSheet onClose={closeForm} />}
     </Section>
   );
 }

@@ -1,7 +1,6 @@
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MainButton } from '../../components/buttons';
 import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { Words } from '../../components/Words';
 import { passwordChangeSchema, profileChangeSchema } from '../../domain/accounts';
@@ -10,10 +9,10 @@ import { useIdentity } from '../../hooks/contexts';
 import { changePassword, updateMembership } from '../../redux/sessionThunks';
 import { useStoreDispatch } from '../../redux/storeHooks';
 import { NameField, PasswordField } from '../auth/accountFields';
-import { RequestErrorBanner } from '../auth/RequestErrorBanner';
+import { RequestSheet } from '../auth/RequestSheet';
 import { useRequestForm } from '../auth/useRequestForm';
 
-export function NameForm({ onDone }: { onDone(): void }): ReactNode {
+export function NameSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { user, team } = useIdentity();
   const dispatch = useStoreDispatch();
@@ -28,24 +27,23 @@ export function NameForm({ onDone }: { onDone(): void }): ReactNode {
         }),
       );
       toastDone(t('account.nameSaved'));
-      onDone();
+      onClose();
     },
   });
   return (
-    <>
-      <RequestErrorBanner request={form} />
+    <RequestSheet
+      title={t('account.name')}
+      request={form}
+      action={{ label: t('common:save'), icon: TickCircle }}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+    >
       <NameField control={form.control} name="name" autoFocus onSubmitEditing={form.submit} />
-      <MainButton
-        label={t('common:save')}
-        icon={TickCircle}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </>
+    </RequestSheet>
   );
 }
 
-export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
+export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth', 'common']);
   const dispatch = useStoreDispatch();
   const form = useRequestForm({
@@ -54,14 +52,19 @@ export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
     async send(change) {
       await dispatch(changePassword(change));
       toastDone(t('account.passwordSaved'));
-      onDone();
+      onClose();
     },
     fieldByErrorCode: { wrong_password: 'currentPassword' },
   });
   return (
-    <>
+    <RequestSheet
+      title={t('account.password')}
+      request={form}
+      action={{ label: t('common:save'), icon: TickCircle }}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+    >
       <Words color="secondary">{t('account.passwordDescription')}</Words>
-      <RequestErrorBanner request={form} />
       <PasswordField
         control={form.control}
         name="currentPassword"
@@ -76,12 +79,6 @@ export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
         label={t('auth:newPassword')}
         onSubmitEditing={form.submit}
       />
-      <MainButton
-        label={t('common:save')}
-        icon={TickCircle}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </>
+    </RequestSheet>
   );
 }
