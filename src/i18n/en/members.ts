@@ -47,6 +47,8 @@ export const members = {
     confirm: 'Change my role',
   },
   actions: {
+    days: 'See their days',
+    daysBody: 'Attendance, visits and reports',
     customers: 'Hand over customers',
     customersBody: 'Choose which, and to whom',
     remainder: 'Hand over the rest',

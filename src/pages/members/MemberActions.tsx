@@ -1,4 +1,5 @@
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
@@ -54,6 +55,12 @@ export function MemberActions({ member, members, assignments }: MemberActionsPro
   return (
     <>
       <RowGroup>
+        <SettingRow
+          icon={Calendar}
+          title={t('actions.days')}
+          body={t('actions.daysBody')}
+          onPress={() => screens.navigate('MemberDay', { userId: id })}
+        />
         {handoverFields.includes('customersTo') && (
           <SettingRow
             icon={Shop}
