@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect, useEffectEvent } from 'react';
 import { getWeekRange } from '../../domain/calendar';
 import { dayOf, daysBetween, type Day, type Instant } from '../../domain/days';
 import * as field from '../../domain/fields';
@@ -10,11 +9,8 @@ import { zoneOf, type Member } from '../../domain/teams';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useNow } from '../../hooks/useNow';
-import {
-  isNotFoundError,
-  usePlanSnapshotQuery,
-  useVisitsInfiniteQuery,
-} from '../../redux/serverReads';
+import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
+import { isNotFoundError, usePlanSnapshotQuery, useVisitsInfiniteQuery } from '../../redux/serverReads';
 import { useStoreState } from '../../redux/storeHooks';
 import { readPlan, readSubordinates, type DayPlan } from '../../services/plans/reads';
 
@@ -49,17 +45,10 @@ export function usePlan(params: Partial<PlanKey> = {}): PlanState {
   const visitQuery = useVisitsInfiniteQuery(
     isRemote ? { userId, from: date, to: date } : skipToken,
   );
-  const refetchQueries = useEffectEvent(() => {
-    if (!isRemote) return;
-    void planQuery.refetch();
-    void visitQuery.refetch();
-  });
   const isFocused = useIsFocused();
-  const syncedAt = useStoreState(({ sync }) => (isRemote ? sync.status.syncedAt : null));
+  useRefetchAfterSync(planQuery.refetch, isRemote && isFocused);
+  useRefetchAfterSync(visitQuery.refetch, isRemote && isFocused);
   const isOffline = useStoreState(({ sync }) => sync.status.obstacle === 'offline');
-  useEffect(() => {
-    if (isFocused) refetchQueries();
-  }, [isFocused, syncedAt]);
 
   const { currentData: snapshot, error } = planQuery;
   const visits = visitQuery.currentData?.pages.flatMap(({ items }) => items) ?? [];

@@ -2,15 +2,10 @@ import { getManagedMemberIds } from '../../domain/access';
 import { shiftMonth, type Instant } from '../../domain/days';
 import type { MemberTargets, MonthFigures, TargetInput, TargetList } from '../../domain/targets';
 import type { Member } from '../../domain/teams';
-import { UNSENT } from '../outbox/entries';
+import { readMembers } from '../members';
+import { readWritesSince } from '../outbox/snapshots';
 import type { Reader } from '../store/database';
-import { findRecords } from '../store/records';
 import { periodKey } from '../store/tables';
-
-export interface TargetSnapshot extends TargetList {
-  /** The device time at which the request was sent. */
-  requestedAt: Instant;
-}
 
 export interface TargetRow extends MemberTargets {
   name: string;
@@ -18,7 +13,7 @@ export interface TargetRow extends MemberTargets {
 
 /** Returns the active members whose targets `manager` sets, sorted by name. */
 export async function readManagedMembers(sql: Reader, manager: Member): Promise<Member[]> {
-  const members = await findRecords(sql, 'members', 'ORDER BY sort_name');
+  const members = await readMembers(sql);
   const managedIds = getManagedMemberIds(manager, members);
   return members.filter(({ id, active }) => active && managedIds.has(id));
 }
@@ -28,15 +23,9 @@ export async function readLocalTargets(
   sql: Reader,
   requestedAt: Instant | null,
 ): Promise<Map<string, MonthFigures>> {
-  const rows = await sql.all<{ record: string }>(
-    `SELECT record FROM outbox WHERE kind = 'targets' AND (${UNSENT} OR sent_at >= ?) ORDER BY seq`,
-    [requestedAt],
-  );
+  const targets = (await readWritesSince(sql, 'targets', requestedAt)) as TargetInput[];
   return new Map(
-    rows.map(({ record }) => {
-      const { id, userId, month, ...figures } = JSON.parse(record) as TargetInput;
-      return [periodKey(userId, month), figures];
-    }),
+    targets.map(({ id, userId, month, ...figures }) => [periodKey(userId, month), figures]),
   );
 }
 
