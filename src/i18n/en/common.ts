@@ -17,6 +17,11 @@ export const common = {
   openSettings: 'Open settings',
   slideHint: 'This cannot be undone',
   menu: 'Menu',
+  reason: 'Reason',
+  managersOnly: {
+    title: 'For managers',
+    body: 'Only managers and admins can open this. Your own day and targets are on Home.',
+  },
   sections: {
     home: 'Home',
     team: 'Team',

@@ -1,5 +1,4 @@
 export const corrections = {
-  reason: 'Reason',
   reasonHint: 'Everyone who can see this record sees your name and the reason.',
   save: 'Save correction',
   unknownAuthor: 'a manager',

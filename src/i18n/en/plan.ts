@@ -62,7 +62,6 @@ export const plan = {
   },
   skip: {
     title: 'Skip {{name}}?',
-    reason: 'Reason',
     presets: {
       noTime: 'Out of time',
       absent: 'Owner away',

@@ -10,7 +10,6 @@ export const targets = {
   saved_one: 'Targets saved',
   saved_other: 'Targets saved for {{count, number}} people',
   saved_zero: 'Nothing to change',
-  managersOnly: { title: 'For managers', body: 'Your own targets are on Home.' },
   empty: {
     title: 'Nobody reports to you yet',
     body: 'An admin chooses who reports to whom in Settings.',

@@ -37,7 +37,6 @@ export const team = {
     invite: 'Invite someone',
   },
   noMatch: { title: 'Nobody matches', body: 'Try another name or state.', action: 'Show everyone' },
-  managersOnly: { title: 'For managers', body: 'Only managers and admins can see the team’s day.' },
   map: {
     title: 'Team map',
     open: 'Show everyone on a map',

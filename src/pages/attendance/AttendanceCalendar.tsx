@@ -1,11 +1,8 @@
-import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { RoundButton } from '../../components/RoundButton';
-import { Section } from '../../components/Section';
+import { PeriodSection } from '../../components/PeriodSection';
 import { Spinner } from '../../components/Spinner';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
@@ -44,26 +41,18 @@ export function AttendanceCalendar({
     records.map(({ date, autoClosed }) => [date, autoClosed ? 'unconfirmed' : 'worked']),
   );
   return (
-    <Section
+    <PeriodSection
       title={format.day(month, 'monthAndYear')}
-      action={
-        <>
-          {isLoading && <Spinner size={18} />}
-          <RoundButton
-            look="bare"
-            icon={ArrowLeft2}
-            label={t('calendar.previous')}
-            onPress={() => onMonthChange(shiftMonth(month, -1))}
-          />
-          <RoundButton
-            look="bare"
-            icon={ArrowRight2}
-            label={t('calendar.next')}
-            disabled={month >= monthOf(today)}
-            onPress={() => onMonthChange(shiftMonth(month, 1))}
-          />
-        </>
-      }
+      accessory={isLoading && <Spinner size={18} />}
+      previous={{
+        label: t('calendar.previous'),
+        onPress: () => onMonthChange(shiftMonth(month, -1)),
+      }}
+      next={{
+        label: t('calendar.next'),
+        disabled: month >= monthOf(today),
+        onPress: () => onMonthChange(shiftMonth(month, 1)),
+      }}
     >
       <Card style={styles.card}>
         <View aria-hidden style={styles.week}>
@@ -90,7 +79,7 @@ export function AttendanceCalendar({
           </View>
         ))}
       </Card>
-    </Section>
+    </PeriodSection>
   );
 }
 

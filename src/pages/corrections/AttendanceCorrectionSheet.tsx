@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { MainButton } from '../../components/buttons';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
-import { Sheet } from '../../components/Sheet';
+import { ReasonField } from '../../components/fields/ReasonField';
+import { FormSheet } from '../../components/FormSheet';
 import { Words } from '../../components/Words';
 import type { CorrectableDay } from '../../domain/attendanceCorrectionForm';
 import { useFormats, useIdentity } from '../../hooks/contexts';
-import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { dotted } from '../../i18n/formats';
-import { ReasonField } from './ReasonField';
 import { TimeField } from './TimeField';
 import { useAttendanceCorrectionForm } from './useAttendanceCorrectionForm';
 
@@ -25,7 +24,6 @@ export function AttendanceCorrectionSheet({
   const { t } = useTranslation('corrections');
   const format = useFormats();
   const { zone } = useIdentity();
-  const confirmDiscard = useConfirmDiscard();
   const { form, isToday, isClockOutOptional, saveTask } = useAttendanceCorrectionForm(day, onClose);
   const {
     control,
@@ -34,10 +32,6 @@ export function AttendanceCorrectionSheet({
     formState: { isDirty },
   } = form;
   const [outAt, isOvernight] = useWatch({ control, name: ['outAt', 'isOvernight'] });
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   function toggleOvernight(): void {
     setValue('isOvernight', !isOvernight, { shouldDirty: true });
@@ -50,9 +44,10 @@ export function AttendanceCorrectionSheet({
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(day.attendance ? 'attendance.correct' : 'attendance.add')}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
     >
       <Words color="secondary">
         {dotted(format.day(day.date, 'long'), day.timeZone !== zone && day.timeZone)}
@@ -84,9 +79,10 @@ export function AttendanceCorrectionSheet({
       <ReasonField
         control={control}
         name="reason"
+        hint={t('reasonHint')}
         presets={t('attendance.presets', { returnObjects: true })}
       />
       <MainButton label={t('save')} icon={TickCircle} busy={saveTask.busy} onPress={saveTask.run} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import ReceiptMinus from 'iconsax-react-nativejs/dist/esm/ReceiptMinus';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
-import { Sheet } from '../../components/Sheet';
+import { isCustomReason, ReasonField } from '../../components/fields/ReasonField';
+import { FormSheet } from '../../components/FormSheet';
 import { Words } from '../../components/Words';
 import { correctionReasonSchema } from '../../domain/corrections';
 import { calculateOrderTotal } from '../../domain/money';
@@ -14,9 +15,7 @@ import type { Visit } from '../../domain/visits';
 import { toastDone } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { correctOrder } from '../../services/corrections/actions';
-import { ReasonField } from './ReasonField';
 
 interface OrderReasonSheetProps {
   visit: Visit;
@@ -36,11 +35,11 @@ export function OrderReasonSheet({
   const { t } = useTranslation('corrections');
   const book = useBook();
   const format = useFormats();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(correctionReasonSchema),
     defaultValues: { reason: '' },
   });
+  const reasonText = useWatch({ control: form.control, name: 'reason' });
   const type = getCorrectionType(orderLines);
   const isCancellation = type === 'cancelled';
   const presets: readonly string[] = t(`order.presets.${type}`, { returnObjects: true });
@@ -54,15 +53,11 @@ export function OrderReasonSheet({
     }),
   );
 
-  async function requestClose(): Promise<void> {
-    const hasTypedText = !['', ...presets].includes(form.getValues('reason').trim());
-    if (!hasTypedText || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t(isCancellation ? 'order.cancelTitle' : 'order.correctTitle')}
-      onClose={requestClose}
+      isDirty={isCustomReason(reasonText, presets)}
+      onClose={onClose}
     >
       <Words color="secondary">
         {isCancellation
@@ -72,7 +67,7 @@ export function OrderReasonSheet({
               to: format.money(calculateOrderTotal(orderLines)),
             })}
       </Words>
-      <ReasonField control={form.control} name="reason" presets={presets} />
+      <ReasonField control={form.control} name="reason" hint={t('reasonHint')} presets={presets} />
       <MainButton
         label={t(isCancellation ? 'order.cancel' : 'save')}
         icon={isCancellation ? ReceiptMinus : TickCircle}
@@ -80,6 +75,6 @@ export function OrderReasonSheet({
         busy={saveTask.busy}
         onPress={saveTask.run}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

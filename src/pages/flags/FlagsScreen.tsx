@@ -1,14 +1,14 @@
-import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { LinkButton } from '../../components/buttons';
 import { RowSlice } from '../../components/Card';
 import { EmptyNote } from '../../components/EmptyNote';
+import { ManagerGuard } from '../../components/ManagerGuard';
 import { Page, PageList } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RetryBanner } from '../../components/RetryBanner';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import type { FlagStatus } from '../../domain/flagReview';
@@ -20,9 +20,18 @@ import { FlagCategoryChips } from './FlagCategoryChips';
 import { FlagReviewRow } from './FlagReviewRow';
 import { useFlagReview, type FlagReviewState } from './useFlagReview';
 
+export function FlagsScreen(props: ScreenProps<'Flags'>): ReactNode {
+  const { t } = useTranslation('flags');
+  return (
+    <ManagerGuard title={t('title.unseen')}>
+      <FlagListPage {...props} />
+    </ManagerGuard>
+  );
+}
+
 /** Lists the unseen or the seen flags of everyone below the user. */
-export function FlagsScreen({ route, navigation }: ScreenProps<'Flags'>): ReactNode {
-  const { t } = useTranslation(['flags', 'common']);
+function FlagListPage({ route, navigation }: ScreenProps<'Flags'>): ReactNode {
+  const { t } = useTranslation('flags');
   const format = useFormats();
   const now = useNow();
   const status = route.params?.status === 'seen' ? 'seen' : 'unseen';
@@ -47,11 +56,7 @@ export function FlagsScreen({ route, navigation }: ScreenProps<'Flags'>): ReactN
         <>
           <FlagCategoryChips review={review} />
           {review.isStale && review.items && (
-            <Banner
-              tone="warning"
-              message={t('outdated')}
-              action={{ label: t('common:retry'), onPress: review.refetch }}
-            />
+            <RetryBanner message={t('outdated')} onRetry={review.refetch} />
           )}
         </>
       }
@@ -101,19 +106,16 @@ function NextPageControl({ review }: { review: FlagReviewState }): ReactNode {
 }
 
 function EmptyList({ review, status }: { review: FlagReviewState; status: FlagStatus }): ReactNode {
-  const { t } = useTranslation(['flags', 'common']);
+  const { t } = useTranslation('flags');
   if (review.items)
     return (
       <EmptyNote icon={TickCircle} tone="good" {...t(`empty.${status}`, { returnObjects: true })} />
     );
-  if (review.errorMessage === undefined) return <Spinner />;
   return (
-    <EmptyNote
-      icon={CloudCross}
-      tone="warning"
-      title={t('unavailable')}
-      body={review.errorMessage}
-      action={{ label: t('common:retry'), icon: Refresh, onPress: review.refetch }}
+    <QueryFallback
+      errorTitle={t('unavailable')}
+      errorMessage={review.errorMessage}
+      onRetry={review.refetch}
     />
   );
 }

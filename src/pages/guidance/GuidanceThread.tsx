@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
+import { RetryBanner } from '../../components/RetryBanner';
 import { Section } from '../../components/Section';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
@@ -12,7 +12,7 @@ import { useGuidanceThread, type ThreadSource } from './useGuidanceThread';
 
 /** The comments and replies on a visit or a report, and a composer. Give it `refId` as its `key`. */
 export function GuidanceThread(source: ThreadSource): ReactNode {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t } = useTranslation('guidance');
   const format = useFormats();
   const now = useNow();
   const thread = useGuidanceThread(source);
@@ -24,12 +24,11 @@ export function GuidanceThread(source: ThreadSource): ReactNode {
       <RowGroup>
         {isStale && (
           <View style={styles.banner}>
-            <Banner
-              tone="warning"
+            <RetryBanner
               message={
                 updatedAt ? t('outdated', { when: format.ago(updatedAt, now) }) : t('unavailable')
               }
-              action={{ label: t('common:retry'), onPress: refetch }}
+              onRetry={refetch}
             />
           </View>
         )}

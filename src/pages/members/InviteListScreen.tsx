@@ -1,18 +1,16 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminGuard } from '../../components/AdminGuard';
-import { Banner } from '../../components/Banner';
 import { RowSlice } from '../../components/Card';
 import { EmptyNote } from '../../components/EmptyNote';
 import { IconWell } from '../../components/IconWell';
 import { Page, PageList } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RetryBanner } from '../../components/RetryBanner';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
-import { Spinner } from '../../components/Spinner';
 import { Words } from '../../components/Words';
 import { SECOND } from '../../domain/clock';
 import type { Invite } from '../../domain/teams';
@@ -36,7 +34,7 @@ export function InviteListScreen(): ReactNode {
 }
 
 function InviteList(): ReactNode {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation('members');
   const members = useLocal(readMembers) ?? [];
   const formatPosition = useFormatPosition(members);
   const { data, error, refetch } = useListInvitesQuery(undefined, {
@@ -45,7 +43,6 @@ function InviteList(): ReactNode {
   const [openSheet, setOpenSheet] = useState<Invite | 'new' | null>(null);
   const invites = data?.items;
   const addAction = { icon: Add, label: t('invites.new'), onPress: () => setOpenSheet('new') };
-  const retryAction = { label: t('common:retry'), onPress: () => void refetch() };
 
   function refetchAndShow(invite: Invite | null): void {
     setOpenSheet(invite);
@@ -62,14 +59,11 @@ function InviteList(): ReactNode {
           action={addAction}
         />
       );
-    if (!error) return <Spinner />;
     return (
-      <EmptyNote
-        icon={CloudCross}
-        tone="warning"
-        title={t('invites.unavailable')}
-        body={error.message ?? ''}
-        action={{ ...retryAction, icon: Refresh }}
+      <QueryFallback
+        errorTitle={t('invites.unavailable')}
+        errorMessage={error?.message}
+        onRetry={refetch}
       />
     );
   }
@@ -80,10 +74,7 @@ function InviteList(): ReactNode {
       title={t('invites.title')}
       status={invites ? t('invites.count', { count: invites.length }) : ''}
       actions={<RoundButton look="accent" {...addAction} />}
-      pinned={
-        invites &&
-        error && <Banner tone="warning" message={t('invites.outdated')} action={retryAction} />
-      }
+      pinned={invites && error && <RetryBanner message={t('invites.outdated')} onRetry={refetch} />}
     >
       <PageList
         data={invites}

@@ -2,11 +2,11 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { FormChoiceField } from '../../components/fields/FormChoiceField';
 import { Page } from '../../components/Page';
+import { RetryBanner } from '../../components/RetryBanner';
 import { listSuccessors } from '../../domain/reportingLines';
 import type { Member } from '../../domain/teams';
 import { useIdentity } from '../../hooks/contexts';
@@ -54,11 +54,7 @@ export function MemberFormPage({ member, members }: MemberFormPageProps): ReactN
       }
     >
       {assignments.errorMessage && !form.requestError ? (
-        <Banner
-          tone="warning"
-          message={assignments.errorMessage}
-          action={{ label: t('common:retry'), onPress: assignments.refetch }}
-        />
+        <RetryBanner message={assignments.errorMessage} onRetry={assignments.refetch} />
       ) : null}
       <ProfileCard
         member={member}

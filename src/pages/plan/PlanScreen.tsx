@@ -7,13 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyNote } from '../../components/EmptyNote';
-import { Initials } from '../../components/Initials';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import type { Day } from '../../domain/days';
 import type { PlanKey } from '../../domain/plans';
 import { useIdentity, usePlatform } from '../../hooks/contexts';
+import { buildMemberChoice } from '../members/memberChoices';
 import { useScreens } from '../navigation';
 import { PlanStopList } from './PlanStopList';
 import { RemotePlanBanner } from './RemotePlanBanner';
@@ -145,12 +145,10 @@ export function PlanScreen({ route, navigation }: PlanScreenProps): ReactNode {
       {openPicker === 'owner' && (
         <ChoiceSheet
           title={t('owner.choose')}
-          options={[user, ...subordinates].map(({ id, name, email }) => ({
-            value: id,
-            label: id === user.id ? t('owner.mine') : name,
-            detail: email,
-            leading: <Initials name={name} />,
-          }))}
+          options={[
+            { ...buildMemberChoice(user), label: t('owner.mine') },
+            ...subordinates.map(buildMemberChoice),
+          ]}
           value={userId}
           onChange={selectOwner}
           onClose={closePicker}

@@ -1,11 +1,8 @@
-import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
-import { RoundButton } from '../../components/RoundButton';
-import { Section } from '../../components/Section';
+import { PeriodSection } from '../../components/PeriodSection';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
 import { getWeekDates } from '../../domain/calendar';
@@ -82,33 +79,22 @@ export function WeekStrip({
   }
 
   return (
-    <Section
+    <PeriodSection
       title={format.day(date, 'monthAndYear')}
-      action={
-        <>
-          {date !== today && (
-            <LinkButton label={t('week.today')} onPress={() => onNavigate(today)} />
-          )}
-          <RoundButton
-            look="bare"
-            icon={ArrowLeft2}
-            label={t('week.previous')}
-            disabled={isPastDisabled && weekDates.includes(today)}
-            onPress={() => onNavigate(isDisabled(previousDate) ? today : previousDate)}
-          />
-          <RoundButton
-            look="bare"
-            icon={ArrowRight2}
-            label={t('week.next')}
-            onPress={() => onNavigate(addDays(date, 7))}
-          />
-        </>
+      accessory={
+        date !== today && <LinkButton label={t('week.today')} onPress={() => onNavigate(today)} />
       }
+      previous={{
+        label: t('week.previous'),
+        disabled: isPastDisabled && weekDates.includes(today),
+        onPress: () => onNavigate(isDisabled(previousDate) ? today : previousDate),
+      }}
+      next={{ label: t('week.next'), onPress: () => onNavigate(addDays(date, 7)) }}
     >
       <View role={selectedDates ? 'group' : 'radiogroup'} style={styles.week}>
         {weekDates.map(renderDay)}
       </View>
-    </Section>
+    </PeriodSection>
   );
 }
 

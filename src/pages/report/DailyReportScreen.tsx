@@ -1,11 +1,10 @@
-import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Spinner } from '../../components/Spinner';
 import * as field from '../../domain/fields';
 import { useBook, useFormats } from '../../hooks/contexts';
@@ -63,17 +62,11 @@ function RemoteReport({ id }: { id: string }): ReactNode {
   if (report && !isNotFoundError(error)) return <SubmittedReport report={report} />;
   return (
     <Page title={t('common:sections.report')}>
-      {error && !isFetching ? (
-        <EmptyNote
-          icon={CloudCross}
-          tone="error"
-          title={t('unavailable')}
-          body={error.message ?? ''}
-          action={{ label: t('common:retry'), icon: Refresh, onPress: refetch }}
-        />
-      ) : (
-        <Spinner />
-      )}
+      <QueryFallback
+        errorTitle={t('unavailable')}
+        errorMessage={isFetching ? undefined : error?.message}
+        onRetry={refetch}
+      />
     </Page>
   );
 }

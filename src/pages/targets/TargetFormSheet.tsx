@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { FormField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Words } from '../../components/Words';
 import type { Month } from '../../domain/days';
 import { createTargetFormSchema, getTargetFormValues } from '../../domain/targetForm';
@@ -14,7 +14,6 @@ import { TARGET_METRICS, ZERO_FIGURES } from '../../domain/targets';
 import { toastDone } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { dotted } from '../../i18n/formats';
 import { setTargets } from '../../services/targets/actions';
 import type { TargetRow } from '../../services/targets/reads';
@@ -34,7 +33,6 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
   const { t } = useTranslation(['targets', 'home', 'common']);
   const book = useBook();
   const format = useFormats();
-  const confirmDiscard = useConfirmDiscard();
   const singleRow = rows.length === 1 ? rows[0] : undefined;
   const form = useForm({
     resolver: zodResolver(singleRow ? singleMemberSchema : multipleMembersSchema),
@@ -49,14 +47,11 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
     }),
   );
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={singleRow?.name ?? t('apply.title', { count: rows.length })}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
     >
       <Words color="secondary">
         {dotted(format.day(month, 'monthAndYear'), !singleRow && t('apply.body'))}
@@ -90,6 +85,6 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
         busy={saveTask.busy}
         onPress={saveTask.run}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,4 @@
-import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import People from 'iconsax-react-nativejs/dist/esm/People';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +8,10 @@ import { MainButton, SideButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
-import { Spinner } from '../../components/Spinner';
+import { PeriodSection } from '../../components/PeriodSection';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Words } from '../../components/Words';
-import { monthOf, type Month } from '../../domain/days';
+import { monthOf, shiftMonth, type Month } from '../../domain/days';
 import { hasAnyFigure } from '../../domain/targets';
 import type { Member } from '../../domain/teams';
 import { useFormats } from '../../hooks/contexts';
@@ -22,7 +21,6 @@ import type { TargetRow } from '../../services/targets/reads';
 import { space } from '../../theme/tokens';
 import { CopyTargetsSheet } from './CopyTargetsSheet';
 import { MemberTargetCard } from './MemberTargetCard';
-import { MonthSwitcher } from './MonthSwitcher';
 import { TargetFormSheet } from './TargetFormSheet';
 import { useTargets } from './useTargets';
 
@@ -49,15 +47,8 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
 
   function renderEmptyState(): ReactNode {
     if (rows) return <EmptyNote icon={SearchNormal1} {...t('noMatch', { returnObjects: true })} />;
-    if (!errorMessage) return <Spinner />;
     return (
-      <EmptyNote
-        icon={CloudCross}
-        tone="warning"
-        title={t('unavailable')}
-        body={errorMessage}
-        action={{ label: t('common:retry'), icon: Refresh, onPress: refetch }}
-      />
+      <QueryFallback errorTitle={t('unavailable')} errorMessage={errorMessage} onRetry={refetch} />
     );
   }
 
@@ -71,7 +62,14 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
       )}
       pinned={
         <>
-          <MonthSwitcher month={month} onChange={onMonthChange} />
+          <PeriodSection
+            title={format.day(month, 'monthAndYear')}
+            previous={{
+              label: t('previousMonth'),
+              onPress: () => onMonthChange(shiftMonth(month, -1)),
+            }}
+            next={{ label: t('nextMonth'), onPress: () => onMonthChange(shiftMonth(month, 1)) }}
+          />
           <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
         </>
       }

@@ -1,11 +1,10 @@
-import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
+import { ManagerGuard } from '../../components/ManagerGuard';
 import { Page } from '../../components/Page';
 import { Spinner } from '../../components/Spinner';
-import { leadsPeople } from '../../domain/access';
 import { monthOf } from '../../domain/days';
 import * as field from '../../domain/fields';
 import { useIdentity } from '../../hooks/contexts';
@@ -30,17 +29,16 @@ export function TargetsScreen({ route, navigation }: ScreenProps<'Targets'>): Re
     );
   }
 
-  const isManager = leadsPeople(user);
+  const title = t('common:sections.targets');
   return (
-    <Page title={t('common:sections.targets')} status="">
-      {members ? (
-        <EmptyNote
-          icon={isManager ? People : Lock}
-          {...t(isManager ? 'empty' : 'managersOnly', { returnObjects: true })}
-        />
-      ) : (
-        <Spinner />
-      )}
-    </Page>
+    <ManagerGuard title={title}>
+      <Page title={title} status="">
+        {members ? (
+          <EmptyNote icon={People} {...t('empty', { returnObjects: true })} />
+        ) : (
+          <Spinner />
+        )}
+      </Page>
+    </ManagerGuard>
   );
 }

@@ -1,10 +1,7 @@
-import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons';
-import { RoundButton } from '../../components/RoundButton';
-import { Section } from '../../components/Section';
+import { PeriodSection } from '../../components/PeriodSection';
 import { addDays, type Day } from '../../domain/days';
 import { useFormats } from '../../hooks/contexts';
 
@@ -19,25 +16,13 @@ export function DateStepper({ date, today, onChange }: DateStepperProps): ReactN
   const format = useFormats();
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return (
-    <Section
+    <PeriodSection
       title={format.day(date, isCurrentYear ? 'long' : 'dated')}
-      action={
-        <>
-          {date !== today && <LinkButton label={t('day.today')} onPress={() => onChange(today)} />}
-          <RoundButton
-            look="bare"
-            icon={ArrowLeft2}
-            label={t('day.previous')}
-            onPress={() => onChange(addDays(date, -1))}
-          />
-          <RoundButton
-            look="bare"
-            icon={ArrowRight2}
-            label={t('day.next')}
-            onPress={() => onChange(addDays(date, 1))}
-          />
-        </>
+      accessory={
+        date !== today && <LinkButton label={t('day.today')} onPress={() => onChange(today)} />
       }
+      previous={{ label: t('day.previous'), onPress: () => onChange(addDays(date, -1)) }}
+      next={{ label: t('day.next'), onPress: () => onChange(addDays(date, 1)) }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { monthOf, type Day } from '../../domain/days';
 import type { MemberDay } from '../../domain/memberDay';
 import { useWorkedMonthQuery } from '../../redux/serverReads';
@@ -14,7 +13,6 @@ interface MemberCalendarProps {
 
 /** The member's attendance calendar, starting on the month of `day`. */
 export function MemberCalendar({ day, today, onSelectDate }: MemberCalendarProps): ReactNode {
-  const { t } = useTranslation();
   const [month, setMonth] = useState(monthOf(day.date));
   const query = useWorkedMonthQuery({ userId: day.userId, month });
   const records = query.currentData?.items.map(({ attendance }) => attendance) ?? [];
@@ -29,13 +27,7 @@ export function MemberCalendar({ day, today, onSelectDate }: MemberCalendarProps
         onMonthChange={setMonth}
         onSelectDate={onSelectDate}
       />
-      {query.isError && (
-        <Banner
-          tone="warning"
-          message={query.error.message ?? ''}
-          action={{ label: t('retry'), onPress: query.refetch }}
-        />
-      )}
+      {query.isError && <RetryBanner message={query.error.message ?? ''} onRetry={query.refetch} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
 import { RoundButton } from '../../components/RoundButton';
 import { dayOf, type Day } from '../../domain/days';
 import * as field from '../../domain/fields';
@@ -19,7 +20,7 @@ import { useLocalCorrections } from '../corrections/useLocalCorrections';
 import { useScreens } from '../navigation';
 import { DateStepper } from './DateStepper';
 import { MemberDayContent } from './MemberDayContent';
-import { QueryFallback, StaleDataBanner, useUpdatedText } from './queryStatus';
+import { StaleDataBanner, useUpdatedText } from './queryStatus';
 import { useMemberDay } from './useLiveQueries';
 
 interface MemberDayPageProps {
@@ -104,7 +105,11 @@ export function MemberDayPage({
             onSelectDate={selectDate}
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback
+            errorTitle={t('unavailable')}
+            errorMessage={query.errorMessage}
+            onRetry={query.refetch}
+          />
         )}
       </Page>
       {isPickerOpen && (

@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyNote } from '../../components/EmptyNote';
 import { getInitials, Initials } from '../../components/Initials';
+import { ManagerGuard } from '../../components/ManagerGuard';
 import { MapCard } from '../../components/map/MapCard';
 import type { MapMarker } from '../../components/map/mapContent';
 import { Page, PageBody } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
 import type { MemberSummary } from '../../domain/teamOverview';
 import { i18n } from '../../i18n';
 import { dotted } from '../../i18n/formats';
 import { tones } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
 import { MemberCard } from './MemberCard';
-import { QueryFallback, StaleDataBanner, useUpdatedText } from './queryStatus';
+import { StaleDataBanner, useUpdatedText } from './queryStatus';
 import { MEMBER_STATUS_TONES } from './statusStyles';
 import { useTeamOverview } from './useLiveQueries';
 
@@ -30,8 +32,17 @@ function createMarkers(members: readonly MemberSummary[] = []): MapMarker[] {
   });
 }
 
+export function TeamMapScreen(props: ScreenProps<'TeamMap'>): ReactNode {
+  const { t } = useTranslation('team');
+  return (
+    <ManagerGuard title={t('map.title')}>
+      <TeamMapPage {...props} />
+    </ManagerGuard>
+  );
+}
+
 /** Every subordinate's last position, with the card of the selected one. */
-export function TeamMapScreen({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
+function TeamMapPage({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
   const { t } = useTranslation('team');
   const query = useTeamOverview();
   const updatedText = useUpdatedText(query);
@@ -48,7 +59,11 @@ export function TeamMapScreen({ navigation }: ScreenProps<'TeamMap'>): ReactNode
         {members ? (
           <EmptyNote icon={Map1} {...t('map.empty', { returnObjects: true })} />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback
+            errorTitle={t('unavailable')}
+            errorMessage={query.errorMessage}
+            onRetry={query.refetch}
+          />
         )}
       </Page>
     );

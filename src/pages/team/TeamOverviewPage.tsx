@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
 import { RoundButton } from '../../components/RoundButton';
 import { calculateTeamTotals } from '../../domain/teamOverview';
 import { useIdentity } from '../../hooks/contexts';
@@ -13,7 +14,7 @@ import { dotted } from '../../i18n/formats';
 import { FlagsSection } from '../flags/FlagsSection';
 import { useScreens } from '../navigation';
 import { EMPTY_FILTER, MemberList } from './MemberList';
-import { QueryFallback, StaleDataBanner, useUpdatedText } from './queryStatus';
+import { StaleDataBanner, useUpdatedText } from './queryStatus';
 import { TeamTotalsStrip } from './TeamTotalsStrip';
 import { useTeamOverview } from './useLiveQueries';
 
@@ -33,7 +34,15 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
   if (!members?.length)
     return (
       <Page title={t('title')}>
-        {members ? <NoSubordinates /> : <QueryFallback query={query} />}
+        {members ? (
+          <NoSubordinates />
+        ) : (
+          <QueryFallback
+            errorTitle={t('unavailable')}
+            errorMessage={query.errorMessage}
+            onRetry={query.refetch}
+          />
+        )}
       </Page>
     );
 

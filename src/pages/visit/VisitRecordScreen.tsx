@@ -1,11 +1,9 @@
-import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import ShopRemove from 'iconsax-react-nativejs/dist/esm/ShopRemove';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Page } from '../../components/Page';
-import { Spinner } from '../../components/Spinner';
+import { QueryFallback } from '../../components/QueryFallback';
 import { GuidanceThread } from '../guidance/GuidanceThread';
 import type { ScreenProps } from '../navigation';
 import { useVisit } from './record/useVisit';
@@ -13,12 +11,11 @@ import { VisitRecord } from './record/VisitRecord';
 
 /** Shows a visit read-only, from the local database or else from the server. */
 export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactNode {
-  const { t } = useTranslation(['visit', 'common']);
+  const { t } = useTranslation('visit');
   const { visitId } = route.params;
   const { visit, error, isNotFound, isFetching, refetch } = useVisit(visitId);
   if (visit) return <VisitRecord visit={visit} />;
 
-  const hasFailed = error && !isNotFound && !isFetching;
   return (
     <Page title={t('title')}>
       {/* A visit that was discarded after a comment still has its thread. */}
@@ -26,16 +23,13 @@ export function VisitRecordScreen({ route }: ScreenProps<'VisitRecord'>): ReactN
       {isNotFound && (
         <EmptyNote icon={ShopRemove} {...t('record.not_found', { returnObjects: true })} />
       )}
-      {hasFailed && (
-        <EmptyNote
-          icon={CloudCross}
-          tone="warning"
-          title={t('record.notHere')}
-          body={error.message ?? ''}
-          action={{ label: t('common:retry'), icon: Refresh, onPress: refetch }}
+      {!isNotFound && (
+        <QueryFallback
+          errorTitle={t('record.notHere')}
+          errorMessage={isFetching ? undefined : error?.message}
+          onRetry={refetch}
         />
       )}
-      {!isNotFound && !hasFailed && <Spinner />}
     </Page>
   );
 }
