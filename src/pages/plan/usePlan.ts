@@ -10,7 +10,11 @@ import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useNow } from '../../hooks/useNow';
 import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
-import { isNotFoundError, usePlanSnapshotQuery, useVisitsInfiniteQuery } from '../../redux/serverReads';
+import {
+  isNotFoundError,
+  usePlanSnapshotQuery,
+  useVisitsInfiniteQuery,
+} from '../../redux/serverReads';
 import { useStoreState } from '../../redux/storeHooks';
 import { readPlan, readSubordinates, type DayPlan } from '../../services/plans/reads';
 

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Visit } from '../../../domain/visits';
 import { useLocal } from '../../../hooks/useLocal';
+import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { isNotFoundError, useVisitQuery, type ReadFailure } from '../../../redux/serverReads';
 import { applyLocalOrderCorrections } from '../../../services/corrections/localCorrections';
 import { readVisit } from '../../../services/visits/reads';
@@ -20,6 +22,7 @@ export function useVisit(visitId: string): VisitState {
   const { currentData, error, isFetching, refetch } = useVisitQuery(visitId, {
     skip: localVisit !== null,
   });
+  useRefetchAfterSync(refetch, useIsFocused() && localVisit === null);
   const isNotFound = isNotFoundError(error);
   const storedVisit = localVisit ?? (isNotFound ? undefined : currentData);
   const visit = storedVisit && corrections && applyLocalOrderCorrections(storedVisit, corrections);
