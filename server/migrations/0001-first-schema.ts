@@ -353,6 +353,8 @@ create index on guidance (team_id, created_at) where unread_by <> '{}';`;
 // Lines name their product without a foreign key: after a restore, an order may come back before its product.
 // order_lines, order_total and order_line_count hold the order as corrected. order_corrections is
 // append-only: its length is the order's revision, and entry n has the lines of revision n.
+// A line's visit_user_id, visit_customer_id, visit_date and visit_check_in_at are copied from its visit
+// on submission and null before it, so that lines are aggregated without a join over the history.
 const VISITS = `
 create table visits (
   team_id uuid not null,
@@ -410,9 +412,14 @@ create table order_lines (
   list_price numeric(14, 2) not null,
   unit_price numeric(14, 2) not null,
   line_total numeric(19, 2) not null,
+  visit_user_id uuid,
+  visit_customer_id uuid,
+  visit_date date,
+  visit_check_in_at timestamptz,
   primary key (team_id, visit_id, seq),
   foreign key (team_id, visit_id) references visits
 );
+create index on order_lines (team_id, visit_user_id, visit_date) where visit_date is not null;
 
 create table expense_lines (
   team_id uuid not null,
@@ -422,9 +429,14 @@ create table expense_lines (
   type text not null check (type in ('gift', 'promotion', 'travel', 'other')),
   amount numeric(14, 2) not null,
   note text not null,
+  visit_user_id uuid,
+  visit_customer_id uuid,
+  visit_date date,
+  visit_check_in_at timestamptz,
   primary key (team_id, visit_id, seq),
   foreign key (team_id, visit_id) references visits
 );
+create index on expense_lines (team_id, visit_user_id, visit_date) where visit_date is not null;
 
 create table stock_lines (
   team_id uuid not null,
@@ -434,9 +446,16 @@ create table stock_lines (
   product_id uuid not null,
   product_name text not null,
   qty integer not null,
+  visit_user_id uuid,
+  visit_customer_id uuid,
+  visit_date date,
+  visit_check_in_at timestamptz,
   primary key (team_id, visit_id, seq),
   foreign key (team_id, visit_id) references visits
-);`;
+);
+create index on stock_lines (team_id, visit_user_id, visit_date) where qty = 0;
+create index on stock_lines (team_id, visit_customer_id, product_id, visit_check_in_at, visit_id)
+  where visit_customer_id is not null;`;
 
 // `flags` has one row per record and flag kind, so that managers page and count flags without
 // scanning the records. The server derives its rows in src/flags/flagIndex.ts.

@@ -20,6 +20,7 @@ import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
+import { insightRoutes } from './insights/routes';
 import { labelRoutes } from './labels/routes';
 import { mapRoutes } from './maps/routes';
 import type { Parts } from './parts';
@@ -52,6 +53,7 @@ const SUBJECTS = [
   mapRoutes,
   planRoutes,
   targetRoutes,
+  insightRoutes,
   visitRoutes,
   activityRoutes,
   attendanceRoutes,

@@ -24,6 +24,7 @@ import type { AdminCalls } from './adminCalls';
 import type { FileCalls } from './fileCalls';
 import type { FlagCalls } from './flagCalls';
 import type { GuidanceCalls } from './guidanceCalls';
+import type { InsightCalls } from './insightCalls';
 import type { LabelCalls } from './labelCalls';
 
 export interface AccountCalls {
@@ -52,7 +53,7 @@ export interface SyncCalls {
   downloadPhoto(id: string): Promise<Uint8Array>;
 }
 
-export interface HistoryCalls extends ActivityCalls {
+export interface HistoryCalls extends ActivityCalls, InsightCalls {
   listPlanItems(query: PlanQuery): Promise<PlanList>;
   listTargets(month: Month): Promise<TargetList>;
   visits(query: VisitQuery): Promise<VisitPage>;

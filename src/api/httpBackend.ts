@@ -9,6 +9,7 @@ import { BackendError, failureOf } from './backendError';
 import { createFileCalls } from './fileCalls';
 import { createFlagCalls } from './flagCalls';
 import { createGuidanceCalls } from './guidanceCalls';
+import { createInsightCalls } from './insightCalls';
 import { createLabelCalls } from './labelCalls';
 
 /** How long someone watching a spinner waits. */
@@ -117,6 +118,7 @@ export function httpConnector(clock: Clock): Connect {
       reverseGeocode: ({ lat, lng }) => post('/geo/reverse', { lat, lng }),
 
       ...createActivityCalls(get),
+      ...createInsightCalls(get),
       listPlanItems: (query) => get('/plans', query),
       listTargets: (month) => get('/targets', { month }),
       visits: (query) => get('/visits', query),

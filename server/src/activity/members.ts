@@ -35,10 +35,18 @@ function filterVisibleMembers(members: ZonedMember[], viewerId: string): ZonedMe
   return members.filter(({ id }) => visibleIds.has(id));
 }
 
+/** Returns `viewer` and the members below at any depth, deactivated ones included. */
+export async function listAccessibleMembers(
+  db: Database,
+  viewer: TeamCaller,
+): Promise<ZonedMember[]> {
+  const members = await runPrepared<ZonedMember>(db, ALL_MEMBERS_QUERY, [viewer.teamId]);
+  return filterVisibleMembers(members, viewer.userId);
+}
+
 /** Returns `viewer` and the active members below, at any depth. */
 export async function listVisibleMembers(db: Database, viewer: TeamCaller): Promise<ZonedMember[]> {
-  const members = await runPrepared<ZonedMember>(db, ALL_MEMBERS_QUERY, [viewer.teamId]);
-  return filterVisibleMembers(members, viewer.userId).filter(({ active }) => active);
+  return (await listAccessibleMembers(db, viewer)).filter(({ active }) => active);
 }
 
 /** Returns the active members below `viewer` at any depth, sorted by name. */

@@ -18,7 +18,17 @@ type RemovableLabel = Removable & { replacementId?: string | null };
 export type EditTimes = Record<string, Instant>;
 
 export type LineTable = 'orderLines' | 'expenseLines' | 'stockLines';
-type LineRows = { [T in LineTable]: Visit[T][number] & { visitId: string; seq: number } };
+
+/** The fields of a submitted visit that are copied to its lines. All are null before submission. */
+export interface LineVisitColumns {
+  visitUserId: string | null;
+  visitCustomerId: string | null;
+  visitDate: Visit['date'] | null;
+  visitCheckInAt: Instant | null;
+}
+type LineRows = {
+  [T in LineTable]: Visit[T][number] & LineVisitColumns & { visitId: string; seq: number };
+};
 
 /** The rows of the tables that a team's ledger writes. */
 export interface Rows extends LineRows {

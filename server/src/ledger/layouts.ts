@@ -1,7 +1,7 @@
 // The columns and key of each table that a ledger writes, and the statements that follow from them.
 import { RECORD_SCHEMAS, type Collection } from '../../../src/domain/feed';
 import { visitSchema } from '../../../src/domain/visits';
-import type { LineTable, Rows } from '../database/tables';
+import type { LineTable, LineVisitColumns, Rows } from '../database/tables';
 
 export type TableName = keyof Rows;
 export type Column<T extends TableName> = keyof Rows[T] & string;
@@ -25,9 +25,16 @@ function table<T extends TableName>(key: Column<T>[], others: Column<T>[]): Layo
   return { key, columns: [...key, ...others] };
 }
 
-function lines<T extends LineTable>(name: T): Layout<T> {
+const LINE_VISIT_COLUMNS: (keyof LineVisitColumns)[] = [
+  'visitUserId',
+  'visitCustomerId',
+  'visitDate',
+  'visitCheckInAt',
+];
+
+function createLineLayout<T extends LineTable>(name: T): Layout<T> {
   const fields = Object.keys(visitSchema.shape[name].element.shape);
-  return table<T>(['visitId', 'seq'], fields as Column<T>[]);
+  return table<T>(['visitId', 'seq'], [...fields, ...LINE_VISIT_COLUMNS] as Column<T>[]);
 }
 
 export const LAYOUTS: { [T in TableName]: Layout<T> } = {
@@ -44,9 +51,9 @@ export const LAYOUTS: { [T in TableName]: Layout<T> } = {
   targets: collection('targets', 'editedAt'),
   guidance: collection('guidance', 'updatedAt', 'unreadBy'),
   pinMoves: collection('pinMoves'),
-  orderLines: lines('orderLines'),
-  expenseLines: lines('expenseLines'),
-  stockLines: lines('stockLines'),
+  orderLines: createLineLayout('orderLines'),
+  expenseLines: createLineLayout('expenseLines'),
+  stockLines: createLineLayout('stockLines'),
   pings: table(['userId', 'date', 'at'], ['lat', 'lng', 'accuracyM', 'mocked']),
   flags: table(
     ['id'],

@@ -27,7 +27,9 @@ export async function withLines(sheets: Sheets, rows: readonly Rows['visits'][])
   );
   const lined = rows.filter((row) => row.linesLength > 0).map(({ id }) => ({ visitId: id }));
   for (const table of LINE_TABLES) {
-    for (const { visitId, seq, ...line } of await sheets[table].findAny(lined)) {
+    for (const row of await sheets[table].findAny(lined)) {
+      const { visitId, seq, visitUserId, visitCustomerId, visitDate, visitCheckInAt, ...line } =
+        row;
       const lines: object[] | undefined = visits.get(visitId)?.[table];
       if (lines) lines[seq] = line;
     }

@@ -1,7 +1,7 @@
 import type { CountedVisit } from '../../../src/domain/counts';
 import type { Day } from '../../../src/domain/days';
 import type { Visit } from '../../../src/domain/visits';
-import type { LineTable, Rows } from '../database/tables';
+import type { LineTable, LineVisitColumns, Rows } from '../database/tables';
 import { LINE_TABLES } from '../ledger/layouts';
 import type { Sheets } from '../ledger/sheet';
 
@@ -19,6 +19,17 @@ export function asCounted(
   row: Pick<VisitRow, 'status' | 'orderTotal' | 'orderLineCount'>,
 ): CountedVisit {
   return { ...row, orderLines: { length: row.orderLineCount } };
+}
+
+export function getLineVisitColumns(visit: Visit): LineVisitColumns {
+  if (visit.status !== 'submitted')
+    return { visitUserId: null, visitCustomerId: null, visitDate: null, visitCheckInAt: null };
+  return {
+    visitUserId: visit.userId,
+    visitCustomerId: visit.customerId,
+    visitDate: visit.date,
+    visitCheckInAt: visit.checkInAt,
+  };
 }
 
 async function replaceLines<T extends LineTable>(
@@ -40,10 +51,12 @@ export async function storeVisit(
   visit: Visit & { deleted: boolean },
   stored: VisitRow | null,
 ): Promise<void> {
+  const visitColumns = getLineVisitColumns(visit);
   let linesLength = 0;
   for (const table of LINE_TABLES) {
     const lines = visit[table];
-    await replaceLines(sheets[table], visit.id, lines, Boolean(stored?.linesLength));
+    const lineRows = lines.map((line) => ({ ...line, ...visitColumns }));
+    await replaceLines(sheets[table], visit.id, lineRows, Boolean(stored?.linesLength));
     if (lines.length > 0) linesLength += JSON.stringify(lines).length;
   }
   if (visit.orderCorrections.length > 0)

@@ -107,6 +107,8 @@ export function memoryBackend(clock: FakeClock): MemoryBackend {
 
       getTeamOverview: notServed,
       getMemberDay: notServed,
+      getInsights: notServed,
+      listInsightRecords: notServed,
       downloadFile: notServed,
       listFlags: notServed,
       getPinMove: notServed,
