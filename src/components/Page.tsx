@@ -32,11 +32,20 @@ interface PageProps extends PageHeaderProps {
   dock?: ReactNode;
   /** The page does not scroll: its content is a <PageList> or a <PageBody>. */
   list?: boolean;
+  /** The maximum width of the header and the scrolling content. Default: `sizes.column`. */
+  maxWidth?: number;
   children?: ReactNode;
 }
 
 /** A screen's layout: background, header, scrollable content and dock. `title` is also the route's. */
-export function Page({ pinned, dock, list, children, ...header }: PageProps): ReactNode {
+export function Page({
+  pinned,
+  dock,
+  list,
+  maxWidth = sizes.column,
+  children,
+  ...header
+}: PageProps): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isSectionRoot = useContext(IsSectionRootContext);
@@ -61,7 +70,7 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
           style={[
             styles.column,
             styles.top,
-            { paddingTop: Math.max(insets.top + 8, space.sections) },
+            { maxWidth, paddingTop: Math.max(insets.top + 8, space.sections) },
           ]}
         >
           <PageHeader leading={hasBackButton && <BackButton onPress={closeDetail} />} {...header} />
@@ -73,7 +82,11 @@ export function Page({ pinned, dock, list, children, ...header }: PageProps): Re
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.content, { paddingBottom: clearance }]}
+              contentContainerStyle={[
+                styles.column,
+                styles.content,
+                { maxWidth, paddingBottom: clearance },
+              ]}
             >
               {children}
             </ScrollView>

@@ -28,6 +28,10 @@ export function addFigures(first: InsightFigures, second: InsightFigures): Insig
   };
 }
 
+export function hasInsightFigures({ visitCount, stopCount, orderTarget }: InsightFigures): boolean {
+  return visitCount > 0 || stopCount > 0 || orderTarget !== NO_MONEY;
+}
+
 /** The columns of the member table, in order. */
 export const MEMBER_METRICS = [
   'visitCount',

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { Day, Month } from '../domain/days';
 import type { FlagStatus } from '../domain/flagReview';
+import type { InsightQuery, InsightRecordFilter } from '../domain/insights';
 import type { PlanKey } from '../domain/plans';
 
 export type TabParams = {
@@ -36,6 +37,10 @@ export type ScreenParams = {
   /** A visit as it was recorded, read-only. */
   VisitRecord: { visitId: string };
   OrderCorrection: { visitId: string };
+  /** `month` defaults to the current month, here and in the next two screens. */
+  Insights: Partial<InsightQuery> | undefined;
+  InsightMembers: Partial<InsightQuery> | undefined;
+  InsightRecords: Partial<InsightRecordFilter> & Pick<InsightRecordFilter, 'kind'>;
   /** `month` defaults to the current month. */
   Targets: { month?: Month } | undefined;
   /** The user's report for `date` (default: today), or the report `reportId` from the server. */

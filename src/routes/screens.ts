@@ -6,6 +6,9 @@ import { CustomerScreen } from '../pages/customers/CustomerScreen';
 import { FlagsScreen } from '../pages/flags/FlagsScreen';
 import { PinMoveScreen } from '../pages/flags/PinMoveScreen';
 import { CustomerHandoverScreen } from '../pages/handover/CustomerHandoverScreen';
+import { InsightMembersScreen } from '../pages/insights/InsightMembersScreen';
+import { InsightRecordsScreen } from '../pages/insights/InsightRecordsScreen';
+import { InsightsScreen } from '../pages/insights/InsightsScreen';
 import { CategoryFormScreen } from '../pages/labels/CategoryFormScreen';
 import { CategoryListScreen } from '../pages/labels/CategoryListScreen';
 import { GradeFormScreen } from '../pages/labels/GradeFormScreen';
@@ -48,6 +51,9 @@ export const STACKED_SCREENS: {
   Visit: { path: 'customers/:customerId/visit', component: VisitScreen },
   VisitRecord: { path: 'visits/:visitId', component: VisitRecordScreen },
   OrderCorrection: { path: 'visits/:visitId/correct', component: OrderCorrectionScreen },
+  Insights: { path: 'insights', component: InsightsScreen },
+  InsightMembers: { path: 'insights/people', component: InsightMembersScreen },
+  InsightRecords: { path: 'insights/records/:kind', component: InsightRecordsScreen },
   Targets: { path: 'targets', component: TargetsScreen },
   DailyReport: { path: 'report/:date?', component: DailyReportScreen },
   Team: { path: 'team', component: TeamScreen },

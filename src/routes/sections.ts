@@ -1,5 +1,6 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
+import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
@@ -28,6 +29,7 @@ export interface AppSection {
 export const SECTIONS: readonly AppSection[] = [
   { screen: 'Home', name: 'home', icon: Home2, tab: true },
   { screen: 'Team', name: 'team', icon: People, roles: ['manager', 'admin'] },
+  { screen: 'Insights', name: 'insights', icon: ChartSquare },
   { screen: 'Targets', name: 'targets', icon: Chart, roles: ['manager', 'admin'] },
   { screen: 'Plan', name: 'plan', icon: Routing, tab: true },
   { screen: 'Customers', name: 'customers', icon: Shop, tab: true },

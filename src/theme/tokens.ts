@@ -62,6 +62,7 @@ export const sizes = {
   photo: 104,
   form: 420,
   column: 720,
+  dashboard: 1120,
   listPane: 416,
   /** The window width from which the drawer is permanent and split views show both panes. */
   wideLayout: 1000,

@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import type { Day, Month } from '../../../src/domain/days';
-import { addFigures, ZERO_INSIGHT_FIGURES } from '../../../src/domain/insightFigures';
+import {
+  addFigures,
+  hasInsightFigures,
+  ZERO_INSIGHT_FIGURES,
+} from '../../../src/domain/insightFigures';
 import type { InsightFigures, Insights, MemberFigures } from '../../../src/domain/insights';
 import { NO_MONEY } from '../../../src/domain/money';
 import type { Database } from '../database/tables';
@@ -92,11 +96,6 @@ async function countOverdue(db: Database, scope: InsightScope): Promise<Insights
   );
 }
 
-/** A deactivated member is listed only for a month in which they have a figure. */
-function isListed({ active, visitCount, stopCount, orderTarget }: MemberFigures): boolean {
-  return active || visitCount > 0 || stopCount > 0 || orderTarget !== NO_MONEY;
-}
-
 export async function readInsights(
   db: Database,
   scope: InsightScope,
@@ -124,7 +123,7 @@ export async function readInsights(
   return {
     month,
     totals: members.reduce(addFigures, ZERO_INSIGHT_FIGURES),
-    members: members.filter(isListed),
+    members: members.filter((member) => member.active || hasInsightFigures(member)),
     days: visits.days,
     topProducts,
     soldOut: { shopCount: soldOut.totals?.count ?? 0, items: soldOut.items },

@@ -25,6 +25,7 @@ export const common = {
   sections: {
     home: 'Home',
     team: 'Team',
+    insights: 'Insights',
     plan: 'Plan',
     customers: 'Customers',
     nearby: 'Nearby map',

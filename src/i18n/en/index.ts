@@ -9,6 +9,7 @@ import { flags } from './flags';
 import { guidance } from './guidance';
 import { handover } from './handover';
 import { home } from './home';
+import { insights } from './insights';
 import { labels } from './labels';
 import { map } from './map';
 import { members } from './members';
@@ -33,6 +34,7 @@ export const en = {
   guidance,
   handover,
   home,
+  insights,
   labels,
   map,
   members,

@@ -1,0 +1,146 @@
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Card } from '../../components/Card';
+import { StateChip } from '../../components/chips';
+import { Touch } from '../../components/Touch';
+import { Words } from '../../components/Words';
+import type { Day } from '../../domain/days';
+import { buildOrderSeries, getPaceResult, type PaceResult } from '../../domain/insightFigures';
+import type { InsightQuery, Insights } from '../../domain/insights';
+import { NO_MONEY } from '../../domain/money';
+import { useFormats } from '../../hooks/contexts';
+import { useToday } from '../../hooks/useNow';
+import { dotted } from '../../i18n/formats';
+import { colors, type Tone } from '../../theme/tokens';
+import { useScreens } from '../navigation';
+import { DayListSheet } from './DayListSheet';
+import { OrderChart } from './OrderChart';
+
+const TONE_BY_STATUS: Record<PaceResult['status'], Tone> = {
+  reached: 'good',
+  ahead: 'good',
+  behind: 'warning',
+  missed: 'warning',
+};
+
+/** The month's order value against its target, with the chart. */
+export function HeadlineCard({
+  insights,
+  filter,
+}: {
+  insights: Insights;
+  filter: InsightQuery;
+}): ReactNode {
+  const { t } = useTranslation('insights');
+  const format = useFormats();
+  const navigation = useScreens();
+  const today = useToday();
+  const [isDayListOpen, setIsDayListOpen] = useState(false);
+
+  const { orderTotal, orderTarget, orderCount } = insights.totals;
+  const hasTarget = orderTarget !== NO_MONEY;
+  const series = buildOrderSeries(insights, orderTarget, today);
+  const pace = getPaceResult(series, orderTarget, today);
+  const [bestDay] = [...insights.days].sort((a, b) => Number(b.orderTotal) - Number(a.orderTotal));
+  const bestDayText =
+    bestDay &&
+    t('chart.bestDay', {
+      date: format.day(bestDay.date, 'long'),
+      amount: format.money(bestDay.orderTotal),
+    });
+
+  function openOrders(date?: Day): void {
+    setIsDayListOpen(false);
+    navigation.push('InsightRecords', { ...filter, kind: 'orders', date });
+  }
+
+  return (
+    <Card headline>
+      <Touch style={styles.summary} onPress={() => openOrders()}>
+        <View style={styles.titleRow}>
+          <Words type="section" color="secondary">
+            {t('metrics.orderTotal')}
+          </Words>
+          <ArrowRight2 size={16} color={colors.secondary} />
+        </View>
+        <Words type="figure" figures>
+          {format.money(orderTotal)}
+        </Words>
+        <View style={styles.wrappingRow}>
+          <Words type="status" color="secondary">
+            {dotted(
+              hasTarget
+                ? t('headline.ofTarget', { target: format.money(orderTarget) })
+                : t('headline.noTarget'),
+              t('records.counts.orders', { count: orderCount }),
+            )}
+          </Words>
+          {pace && (
+            <StateChip
+              tone={TONE_BY_STATUS[pace.status]}
+              label={t(`headline.pace.${pace.status}`, {
+                difference: format.money(pace.difference),
+              })}
+            />
+          )}
+        </View>
+      </Touch>
+      <Touch
+        aria-label={dotted(t('chart.title'), bestDayText, t('chart.open'))}
+        disabled={series.points.length === 0}
+        style={styles.chart}
+        onPress={() => setIsDayListOpen(true)}
+      >
+        <OrderChart series={series} orderTarget={orderTarget} />
+        <View style={styles.wrappingRow}>
+          <LegendItem label={t('chart.runningTotal')} swatchStyle={styles.totalSwatch} />
+          {hasTarget && <LegendItem label={t('chart.pace')} swatchStyle={styles.paceSwatch} />}
+          <LegendItem label={t('chart.daily')} swatchStyle={styles.barSwatch} />
+          {series.points.length > 0 && (
+            <Words type="link" color="accentText" style={styles.chartLink}>
+              {t('chart.open')}
+            </Words>
+          )}
+        </View>
+      </Touch>
+      {isDayListOpen && (
+        <DayListSheet
+          points={series.points}
+          onSelect={openOrders}
+          onClose={() => setIsDayListOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function LegendItem({ label, swatchStyle }: { label: string; swatchStyle: ViewStyle }): ReactNode {
+  return (
+    <View style={styles.legendItem}>
+      <View style={swatchStyle} />
+      <Words type="caption" color="secondary">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 4,
+  },
+  chart: { gap: 8 },
+  chartLink: { marginStart: 'auto' },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  totalSwatch: { width: 12, height: 3, borderRadius: 2, backgroundColor: colors.accent },
+  paceSwatch: { width: 12, height: 1.5, backgroundColor: colors.heading },
+  barSwatch: { width: 7, height: 11, borderRadius: 2, backgroundColor: colors.glow },
+});
