@@ -483,7 +483,52 @@ create index on flags (team_id, record_id) where record_id is not null;
 create index on flags (team_id, status, at, id) where status is not null;
 create index on flags (team_id, status, user_id, kind) where status is not null;`;
 
+// team_version is the team's version when the batch was taken: only visits with a higher version can
+// be waiting. An entry's snapshot is its content in the batch's file. Rows that a receipt recreates
+// after a restore have neither, and may precede their visit, so visit_id has no foreign key.
+const ORDER_BATCHES = `
+create table order_batches (
+  team_id uuid not null references teams,
+  id uuid not null,
+  number integer not null,
+  created_at timestamptz not null,
+  author_name text not null,
+  new_count integer not null,
+  corrected_count integer not null,
+  cancelled_count integer not null,
+  row_count integer not null,
+  order_total numeric(30, 2) not null,
+  is_downloaded boolean not null default false,
+  team_version bigint not null default 0,
+  primary key (team_id, id)
+);
+
+create table order_batch_entries (
+  team_id uuid not null,
+  visit_id uuid not null,
+  batch_id uuid not null,
+  seq integer not null,
+  date date not null,
+  change text not null check (change in ('new', 'corrected', 'cancelled')),
+  correction_id uuid,
+  corrected_at timestamptz,
+  snapshot json,
+  primary key (team_id, visit_id, batch_id),
+  foreign key (team_id, batch_id) references order_batches
+);
+create index on order_batch_entries (team_id, batch_id, seq) where seq > 0;`;
+
 export async function up(db: Kysely<unknown>): Promise<void> {
-  for (const part of [PEOPLE, HISTORY, CATALOGUE, CUSTOMERS, DAYS, MANAGEMENT, VISITS, FLAGS])
+  for (const part of [
+    PEOPLE,
+    HISTORY,
+    CATALOGUE,
+    CUSTOMERS,
+    DAYS,
+    MANAGEMENT,
+    VISITS,
+    FLAGS,
+    ORDER_BATCHES,
+  ])
     await sql.raw(part).execute(db);
 }

@@ -12,6 +12,8 @@ import { requireTokens } from './accounts/callers';
 import { accountRoutes } from './accounts/routes';
 import { activityRoutes } from './activity/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { orderBatchRoutes } from './exports/batches/routes';
+import { exportRoutes } from './exports/routes';
 import { handoverRoutes } from './handover/routes';
 import { flagRoutes } from './flags/routes';
 import { guidanceRoutes } from './guidance/routes';
@@ -48,6 +50,8 @@ const SUBJECTS = [
   handoverRoutes,
   syncRoutes,
   photoRoutes,
+  exportRoutes,
+  orderBatchRoutes,
   flagRoutes,
   guidanceRoutes,
   mapRoutes,

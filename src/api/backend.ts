@@ -21,6 +21,7 @@ import type { Invite, Membership, NewInvite, NewTeam } from '../domain/teams';
 import type { Visit } from '../domain/visits';
 import type { ActivityCalls } from './activityCalls';
 import type { AdminCalls } from './adminCalls';
+import type { OrderBatchCalls } from './exportCalls';
 import type { FileCalls } from './fileCalls';
 import type { FlagCalls } from './flagCalls';
 import type { GuidanceCalls } from './guidanceCalls';
@@ -76,6 +77,7 @@ export type Backend = AccountCalls &
   FileCalls &
   FlagCalls &
   GuidanceCalls &
+  OrderBatchCalls &
   LabelCalls &
   MapCalls;
 

@@ -6,6 +6,7 @@ import { createActivityCalls } from './activityCalls';
 import { createAdminCalls } from './adminCalls';
 import type { Backend, Connect } from './backend';
 import { BackendError, failureOf } from './backendError';
+import { createOrderBatchCalls } from './exportCalls';
 import { createFileCalls } from './fileCalls';
 import { createFlagCalls } from './flagCalls';
 import { createGuidanceCalls } from './guidanceCalls';
@@ -86,6 +87,7 @@ export function httpConnector(clock: Clock): Connect {
       ...createFlagCalls(get),
       ...createGuidanceCalls(get),
       ...createLabelCalls(post),
+      ...createOrderBatchCalls(call),
 
       push: (data) =>
         call({

@@ -10,6 +10,8 @@ export const LIMITS = {
   stopsPerDay: 100,
   planQueryDays: 62,
   handoverChunk: 500,
+  xlsxExportRows: 50_000,
+  entriesPerReceipt: 500,
   displayPhotos: 6,
   commentsPerThread: 200,
   quantity: 99_999,

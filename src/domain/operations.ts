@@ -9,6 +9,7 @@ import * as field from './fields';
 import { flagReviewSchema } from './flagReview';
 import { guidanceInputSchema } from './guidance';
 import { LIMITS } from './limits';
+import { batchReceiptSchema } from './orderBatches';
 import { orderCorrectionInputSchema } from './orderCorrections';
 import { planWriteSchema } from './plans';
 import { errorBodySchema } from './problems';
@@ -27,6 +28,7 @@ export const INPUT_SCHEMAS = {
   plans: planWriteSchema,
   orderCorrections: orderCorrectionInputSchema,
   attendanceCorrections: attendanceCorrectionInputSchema,
+  orderBatchReceipts: batchReceiptSchema,
   targets: targetInputSchema,
   flags: flagReviewSchema,
   guidance: guidanceInputSchema,

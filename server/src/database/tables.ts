@@ -4,6 +4,7 @@ import type { Collection, Records } from '../../../src/domain/feed';
 import type { FlagEntry } from '../../../src/domain/flagReview';
 import type { Flag } from '../../../src/domain/flags';
 import type { Point } from '../../../src/domain/geo';
+import type { BatchEntry, OrderBatch } from '../../../src/domain/orderBatches';
 import type { Invite } from '../../../src/domain/teams';
 import type { Ping } from '../../../src/domain/trail';
 import type { Visit } from '../../../src/domain/visits';
@@ -69,6 +70,8 @@ export interface Rows extends LineRows {
     reviewedBy: string | null;
     reviewedAt: Instant | null;
   };
+  orderBatches: OrderBatch;
+  orderBatchEntries: BatchEntry & { batchId: string };
   pings: Ping & { userId: string; date: Day };
   photos: { id: string; userId: string };
   operations: {

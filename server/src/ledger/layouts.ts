@@ -1,5 +1,6 @@
 // The columns and key of each table that a ledger writes, and the statements that follow from them.
 import { RECORD_SCHEMAS, type Collection } from '../../../src/domain/feed';
+import { batchEntrySchema, orderBatchSchema } from '../../../src/domain/orderBatches';
 import { visitSchema } from '../../../src/domain/visits';
 import type { LineTable, LineVisitColumns, Rows } from '../database/tables';
 
@@ -72,6 +73,11 @@ export const LAYOUTS: { [T in TableName]: Layout<T> } = {
       'reviewedAt',
     ],
   ),
+  orderBatches: { key: ['id'], columns: orderBatchSchema.keyof().options },
+  orderBatchEntries: {
+    key: ['visitId', 'batchId'],
+    columns: ['batchId', ...batchEntrySchema.keyof().options],
+  },
   photos: table(['id'], ['userId']),
   operations: table(['userId', 'id'], ['collection', 'recordId', 'receivedAt']),
   marks: table(['version'], ['tag']),

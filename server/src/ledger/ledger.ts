@@ -63,6 +63,8 @@ export function requireRoom(ledger: Ledger, field: 'customers' | 'products'): vo
     throw new Problem('team_full', { field, limit: LIMITS[field] });
 }
 
+const createTag = (): string => randomBytes(8).toString('hex');
+
 function feedRows(ledger: Ledger): object[] {
   return COLLECTIONS.flatMap((name) =>
     ledger[name].changes().flatMap(({ action, row }): object[] => (action === 'put' ? [row] : [])),
@@ -79,7 +81,7 @@ function numberChanges(ledger: Ledger): { head: TeamHead; versions: Map<object, 
     else ledger.memberHeads.put({ userId: String(row.userId), ownVersion: head.version });
   }
   if (versions.size > 0) {
-    head.tag = randomBytes(8).toString('hex');
+    head.tag = createTag();
     head.customers += ledger.customers.growth();
     head.products += ledger.products.growth();
     ledger.marks.put({ version: head.version, tag: head.tag });
@@ -116,6 +118,20 @@ export async function saveLedger(ledger: Ledger): Promise<Mark> {
     await runPrepared(ledger.tx, text, values);
   }
   return head;
+}
+
+/**
+ * Adds a mark for a write that is outside the feed, so that devices detect a restore that loses it.
+ * It takes the team's lock, so call it last in `tx`.
+ */
+export async function advanceMark(tx: Database, teamId: string): Promise<void> {
+  const mark = await tx
+    .updateTable('teamHeads')
+    .set((column) => ({ version: column('version', '+', 1), tag: createTag() }))
+    .where('teamId', '=', teamId)
+    .returning(['teamId', 'version', 'tag'])
+    .executeTakeFirstOrThrow();
+  await tx.insertInto('marks').values(mark).execute();
 }
 
 /** One holds the lock and one stands ready. More would only keep connections from other teams. */

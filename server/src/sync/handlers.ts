@@ -5,6 +5,7 @@ import { pingsHandler } from '../attendance/pings';
 import { attendanceCorrectionHandler } from '../corrections/attendanceCorrectionHandler';
 import { orderCorrectionHandler } from '../corrections/orderCorrectionHandler';
 import { customerHandler } from '../customers/editing';
+import { batchReceiptHandler } from '../exports/batches/receiptHandler';
 import { flagReviewHandler } from '../flags/reviewHandler';
 import { guidanceHandler } from '../guidance/commenting';
 import { planHandler } from '../plans/planning';
@@ -24,6 +25,7 @@ export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
   plans: planHandler,
   orderCorrections: orderCorrectionHandler,
   attendanceCorrections: attendanceCorrectionHandler,
+  orderBatchReceipts: batchReceiptHandler,
   targets: targetHandler,
   flags: flagReviewHandler,
   guidance: guidanceHandler,
@@ -32,7 +34,7 @@ export const HANDLERS: { [K in OperationKind]: Handler<K> } = {
 
 export const OPERATION_KINDS = Object.keys(HANDLERS) as OperationKind[];
 
-/** Returns the collection of the record that an operation of `kind` writes. Pings have none. */
+/** Returns the collection of the record that an operation of `kind` writes. Pings and receipts have none. */
 export function getWrittenCollection(kind: OperationKind): Collection | 'flags' {
   if (kind === 'orderCorrections') return 'visits';
   return kind === 'attendanceCorrections' ? 'attendance' : (kind as Collection | 'flags');

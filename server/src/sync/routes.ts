@@ -9,6 +9,7 @@ import {
   pushSchema,
   type OperationKind,
 } from '../../../src/domain/operations';
+import { receiptResultSchema } from '../../../src/domain/orderBatches';
 import { pingsKeptSchema } from '../../../src/domain/trail';
 import { inTeam } from '../accounts/callers';
 import { emptyAnswerSchema } from '../http/validation';
@@ -35,6 +36,7 @@ function deliveryOf({
 
 function getResponseSchema(kind: OperationKind): z.ZodType {
   if (kind === 'pings') return pingsKeptSchema;
+  if (kind === 'orderBatchReceipts') return receiptResultSchema;
   const collection = getWrittenCollection(kind);
   if (collection === 'flags') return emptyAnswerSchema;
   return z.union([RECORD_SCHEMAS[collection], field.removalSchema]);

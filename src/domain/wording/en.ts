@@ -67,6 +67,9 @@ export const problems = {
   not_clocked_in: 'There is no clock-in on {{date}}, and a visit needs one.',
   visit_locked: 'This visit is submitted and cannot be changed.',
   not_an_order: 'This visit has no submitted order to correct.',
+  no_waiting_orders: 'No orders are waiting. They are all in earlier batches.',
+  export_too_large:
+    'An Excel export holds at most {{limit, number}} rows. Choose fewer days or one person, or use CSV.',
   too_many_corrections: 'A record can be corrected at most {{limit}} times.',
   report_locked: 'The report for {{date}} is submitted and cannot be changed.',
   plan_full: 'The plan for {{date}} can have at most {{limit, number}} stops.',
@@ -77,6 +80,11 @@ export const problems = {
     'The server was restored from a backup. Send recent work again, then pull afresh.',
   unavailable: 'The server cannot reach its database. Try again shortly.',
   server_error: 'Something went wrong on the server. Try again shortly.',
+} as const;
+
+/** Text that the server writes into exported files. */
+export const exportNotes = {
+  orderMissing: 'This order has not come back since the server was restored from a backup.',
 } as const;
 
 /** What the server mails. Nothing that a stranger typed goes into a mail. */

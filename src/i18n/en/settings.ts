@@ -68,6 +68,8 @@ export const settings = {
     products_other: '{{count, number}} products',
     plans_one: '{{count}} planned stop',
     plans_other: '{{count, number}} planned stops',
+    orderBatchReceipts_one: '{{count}} receipt for an order batch',
+    orderBatchReceipts_other: '{{count, number}} receipts for order batches',
     orderCorrections_one: '{{count}} order correction',
     orderCorrections_other: '{{count, number}} order corrections',
     attendanceCorrections_one: '{{count}} attendance correction',

@@ -46,6 +46,7 @@ export const sync = {
     orderCorrected: 'Order correction',
     orderCancelled: 'Order cancellation',
     attendanceCorrected: 'Attendance correction',
+    orderBatchDownloaded: 'Order batch marked as downloaded',
     report: 'Daily report',
     plan: 'Plan change',
     target: 'Monthly target',

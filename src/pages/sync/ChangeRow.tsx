@@ -36,6 +36,7 @@ const ICONS: Record<ChangeType, Icon> = {
   orderCorrected: ReceiptEdit,
   orderCancelled: ReceiptEdit,
   attendanceCorrected: Clock,
+  orderBatchDownloaded: DocumentText,
   report: DocumentText,
   plan: Calendar,
   target: Flag,

@@ -22,6 +22,7 @@ export type ChangeType =
   | 'orderCorrected'
   | 'orderCancelled'
   | 'attendanceCorrected'
+  | 'orderBatchDownloaded'
   | 'report'
   | 'plan'
   | 'target'
@@ -128,6 +129,8 @@ export function summarizeEntry(
     }
     case 'attendanceCorrections':
       return { type: 'attendanceCorrected', name: names.get(entry.record.userId), date };
+    case 'orderBatchReceipts':
+      return { type: 'orderBatchDownloaded', date: dayOf(entry.record.batch.createdAt, timeZone) };
     case 'reports':
       return { type: 'report', date: entry.record.date };
     case 'plans':
