@@ -7,7 +7,12 @@ import { useFormats } from '../../hooks/contexts';
 import type { MonthProgress } from '../../services/home/monthProgress';
 import { TargetBars } from '../targets/TargetBars';
 
-export function TargetCard({ progress }: { progress: MonthProgress }): ReactNode {
+interface TargetCardProps {
+  progress: MonthProgress;
+  timeZone: string;
+}
+
+export function TargetCard({ progress, timeZone }: TargetCardProps): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormats();
   return (
@@ -15,7 +20,7 @@ export function TargetCard({ progress }: { progress: MonthProgress }): ReactNode
       <Words role="heading" aria-level={2} type="strong">
         {t('targets.title', { month: format.day(progress.month, 'month') })}
       </Words>
-      <TargetBars {...progress} />
+      <TargetBars {...progress} timeZone={timeZone} />
     </Card>
   );
 }

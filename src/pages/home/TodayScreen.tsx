@@ -30,7 +30,8 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation(['home', 'attendance']);
   const format = useFormats();
   const screens = useScreens();
-  const { name } = useIdentity().user;
+  const { user, zone } = useIdentity();
+  const { name } = user;
   const today = useToday();
   const { waiting, failed, text } = useSyncSummary();
   const openSync = (): void => screens.navigate('Sync');
@@ -84,7 +85,7 @@ function TodayContent(): ReactNode {
       <UnreadGuidanceList comments={overview.guidance} />
       {overview.isFirstSyncComplete ? (
         <>
-          <TargetCard progress={overview.progress} />
+          <TargetCard progress={overview.progress} timeZone={zone} />
           <StopList stops={overview.stops} />
         </>
       ) : (

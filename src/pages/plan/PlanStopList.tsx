@@ -101,6 +101,7 @@ export function PlanStopList({
                     stop={stop}
                     stopNumber={index + 1}
                     today={today}
+                    timeZone={plan.timeZone}
                     hasStatusChip={!isDraggable}
                     onSelect={openStop}
                   />

@@ -18,6 +18,8 @@ interface StopRowProps {
   stop: StopView;
   stopNumber: number;
   today: Day;
+  /** The plan owner's time zone. Defaults to the user's. */
+  timeZone?: string;
   hasStatusChip?: boolean;
   onSelect(customerId: string): void;
 }
@@ -26,6 +28,7 @@ export function StopRow({
   stop,
   stopNumber,
   today,
+  timeZone,
   hasStatusChip = true,
   onSelect,
 }: StopRowProps): ReactNode {
@@ -45,7 +48,7 @@ export function StopRow({
     <Row
       leading={<NumberBadge value={stopNumber} color={color} />}
       title={customer.name}
-      body={visit ? formatVisitResult(visit, format) : skipReason || customerSummary}
+      body={visit ? formatVisitResult(visit, format, timeZone) : skipReason || customerSummary}
       lines={2}
       trailing={hasStatusChip && <StateChip tone={tone} label={t(`status.${displayStatus}`)} />}
       chevron={false}

@@ -19,7 +19,9 @@ import { useStoreState } from '../../redux/storeHooks';
 import { readPlan, readSubordinates, type DayPlan } from '../../services/plans/reads';
 
 export interface PlanState extends PlanKey {
-  /** The current date in the plan owner's time zone. */
+  /** The plan owner's time zone. */
+  timeZone: string;
+  /** The current date in `timeZone`. */
   today: Day;
   subordinates: Member[];
   /** Undefined while loading. */
@@ -40,7 +42,8 @@ export function usePlan(params: Partial<PlanKey> = {}): PlanState {
   const subordinates = useLocal(readSubordinates, user) ?? [];
   const userId = params.userId ?? user.id;
   const owner = subordinates.find(({ id }) => id === userId) ?? user;
-  const today = dayOf(useNow(), zoneOf(owner, team));
+  const timeZone = zoneOf(owner, team);
+  const today = dayOf(useNow(), timeZone);
   const date = field.day.safeParse(params.date).data ?? today;
   const week = getWeekRange(date);
   const isRemote = userId !== user.id || daysBetween(week.from, today) >= LOCAL_HISTORY_DAYS;
@@ -64,6 +67,7 @@ export function usePlan(params: Partial<PlanKey> = {}): PlanState {
   return {
     userId,
     date,
+    timeZone,
     today,
     subordinates,
     dayPlan: isPartial && !hasError ? undefined : dayPlan,

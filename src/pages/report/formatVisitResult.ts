@@ -3,10 +3,10 @@ import { dotted, type Formats } from '../../i18n/formats';
 import { formatCorrectionStatus, visitLine } from '../visit/visitLine';
 
 /** Formats the check-in time and result of `visit`: "08:40 · $186.00", "09:15 · Shop closed". */
-export function formatVisitResult(visit: Visit, format: Formats): string {
+export function formatVisitResult(visit: Visit, format: Formats, timeZone?: string): string {
   const hasOrder = isOrder(visit);
   return dotted(
-    format.time(visit.checkInAt),
+    format.time(visit.checkInAt, timeZone),
     hasOrder && format.money(visit.orderTotal),
     formatCorrectionStatus(visit),
     (!hasOrder || visit.outcome !== 'visited') && visitLine(visit, format),

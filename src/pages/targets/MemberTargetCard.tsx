@@ -8,6 +8,8 @@ import { RoundButton } from '../../components/RoundButton';
 import { SyncChip } from '../../components/SyncChip';
 import { Words } from '../../components/Words';
 import type { Month } from '../../domain/days';
+import { zoneOf } from '../../domain/teams';
+import { useIdentity } from '../../hooks/contexts';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
 import type { TargetRow } from '../../services/targets/reads';
@@ -26,6 +28,7 @@ export const MemberTargetCard = memo(function MemberTargetCard({
   onEdit,
 }: MemberTargetCardProps): ReactNode {
   const { t } = useTranslation('targets');
+  const { team } = useIdentity();
   const { userId, name, actual, target } = row;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -44,7 +47,7 @@ export const MemberTargetCard = memo(function MemberTargetCard({
           onPress={() => onEdit(row)}
         />
       </View>
-      <TargetBars month={month} actual={actual} target={target} />
+      <TargetBars month={month} actual={actual} target={target} timeZone={zoneOf(row, team)} />
     </Card>
   );
 });

@@ -50,7 +50,7 @@ export function MemberDayContent({
       <DayTimeline day={day} onOpenAttendance={() => setIsAttendanceOpen(true)} />
       <AttendanceCorrectionSection day={day} />
       <DayPlan stops={stops} timeZone={timeZone} hasEnded={hasEnded} action={planAction} />
-      <TargetCard progress={day.monthProgress} />
+      <TargetCard progress={day.monthProgress} timeZone={timeZone} />
       <MemberCalendar day={day} today={today} onSelectDate={onSelectDate} />
       {attendance && isAttendanceOpen && (
         <AttendanceDaySheet

@@ -7,9 +7,7 @@ import { readWritesSince } from '../outbox/snapshots';
 import type { Reader } from '../store/database';
 import { periodKey } from '../store/tables';
 
-export interface TargetRow extends MemberTargets {
-  name: string;
-}
+export type TargetRow = MemberTargets & Pick<Member, 'name' | 'timeZone'>;
 
 /** Returns the active members whose targets `manager` sets, sorted by name. */
 export async function readManagedMembers(sql: Reader, manager: Member): Promise<Member[]> {
@@ -37,12 +35,13 @@ export function buildTargetRows(
 ): TargetRow[] {
   const itemsByUserId = new Map(items.map((item) => [item.userId, item]));
   const previousMonth = shiftMonth(month, -1);
-  return members.flatMap(({ id, name }) => {
+  return members.flatMap(({ id, name, timeZone }) => {
     const item = itemsByUserId.get(id);
     if (!item) return [];
     return {
       ...item,
       name,
+      timeZone,
       target: localTargets.get(periodKey(id, month)) ?? item.target,
       previousTarget: localTargets.get(periodKey(id, previousMonth)) ?? item.previousTarget,
     };
