@@ -78,7 +78,11 @@ const insightRecordSchema = z.discriminatedUnion('type', [
     status: planItemSchema.shape.status,
     skipReason: z.string(),
   }),
-  baseRecordSchema.extend({ type: z.literal('soldOut'), productNames: z.array(z.string()) }),
+  baseRecordSchema.extend({
+    type: z.literal('soldOut'),
+    productNames: z.array(z.string()),
+    visitId: z.string().describe('The visit with the latest of these counts.'),
+  }),
   baseRecordSchema.omit({ date: true }).extend({
     type: z.literal('overdue'),
     lastVisitAt: z.string().nullable(),
@@ -86,7 +90,11 @@ const insightRecordSchema = z.discriminatedUnion('type', [
 ]);
 export type InsightRecord = z.infer<typeof insightRecordSchema>;
 
-const recordTotalsSchema = z.object({ count: z.number(), amount: z.string() });
+const recordTotalsSchema = z.object({
+  count: z.number(),
+  amount: z.string(),
+  visitedStopCount: z.number().describe('0 unless `kind` is `stops`.'),
+});
 
 export const insightRecordPageSchema = z.object({
   items: z.array(insightRecordSchema),

@@ -9,11 +9,14 @@ import type { InsightScope } from './scope';
 
 const PAGE_SIZE = 50;
 
-/** `remainingCount` and `remainingAmount` cover this page and all later ones. */
+const ZERO_TOTALS = { count: 0, amount: NO_MONEY, visitedStopCount: 0 };
+
+/** The `remaining` columns cover this page and all later ones. */
 type RecordRow = InsightRecord & {
   sortKey: Instant;
   remainingCount: number;
   remainingAmount: Money;
+  remainingVisitedCount: number;
 };
 
 /** Lists one page of records: overdue customers by oldest visit first, all others newest first. */
@@ -28,6 +31,7 @@ export async function listRecords(
   const isAfterCursor = after
     ? sql`(sort_key, id) ${isAscending ? sql`>` : sql`<`} (${sql.join(parsePageCursor(after))})`
     : sql`true`;
+  const isVisitedStop = filter.kind === 'stops' ? sql`status = 'visited'` : sql`false`;
 
   const { rows } = await sql<RecordRow>`
     select page.*,
@@ -35,7 +39,8 @@ export async function listRecords(
         as customer_name,
       (select name from members where team_id = ${scope.teamId} and id = page.user_id) as user_name
     from (
-      select *, count(*) over () as remaining_count, sum(amount) over () as remaining_amount
+      select *, count(*) over () as remaining_count, sum(amount) over () as remaining_amount,
+        count(*) filter (where ${isVisitedStop}) over () as remaining_visited_count
       from ${selectRecords(scope, filter)} as record
       where ${isAfterCursor}
       order by sort_key ${direction}, id ${direction} limit ${pageSize}
@@ -43,10 +48,17 @@ export async function listRecords(
     order by sort_key ${direction}, id ${direction}`.execute(db);
 
   const lastRow = rows.at(-1);
-  const count = lastRow?.remainingCount ?? 0;
+  if (!lastRow) return { items: [], next: null, totals: after ? null : ZERO_TOTALS };
+  const totals = {
+    count: lastRow.remainingCount,
+    amount: lastRow.remainingAmount,
+    visitedStopCount: lastRow.remainingVisitedCount,
+  };
   return {
-    items: rows.map(({ sortKey, remainingCount, remainingAmount, ...record }) => record),
-    next: lastRow && count > rows.length ? formatPageCursor(lastRow.sortKey, lastRow.id) : null,
-    totals: after ? null : { count, amount: lastRow?.remainingAmount ?? NO_MONEY },
+    items: rows.map(
+      ({ sortKey, remainingCount, remainingAmount, remainingVisitedCount, ...record }) => record,
+    ),
+    next: totals.count > rows.length ? formatPageCursor(lastRow.sortKey, lastRow.id) : null,
+    totals: after ? null : totals,
   };
 }

@@ -63,6 +63,7 @@ export function selectRecords(
       return sql`(
         select 'soldOut' as type, visit_customer_id as id, max(visit_check_in_at) as sort_key,
           (array_agg(visit_user_id order by visit_check_in_at desc))[1] as user_id,
+          (array_agg(visit_id order by visit_check_in_at desc))[1] as visit_id,
           visit_customer_id as customer_id, max(visit_date) as date, 0.00 as amount,
           array_agg(product_name order by product_name) as product_names
         from ${selectSoldOutLines(scope)} as line group by visit_customer_id

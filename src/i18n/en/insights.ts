@@ -87,6 +87,7 @@ export const insights = {
       shops_one: '{{count}} shop',
       shops_other: '{{count, number}} shops',
     },
+    visitedCount: '{{count, number}} visited',
     showMore: 'Show more',
     empty: { title: 'Nothing to list', body: 'Go back to choose another month or person.' },
   },

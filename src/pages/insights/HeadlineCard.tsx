@@ -16,6 +16,7 @@ import { dotted } from '../../i18n/formats';
 import { colors, type Tone } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { DayListSheet } from './DayListSheet';
+import { MAX_FULL_SIZE_LENGTH } from './MetricButton';
 import { OrderChart } from './OrderChart';
 
 const TONE_BY_STATUS: Record<PaceResult['status'], Tone> = {
@@ -40,6 +41,7 @@ export function HeadlineCard({
   const [isDayListOpen, setIsDayListOpen] = useState(false);
 
   const { orderTotal, orderTarget, orderCount } = insights.totals;
+  const totalText = format.money(orderTotal);
   const hasTarget = orderTarget !== NO_MONEY;
   const series = buildOrderSeries(insights, orderTarget, today);
   const pace = getPaceResult(series, orderTarget, today);
@@ -65,8 +67,8 @@ export function HeadlineCard({
           </Words>
           <ArrowRight2 size={16} color={colors.secondary} />
         </View>
-        <Words type="figure" figures>
-          {format.money(orderTotal)}
+        <Words type={totalText.length > MAX_FULL_SIZE_LENGTH ? 'sheetTitle' : 'figure'} figures>
+          {totalText}
         </Words>
         <View style={styles.wrappingRow}>
           <Words type="status" color="secondary">

@@ -11,6 +11,9 @@ import { colors, radii, sizes } from '../../theme/tokens';
 import type { TypeName } from '../../theme/typography';
 import { useScreens } from '../navigation';
 
+/** A formatted value with more characters uses a smaller font, so that it stays on one line. */
+export const MAX_FULL_SIZE_LENGTH = 15;
+
 const RECORD_KIND_BY_METRIC: Record<Metric, RecordKind> = {
   visitCount: 'visits',
   soldRatio: 'orders',
@@ -64,7 +67,11 @@ export function MetricButton({
         navigation.push('InsightRecords', { ...filter, kind: RECORD_KIND_BY_METRIC[metric] })
       }
     >
-      <Words type={valueType} figures style={styles.value}>
+      <Words
+        type={valueText.length > MAX_FULL_SIZE_LENGTH ? 'section' : valueType}
+        figures
+        style={styles.value}
+      >
         {valueText}
       </Words>
       {hasCaption && (

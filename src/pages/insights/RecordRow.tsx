@@ -46,16 +46,19 @@ export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
   function openRecord(): void {
     if (record.type === 'stop')
       navigation.push('MemberDay', { userId: record.userId, date: record.date });
-    else if (record.type === 'soldOut' || record.type === 'overdue')
+    else if (record.type === 'overdue')
       navigation.push('Customer', { customerId: record.customerId });
-    else navigation.push('VisitRecord', { visitId: record.id });
+    else
+      navigation.push('VisitRecord', {
+        visitId: record.type === 'soldOut' ? record.visitId : record.id,
+      });
   }
 
   return (
     <Row
       leading={record.type !== 'overdue' && <DateBox date={record.date} />}
       title={record.customerName}
-      body={dotted(formatDetail(), record.userName)}
+      body={formatDetail()}
       trailing={
         record.type === 'stop' && (
           <StateChip
@@ -68,6 +71,9 @@ export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
       }
       onPress={openRecord}
     >
+      <Words type="caption" color="secondary" numberOfLines={1}>
+        {record.userName}
+      </Words>
       {record.amount !== NO_MONEY && (
         <Words type="link" figures>
           {format.money(record.amount)}

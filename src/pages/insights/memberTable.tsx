@@ -16,7 +16,7 @@ import { MetricButton } from './MetricButton';
 
 export const DEFAULT_MEMBER_SORT: MemberSort = { metric: 'orderTotal', isAscending: false };
 
-const COLUMN_WIDTHS: Record<MemberMetric, ViewStyle['width']> = {
+const WIDTH_BY_METRIC: Record<MemberMetric, ViewStyle['width']> = {
   visitCount: '10%',
   soldRatio: '10%',
   orderTotal: '23%',
@@ -48,7 +48,7 @@ export function MemberTableHeader({
     if (!isWide)
       return <ChoiceChip key={metric} label={label} selected={isCurrent} {...touchProps} />;
     return (
-      <Touch key={metric} style={[styles.cell, { width: COLUMN_WIDTHS[metric] }]} {...touchProps}>
+      <Touch key={metric} style={[styles.cell, { width: WIDTH_BY_METRIC[metric] }]} {...touchProps}>
         <Words type="chip" color={isCurrent ? 'accentText' : 'secondary'}>
           {label}
         </Words>
@@ -102,7 +102,7 @@ export function MemberTableRow({
             key={metric}
             metric={metric}
             {...cellProps}
-            style={[styles.cell, { width: COLUMN_WIDTHS[metric] }]}
+            style={[styles.cell, { width: WIDTH_BY_METRIC[metric] }]}
           />
         ))}
       </View>

@@ -64,7 +64,7 @@ export function useInsightRecords(params: Partial<InsightRecordFilter>): Insight
   const query = useRefreshedQuery<{ pages: InsightRecordPage[] }>(result);
   const names = useLocal(readFilterNames, filter);
   const pages = query.data?.pages ?? [];
-  const { count, amount } = pages[0]?.totals ?? { count: 0, amount: NO_MONEY };
+  const { count = 0, amount = NO_MONEY, visitedStopCount = 0 } = pages[0]?.totals ?? {};
   const date = kind === 'overdue' ? today : filter.date;
 
   return {
@@ -78,6 +78,7 @@ export function useInsightRecords(params: Partial<InsightRecordFilter>): Insight
       names?.productName,
       names?.gradeCode && t('customers:grade', { code: names.gradeCode }),
       t(`records.counts.${COUNT_UNIT_BY_KIND[kind]}`, { count }),
+      kind === 'stops' && t('records.visitedCount', { count: visitedStopCount }),
       amount !== NO_MONEY && format.money(amount),
     ),
     records: pages.flatMap(({ items }) => items),
