@@ -68,6 +68,7 @@ async function startDevelopment(): Promise<void> {
     db: connectDatabase(database.url),
     clock: systemClock,
     photoDir: join(import.meta.dirname, '.data', encodeURIComponent(database.name), 'photos'),
+    importWorkerUrl: new URL('importWorker.mjs', import.meta.url).href,
   };
   const timeZone = knownZone(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
   const seedResult = await seedDatabase({ ...dependencies, timeZone });

@@ -21,6 +21,7 @@ import {
 interface SeedOptions {
   db: Database;
   photoDir: string;
+  importWorkerUrl: string;
   clock: Clock;
   /** The time zone of a new sample team. An existing one keeps its own. */
   timeZone: string;
@@ -74,7 +75,7 @@ export function seedDatabase(options: SeedOptions): Promise<SeedResult> {
 
 /** Writes the data for `days` through an in-process server. */
 async function writeSampleData(
-  { db, photoDir, clock }: SeedOptions,
+  { db, photoDir, importWorkerUrl, clock }: SeedOptions,
   state: SeedState,
   now: number,
   days: readonly Day[],
@@ -83,6 +84,7 @@ async function writeSampleData(
   const app = await buildApp({
     db,
     photoDir,
+    importWorkerUrl,
     clock,
     mailer: { send: async ({ text }) => void mailEvents.emit('mail', text) },
   });

@@ -177,6 +177,7 @@ create table customers (
   edit_times jsonb not null,
   earlier_pins jsonb not null,
   from_visit boolean not null,
+  import_state jsonb,
   deleted boolean not null,
   version bigint not null,
   primary key (team_id, id),
@@ -189,6 +190,20 @@ create index on customers (team_id, version) where version >= 0;
 create index on customers (team_id, owner_id) where owner_id is not null;
 create index on customers (team_id, created_by, created_at) where created_by is not null;
 create unique index on customers (team_id, code_key) where code_key is not null;
+
+create table import_runs (
+  team_id uuid not null references teams on delete cascade,
+  id uuid not null,
+  kind text not null check (kind in ('customers', 'products')),
+  status text not null check (status in ('running', 'done', 'failed')),
+  row_count integer,
+  processed_count integer not null,
+  columns json not null,
+  result json,
+  file bytea,
+  updated_at timestamptz not null,
+  primary key (team_id, id)
+);
 
 create table pin_moves (
   team_id uuid not null,

@@ -23,6 +23,7 @@ import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
 import { insightRoutes } from './insights/routes';
+import { importRoutes } from './imports/routes';
 import { labelRoutes } from './labels/routes';
 import { mapRoutes } from './maps/routes';
 import type { Parts } from './parts';
@@ -47,6 +48,7 @@ const SUBJECTS = [
   accountRoutes,
   teamRoutes,
   labelRoutes,
+  importRoutes,
   handoverRoutes,
   syncRoutes,
   photoRoutes,

@@ -15,6 +15,7 @@ try {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
     photoDir: settings.PHOTO_DIR,
+    importWorkerUrl: new URL('importWorker.js', import.meta.url).href,
     tileSource: mapFile,
     webDir: fileURLToPath(new URL('../../dist/web', import.meta.url)),
     trustProxy: settings.TRUST_PROXY,

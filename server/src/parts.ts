@@ -10,6 +10,8 @@ export interface Parts {
   mailer: Mailer;
   clock: Clock;
   photoDir: string;
+  /** The file URL of the module that parses import files in a worker thread. */
+  importWorkerUrl: string;
   /** Without it the server has no map tiles, and addresses have no street. */
   tileSource?: TileSource;
 }

@@ -5,6 +5,7 @@ import { toInstant } from '../../src/domain/days';
 import { oldestLivingUse } from './accounts/tokens';
 import { closeForgottenDays, forgottenDaysByTeam } from './attendance/closing';
 import { logFault } from './http/refusals';
+import { deleteExpiredRuns } from './imports/runs';
 import type { Parts } from './parts';
 
 const LOCK = sql`hashtext('roundbook scheduled work')`;
@@ -24,6 +25,7 @@ export async function runScheduledWork(
       await session.deleteFrom('mailedCodes').where('expiresAt', '<=', now).execute();
       await session.deleteFrom('throttles').where('expiresAt', '<=', now).execute();
       await session.deleteFrom('tokens').where('usedAt', '<', oldestLivingUse(now)).execute();
+      await deleteExpiredRuns(session, now);
     } finally {
       await sql`select pg_advisory_unlock(${LOCK})`.execute(session);
     }

@@ -1,10 +1,10 @@
 import { createInstance } from 'i18next';
-import { mails, problems, remarks, rules } from '../../src/domain/wording/en';
+import { imports, mails, problems, remarks, rules } from '../../src/domain/wording/en';
 
 const i18n = createInstance();
 void i18n.init({
   lng: 'en',
-  resources: { en: { mails, problems, remarks, rules } },
+  resources: { en: { imports, mails, problems, remarks, rules } },
   initAsync: false,
   interpolation: { escapeValue: false, skipOnVariables: true },
 });

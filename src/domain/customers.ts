@@ -59,20 +59,13 @@ interface Editor {
   now: Instant;
 }
 
-export function applyCustomer(
-  stored: Customer | null,
-  input: CustomerInput,
-  { teamId, userId, now }: Editor,
-): Customer {
-  const { deleted: _deleted, createdAt = now, ...fields } = input;
-  const name = fields.name ?? stored?.name;
-  if (name === undefined) throw new FieldProblem('name', { rule: 'required' });
-
-  const needsWholePin = !stored || fields.lat !== undefined || fields.lng !== undefined;
-  if (needsWholePin && !pinOf(fields))
-    throw new FieldProblem(fields.lat === undefined ? 'lat' : 'lng', { rule: 'pin' });
-
-  const base = stored ?? {
+/** The values of a new customer's fields that its creator did not set. */
+export function createCustomerDefaults({
+  teamId,
+  userId,
+  now,
+}: Editor): Omit<Customer, 'id' | 'name' | 'updatedAt'> {
+  return {
     teamId,
     ownerId: userId,
     code: '',
@@ -87,6 +80,26 @@ export function applyCustomer(
     archived: false,
     lastVisitAt: null,
     createdBy: userId,
+    createdAt: now,
+  };
+}
+
+export function applyCustomer(
+  stored: Customer | null,
+  input: CustomerInput,
+  editor: Editor,
+): Customer {
+  const { now } = editor;
+  const { deleted: _deleted, createdAt = now, ...fields } = input;
+  const name = fields.name ?? stored?.name;
+  if (name === undefined) throw new FieldProblem('name', { rule: 'required' });
+
+  const needsWholePin = !stored || fields.lat !== undefined || fields.lng !== undefined;
+  if (needsWholePin && !pinOf(fields))
+    throw new FieldProblem(fields.lat === undefined ? 'lat' : 'lng', { rule: 'pin' });
+
+  const base = stored ?? {
+    ...createCustomerDefaults(editor),
     createdAt: createdAt < now ? createdAt : now,
   };
   return { ...base, ...fields, name, updatedAt: now };

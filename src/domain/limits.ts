@@ -27,6 +27,8 @@ export const LIMITS = {
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 40_000_000,
   importRows: 100_000,
+  importColumns: 500,
+  importUnpackedBytes: 80 * 1024 * 1024,
   importBytes: 25 * 1024 * 1024,
 } as const;
 

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { AppOptions } from '../../server/src/app';
 import { connectDatabase } from '../../server/src/database/connect';
 import type { Mail } from '../../server/src/mail/mailer';
@@ -27,6 +28,7 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
     mailer: options.mailer ?? { send: async (mail) => void mails.push(mail) },
     db,
     photoDir,
+    importWorkerUrl: pathToFileURL('dev/importWorker.mjs').href,
     host: '127.0.0.1',
     port: 0,
   }).catch(async (error) => {

@@ -6,7 +6,7 @@ import { authorizeOwnerChange } from '../handover/customers';
 import { resolveLabelId } from '../labels/removeLabel';
 import { requireRoom, type Ledger } from '../ledger/ledger';
 import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
-import { withPinMoveNoted } from './pins';
+import { recordPinMove } from './pins';
 import { newCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 
 async function removeCustomer(customer: CustomerRow, work: Work): Promise<void> {
@@ -52,7 +52,7 @@ async function editCustomer(
     const { ownerId, createdBy, createdAt } = applyCustomer(null, input, editor);
     row = { ...row, createdBy, createdAt, fromVisit: false };
     if (!stored.editTimes.ownerId) [row.ownerId, ownerBefore] = [ownerId, undefined];
-  } else row = withPinMoveNoted(stored, row, work);
+  } else row = recordPinMove(stored, row, work);
 
   await authorizeOwnerChange(work.sight, ownerBefore, edit.ownerId);
   ledger.customers.put(row.deleted ? row : await withCodeClaimed(ledger, row, stored?.code));

@@ -7,8 +7,18 @@ import type { CustomerRow } from './rows';
 
 const EARLIER_PINS_KEPT = 10;
 
-/** Remembers the pin that an edit replaces, and records a move that a manager should see. */
-export function withPinMoveNoted(
+/** Returns the customer's pin history with its current pin added, as valid until `until`. */
+export function appendEarlierPin(
+  customer: CustomerRow,
+  until: Instant,
+): CustomerRow['earlierPins'] {
+  const pin = pinOf(customer);
+  if (!pin) return customer.earlierPins;
+  return [...customer.earlierPins, { ...pin, until }].slice(-EARLIER_PINS_KEPT);
+}
+
+/** Returns `after` with the pin of `before` in its history, and writes a `pinMoves` row for a long move. */
+export function recordPinMove(
   before: CustomerRow,
   after: CustomerRow,
   { ledger, sender, zone, at }: Work,
@@ -31,8 +41,7 @@ export function withPinMoveNoted(
       distanceM,
     });
   }
-  const earlierPins = [...before.earlierPins, { ...from, until: at }].slice(-EARLIER_PINS_KEPT);
-  return { ...after, earlierPins };
+  return { ...after, earlierPins: appendEarlierPin(before, at) };
 }
 
 /** The customer's pin as it was at that moment. */

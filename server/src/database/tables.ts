@@ -5,6 +5,7 @@ import type { FlagEntry } from '../../../src/domain/flagReview';
 import type { Flag } from '../../../src/domain/flags';
 import type { Point } from '../../../src/domain/geo';
 import type { BatchEntry, OrderBatch } from '../../../src/domain/orderBatches';
+import type { ImportColumns, ImportKind, ImportRun } from '../../../src/domain/imports';
 import type { Invite } from '../../../src/domain/teams';
 import type { Ping } from '../../../src/domain/trail';
 import type { Visit } from '../../../src/domain/visits';
@@ -17,6 +18,15 @@ type RemovableLabel = Removable & { replacementId?: string | null };
 
 /** When each field was last set, by the editor's own account. */
 export type EditTimes = Record<string, Instant>;
+
+/** A customer's name, address and pin in the first imported row that matched it. */
+export interface ImportState extends Pick<
+  Records['customers'],
+  'name' | 'address' | 'lat' | 'lng'
+> {
+  /** The latest pin in a file that differed from the stored pin, whether or not it replaced it. */
+  lastPin: Point | null;
+}
 
 export type LineTable = 'orderLines' | 'expenseLines' | 'stockLines';
 
@@ -46,6 +56,7 @@ export interface Rows extends LineRows {
       earlierPins: (Point & { until: Instant })[];
       /** Made from the name and pin that a visit carried; its own record has not arrived yet. */
       fromVisit: boolean;
+      importState?: ImportState | null;
     };
   attendance: Records['attendance'];
   visits: Omit<Visit, LineTable> &
@@ -106,6 +117,15 @@ export interface Tables extends Omit<LedgerTables, 'teams'> {
   teams: Rows['teams'] & { version: number };
   teamHeads: { teamId: string } & { [K in keyof TeamHead]: Generated<TeamHead[K]> };
   invites: Invite;
+  importRuns: ImportRun & {
+    teamId: string;
+    id: string;
+    kind: ImportKind;
+    columns: ImportColumns;
+    /** The uploaded file, kept only if it has problem rows to download. */
+    file: Uint8Array | null;
+    updatedAt: Instant;
+  };
   accounts: {
     id: string;
     email: string;

@@ -75,6 +75,21 @@ export const problems = {
   plan_full: 'The plan for {{date}} can have at most {{limit, number}} stops.',
   thread_full: 'A visit or a report can have at most {{limit, number}} comments.',
   not_an_image: 'That file is not a picture that the server can read.',
+  import_encoding: 'This file is not UTF-8 text. Save it as “CSV UTF-8” or .xlsx, then try again.',
+  import_unreadable: 'This workbook cannot be read. Save it again as .xlsx or “CSV UTF-8”.',
+  import_empty: 'This file is empty.',
+  import_quotes:
+    'Many rows have a quotation mark (") without its pair, starting at row {{row}}. Save the file again from a spreadsheet.',
+  import_column_missing:
+    'No column was found for {{field}}. Choose it from the file’s columns: {{headers}}.',
+  import_column_ambiguous: 'Several columns could be {{field}}: {{headers}}. Choose which to use.',
+  import_column_unknown: 'The file has no column “{{header}}”. Its columns are: {{headers}}.',
+  import_too_many_rows: 'One import can have at most {{limit, number}} rows. Split the file.',
+  import_too_many_columns: 'One import can have at most {{limit, number}} columns.',
+  import_too_many_cells:
+    'This file has too many cells to read. Remove the sheets and columns that you don’t need.',
+  import_unpacked_size:
+    'This workbook unpacks to more than the limit of {{limit}} MB. Save the list as “CSV UTF-8”, or split it.',
   storage_full: 'The server has no room for photos. They will be sent again later.',
   history_changed:
     'The server was restored from a backup. Send recent work again, then pull afresh.',
@@ -110,4 +125,40 @@ export const mails = {
 /** What the server adds to a customer's notes. */
 export const remarks = {
   codeTaken: 'Code {{code}} was entered for this customer, but another customer has it.',
+  importedPhone: 'Phone: {{phone}}',
+} as const;
+
+/** What an import says about a row, and the headers that it adds. */
+export const imports = {
+  column: 'Column {{letters}}',
+  rowHeader: 'Source row',
+  problemHeader: 'Problem',
+  invalidCell: '{{header}} “{{value}}”: {{reason}}',
+  ambiguousNumber:
+    'This is ambiguous: it could be thousands or decimals, and the rest of the column does not say which. Write it like 1250 or 1.25.',
+  coordinate: 'Use decimal degrees, such as -6.2088.',
+  incompletePin: 'A pin needs both latitude and longitude.',
+  boolean: 'Use yes or no.',
+  scientificNotation:
+    'A spreadsheet has shortened this code. Format the column as text and enter it again.',
+  missingName: 'The name is missing.',
+  missingPrice: 'The price of “{{name}}” is missing.',
+  unbalancedQuotes: 'A quotation mark (") is out of place or has no pair.',
+  extraCells:
+    'This row has more cells than there are headers. Put quotation marks around text that contains the separator.',
+  repeatedHeader: 'This row repeats the headers.',
+  totalRow: 'This row looks like a total.',
+  repeatedRow: 'This row repeats row {{row}}.',
+  repeatedCode: 'This row repeats “{{code}}” from row {{row}}.',
+  ambiguousMatch: {
+    customers:
+      'This could be more than one of your customers. Add its code, or its address and pin.',
+    products: 'This could be more than one of your products. Add its SKU.',
+  },
+  unknownGrade: 'The team has no grade “{{grade}}”.',
+  unknownOwner: 'The owner “{{owner}}” is not the email address of anyone in the team.',
+  inactiveOwner: 'The owner {{owner}} has been deactivated.',
+  phoneInNotes: '“{{phone}}” is not a valid phone number, so it goes in the notes.',
+  phoneOmitted: '“{{phone}}” is not a valid phone number, and the notes have no room for it.',
+  pinKept: 'The file has a different pin. The pin that was set in the app stays.',
 } as const;

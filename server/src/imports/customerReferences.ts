@@ -1,0 +1,86 @@
+// The categories, grades and owners that customer rows name.
+import { randomUUID } from 'node:crypto';
+import type { Customer } from '../../../src/domain/customers';
+import { LIMITS } from '../../../src/domain/limits';
+import { Problem } from '../../../src/domain/problems';
+import { saveCategory } from '../labels/saveLabels';
+import type { Ledger } from '../ledger/ledger';
+import { uniqueKey } from '../sync/work';
+import { say } from '../wording';
+import type { ParsedRow } from './parser/parseFile';
+import type { RowValues } from './parser/parseValues';
+
+export type ReferenceIds = Partial<Pick<Customer, 'categoryId' | 'gradeId' | 'ownerId'>>;
+
+export interface CustomerReferences {
+  /** Returns the ids of what `values` names, and creates its category if that is new. */
+  resolveIds(
+    values: RowValues,
+    currentOwnerId?: string,
+  ): Promise<ReferenceIds | { errorMessage: string }>;
+  /** The inverse of `resolveIds`. */
+  resolveNames(ids: ReferenceIds): Pick<RowValues, 'category' | 'grade' | 'owner'>;
+}
+
+export async function loadReferences(
+  ledger: Ledger,
+  rows: readonly ParsedRow[],
+): Promise<CustomerReferences> {
+  const categories = await ledger.categories.find({ deleted: false });
+  const grades = await ledger.grades.find({ deleted: false });
+  const members = rows.some(({ values }) => values.owner)
+    ? await ledger.members.findAny([{ active: true }, { active: false }])
+    : [];
+  const categoryIdsByKey = new Map(categories.map(({ id, name }) => [uniqueKey(name), id]));
+  const categoryNamesById = new Map(categories.map(({ id, name }) => [id, name]));
+  const membersByEmail = new Map(members.map((member) => [member.email, member]));
+  const emailsById = new Map(members.map(({ id, email }) => [id, email]));
+
+  async function findOrCreateCategory(name: string): Promise<string> {
+    const existingId = categoryIdsByKey.get(uniqueKey(name));
+    if (existingId) return existingId;
+    const { id } = await saveCategory(ledger, { id: randomUUID(), name });
+    categoryIdsByKey.set(uniqueKey(name), id);
+    categoryNamesById.set(id, name);
+    return id;
+  }
+
+  return {
+    async resolveIds({ category, grade, owner }, currentOwnerId) {
+      const ids: ReferenceIds = {};
+      if (grade) {
+        ids.gradeId = grades.find(({ code }) => code === grade)?.id;
+        if (!ids.gradeId) return { errorMessage: say('imports:unknownGrade', { grade }) };
+      }
+      if (owner) {
+        const member = membersByEmail.get(owner);
+        if (!member) return { errorMessage: say('imports:unknownOwner', { owner }) };
+        if (!member.active && member.id !== currentOwnerId)
+          return { errorMessage: say('imports:inactiveOwner', { owner }) };
+        ids.ownerId = member.id;
+      }
+      if (category) ids.categoryId = await findOrCreateCategory(category);
+      return ids;
+    },
+
+    resolveNames: ({ categoryId, gradeId, ownerId }) => ({
+      category: categoryNamesById.get(categoryId ?? ''),
+      grade: grades.find(({ id }) => id === gradeId)?.code,
+      owner: emailsById.get(ownerId ?? ''),
+    }),
+  };
+}
+
+/** Throws if the categories that `rows` name would take the team past its limit. */
+export async function checkCategoryLimit(
+  ledger: Ledger,
+  rows: readonly ParsedRow[],
+): Promise<void> {
+  const categories = await ledger.categories.find({ deleted: false });
+  const keys = new Set(categories.map(({ name }) => uniqueKey(name)));
+  for (const { values } of rows) {
+    if (values.category) keys.add(uniqueKey(values.category));
+    if (keys.size > LIMITS.categories)
+      throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
+  }
+}

@@ -1,0 +1,36 @@
+import { metresBetween, pinOf, type Point } from '../../../src/domain/geo';
+import { foldText } from '../../../src/domain/text';
+
+/** What identifies a customer or a product that has no code. Text is case- and accent-folded. */
+export interface Identity {
+  name: string;
+  /** A customer's address or a product's unit. */
+  detail: string;
+  pin: Point | null;
+}
+
+export function createIdentity(record: {
+  name?: string;
+  address?: string;
+  unit?: string;
+  lat?: number | null;
+  lng?: number | null;
+}): Identity {
+  return {
+    name: foldText(record.name ?? ''),
+    detail: foldText(record.address ?? record.unit ?? ''),
+    pin: pinOf(record),
+  };
+}
+
+export function formatIdentityKey({ name, detail, pin }: Identity): string {
+  const microdegrees = pin ? [Math.round(pin.lat * 1e6), Math.round(pin.lng * 1e6)] : [];
+  return [name, detail, ...microdegrees].join('\0');
+}
+
+/** Covers coordinates that a spreadsheet rounded to five decimals. */
+const PIN_TOLERANCE_M = 1;
+
+export function isSamePin(first: Point, second: Point | null | undefined): boolean {
+  return Boolean(second && metresBetween(first, second) <= PIN_TOLERANCE_M);
+}

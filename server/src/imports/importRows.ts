@@ -1,0 +1,154 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { Clock } from '../../../src/domain/clock';
+import { toInstant } from '../../../src/domain/days';
+import {
+  IMPORT_PREVIEW_LENGTH,
+  REQUIRED_IMPORT_FIELDS,
+  type ImportKind,
+  type ImportResult,
+} from '../../../src/domain/imports';
+import { LIMITS } from '../../../src/domain/limits';
+import { Problem } from '../../../src/domain/problems';
+import type { TeamCaller } from '../accounts/callers';
+import type { Database } from '../database/tables';
+import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
+import { uniqueKey } from '../sync/work';
+import { currentMember, requireAdmin } from '../teams/access';
+import { say } from '../wording';
+import { customerImporter } from './customerImporter';
+import { checkCategoryLimit } from './customerReferences';
+import type { Importer, MatchedRow, RowOutcome } from './importer';
+import { matchRows, type RowMatch } from './matchRows';
+import type { ParsedFile, ParsedRow } from './parser/parseFile';
+import { productImporter } from './productImporter';
+
+const IMPORTERS: Record<ImportKind, Importer> = {
+  customers: customerImporter,
+  products: productImporter,
+};
+
+interface ImportJob extends TeamCaller {
+  kind: ImportKind;
+  isDryRun: boolean;
+  clock: Clock;
+  reportProgress(processedCount: number): Promise<void>;
+}
+
+function checkRecordLimit(ledger: Ledger, kind: ImportKind, newRecordCount: number): void {
+  if (newRecordCount > 0 && ledger.head[kind] + newRecordCount > LIMITS[kind])
+    throw new Problem('team_full', { field: kind, limit: LIMITS[kind] });
+}
+
+/** Matches `rows` without the team's lock, and throws if importing them would exceed a limit. */
+async function planImport(
+  db: Database,
+  rows: readonly ParsedRow[],
+  { kind, teamId }: ImportJob,
+): Promise<Map<number, RowMatch>> {
+  const matches = await db
+    .transaction()
+    .execute((tx) => matchRows(rows, IMPORTERS[kind].readStoredPages(tx, teamId)));
+  const newRows = rows.filter(
+    ({ rowNumber, values }) =>
+      !matches.has(rowNumber) && REQUIRED_IMPORT_FIELDS[kind].every((field) => field in values),
+  );
+  const ledger = await openLedger(db, teamId, false);
+  checkRecordLimit(ledger, kind, newRows.length);
+  await checkCategoryLimit(ledger, rows);
+  return matches;
+}
+
+interface ChunkResult {
+  outcomes: RowOutcome[];
+  newCategories: string[];
+}
+
+/** Imports `rows` in one transaction. A dry run takes no lock and discards the changes. */
+async function importChunk(
+  db: Database,
+  rows: MatchedRow[],
+  { kind, teamId, userId, isDryRun, clock }: ImportJob,
+): Promise<ChunkResult> {
+  async function applyChunk(ledger: Ledger): Promise<ChunkResult> {
+    requireAdmin(await currentMember(ledger, userId));
+    const editor = { teamId, userId, now: toInstant(clock.now()) };
+    const outcomes = await IMPORTERS[kind].applyRows(ledger, rows, editor);
+    checkRecordLimit(ledger, kind, ledger[kind].growth());
+    return { outcomes, newCategories: ledger.categories.changes().map(({ row }) => row.name) };
+  }
+  if (isDryRun) return applyChunk(await openLedger(db, teamId, false));
+  return (await writeTeam(db, teamId, applyChunk)).result;
+}
+
+function addOutcome(result: ImportResult, outcome: RowOutcome): void {
+  if (outcome.status === 'problem') {
+    result.problems.push({ row: outcome.row, message: outcome.message });
+    return;
+  }
+  const { status, preview, notices } = outcome;
+  if (++result[status] <= IMPORT_PREVIEW_LENGTH) result.preview[status].push(preview);
+  for (const message of notices) {
+    if (++result.noticeCount <= IMPORT_PREVIEW_LENGTH)
+      result.notices.push({ row: preview.row, message });
+  }
+}
+
+async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Promise<ImportResult> {
+  const chunks: ParsedRow[][] = [];
+  for (const json of file.chunks.splice(0)) chunks.push(await setImmediate(JSON.parse(json)));
+  const matches = await planImport(db, chunks.flat(), job);
+
+  const result: ImportResult = {
+    created: 0,
+    updated: 0,
+    unchanged: 0,
+    problems: file.problems,
+    notices: [],
+    noticeCount: 0,
+    preview: { created: [], updated: [], unchanged: [] },
+    newCategories: [],
+    ambiguousNumber: file.ambiguousNumber,
+  };
+  for (const chunk of chunks) {
+    const rows: MatchedRow[] = [];
+    for (const row of chunk) {
+      const match = matches.get(row.rowNumber);
+      if (match?.type === 'ambiguous')
+        result.problems.push({
+          row: row.rowNumber,
+          message: say(`imports:ambiguousMatch.${job.kind}`),
+        });
+      else rows.push(match?.type === 'identity' ? { ...row, identityMatchId: match.id } : row);
+    }
+
+    const { outcomes, newCategories } = await importChunk(db, rows, job);
+    for (const outcome of outcomes) addOutcome(result, outcome);
+    // In a dry run, each chunk creates its categories again.
+    const knownKeys = new Set(result.newCategories.map(uniqueKey));
+    result.newCategories.push(...newCategories.filter((name) => !knownKeys.has(uniqueKey(name))));
+    await job.reportProgress(
+      result.created + result.updated + result.unchanged + result.problems.length,
+    );
+  }
+  result.problems.sort((first, second) => first.row - second.row);
+  return result;
+}
+
+/**
+ * Imports the rows of `file`, and consumes its chunks. A team's imports run one at a time across
+ * server processes, since each matches all of its rows before it writes. The chunks use the
+ * connection that holds the advisory lock, so an import that loses the lock also stops writing.
+ */
+export function importRows(db: Database, file: ParsedFile, job: ImportJob): Promise<ImportResult> {
+  if (job.isDryRun) return importChunks(db, file, job);
+  const lockKey = sql`hashtext('roundbook import'), hashtext(${job.teamId})`;
+  return db.connection().execute(async (connection) => {
+    await sql`select pg_advisory_lock(${lockKey})`.execute(connection);
+    try {
+      return await importChunks(connection, file, job);
+    } finally {
+      await sql`select pg_advisory_unlock(${lockKey})`.execute(connection);
+    }
+  });
+}

@@ -1,0 +1,18 @@
+import type { ImportRowMessage } from '../../../../src/domain/imports';
+import { say } from '../../wording';
+import { writeSpreadsheet, type SpreadsheetFormat } from '../writeSpreadsheet';
+import { readTable, type TableSource } from './readTable';
+
+/** Returns the source's problem rows, each after its number and cause, as a file to correct and import. */
+export async function createProblemFile(
+  source: TableSource & { problems: ImportRowMessage[]; format: SpreadsheetFormat },
+): Promise<Uint8Array> {
+  const { headers, rows } = await readTable(source);
+  const messages = new Map(source.problems.map(({ row, message }) => [row, message]));
+  const problemRows = rows.flatMap(({ rowNumber, cells }) => {
+    const message = messages.get(rowNumber);
+    return message === undefined ? [] : [[rowNumber, message, ...cells]];
+  });
+  const problemHeaders = [say('imports:rowHeader'), say('imports:problemHeader'), ...headers];
+  return writeSpreadsheet(source.format, problemHeaders, problemRows);
+}

@@ -1,0 +1,117 @@
+import type { DecimalMark, ImportColumns, ImportRowMessage } from '../../../../src/domain/imports';
+import { uniqueKey } from '../../sync/work';
+import { say } from '../../wording';
+import { createIdentity, formatIdentityKey, type Identity } from '../identity';
+import { createCellSelector, type FieldCells } from './fieldCells';
+import { requireColumns } from './matchColumns';
+import { detectDecimalMark } from './numbers';
+import { parseValues, type CellError, type RowValues } from './parseValues';
+import { readTable, type Table, type TableSource } from './readTable';
+import { abbreviateCell, type SourceRow } from './sourceRows';
+
+/** The rows that one transaction writes. Bounds how long an import holds the team's lock. */
+const CHUNK_SIZE = 500;
+
+export interface ParsedRow {
+  rowNumber: number;
+  /** The unique key of the code or SKU. */
+  codeKey: string | null;
+  identity: Identity;
+  values: RowValues;
+}
+
+export interface ParsedFile {
+  rowCount: number;
+  /** JSON arrays of `ParsedRow`, so that the main thread can deserialize one chunk at a time. */
+  chunks: string[];
+  problems: ImportRowMessage[];
+  ambiguousNumber: string | null;
+}
+
+const TOTAL_PATTERN = /^((grand |sub ?)?total(s|es| general)?|合计|总计|小计) ?:?$/i;
+
+/** Whether the row's only text is "Total". A shop of that name has an address, a code or a pin. */
+function isTotalRow({ cells }: SourceRow, fieldCells: FieldCells): boolean {
+  const label = cells.find((cell) => cell !== '');
+  if (!TOTAL_PATTERN.test(String(label))) return false;
+  return Object.entries(fieldCells).every(
+    ([field, cell]) => cell === label || field === 'unitPrice',
+  );
+}
+
+/** Returns why `row` is not a record of `table`, or null if it is one. */
+function findStructureError(row: SourceRow, { headerRow, rows }: Table): string | null {
+  if (row.hasQuoteError) return say('imports:unbalancedQuotes');
+  // Some programs end every data row with a delimiter, but not the header row.
+  const dataCellCount = Math.min(rows[0]?.cellCount ?? 0, rows.at(-1)?.cellCount ?? 0);
+  const maxCellCount = Math.max(headerRow.cellCount, dataCellCount);
+  if (row.cells.length > headerRow.cellCount || row.cellCount > maxCellCount)
+    return say('imports:extraCells');
+  if (headerRow.cells.every((cell, index) => cell === row.cells[index]))
+    return say('imports:repeatedHeader');
+  return null;
+}
+
+function formatCellError(
+  { field, reason }: CellError,
+  cells: FieldCells,
+  columns: ImportColumns,
+): string {
+  const header = columns[field]?.join(' + ');
+  return say('imports:invalidCell', { header, value: abbreviateCell(cells[field] ?? ''), reason });
+}
+
+/** Validates every row of the file. Each one ends up in `chunks` or in `problems`. */
+export async function parseFile(
+  source: TableSource & { decimalMark?: DecimalMark },
+): Promise<ParsedFile> {
+  const table = await readTable(source);
+  const columns = requireColumns(source.kind, table.headers, source.columns);
+  const selectCells = createCellSelector(table.headers, columns);
+  const prices = columns.unitPrice ? table.rows.map((row) => selectCells(row).unitPrice ?? '') : [];
+  const decimalMark = source.decimalMark ?? detectDecimalMark(prices);
+  const rowNumbersByKey = new Map<string, number>();
+  let ambiguousNumber: string | null = null;
+
+  /** Returns the parsed row, or the message of its problem. */
+  function parseRow(row: SourceRow): ParsedRow | string {
+    const structureError = findStructureError(row, table);
+    if (structureError) return structureError;
+    const cells = selectCells(row);
+    if (isTotalRow(row, cells)) return say('imports:totalRow');
+
+    const parsed = parseValues(source.kind, cells, decimalMark);
+    if ('reason' in parsed) {
+      if (parsed.isAmbiguousNumber) ambiguousNumber ??= String(cells[parsed.field]);
+      return formatCellError(parsed, cells, columns);
+    }
+
+    const { values } = parsed;
+    const code = values.code ?? values.sku ?? '';
+    if (code === '' && values.name === undefined) return say('imports:missingName');
+    const codeKey = uniqueKey(code);
+    const identity = createIdentity(values);
+    const key = codeKey ?? formatIdentityKey(identity);
+    const firstRowNumber = rowNumbersByKey.get(key);
+    if (firstRowNumber !== undefined)
+      return say(code ? 'imports:repeatedCode' : 'imports:repeatedRow', {
+        code,
+        row: firstRowNumber,
+      });
+    rowNumbersByKey.set(key, row.rowNumber);
+    return { rowNumber: row.rowNumber, codeKey, identity, values };
+  }
+
+  const chunks: string[] = [];
+  const problems: ImportRowMessage[] = [];
+  for (let start = 0; start < table.rows.length; start += CHUNK_SIZE) {
+    const chunk: ParsedRow[] = [];
+    for (const row of table.rows.slice(start, start + CHUNK_SIZE)) {
+      const result = parseRow(row);
+      if (typeof result === 'string') problems.push({ row: row.rowNumber, message: result });
+      else chunk.push(result);
+    }
+    if (chunk.length > 0) chunks.push(JSON.stringify(chunk));
+  }
+  return { rowCount: table.rows.length, chunks, problems, ambiguousNumber };
+}

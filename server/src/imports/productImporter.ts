@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { applyProduct, type Product } from '../../../src/domain/catalogue';
+import type { Instant } from '../../../src/domain/days';
+import type { ImportPreviewRow } from '../../../src/domain/imports';
+import type { Rows } from '../database/tables';
+import type { Ledger } from '../ledger/ledger';
+import { byIds } from '../ledger/sheet';
+import { uniqueKey } from '../sync/work';
+import { say } from '../wording';
+import { createIdentity } from './identity';
+import {
+  applyEdit,
+  createRecordFinder,
+  listChanges,
+  type Importer,
+  type MatchedRow,
+  type RowOutcome,
+} from './importer';
+import { readPages } from './readPages';
+
+function createPreview(
+  row: number,
+  { name, sku, unit, unitPrice }: Product,
+  changes: ImportPreviewRow['changes'],
+): ImportPreviewRow {
+  return { row, name, code: sku, detail: unit, unitPrice, changes };
+}
+
+function createProduct(ledger: Ledger, { rowNumber, codeKey, values }: MatchedRow): RowOutcome {
+  if (values.name === undefined)
+    return { status: 'problem', row: rowNumber, message: say('imports:missingName') };
+  if (values.unitPrice === undefined) {
+    const message = say('imports:missingPrice', { name: values.name });
+    return { status: 'problem', row: rowNumber, message };
+  }
+  const product = applyProduct(null, { ...values, id: randomUUID() }, ledger.teamId);
+  ledger.products.put({ ...product, skuKey: codeKey, editTimes: {} });
+  return { status: 'created', preview: createPreview(rowNumber, product, []), notices: [] };
+}
+
+function updateProduct(
+  ledger: Ledger,
+  stored: Rows['products'],
+  { rowNumber, values }: MatchedRow,
+  now: Instant,
+): RowOutcome {
+  const changes = listChanges(stored, values);
+  const edit = Object.entries(values).filter(([name]) =>
+    changes.some(({ field }) => field === name),
+  );
+  const product = applyEdit(stored, Object.fromEntries(edit), now);
+  ledger.products.put({ ...product, skuKey: uniqueKey(product.sku) });
+  const status = changes.length > 0 ? 'updated' : 'unchanged';
+  return { status, preview: createPreview(rowNumber, product, changes), notices: [] };
+}
+
+export const productImporter: Importer = {
+  readStoredPages(tx, teamId) {
+    const query = tx
+      .selectFrom('products')
+      .select(['id', 'skuKey', 'name', 'unit'])
+      .where('teamId', '=', teamId);
+    return readPages(tx, query, ({ id, skuKey: codeKey, ...product }) => ({
+      codeKey,
+      createCandidate: () => ({
+        id,
+        codeKey,
+        identity: createIdentity(product),
+        laterIdentities: [],
+      }),
+    }));
+  },
+
+  async applyRows(ledger, rows, { now }) {
+    const skuKeys = rows.flatMap(({ codeKey }) => (codeKey ? [{ skuKey: codeKey }] : []));
+    const findProduct = createRecordFinder(
+      [
+        ...(await ledger.products.findAny(skuKeys)),
+        ...(await ledger.products.findAny(
+          byIds(rows.map(({ identityMatchId }) => identityMatchId)),
+        )),
+      ],
+      ({ skuKey }) => skuKey,
+    );
+    return rows.map((row) => {
+      const stored = findProduct(row);
+      return stored ? updateProduct(ledger, stored, row, now) : createProduct(ledger, row);
+    });
+  },
+};

@@ -1,0 +1,148 @@
+import multipart from '@fastify/multipart';
+import type { FastifyReply } from 'fastify';
+import pLimit from 'p-limit';
+import {
+  IMPORT_HEADERS,
+  IMPORT_KINDS,
+  importInspectionSchema,
+  importResultSchema,
+  importRunSchema,
+  type ImportResult,
+} from '../../../src/domain/imports';
+import { LIMITS } from '../../../src/domain/limits';
+import { Problem } from '../../../src/domain/problems';
+import { inTeam } from '../accounts/callers';
+import { idParamsSchema } from '../http/validation';
+import { openSheets } from '../ledger/sheet';
+import type { SubjectRoutes } from '../parts';
+import { importRows } from './importRows';
+import { createParserPool } from './parserPool';
+import { createImportBodySchema, fileBodySchema } from './requestBody';
+import { getRun, getRunProblems, trackRun, type ProgressReporter } from './runs';
+import {
+  CONTENT_TYPES,
+  SPREADSHEET_FORMATS,
+  writeSpreadsheet,
+  type SpreadsheetFormat,
+} from './writeSpreadsheet';
+
+/** Bounds the memory and the database connections that imports use in one process. */
+const MAX_CONCURRENT_IMPORTS = 2;
+const MAX_FIELD_BYTES = 64 * 1024;
+const MAX_FIELD_COUNT = 8;
+const MAX_REQUEST_BYTES = LIMITS.importBytes + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
+
+function sendFile(
+  reply: FastifyReply,
+  name: string,
+  format: SpreadsheetFormat,
+  bytes: Uint8Array,
+): FastifyReply {
+  return reply
+    .type(CONTENT_TYPES[format])
+    .header('content-disposition', `attachment; filename="${name}.${format}"`)
+    .send(bytes);
+}
+
+export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorkerUrl }) => {
+  const parser = createParserPool(importWorkerUrl);
+  const limitConcurrency = pLimit(MAX_CONCURRENT_IMPORTS);
+  app.addHook('onClose', () => parser.close());
+
+  // Both checks come before the upload is read into memory.
+  app.addHook('onRequest', async ({ caller, headers }) => {
+    const { teamId, userId } = inTeam(caller);
+    const member = await openSheets(db, teamId).members.one({ id: userId });
+    if (member?.role !== 'admin') throw new Problem('admins_only');
+    if (Number(headers['content-length']) > MAX_REQUEST_BYTES)
+      throw new app.multipartErrors.RequestFileTooLargeError();
+  });
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: {
+      files: 1,
+      fileSize: LIMITS.importBytes,
+      fields: MAX_FIELD_COUNT,
+      fieldSize: MAX_FIELD_BYTES,
+    },
+  });
+  const consumes = ['multipart/form-data'];
+
+  for (const kind of IMPORT_KINDS) {
+    app.post(
+      `/imports/${kind}/columns`,
+      {
+        bodyLimit: LIMITS.importBytes,
+        schema: {
+          summary: `Read the headers of a file of ${kind}, and match them to fields (admins)`,
+          consumes,
+          body: fileBodySchema,
+          response: { 200: importInspectionSchema },
+        },
+      },
+      ({ body }) => parser.inspectFile({ kind, file: body.file }),
+    );
+
+    app.post(
+      `/imports/${kind}`,
+      {
+        bodyLimit: LIMITS.importBytes,
+        schema: {
+          summary: `Import ${kind} from a CSV or .xlsx file (admins)`,
+          consumes,
+          body: createImportBodySchema(kind),
+          response: { 200: importResultSchema },
+        },
+      },
+      ({ caller, body: { runId, dryRun: isDryRun = false, ...upload } }) => {
+        const admin = inTeam(caller);
+        const source = { ...upload, kind };
+        const runImport = (saveProgress?: ProgressReporter): Promise<ImportResult> =>
+          limitConcurrency(async () => {
+            const file = await parser.parseFile(source);
+            const reportProgress = async (processedCount: number): Promise<void> =>
+              saveProgress?.({ rowCount: file.rowCount, processedCount });
+            await reportProgress(file.problems.length);
+            return importRows(db, file, { ...admin, kind, isDryRun, clock, reportProgress });
+          });
+        if (runId === undefined) return runImport();
+        return trackRun({ db, clock }, { teamId: admin.teamId, id: runId }, source, runImport);
+      },
+    );
+
+    for (const format of SPREADSHEET_FORMATS) {
+      app.get(
+        `/imports/${kind}/template.${format}`,
+        { schema: { summary: `Download an empty file of ${kind} to fill in (admins)` } },
+        async (_request, reply) => {
+          const template = await writeSpreadsheet(format, Object.values(IMPORT_HEADERS[kind]), []);
+          return sendFile(reply, `${kind}-template`, format, template);
+        },
+      );
+    }
+  }
+
+  app.get(
+    '/imports/runs/:id',
+    {
+      schema: {
+        summary: 'The progress or result of the import with this runId (admins)',
+        params: idParamsSchema,
+        response: { 200: importRunSchema },
+      },
+    },
+    ({ caller, params: { id }, now }) => getRun(db, { teamId: inTeam(caller).teamId, id }, now),
+  );
+
+  for (const format of SPREADSHEET_FORMATS) {
+    app.get(
+      `/imports/runs/:id/problems.${format}`,
+      { schema: { summary: "Download an import's problem rows (admins)", params: idParamsSchema } },
+      async ({ caller, params: { id } }, reply) => {
+        const source = await getRunProblems(db, { teamId: inTeam(caller).teamId, id });
+        const file = await parser.createProblemFile({ ...source, format });
+        return sendFile(reply, `${source.kind}-problems`, format, file);
+      },
+    );
+  }
+};
