@@ -17,9 +17,13 @@ function formatRows(rows: CellValue[][]): string {
   return text + NEWLINE;
 }
 
+export function formatCsvFile(rows: CellValue[][]): string {
+  return BYTE_ORDER_MARK + formatRows(rows);
+}
+
 /** Yields the header, then one chunk per page. A page is queried only when its chunk is requested. */
 export async function* generateCsvChunks(table: ExportTable): AsyncGenerator<string> {
-  yield BYTE_ORDER_MARK + formatRows([table.columns.map(({ header }) => header)]);
+  yield formatCsvFile([table.columns.map(({ header }) => header)]);
   for await (const rows of table.readPages()) {
     if (rows.length > 0) yield formatRows(rows);
   }

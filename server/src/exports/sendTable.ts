@@ -7,12 +7,8 @@ import { Problem } from '../../../src/domain/problems';
 import { logFault } from '../http/refusals';
 import { generateCsvChunks } from './csv';
 import type { ExportTable } from './exportTable';
+import { sendAttachment } from './sendAttachment';
 import { buildWorkbook } from './workbook';
-
-const CONTENT_TYPES: Record<ExportFormat, string> = {
-  csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
 
 /** The connection is closed after this long without progress, as when the client stops reading. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE;
@@ -55,8 +51,5 @@ export async function sendTable(
   const body =
     format === 'csv' ? createCsvStream(reply, table) : await createWorkbookBuffer(reply, table);
   reply.raw.setTimeout(IDLE_TIMEOUT_MS);
-  return reply
-    .type(CONTENT_TYPES[format])
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(body);
+  return sendAttachment(reply, body, { format, fileName });
 }

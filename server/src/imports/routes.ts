@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
-import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
+import { exportFormatSchema } from '../../../src/domain/exports';
 import {
   IMPORT_HEADERS,
   IMPORT_KINDS,
@@ -12,6 +12,7 @@ import {
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
+import { sendAttachment } from '../exports/sendAttachment';
 import { idParamsSchema } from '../http/validation';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
@@ -19,30 +20,13 @@ import { importRows } from './importRows';
 import { createParserPool } from './parserPool';
 import { createImportBodySchema, fileBodySchema } from './requestBody';
 import { getRun, getRunProblems, trackRun, type ProgressReporter } from './runs';
-import {
-  CONTENT_TYPES,
-  SPREADSHEET_FORMATS,
-  writeSpreadsheet,
-  type SpreadsheetFormat,
-} from './writeSpreadsheet';
+import { writeSpreadsheet } from './writeSpreadsheet';
 
 /** Bounds the memory and the database connections that imports use in one process. */
 const MAX_CONCURRENT_IMPORTS = 2;
 const MAX_FIELD_BYTES = 64 * 1024;
 const MAX_FIELD_COUNT = 8;
 const MAX_REQUEST_BYTES = LIMITS.importBytes + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
-
-function sendFile(
-  reply: FastifyReply,
-  name: string,
-  format: SpreadsheetFormat,
-  bytes: Uint8Array,
-): FastifyReply {
-  return reply
-    .type(CONTENT_TYPES[format])
-    .header('content-disposition', `attachment; filename="${name}.${format}"`)
-    .send(bytes);
-}
 
 export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorkerUrl }) => {
   const parser = createParserPool(importWorkerUrl);
@@ -110,13 +94,16 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
       },
     );
 
-    for (const format of SPREADSHEET_FORMATS) {
+    for (const format of exportFormatSchema.options) {
       app.get(
         `/imports/${kind}/template.${format}`,
         { schema: { summary: `Download an empty file of ${kind} to fill in (admins)` } },
         async (_request, reply) => {
           const template = await writeSpreadsheet(format, Object.values(IMPORT_HEADERS[kind]), []);
-          return sendFile(reply, `${kind}-template`, format, template);
+          return sendAttachment(reply, template, {
+            format,
+            fileName: `${kind}_template.${format}`,
+          });
         },
       );
     }
@@ -134,14 +121,17 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
     ({ caller, params: { id }, now }) => getRun(db, { teamId: inTeam(caller).teamId, id }, now),
   );
 
-  for (const format of SPREADSHEET_FORMATS) {
+  for (const format of exportFormatSchema.options) {
     app.get(
       `/imports/runs/:id/problems.${format}`,
       { schema: { summary: "Download an import's problem rows (admins)", params: idParamsSchema } },
       async ({ caller, params: { id } }, reply) => {
         const source = await getRunProblems(db, { teamId: inTeam(caller).teamId, id });
         const file = await parser.createProblemFile({ ...source, format });
-        return sendFile(reply, `${source.kind}-problems`, format, file);
+        return sendAttachment(reply, file, {
+          format,
+          fileName: `${source.kind}_problems.${format}`,
+        });
       },
     );
   }

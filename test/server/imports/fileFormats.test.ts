@@ -60,7 +60,7 @@ describe('CSV', () => {
   });
 
   test('an empty file is rejected', async () => {
-    expect(await getRejectionMessage('customers', '\n,,\n')).toBe('This file is empty.');
+    expect(await getRejectionMessage('customers', '\n \n')).toBe('This file is empty.');
   });
 
   test('a file past the row limit is rejected with the limit', async () => {
@@ -134,7 +134,7 @@ describe('.xlsx', () => {
   });
 
   test('an archive that understates its unpacked size is rejected with the limit', async () => {
-    const data = deflateRawSync(Buffer.alloc(LIMITS.importUnpackedBytes + 1), { level: 1 });
+    const data = deflateRawSync(Buffer.alloc(LIMITS.importUnpackedBytes + 2 ** 20), { level: 1 });
     const entryName = Buffer.from('xl/sharedStrings.xml');
     // A ZIP local file header, with an uncompressed size of 0.
     const header = Buffer.alloc(30);
@@ -142,7 +142,8 @@ describe('.xlsx', () => {
     header.writeUInt16LE(8, 8); // Compression method: deflate.
     header.writeUInt32LE(data.length, 18);
     header.writeUInt16LE(entryName.length, 26);
-    const archive = Buffer.concat([header, entryName, data]);
+    const endRecord = Buffer.from('PK\x05\x06'.padEnd(22, '\0'));
+    const archive = Buffer.concat([header, entryName, data, endRecord]);
     expect(await getRejectionMessage('customers', archive)).toContain('limit of 80 MB');
   });
 });

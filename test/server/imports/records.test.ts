@@ -219,3 +219,33 @@ test.each([
     expect([body.code, (await admin.pullChanges())[kind]]).toEqual(['team_full', []]);
   },
 );
+
+describe.each(['csv', 'xlsx'])('a %s export', (format) => {
+  const NAMES = ['=1+1', "'=quoted", "'t Hoekje", 'Café "Ñu"; 好运, 2', '-', '007', 'Total'];
+
+  test('of customers imports as unchanged', async () => {
+    const admin = await createAdmin();
+    for (const [index, name] of NAMES.entries()) {
+      const code = index % 2 === 0 ? `00${index}` : '';
+      await admin.post(
+        '/customers',
+        aCustomer({ name, code, phone: '+62 812', notes: '- a\r\n- b' }),
+      );
+    }
+    const result = await admin.importCustomers(await admin.get(`/exports/customers.${format}`));
+    expect(result).toMatchObject({ unchanged: NAMES.length, problems: [] });
+  });
+
+  test('of products imports as unchanged', async () => {
+    const admin = await createAdmin();
+    for (const [index, name] of NAMES.entries()) {
+      const sku = index % 2 === 0 ? `00${index}` : '';
+      await admin.post(
+        '/products',
+        aProduct({ name, sku, unitPrice: LIMITS.amount, active: index > 0 }),
+      );
+    }
+    const result = await admin.importProducts(await admin.get(`/exports/products.${format}`));
+    expect(result).toMatchObject({ unchanged: NAMES.length, problems: [] });
+  });
+});

@@ -1,11 +1,12 @@
+import type { ExportFormat } from '../../../../src/domain/exports';
 import type { ImportRowMessage } from '../../../../src/domain/imports';
 import { say } from '../../wording';
-import { writeSpreadsheet, type SpreadsheetFormat } from '../writeSpreadsheet';
+import { writeSpreadsheet } from '../writeSpreadsheet';
 import { readTable, type TableSource } from './readTable';
 
 /** Returns the source's problem rows, each after its number and cause, as a file to correct and import. */
 export async function createProblemFile(
-  source: TableSource & { problems: ImportRowMessage[]; format: SpreadsheetFormat },
+  source: TableSource & { problems: ImportRowMessage[]; format: ExportFormat },
 ): Promise<Uint8Array> {
   const { headers, rows } = await readTable(source);
   const messages = new Map(source.problems.map(({ row, message }) => [row, message]));
