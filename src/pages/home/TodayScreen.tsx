@@ -59,6 +59,7 @@ export function TodayScreen(): ReactNode {
 function TodayContent(): ReactNode {
   const { t } = useTranslation('home');
   const screens = useScreens();
+  const { zone } = useIdentity();
   const clockActions = useClockActions();
   const overview = useTodayOverview();
   if (!overview) return <Spinner />;
