@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -19,14 +19,22 @@ import { BackButton, PageHeader, type PageHeaderProps } from './PageHeader';
 import { Rise } from './Rise';
 import { CloseDetailContext } from './SplitView';
 
-/** The room that scrolling content leaves at its end, to clear the tab bar or the home bar. */
-const Clearance = createContext(0);
+const HEADER_BOTTOM_PADDING = 12;
+
+/** The bottom padding that keeps scrollable content clear of the tab bar or the home bar. */
+const ContentPaddingContext = createContext(0);
 
 /** True in a drawer section's first screen, which has no back button in the wide layout. */
 export const IsSectionRootContext = createContext(false);
 
-interface PageProps extends PageHeaderProps {
+interface PageFrameProps extends PageHeaderProps, Pick<PageContentProps, 'maxWidth'> {
   /** Stays under the header while the content scrolls: a search field, chips, a step rail. */
+  pinned?: ReactNode;
+  children?: ReactNode;
+}
+
+export interface PageContentProps {
+  /** Further pinned rows, below those of the <PageFrame>. */
   pinned?: ReactNode;
   /** A row at the bottom, above the keyboard: the main button and its neighbours. */
   dock?: ReactNode;
@@ -39,25 +47,39 @@ interface PageProps extends PageHeaderProps {
 
 /** A screen's layout: background, header, scrollable content and dock. `title` is also the route's. */
 export function Page({
-  pinned,
   dock,
   list,
+  children,
+  ...frameProps
+}: PageFrameProps & PageContentProps): ReactNode {
+  return (
+    <PageFrame {...frameProps}>
+      <PageContent dock={dock} list={list} maxWidth={frameProps.maxWidth}>
+        {children}
+      </PageContent>
+    </PageFrame>
+  );
+}
+
+function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The background and header of a <Page>, for a screen that replaces its <PageContent>. */
+export function PageFrame({
+  pinned,
   maxWidth = sizes.column,
   children,
   ...header
-}: PageProps): ReactNode {
+}: PageFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isSectionRoot = useContext(IsSectionRootContext);
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTabScreen();
   const isWide = useIsWideLayout();
   const closeDetail = useContext(CloseDetailContext);
   const isDetailPane = closeDetail !== undefined;
   const hasBackButton = isDetailPane ? !isWide : !isTab && !(isWide && isSectionRoot);
-  const tabBarHeight = isTab && !isWide ? sizes.tabBar + space.cards : 0;
-  const bottomInset =
-    Math.max(insets.bottom, isWide ? space.sections : sizes.tabBarInset) + tabBarHeight;
-  const clearance = space.cards + (dock ? 0 : bottomInset);
 
   useEffect(() => {
     if (!isDetailPane) navigation.setOptions({ title: header.title });
@@ -76,51 +98,95 @@ export function Page({
           <PageHeader leading={hasBackButton && <BackButton onPress={closeDetail} />} {...header} />
           {pinned}
         </View>
-        <Rise style={styles.fill}>
-          {list ? (
-            <Clearance value={clearance}>{children}</Clearance>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.column,
-                styles.content,
-                { maxWidth, paddingBottom: clearance },
-              ]}
-            >
-              {children}
-            </ScrollView>
-          )}
-        </Rise>
-        {dock ? (
-          <View style={[styles.column, styles.dock, { paddingBottom: bottomInset }]}>{dock}</View>
-        ) : null}
+        {children}
       </KeyboardAvoidingView>
     </Ground>
   );
 }
 
-/** Returns the `contentContainerStyle` of a list inside a <Page list>. */
-export function usePageListStyle(): StyleProp<ViewStyle> {
-  return [styles.column, styles.listContent, { paddingBottom: useContext(Clearance) }];
+/** The content and dock of a <Page>. It must be rendered inside a <PageFrame>. */
+export function PageContent({
+  pinned,
+  dock,
+  list,
+  maxWidth = sizes.column,
+  children,
+}: PageContentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const tabBarHeight = useIsTabScreen() && !isWide ? sizes.tabBar + space.cards : 0;
+  const bottomInset =
+    Math.max(insets.bottom, isWide ? space.sections : sizes.tabBarInset) + tabBarHeight;
+  const paddingBottom = space.cards + (dock ? 0 : bottomInset);
+
+  return (
+    <>
+      {pinned ? (
+        <View style={[styles.column, styles.top, styles.continuedTop, { maxWidth }]}>{pinned}</View>
+      ) : null}
+      <Rise style={styles.fill}>
+        {list ? (
+          <ContentPaddingContext value={paddingBottom}>{children}</ContentPaddingContext>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content, { maxWidth, paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </Rise>
+      {dock ? (
+        <View style={[styles.column, styles.dock, { paddingBottom: bottomInset }]}>{dock}</View>
+      ) : null}
+    </>
+  );
 }
 
-/** The virtualised content of a <Page list>. */
-export function PageList<Item>({ contentContainerStyle, ...rest }: FlatListProps<Item>): ReactNode {
-  const listStyle = usePageListStyle();
+/** Returns the `contentContainerStyle` of a list inside a <Page list>, with `extraStyle` applied last. */
+export function usePageListStyle(extraStyle?: StyleProp<ViewStyle>): StyleProp<ViewStyle> {
+  const paddingBottom = useContext(ContentPaddingContext);
+  return useMemo(
+    () => [styles.column, styles.listContent, { paddingBottom }, extraStyle],
+    [paddingBottom, extraStyle],
+  );
+}
+
+interface PageListProps<Item> extends FlatListProps<Item> {
+  /** A new value scrolls to the top. Unlike a new `key`, it keeps the rows mounted. */
+  scrollResetKey?: string;
+}
+
+/** The virtualised content of a <Page list>. It re-renders its rows only when a prop changes. */
+export function PageList<Item>({
+  contentContainerStyle,
+  scrollResetKey,
+  ...listProps
+}: PageListProps<Item>): ReactNode {
+  const listRef = useRef<FlatList<Item>>(null);
+  const listStyle = usePageListStyle(contentContainerStyle);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined)
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlatList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
-      contentContainerStyle={[listStyle, contentContainerStyle]}
-      {...rest}
+      // The visible rows, plus one viewport above and one below.
+      windowSize={3}
+      initialNumToRender={8}
+      contentContainerStyle={listStyle}
+      {...listProps}
     />
   );
 }
 
 /** The content of a <Page list> that fills the screen without scrolling, such as a map. */
 export function PageBody({ children }: { children: ReactNode }): ReactNode {
-  const paddingBottom = useContext(Clearance);
+  const paddingBottom = useContext(ContentPaddingContext);
   return (
     <View style={[styles.column, styles.content, styles.fill, { paddingBottom }]}>{children}</View>
   );
@@ -134,7 +200,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
   },
-  top: { gap: space.cards, paddingBottom: 12 },
+  top: { gap: space.cards, paddingBottom: HEADER_BOTTOM_PADDING },
+  continuedTop: { marginTop: space.cards - HEADER_BOTTOM_PADDING },
   content: { flexGrow: 1, gap: space.cards },
   listContent: { flexGrow: 1 },
   dock: { flexDirection: 'row', alignItems: 'center', gap: space.cards, paddingTop: space.cards },

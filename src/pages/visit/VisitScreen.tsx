@@ -8,6 +8,7 @@ import { ExpensesStep } from './steps/ExpensesStep';
 import { InventoryStep } from './steps/InventoryStep';
 import { OrderStep } from './steps/OrderStep';
 import { SummaryStep } from './steps/SummaryStep';
+import { VisitFrame } from './steps/VisitFrame';
 import { useOpenVisit, type StepProps } from './useOpenVisit';
 
 const STEP_SCREENS: Record<VisitStep, (props: StepProps) => ReactNode> = {
@@ -37,6 +38,10 @@ function CustomerVisit({ customerId }: { customerId: string }): ReactNode {
 function CurrentStep({ initialDraft }: { initialDraft: VisitDraft }): ReactNode {
   const visit = useOpenVisit(initialDraft);
   const Step = STEP_SCREENS[visit.draft.step];
-  // The key remounts the step after a validation failure, which scrolls its errors into view.
-  return <Step key={visit.validationFailureCount} visit={visit} />;
+  return (
+    <VisitFrame visit={visit}>
+      {/* The key remounts the step after a validation failure, which scrolls its errors into view. */}
+      <Step key={visit.validationFailureCount} visit={visit} />
+    </VisitFrame>
+  );
 }

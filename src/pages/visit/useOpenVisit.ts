@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import type { Catalogue } from '../../domain/productGroups';
 import type { ShopHistory } from '../../domain/shopHistory';
 import type { DraftUpdater, VisitDraft, VisitStep } from '../../domain/visitDraft';
@@ -22,6 +22,7 @@ export interface OpenVisit {
   saveDraft(): void;
   /** Call after check-out or discard, so that a failed save no longer blocks navigation. */
   releaseLeaveGuard(): void;
+  /** Referentially stable. */
   goToStep(step: VisitStep): void;
   /** Navigates to `step` and displays its validation errors. */
   showStepErrors(step: VisitStep): void;
@@ -44,6 +45,13 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
   const [validationFailureCount, setValidationFailureCount] = useState(0);
   const setFields = (fields: Partial<VisitDraft>): void =>
     void updateDraft((previous) => ({ ...previous, ...fields }));
+  const goToStep = useCallback(
+    (step: VisitStep) => {
+      updateDraft((previous) => ({ ...previous, step }));
+      setValidationFailureCount(0);
+    },
+    [updateDraft],
+  );
 
   const releaseLeaveGuard = useLeaveGuard(Boolean(saveError));
 
@@ -61,10 +69,7 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     saveErrorMessage: useMemo(() => (saveError ? errorText(saveError) : null), [saveError]),
     saveDraft,
     releaseLeaveGuard,
-    goToStep(step) {
-      setFields({ step });
-      setValidationFailureCount(0);
-    },
+    goToStep,
     showStepErrors(step) {
       haptic('warning');
       setFields({ step });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touch } from '../../../components/Touch';
@@ -15,6 +15,8 @@ const STEP_COLORS = {
   upcoming: { bar: colors.hairline, text: 'secondary' },
 } as const;
 
+type StepState = keyof typeof STEP_COLORS;
+
 interface StepRailProps {
   draft: VisitDraft;
   onSelect(step: VisitStep): void;
@@ -23,7 +25,7 @@ interface StepRailProps {
 export function StepRail({ draft, onSelect }: StepRailProps): ReactNode {
   const { t } = useTranslation('visit');
   const steps = STEPS_BY_OUTCOME[draft.outcome];
-  const getStepState = (step: VisitStep): keyof typeof STEP_COLORS => {
+  const getStepState = (step: VisitStep): StepState => {
     if (step === draft.step) return 'current';
     if (steps.indexOf(step) > steps.indexOf(draft.step)) return 'upcoming';
     return isStepValid(draft, step) ? 'done' : 'invalid';
@@ -31,42 +33,48 @@ export function StepRail({ draft, onSelect }: StepRailProps): ReactNode {
 
   return (
     <View role="tablist" aria-label={t('rail.label')} style={styles.rail}>
-      {steps.map((step) => {
-        const state = getStepState(step);
-        const name = t(`steps.${step}`);
-        return (
-          <Touch
-            key={step}
-            role="tab"
-            aria-selected={state === 'current'}
-            aria-label={state === 'invalid' ? t('rail.invalid', { name }) : name}
-            onPress={() => onSelect(step)}
-            style={styles.step}
-          >
-            <View
-              style={[
-                styles.bar,
-                state === 'invalid'
-                  ? styles.invalidBar
-                  : { backgroundColor: STEP_COLORS[state].bar },
-              ]}
-            />
-            <Words
-              type="tiny"
-              color={STEP_COLORS[state].text}
-              centered
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={state !== 'current' && styles.inactiveLabel}
-            >
-              {name}
-            </Words>
-          </Touch>
-        );
-      })}
+      {steps.map((step) => (
+        <StepTab key={step} step={step} state={getStepState(step)} onSelect={onSelect} />
+      ))}
     </View>
   );
 }
+
+interface StepTabProps extends Pick<StepRailProps, 'onSelect'> {
+  step: VisitStep;
+  state: StepState;
+}
+
+const StepTab = memo(function StepTab({ step, state, onSelect }: StepTabProps): ReactNode {
+  const { t } = useTranslation('visit');
+  const name = t(`steps.${step}`);
+  return (
+    <Touch
+      role="tab"
+      aria-selected={state === 'current'}
+      aria-label={state === 'invalid' ? t('rail.invalid', { name }) : name}
+      onPress={() => onSelect(step)}
+      style={styles.step}
+    >
+      <View
+        style={[
+          styles.bar,
+          state === 'invalid' ? styles.invalidBar : { backgroundColor: STEP_COLORS[state].bar },
+        ]}
+      />
+      <Words
+        type="tiny"
+        color={STEP_COLORS[state].text}
+        centered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={state !== 'current' && styles.inactiveLabel}
+      >
+        {name}
+      </Words>
+    </Touch>
+  );
+});
 
 const styles = StyleSheet.create({
   // Negative margins keep the 44-point touch height while using less layout space.
