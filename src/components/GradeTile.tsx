@@ -1,5 +1,5 @@
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Grade } from '../domain/catalogue';
@@ -7,7 +7,11 @@ import { IconWell, Well } from './IconWell';
 import { Words } from './Words';
 
 /** A customer's grade as its letter on a wash of its colour, or a shop where there is none. */
-export function GradeTile({ grade }: { grade: Grade | null | undefined }): ReactNode {
+export const GradeTile = memo(function GradeTile({
+  grade,
+}: {
+  grade: Grade | null | undefined;
+}): ReactNode {
   const { t } = useTranslation('customers');
   if (!grade) return <IconWell icon={Shop} tone="neutral" />;
   return (
@@ -19,4 +23,4 @@ export function GradeTile({ grade }: { grade: Grade | null | undefined }): React
       </Well>
     </View>
   );
-}
+});

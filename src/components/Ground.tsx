@@ -1,4 +1,4 @@
-import { createContext, useContext, useId, type ReactNode } from 'react';
+import { createContext, memo, useContext, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
@@ -33,7 +33,7 @@ export function WindowBackground({ children }: { children: ReactNode }): ReactNo
   );
 }
 
-function GradientLayer(): ReactNode {
+const GradientLayer = memo(function GradientLayer(): ReactNode {
   // Stacked screens stay mounted, and a browser resolves a duplicate id to the hidden element.
   const id = useId().replace(/\W/g, '');
   return (
@@ -54,7 +54,7 @@ function GradientLayer(): ReactNode {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   window: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { Icon } from 'iconsax-react-nativejs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tones, washOf, type Tone } from '../theme/tokens';
 
@@ -32,7 +32,7 @@ export function Well({
   );
 }
 
-export function IconWell({
+export const IconWell = memo(function IconWell({
   icon: Glyph,
   tone = 'accent',
   size = 38,
@@ -44,6 +44,6 @@ export function IconWell({
       <Glyph size={Math.round(size * 0.52)} color={color} />
     </Well>
   );
-}
+});
 
 const styles = StyleSheet.create({ well: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from './RoundButton';
@@ -35,12 +35,16 @@ export function PageHeader({ title, status, leading, actions }: PageHeaderProps)
   );
 }
 
-/** Leaves the screen, unless it is given something else to do. */
-export function BackButton({ onPress }: { onPress?: () => void }): ReactNode {
+/** `onPress` defaults to `navigation.goBack`. */
+export const BackButton = memo(function BackButton({
+  onPress,
+}: {
+  onPress?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return <RoundButton icon={ArrowLeft2} label={t('back')} onPress={onPress ?? navigation.goBack} />;
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52 },

@@ -10,20 +10,22 @@ interface RiseProps extends ViewProps {
 
 /** Content that fades in and rises as it appears. */
 export function Rise({ distance = 18, duration = 380, style, ...rest }: RiseProps): ReactNode {
-  const shown = useMotionValue(useReducedMotion() ? 1 : 0);
+  const isMotionReduced = useReducedMotion();
+  const progress = useMotionValue(isMotionReduced ? 1 : 0);
   useEffect(() => {
-    const entrance = Animated.timing(shown, {
+    if (isMotionReduced) return;
+    const animation = Animated.timing(progress, {
       toValue: 1,
       duration,
       easing: Easing.out(Easing.exp),
       useNativeDriver: NATIVE_DRIVER,
     });
-    entrance.start();
-    return () => entrance.stop();
-  }, [shown, duration]);
+    animation.start();
+    return () => animation.stop();
+  }, [isMotionReduced, progress, duration]);
 
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
   return (
-    <Animated.View style={[style, { opacity: shown, transform: [{ translateY }] }]} {...rest} />
+    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]} {...rest} />
   );
 }

@@ -2,6 +2,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Touch } from './Touch';
 
 const LOOKS = {
@@ -23,7 +24,7 @@ interface RoundButtonProps {
 }
 
 export function RoundButton({
-  icon: Glyph,
+  icon,
   label,
   look = 'card',
   disabled,
@@ -36,7 +37,7 @@ export function RoundButton({
       onPress={onPress}
       style={[styles.button, { backgroundColor: LOOKS[look].ground }, disabled && styles.disabled]}
     >
-      <Glyph size={21} color={LOOKS[look].glyph} />
+      <MemoizedIcon icon={icon} size={21} color={LOOKS[look].glyph} />
     </Touch>
   );
 }

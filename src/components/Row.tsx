@@ -2,6 +2,7 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space, type ColorName } from '../theme/tokens';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Touch, type TouchProps } from './Touch';
 import { Words } from './Words';
 
@@ -56,7 +57,7 @@ export function Row({
         {children}
       </View>
       {trailing}
-      {chevron && <ArrowRight2 size={16} color={colors.secondary} />}
+      {chevron && <MemoizedIcon icon={ArrowRight2} size={16} color={colors.secondary} />}
     </>
   );
   return onPress ? (

@@ -12,10 +12,14 @@ export function SyncChip({
   subject: Subject;
   otherwise?: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const state = useStoreState(({ sync }) => sync.unsent[subject]);
-  if (!state) return otherwise;
-  return state === 'failed' ? (
+  return state ? <UnsentChip hasFailed={state === 'failed'} /> : otherwise;
+}
+
+/** A separate component, so that the rows of synced records do not call `useTranslation`. */
+function UnsentChip({ hasFailed }: { hasFailed: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return hasFailed ? (
     <StateChip tone="error" label={t('syncState.failed')} />
   ) : (
     <StateChip tone="warning" label={t('syncState.pending')} />

@@ -24,8 +24,8 @@ export function Words({
     <Text
       maxFontSizeMultiplier={1.6}
       style={[
-        typeScale[type],
-        { color: colors[color] },
+        typeStyles[type],
+        colorStyles[color],
         figures && styles.figures,
         centered && styles.centered,
         style,
@@ -34,6 +34,12 @@ export function Words({
     />
   );
 }
+
+// Registered styles are compiled once, whereas an inline style is processed on every render.
+const typeStyles = StyleSheet.create(typeScale);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CountBadge } from '../components/CountBadge';
+import { MemoizedIcon } from '../components/MemoizedIcon';
 import { springTo, useMotionValue } from '../components/motion';
 import { Touch } from '../components/Touch';
 import { Words } from '../components/Words';
@@ -45,7 +46,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
             { width: tabWidth, transform: [{ translateX: Animated.multiply(place, tabWidth) }] },
           ]}
         />
-        {TABS.map(({ screen, name, icon: Glyph }, index) => (
+        {TABS.map(({ screen, name, icon }, index) => (
           <Touch
             key={screen}
             role="tab"
@@ -55,7 +56,8 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
             style={styles.tab}
           >
             <View>
-              <Glyph
+              <MemoizedIcon
+                icon={icon}
                 size={22}
                 color={colors.onAction}
                 variant={index === current ? 'Bold' : 'Linear'}
@@ -73,7 +75,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
         onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         style={styles.menu}
       >
-        <HamburgerMenu size={24} color={colors.onAction} />
+        <MemoizedIcon icon={HamburgerMenu} size={24} color={colors.onAction} />
         {badges.Sync?.urgent && <CountBadge {...badges.Sync} style={styles.menuBadge} />}
       </Touch>
     </View>

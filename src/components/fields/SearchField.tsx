@@ -1,6 +1,6 @@
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../RoundButton';
 import { InputBox } from './InputBox';
@@ -14,7 +14,10 @@ interface SearchFieldProps {
   onCard?: boolean;
 }
 
-export function SearchField({ onCard, ...input }: SearchFieldProps): ReactNode {
+export const SearchField = memo(function SearchField({
+  onCard,
+  ...input
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <InputBox
@@ -38,4 +41,4 @@ export function SearchField({ onCard, ...input }: SearchFieldProps): ReactNode {
       {...input}
     />
   );
-}
+});
