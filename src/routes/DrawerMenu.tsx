@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import type { ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,56 +22,74 @@ interface DrawerMenuProps {
   onOpenSection(section: AppSection): void;
 }
 
+/** The drawer's content. The menu is mounted when it first becomes visible. */
 export function DrawerMenu({ state, onOpenSection }: DrawerMenuProps): ReactNode {
+  const isWide = useIsWideLayout();
+  const isVisible = useDrawerStatus() === 'open' || isWide;
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
+
+  return (
+    <InertView isInert={!isVisible}>
+      {hasBeenVisible && (
+        <SectionMenu currentSection={sectionInView(state)} onOpenSection={onOpenSection} />
+      )}
+    </InertView>
+  );
+}
+
+interface SectionMenuProps extends Pick<DrawerMenuProps, 'onOpenSection'> {
+  currentSection: AppSection | undefined;
+}
+
+const SectionMenu = memo(function SectionMenu({
+  currentSection,
+  onOpenSection,
+}: SectionMenuProps): ReactNode {
   const { t } = useTranslation();
   const { user, team } = useIdentity();
   const insets = useSafeAreaInsets();
   const badges = useSectionBadges();
-  const isWide = useIsWideLayout();
-  const isHidden = useDrawerStatus() === 'closed' && !isWide;
-  const currentSection = sectionInView(state);
 
   return (
-    <InertView isInert={isHidden}>
-      <ScrollView
-        contentContainerStyle={[
-          styles.menu,
-          { paddingTop: insets.top + space.sections, paddingBottom: insets.bottom + 8 },
-        ]}
-      >
-        <View style={styles.brand}>
-          <Mark size={38} />
-          <Words type="headline" color="heading">
-            {t('appName')}
-          </Words>
-        </View>
-        <View role="navigation" aria-label={t('menu')} style={styles.sections}>
-          {getSectionsForRole(user.role).map((section) => {
-            const { screen, name, icon: Glyph } = section;
-            const isSelected = section === currentSection;
-            return (
-              <Touch
-                key={screen}
-                aria-label={t(`sections.${name}`)}
-                aria-current={isSelected}
-                onPress={() => onOpenSection(section)}
-                style={[styles.section, isSelected && styles.selected]}
-                hoverStyle={!isSelected && styles.hovered}
-              >
-                <Glyph size={21} color={isSelected ? colors.accentText : colors.secondary} />
-                <Words type="strong" color={isSelected ? 'accentText' : 'ink'} style={styles.name}>
-                  {t(`sections.${name}`)}
-                </Words>
-                <CountBadge count={0} {...badges[screen]} />
-              </Touch>
-            );
-          })}
-        </View>
-        <Row leading={<Initials name={user.name} />} title={user.name} body={team.name} lines={1} />
-      </ScrollView>
-    </InertView>
+    <ScrollView
+      contentContainerStyle={[
+        styles.menu,
+        { paddingTop: insets.top + space.sections, paddingBottom: insets.bottom + 8 },
+      ]}
+    >
+      <View style={styles.brand}>
+        <Mark size={38} />
+        <Words type="headline" color="heading">
+          {t('appName')}
+        </Words>
+      </View>
+      <View role="navigation" aria-label={t('menu')} style={styles.sections}>
+        {getSectionsForRole(user.role).map((section) => {
+          const { screen, name, icon: Glyph } = section;
+          const isSelected = section === currentSection;
+          return (
+            <Touch
+              key={screen}
+              aria-label={t(`sections.${name}`)}
+              aria-current={isSelected}
+              onPress={() => onOpenSection(section)}
+              style={[styles.section, isSelected && styles.selected]}
+              hoverStyle={!isSelected && styles.hovered}
+            >
+              <Glyph size={21} color={isSelected ? colors.accentText : colors.secondary} />
+              <Words type="strong" color={isSelected ? 'accentText' : 'ink'} style={styles.name}>
+                {t(`sections.${name}`)}
+              </Words>
+              <CountBadge count={0} {...badges[screen]} />
+            </Touch>
+          );
+        })}
+      </View>
+      <Row leading={<Initials name={user.name} />} title={user.name} body={team.name} lines={1} />
+    </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flexGrow: 1, gap: space.sections, paddingHorizontal: 16 },

@@ -4,7 +4,7 @@ import {
   type DrawerNavigationOptions,
 } from '@react-navigation/drawer';
 import { useNavigationContainerRef, type InitialState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { InertView } from '../components/InertView';
 import { useFocusRestoration } from '../hooks/useFocusRestoration';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
@@ -47,10 +47,13 @@ export function MemberRoutes({ initialState }: { initialState?: InitialState }):
   const isWide = useIsWideLayout();
   const navigationRef = useNavigationContainerRef<DrawerParams>();
 
-  function openSection(section: AppSection): void {
-    const rootState = navigationRef.getRootState() as DrawerState;
-    navigationRef.resetRoot(createSectionState(rootState, section));
-  }
+  const openSection = useCallback(
+    (section: AppSection) => {
+      const rootState = navigationRef.getRootState() as DrawerState;
+      navigationRef.resetRoot(createSectionState(rootState, section));
+    },
+    [navigationRef],
+  );
 
   return (
     <NavigationFrame ref={navigationRef} linking={linking} initialState={initialState}>
