@@ -1,6 +1,6 @@
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { IconWell } from '../../components/IconWell';
@@ -56,7 +56,8 @@ export function TodayScreen(): ReactNode {
   );
 }
 
-function TodayContent(): ReactNode {
+/** Memoized, so that a change of the sync status re-renders only the header. */
+const TodayContent = memo(function TodayContent(): ReactNode {
   const { t } = useTranslation('home');
   const screens = useScreens();
   const { zone } = useIdentity();
@@ -95,4 +96,4 @@ function TodayContent(): ReactNode {
       <ClockSheets clockActions={clockActions} />
     </>
   );
-}
+});

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { getWeekRange } from '../../domain/calendar';
 import { dayOf, daysBetween, type Day, type Instant } from '../../domain/days';
@@ -7,6 +6,7 @@ import { LOCAL_HISTORY_DAYS } from '../../domain/limits';
 import type { PlanKey } from '../../domain/plans';
 import { zoneOf, type Member } from '../../domain/teams';
 import { useIdentity } from '../../hooks/contexts';
+import { useIsFocusedWhile } from '../../hooks/useIsFocusedWhile';
 import { useLocal } from '../../hooks/useLocal';
 import { useNow } from '../../hooks/useNow';
 import { useRefetchAfterSync } from '../../hooks/useRefetchAfterSync';
@@ -52,9 +52,9 @@ export function usePlan(params: Partial<PlanKey> = {}): PlanState {
   const visitQuery = useVisitsInfiniteQuery(
     isRemote ? { userId, from: date, to: date } : skipToken,
   );
-  const isFocused = useIsFocused();
-  useRefetchAfterSync(planQuery.refetch, isRemote && isFocused);
-  useRefetchAfterSync(visitQuery.refetch, isRemote && isFocused);
+  const isRefetchEnabled = useIsFocusedWhile(isRemote);
+  useRefetchAfterSync(planQuery.refetch, isRefetchEnabled);
+  useRefetchAfterSync(visitQuery.refetch, isRefetchEnabled);
   const isOffline = useStoreState(({ sync }) => sync.status.obstacle === 'offline');
 
   const { currentData: snapshot, error } = planQuery;
