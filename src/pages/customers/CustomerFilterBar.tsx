@@ -1,5 +1,5 @@
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
@@ -11,15 +11,21 @@ import { useFix } from '../../hooks/useFix';
 import type { CustomerSearch, Sort } from './useCustomerSearch';
 import { useLabelChoices, type LabelField } from './useLabelChoices';
 
+type SheetName = LabelField | 'sort';
+
 const SORTS: readonly Sort[] = ['distance', 'name', 'lastVisit'];
 
 /** The search field, and the chips that sort and filter. */
 export function CustomerFilterBar({ search }: { search: CustomerSearch }): ReactNode {
   const { t } = useTranslation('customers');
-  const { filter, narrow, dueCount } = search;
+  const { filter, updateFilter, dueCount } = search;
   const choices = useLabelChoices(search.labels);
-  const [openSheet, setOpenSheet] = useState<LabelField | 'sort' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const setSearchText = useCallback(
+    (text: string) => updateFilter({ search: text }),
+    [updateFilter],
+  );
   const sortLabel = t(`list.sorts.${search.sort}`);
   const grades = [...(search.labels?.grades.values() ?? [])];
   const hasVisitIntervals = grades.some(({ visitIntervalDays }) => visitIntervalDays !== null);
@@ -28,11 +34,12 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
     const name = t(`fields.${field}`);
     const selectedLabel = choices[field].find(({ value }) => value === filter[field])?.label;
     return (
-      <ChoiceChip
+      <SheetChip
         label={selectedLabel ?? name}
         aria-label={selectedLabel ? `${name}: ${selectedLabel}` : name}
         selected={filter[field] !== null}
-        onPress={() => setOpenSheet(field)}
+        sheet={field}
+        onOpen={setOpenSheet}
       />
     );
   }
@@ -42,14 +49,15 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
       <SearchField
         placeholder={t('list.search')}
         value={filter.search}
-        onChangeText={(text) => narrow({ search: text })}
+        onChangeText={setSearchText}
       />
       <ChipStrip>
-        <ChoiceChip
+        <SheetChip
           selected
           label={sortLabel}
           aria-label={`${t('list.sortBy')}: ${sortLabel}`}
-          onPress={() => setOpenSheet('sort')}
+          sheet="sort"
+          onOpen={setOpenSheet}
         />
         {renderLabelChip('categoryId')}
         {renderLabelChip('gradeId')}
@@ -66,7 +74,7 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
           role="checkbox"
           label={t('archived')}
           selected={filter.archived}
-          onPress={() => narrow({ archived: !filter.archived })}
+          onPress={() => updateFilter({ archived: !filter.archived })}
         />
       </ChipStrip>
       {search.sort !== search.order && <NoPosition />}
@@ -84,13 +92,29 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
           title={t(`fields.${openSheet}`)}
           options={[{ value: null, label: t(`list.any.${openSheet}`) }, ...choices[openSheet]]}
           value={filter[openSheet]}
-          onChange={(value) => narrow({ [openSheet]: value })}
+          onChange={(value) => updateFilter({ [openSheet]: value })}
           onClose={closeSheet}
         />
       )}
     </>
   );
 }
+
+interface SheetChipProps {
+  sheet: SheetName;
+  label: string;
+  'aria-label': string;
+  selected: boolean;
+  onOpen(sheet: SheetName): void;
+}
+
+const SheetChip = memo(function SheetChip({
+  sheet,
+  onOpen,
+  ...chipProps
+}: SheetChipProps): ReactNode {
+  return <ChoiceChip {...chipProps} onPress={() => onOpen(sheet)} />;
+});
 
 function NoPosition(): ReactNode {
   const { t } = useTranslation('customers');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { usePosition } from '../../hooks/usePosition';
@@ -38,7 +39,14 @@ export function CustomerPage({ customerId, onDeleted }: CustomerPageProps): Reac
   const labels = useLocal(readLabels);
   const openVisit = useLocal(readOpenVisit);
   const details = useLocal(readCustomerDetails, customerId);
-  if (typeof details !== 'object') return <MissingCustomer absence={details} />;
+  // The same root element as below, so that the page stays mounted when `details` loads.
+  if (details === undefined)
+    return (
+      <Page title="">
+        <Spinner />
+      </Page>
+    );
+  if (typeof details === 'string') return <MissingCustomer absence={details} />;
 
   const { customer } = details;
   const grade = labels?.grades.get(customer.gradeId);

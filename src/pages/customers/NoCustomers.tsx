@@ -15,7 +15,7 @@ import type { CustomerSearch } from './useCustomerSearch';
 
 /** Says why a list of customers is empty, and offers the way on. */
 export function NoCustomers({
-  search: { filter, narrow },
+  search: { filter, updateFilter },
   onAdd,
 }: {
   search: CustomerSearch;
@@ -28,10 +28,10 @@ export function NoCustomers({
 
   const notes = {
     empty: { icon: Shop, action: { icon: Add, onPress: onAdd } },
-    noMatch: { icon: SearchNormal1, action: { onPress: () => narrow(NO_FILTER) } },
+    noMatch: { icon: SearchNormal1, action: { onPress: () => updateFilter(NO_FILTER) } },
     allArchived: {
       icon: Archive,
-      action: { onPress: () => narrow({ ...NO_FILTER, archived: true }) },
+      action: { onPress: () => updateFilter({ ...NO_FILTER, archived: true }) },
     },
   };
   let reason: keyof typeof notes = 'noMatch';

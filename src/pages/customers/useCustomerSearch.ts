@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Day } from '../../domain/days';
 import type { Point } from '../../domain/geo';
 import { useIdentity } from '../../hooks/contexts';
@@ -21,7 +21,8 @@ export type Sort = CustomerOrder['by'];
 
 export interface CustomerSearch {
   filter: CustomerFilter;
-  narrow(change: Partial<CustomerFilter>): void;
+  /** Referentially stable. */
+  updateFilter(change: Partial<CustomerFilter>): void;
   /** What the user asked for. */
   sort: Sort;
   sortBy(sort: Sort): void;
@@ -29,13 +30,15 @@ export interface CustomerSearch {
   order: Sort;
   /** The `order` argument of `searchCustomers`. */
   queryOrder: CustomerOrder;
+  /** Changes with the filter or the sort order, but not with the page count or `position`. */
+  queryKey: string;
   position: Point | null;
   labels: Labels | undefined;
   found: CustomerPage | undefined;
   /** The number of due customers that match the other filters. */
   dueCount: number | undefined;
   toggleDueFilter(): void;
-  showMore(): void;
+  loadNextPage(): void;
 }
 
 export interface CustomerSearchOptions {
@@ -69,17 +72,23 @@ export function useCustomerSearch({
   // Derived on each render, so that an active due filter follows the date past midnight.
   const filter = { ...chosenFilter, ownerIds, dueOn: chosenFilter.dueOn && dueDay };
   const queryOrder = dueFirstOn ? { ...order, dueFirstOn: dueDay } : order;
+  // Queries run in hook order, so the rows first render with their labels.
+  const labels = useLocal(readLabels);
   const found = useLocal(searchCustomers, filter, queryOrder, limit);
   const dueCount = useLocal(countCustomers, { ...filter, dueOn: dueDay });
 
-  function updateFilter(change: Partial<CustomerFilter>): void {
+  const updateFilter = useCallback((change: Partial<CustomerFilter>) => {
     setChosenFilter((previous) => ({ ...previous, ...change }));
     setLimit(PAGE_SIZE);
-  }
+  }, []);
+
+  const loadNextPage = useCallback(() => {
+    if (found && found.customers.length < found.count) setLimit(found.customers.length + PAGE_SIZE);
+  }, [found]);
 
   return {
     filter,
-    narrow: updateFilter,
+    updateFilter,
     sort,
     sortBy(next) {
       setChosenSort(next);
@@ -87,14 +96,12 @@ export function useCustomerSearch({
     },
     order: order.by,
     queryOrder,
+    queryKey: JSON.stringify([filter, order.by]),
     position,
-    labels: useLocal(readLabels),
+    labels,
     found,
     dueCount,
     toggleDueFilter: () => updateFilter({ dueOn: filter.dueOn ? null : dueDay }),
-    showMore() {
-      if (found && found.customers.length < found.count)
-        setLimit(found.customers.length + PAGE_SIZE);
-    },
+    loadNextPage,
   };
 }

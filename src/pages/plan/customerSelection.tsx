@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
 import { RowSlice } from '../../components/Card';
-import { PageList } from '../../components/Page';
 import { Section } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
 import type { Day } from '../../domain/days';
 import { useFormats } from '../../hooks/contexts';
 import { space } from '../../theme/tokens';
 import { CustomerFilterBar } from '../customers/CustomerFilterBar';
+import { CustomerResultList } from '../customers/CustomerResultList';
 import { distanceTo } from '../customers/distanceTo';
-import { NoCustomers } from '../customers/NoCustomers';
 import type { CustomerSearch } from '../customers/useCustomerSearch';
-import { useScreens } from '../navigation';
 import { CustomerOption } from './CustomerOption';
 import type { CustomerSelection } from './useCustomerSelection';
 
@@ -64,14 +61,10 @@ export function CustomerSelectionList({
   isOwnerShown,
 }: CustomerSelectionListProps): ReactNode {
   const format = useFormats();
-  const screens = useScreens();
-  const { found, filter, order, labels, position } = search;
+  const { found, labels, position } = search;
   return (
-    <PageList
-      // Resets the scroll offset when the query changes.
-      key={JSON.stringify([filter, order])}
-      data={found?.customers}
-      keyExtractor={({ id }) => id}
+    <CustomerResultList
+      search={search}
       renderItem={({ item: customer, index }) => (
         <RowSlice first={index === 0} last={customer === found?.customers.at(-1)}>
           <CustomerOption
@@ -90,15 +83,6 @@ export function CustomerSelectionList({
           />
         </RowSlice>
       )}
-      ListEmptyComponent={
-        found ? (
-          <NoCustomers search={search} onAdd={() => screens.navigate('CustomerForm')} />
-        ) : (
-          <Spinner />
-        )
-      }
-      onEndReached={search.showMore}
-      onEndReachedThreshold={2}
     />
   );
 }
