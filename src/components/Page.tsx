@@ -177,7 +177,6 @@ export function PageList<Item>({
       keyboardShouldPersistTaps="handled"
       // The visible rows, plus one viewport above and one below.
       windowSize={3}
-      initialNumToRender={8}
       contentContainerStyle={listStyle}
       {...listProps}
     />

@@ -7,6 +7,9 @@ import { useScreens } from '../navigation';
 import { NoCustomers } from './NoCustomers';
 import type { CustomerSearch } from './useCustomerSearch';
 
+/** The rows that fill a phone's screen. */
+const INITIAL_ROW_COUNT = 8;
+
 const getIndexKey = (_customer: Customer, index: number): string => String(index);
 
 interface CustomerResultListProps extends Pick<
@@ -29,6 +32,7 @@ export function CustomerResultList({ search, ...listProps }: CustomerResultListP
       scrollResetKey={search.queryKey}
       data={found.customers}
       keyExtractor={getIndexKey}
+      initialNumToRender={INITIAL_ROW_COUNT}
       // An element is a new prop on every render, so it is passed only when it is displayed.
       ListEmptyComponent={
         found.count === 0 ? (

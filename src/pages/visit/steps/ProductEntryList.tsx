@@ -10,6 +10,9 @@ import type { ProductGroup, ProductRow } from '../../../domain/productGroups';
 import { space } from '../../../theme/tokens';
 import type { ProductListView } from './useProductList';
 
+/** The entries that fill a phone's screen. */
+const INITIAL_ENTRY_COUNT = 8;
+
 export interface ProductEntryListProps {
   products: ProductListView<never>;
   renderHeading(group: ProductGroup): ReactNode;
@@ -30,6 +33,7 @@ export function ProductEntryList({
       // The key resets the scroll offset when a search starts or ends.
       key={String(isSearching)}
       data={entries}
+      initialNumToRender={INITIAL_ENTRY_COUNT}
       // Android blurs an input whose row is clipped when the keyboard opens.
       removeClippedSubviews={false}
       renderItem={({ item, index }) =>
