@@ -14,6 +14,8 @@ import type { Day } from '../../domain/days';
 import type { PlanKey } from '../../domain/plans';
 import { useIdentity, usePlatform } from '../../hooks/contexts';
 import { buildMemberChoice } from '../members/memberChoices';
+import { useLocal } from '../../hooks/useLocal';
+import { readOpenVisit } from '../../services/visits/openVisit';
 import { useScreens } from '../navigation';
 import { PlanStopList } from './PlanStopList';
 import { RemotePlanBanner } from './RemotePlanBanner';
@@ -32,6 +34,8 @@ export function PlanScreen({ route, navigation }: PlanScreenProps): ReactNode {
   const { user } = useIdentity();
   const screens = useScreens();
   const [openPicker, setOpenPicker] = useState<'date' | 'owner' | null>(null);
+  // Read before the plan, so that its result does not render the stops and the map a second time.
+  const openVisit = useLocal(readOpenVisit);
   const plan = usePlan(route.params);
   const { userId, date, today, subordinates, isNotFound } = plan;
   const dayPlan = isNotFound ? undefined : plan.dayPlan;
@@ -67,7 +71,8 @@ export function PlanScreen({ route, navigation }: PlanScreenProps): ReactNode {
         />
       );
     if (!dayPlan) return <Spinner />;
-    if (stops.length > 0) return <PlanStopList plan={plan} storedStops={stops} />;
+    if (stops.length > 0)
+      return <PlanStopList plan={plan} storedStops={stops} openVisit={openVisit} />;
 
     const action = isEditable
       ? { label: t('empty.action'), icon: Add, onPress: openAddStops }

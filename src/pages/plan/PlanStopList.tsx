@@ -7,12 +7,11 @@ import { LinkButton } from '../../components/buttons';
 import { RowSlice } from '../../components/Card';
 import { usePageListStyle } from '../../components/Page';
 import { Section } from '../../components/Section';
+import type { VisitDraft } from '../../domain/visitDraft';
 import { useBook, usePlatform } from '../../hooks/contexts';
-import { useLocal } from '../../hooks/useLocal';
 import { usePosition } from '../../hooks/usePosition';
 import type { Stop } from '../../services/plans/reads';
 import { stopKey } from '../../services/store/tables';
-import { readOpenVisit } from '../../services/visits/openVisit';
 import { colors, sizes, space } from '../../theme/tokens';
 import { StopHandoverSheet } from '../handover/StopHandoverSheet';
 import { CopySheet } from './CopySheet';
@@ -31,14 +30,15 @@ const AUTOSCROLL_OFFSET = { end: sizes.tabBar + sizes.tabBarInset };
 export function PlanStopList({
   plan,
   storedStops,
+  openVisit,
 }: {
   plan: PlanState;
   storedStops: Stop[];
+  openVisit: VisitDraft | null | undefined;
 }): ReactNode {
   const { t } = useTranslation(['plan', 'handover']);
   const contentStyle = usePageListStyle();
   const userPosition = usePosition();
-  const openVisit = useLocal(readOpenVisit);
   const [openSheet, setOpenSheet] = useState<'copy' | 'handover' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
