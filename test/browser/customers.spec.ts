@@ -9,6 +9,14 @@ async function selectOption(page, chipName, optionName) {
 
 const getRows = (page) => page.getByRole('button', { name: /visited/i });
 
+async function scrollToCustomer(page, name) {
+  await getRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000);
+    await expect(getCustomerRow(page, name)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 async function addOrder(member, customer, product, qty, checkInAt = minutesAgo(60)) {
   const orderLines = [{ productId: product.id, qty, unitPrice: product.unitPrice }];
   await member.clockIn();
@@ -82,6 +90,21 @@ test('the list combines the search text, the filter and the sort order', async (
   await selectOption(page, 'Sort by: Distance', 'Name');
 
   await expect(getRows(page)).toHaveText([/Anggrek/, /Zamrud/]);
+});
+
+test('a search scrolls the list from its second page back to the top', async ({
+  team,
+  openApp,
+}) => {
+  for (let number = 100; number < 165; number++)
+    await team.admin.addCustomer({ name: `Toko ${number}`, ...metresNorth(number) });
+  const page = await openApp(team.admin);
+  await openCustomerList(page);
+  await scrollToCustomer(page, 'Toko 164');
+
+  await page.getByRole('searchbox').fill('toko');
+
+  await expect(getCustomerRow(page, 'Toko 100')).toBeInViewport();
 });
 
 test("the history lists own and subordinates' orders, newest first", async ({ team, openApp }) => {

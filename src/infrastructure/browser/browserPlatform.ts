@@ -1,3 +1,4 @@
+import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { AppPlatform } from '../../services/platform';
 import { receiveSightings } from '../../services/tracking';
@@ -16,6 +17,11 @@ import { vault } from './vault';
 
 // Off by default in a browser, where inactive tabs would stay visible and focusable.
 enableScreens();
+
+// Without a deadline, react-native-web renders a list's next rows in an idle callback. Chromium can
+// withhold that indefinitely after a scroll, which truncates the list. With one, it uses a timer.
+const TASK_DEADLINE_MS = 16;
+InteractionManager.setDeadline(TASK_DEADLINE_MS);
 
 function preventUnload(): () => void {
   const cancelEvent = (event: Event): void => event.preventDefault();
