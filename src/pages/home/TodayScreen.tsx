@@ -30,7 +30,7 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation(['home', 'attendance']);
   const format = useFormats();
   const screens = useScreens();
-  const { user, zone } = useIdentity();
+  const { user } = useIdentity();
   const { name } = user;
   const today = useToday();
   const { waiting, failed, text } = useSyncSummary();
