@@ -26,6 +26,7 @@ export type ScreenParams = {
   Customer: { customerId: string };
   /** Without an id, a new customer. */
   CustomerForm: { customerId?: string } | undefined;
+  Exports: undefined;
   /** The flags of everyone below the user. `status` defaults to unseen. */
   Flags: { status?: FlagStatus } | undefined;
   PinMove: { pinMoveId: string };

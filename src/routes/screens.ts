@@ -3,6 +3,7 @@ import { AttendanceScreen } from '../pages/attendance/AttendanceScreen';
 import { OrderCorrectionScreen } from '../pages/corrections/OrderCorrectionScreen';
 import { CustomerFormScreen } from '../pages/customers/CustomerFormScreen';
 import { CustomerScreen } from '../pages/customers/CustomerScreen';
+import { ExportsScreen } from '../pages/exports/ExportsScreen';
 import { FlagsScreen } from '../pages/flags/FlagsScreen';
 import { PinMoveScreen } from '../pages/flags/PinMoveScreen';
 import { CustomerHandoverScreen } from '../pages/handover/CustomerHandoverScreen';
@@ -44,6 +45,7 @@ export const STACKED_SCREENS: {
   Attendance: { path: 'attendance', component: AttendanceScreen },
   Customer: { path: 'customers/:customerId', component: CustomerScreen },
   CustomerForm: { path: 'customer-form/:customerId?', component: CustomerFormScreen },
+  Exports: { path: 'exports', component: ExportsScreen },
   Flags: { path: 'flags', component: FlagsScreen },
   PinMove: { path: 'pin-moves/:pinMoveId', component: PinMoveScreen },
   Nearby: { path: 'nearby', component: NearbyScreen },

@@ -2,6 +2,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
 import ChartSquare from 'iconsax-react-nativejs/dist/esm/ChartSquare';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
@@ -36,6 +37,7 @@ export const SECTIONS: readonly AppSection[] = [
   { screen: 'Nearby', name: 'nearby', icon: Map1 },
   { screen: 'Attendance', name: 'attendance', icon: Clock },
   { screen: 'DailyReport', name: 'report', icon: DocumentText },
+  { screen: 'Exports', name: 'exports', icon: DocumentDownload, roles: ['manager', 'admin'] },
   { screen: 'Sync', name: 'sync', icon: Refresh2 },
   { screen: 'Settings', name: 'settings', icon: Setting2 },
 ];

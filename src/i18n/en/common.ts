@@ -32,6 +32,7 @@ export const common = {
     attendance: 'Attendance',
     report: 'Daily report',
     targets: 'Targets',
+    exports: 'Exports',
     sync: 'Sync',
     settings: 'Settings',
   },

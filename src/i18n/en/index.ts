@@ -5,6 +5,7 @@ import { common } from './common';
 import { corrections } from './corrections';
 import { customers } from './customers';
 import { device } from './device';
+import { exportTexts } from './exports';
 import { flags } from './flags';
 import { guidance } from './guidance';
 import { handover } from './handover';
@@ -30,6 +31,7 @@ export const en = {
   corrections,
   customers,
   device,
+  exports: exportTexts,
   flags,
   guidance,
   handover,

@@ -7,7 +7,7 @@ import { formatEnumValue } from '../tables/cellText';
 import { ORDER_COLUMNS, type OrderLineFields, type OrderRow } from '../tables/sharedColumns';
 import { ORDER_SNAPSHOT, type OrderSnapshot } from './orderSnapshot';
 
-const ENTRIES_PER_PAGE = 100;
+const ENTRIES_PER_PAGE = 50;
 
 type BatchRow = OrderRow & Pick<BatchEntry, 'change'>;
 
@@ -45,7 +45,8 @@ const MISSING_ORDER: OrderSnapshot = {
 /** Returns a row per order line, or one row without a line for a cancellation. */
 function buildBatchRows({ snapshot, ...entry }: EntryRow): BatchRow[] {
   const { lines, ...order } = snapshot ?? MISSING_ORDER;
-  return (lines ?? [EMPTY_LINE]).map((line) => ({ ...entry, ...order, ...line }));
+  // `Object.assign` is several times faster than three spreads in Node 20.
+  return (lines ?? [EMPTY_LINE]).map((line) => Object.assign({}, entry, order, line));
 }
 
 export function createBatchTable(db: Database, teamId: string, batch: OrderBatch): ExportTable {

@@ -1,0 +1,70 @@
+import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StateChip } from '../../components/chips';
+import { DateBox } from '../../components/DateBox';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { Words } from '../../components/Words';
+import { dayOf } from '../../domain/days';
+import type { OrderBatch } from '../../domain/orderBatches';
+import { useFormats, useIdentity } from '../../hooks/contexts';
+import { useAction } from '../../hooks/useAction';
+import { dotted } from '../../i18n/formats';
+import { sizes } from '../../theme/tokens';
+
+const COUNT_FIELDS = ['newCount', 'correctedCount', 'cancelledCount'] as const;
+
+interface OrderBatchRowProps {
+  batch: OrderBatch;
+  onDownload(batch: OrderBatch): Promise<void>;
+}
+
+export function OrderBatchRow({ batch, onDownload }: OrderBatchRowProps): ReactNode {
+  const { t } = useTranslation('exports', { keyPrefix: 'batches' });
+  const format = useFormats();
+  const { zone } = useIdentity();
+  const download = useAction(() => onDownload(batch));
+  const { number, createdAt } = batch;
+  const countTexts = COUNT_FIELDS.map(
+    (field) => batch[field] > 0 && t(field, { count: batch[field] }),
+  );
+
+  return (
+    <Row
+      leading={<DateBox date={dayOf(createdAt, zone)} />}
+      title={dotted(t('name', { number }), format.time(createdAt))}
+      body={dotted(...countTexts)}
+      trailing={
+        <View style={styles.action}>
+          {download.busy ? (
+            <Spinner />
+          ) : (
+            <RoundButton
+              look="wash"
+              icon={DocumentDownload}
+              label={t('download', { number })}
+              onPress={download.run}
+            />
+          )}
+        </View>
+      }
+    >
+      <Words type="detail" color="secondary" numberOfLines={2}>
+        {dotted(format.money(batch.orderTotal), batch.authorName)}
+      </Words>
+      {!batch.isDownloaded && (
+        <View style={styles.status}>
+          <StateChip tone="warning" label={t('notDownloaded')} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: sizes.touch },
+  status: { alignSelf: 'flex-start', marginTop: 4 },
+});
