@@ -44,6 +44,7 @@ export const common = {
     hours: 'Hours',
     hoursUnconfirmed: 'Unconfirmed hours',
   },
+  rail: { label: 'Steps', invalid: '{{name}}, unfinished' },
   pace: { onTrack: '{{value}}, on pace', behind: '{{value}}, behind today’s pace' },
   units: {
     metres: '{{value}} m',

@@ -16,7 +16,6 @@ export const visit = {
     inventory: 'Inventory',
     summary: 'Summary',
   },
-  rail: { label: 'Steps', invalid: '{{name}}, unfinished' },
   outcomes: { visited: 'Shop visit', shop_closed: 'Shop closed', phone_order: 'Phone order' },
   status: { draft: 'Not finished', in_progress: 'In progress', submitted: 'Submitted' },
   blocker: {

@@ -7,7 +7,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { STEPS_BY_OUTCOME } from '../../../domain/visitDraft';
 import { dotted } from '../../../i18n/formats';
 import type { StepProps } from '../useOpenVisit';
-import { StepRail } from './StepRail';
+import { VisitStepRail } from './VisitStepRail';
 import { useDiscard } from './useDiscard';
 
 /** The header and the step rail, which stay mounted across steps. `children` renders a <StepPage>. */
@@ -26,7 +26,7 @@ export function VisitFrame({ visit, children }: StepProps & { children: ReactNod
       actions={<RoundButton icon={Trash} {...discard} />}
       pinned={
         <>
-          <StepRail draft={draft} onSelect={visit.goToStep} />
+          <VisitStepRail draft={draft} onSelect={visit.goToStep} />
           {saveErrorMessage ? (
             <Banner
               tone="error"

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Touch } from '../../../components/Touch';
-import { Words } from '../../../components/Words';
-import { isStepValid } from '../../../domain/visitValidation';
-import { STEPS_BY_OUTCOME, type VisitDraft, type VisitStep } from '../../../domain/visitDraft';
-import { colors, radii, sizes } from '../../../theme/tokens';
-import { fonts } from '../../../theme/typography';
+import { colors, radii, sizes } from '../theme/tokens';
+import { fonts } from '../theme/typography';
+import { Touch } from './Touch';
+import { Words } from './Words';
 
 const STEP_COLORS = {
   done: { bar: colors.good, text: 'secondary' },
@@ -15,44 +13,45 @@ const STEP_COLORS = {
   upcoming: { bar: colors.hairline, text: 'secondary' },
 } as const;
 
-type StepState = keyof typeof STEP_COLORS;
+export type StepState = keyof typeof STEP_COLORS;
 
-interface StepRailProps {
-  draft: VisitDraft;
-  onSelect(step: VisitStep): void;
+interface StepItem<Step> {
+  step: Step;
+  name: string;
+  state: StepState;
+  isDisabled?: boolean;
 }
 
-export function StepRail({ draft, onSelect }: StepRailProps): ReactNode {
-  const { t } = useTranslation('visit');
-  const steps = STEPS_BY_OUTCOME[draft.outcome];
-  const getStepState = (step: VisitStep): StepState => {
-    if (step === draft.step) return 'current';
-    if (steps.indexOf(step) > steps.indexOf(draft.step)) return 'upcoming';
-    return isStepValid(draft, step) ? 'done' : 'invalid';
-  };
+interface StepRailProps<Step> {
+  steps: StepItem<Step>[];
+  onSelect(step: Step): void;
+}
 
+export function StepRail<Step extends string>({ steps, onSelect }: StepRailProps<Step>): ReactNode {
+  const { t } = useTranslation();
   return (
     <View role="tablist" aria-label={t('rail.label')} style={styles.rail}>
-      {steps.map((step) => (
-        <StepTab key={step} step={step} state={getStepState(step)} onSelect={onSelect} />
+      {steps.map((item) => (
+        <MemoizedStepTab key={item.step} {...item} onSelect={onSelect} />
       ))}
     </View>
   );
 }
 
-interface StepTabProps extends Pick<StepRailProps, 'onSelect'> {
-  step: VisitStep;
-  state: StepState;
-}
-
-const StepTab = memo(function StepTab({ step, state, onSelect }: StepTabProps): ReactNode {
-  const { t } = useTranslation('visit');
-  const name = t(`steps.${step}`);
+function StepTab<Step>({
+  step,
+  name,
+  state,
+  isDisabled,
+  onSelect,
+}: StepItem<Step> & Pick<StepRailProps<Step>, 'onSelect'>): ReactNode {
+  const { t } = useTranslation();
   return (
     <Touch
       role="tab"
       aria-selected={state === 'current'}
       aria-label={state === 'invalid' ? t('rail.invalid', { name }) : name}
+      disabled={isDisabled}
       onPress={() => onSelect(step)}
       style={styles.step}
     >
@@ -74,7 +73,10 @@ const StepTab = memo(function StepTab({ step, state, onSelect }: StepTabProps): 
       </Words>
     </Touch>
   );
-});
+}
+
+// `memo` erases the type parameter.
+const MemoizedStepTab = memo(StepTab) as typeof StepTab;
 
 const styles = StyleSheet.create({
   // Negative margins keep the 44-point touch height while using less layout space.

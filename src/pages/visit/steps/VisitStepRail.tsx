@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StepRail, type StepState } from '../../../components/StepRail';
+import { STEPS_BY_OUTCOME, type VisitDraft, type VisitStep } from '../../../domain/visitDraft';
+import { isStepValid } from '../../../domain/visitValidation';
+
+interface VisitStepRailProps {
+  draft: VisitDraft;
+  onSelect(step: VisitStep): void;
+}
+
+export function VisitStepRail({ draft, onSelect }: VisitStepRailProps): ReactNode {
+  const { t } = useTranslation('visit');
+  const steps = STEPS_BY_OUTCOME[draft.outcome];
+  const getStepState = (step: VisitStep): StepState => {
+    if (step === draft.step) return 'current';
+    if (steps.indexOf(step) > steps.indexOf(draft.step)) return 'upcoming';
+    return isStepValid(draft, step) ? 'done' : 'invalid';
+  };
+  return (
+    <StepRail
+      steps={steps.map((step) => ({ step, name: t(`steps.${step}`), state: getStepState(step) }))}
+      onSelect={onSelect}
+    />
+  );
+}
