@@ -26,6 +26,7 @@ import type { FileCalls } from './fileCalls';
 import type { FlagCalls } from './flagCalls';
 import type { GuidanceCalls } from './guidanceCalls';
 import type { InsightCalls } from './insightCalls';
+import type { ImportCalls } from './importCalls';
 import type { LabelCalls } from './labelCalls';
 
 export interface AccountCalls {
@@ -77,6 +78,7 @@ export type Backend = AccountCalls &
   FileCalls &
   FlagCalls &
   GuidanceCalls &
+  ImportCalls &
   OrderBatchCalls &
   LabelCalls &
   MapCalls;

@@ -11,6 +11,7 @@ import { createFileCalls } from './fileCalls';
 import { createFlagCalls } from './flagCalls';
 import { createGuidanceCalls } from './guidanceCalls';
 import { createInsightCalls } from './insightCalls';
+import { createImportCalls } from './importCalls';
 import { createLabelCalls } from './labelCalls';
 
 /** How long someone watching a spinner waits. */
@@ -86,6 +87,7 @@ export function httpConnector(clock: Clock): Connect {
       ...createFileCalls({ serverUrl, token }, clock),
       ...createFlagCalls(get),
       ...createGuidanceCalls(get),
+      ...createImportCalls(call),
       ...createLabelCalls(post),
       ...createOrderBatchCalls(call),
 

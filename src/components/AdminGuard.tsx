@@ -7,7 +7,7 @@ import { Page } from './Page';
 
 interface AdminGuardProps {
   /** The i18n namespace whose `title` and `adminsOnly` texts other roles see. */
-  namespace: 'labels' | 'products' | 'settings';
+  namespace: 'imports' | 'labels' | 'products' | 'settings';
   children: ReactNode;
 }
 

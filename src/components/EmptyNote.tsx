@@ -1,8 +1,8 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../theme/tokens';
-import { MainButton } from './buttons';
+import { space, type Tone } from '../theme/tokens';
+import { MainButton, SideButton } from './buttons';
 import { IconWell } from './IconWell';
 import { Words } from './Words';
 
@@ -12,10 +12,19 @@ export interface EmptyNoteProps {
   title: string;
   body: string;
   action?: { label: string; icon?: Icon; onPress(): void };
+  /** Rendered below `action`. */
+  secondaryAction?: EmptyNoteProps['action'];
 }
 
-/** An empty or failed state: an icon tile, a title, one sentence, one action. */
-export function EmptyNote({ icon, tone, title, body, action }: EmptyNoteProps): ReactNode {
+/** An empty or failed state: an icon tile, a title, one sentence and a main action. */
+export function EmptyNote({
+  icon,
+  tone,
+  title,
+  body,
+  action,
+  secondaryAction,
+}: EmptyNoteProps): ReactNode {
   return (
     <View style={styles.note}>
       <IconWell icon={icon} tone={tone} size={72} />
@@ -30,6 +39,7 @@ export function EmptyNote({ icon, tone, title, body, action }: EmptyNoteProps): 
       {action && (
         <View style={styles.action}>
           <MainButton {...action} />
+          {secondaryAction && <SideButton {...secondaryAction} />}
         </View>
       )}
     </View>
@@ -45,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: 28,
   },
   words: { gap: 6, maxWidth: 330 },
-  action: { width: '100%', maxWidth: 260 },
+  action: { width: '100%', maxWidth: 260, gap: space.cards },
 });

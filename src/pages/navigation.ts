@@ -61,6 +61,8 @@ export type ScreenParams = {
   Invites: undefined;
   /** `ownerId` is the initial value of the owner filter. */
   CustomerHandover: { ownerId?: string } | undefined;
+  CustomerImport: undefined;
+  ProductImport: undefined;
   Categories: undefined;
   /** Without an id, a new category. */
   CategoryForm: { categoryId?: string } | undefined;

@@ -7,6 +7,7 @@ import { ExportsScreen } from '../pages/exports/ExportsScreen';
 import { FlagsScreen } from '../pages/flags/FlagsScreen';
 import { PinMoveScreen } from '../pages/flags/PinMoveScreen';
 import { CustomerHandoverScreen } from '../pages/handover/CustomerHandoverScreen';
+import { CustomerImportScreen, ProductImportScreen } from '../pages/imports/ImportScreen';
 import { InsightMembersScreen } from '../pages/insights/InsightMembersScreen';
 import { InsightRecordsScreen } from '../pages/insights/InsightRecordsScreen';
 import { InsightsScreen } from '../pages/insights/InsightsScreen';
@@ -69,6 +70,8 @@ export const STACKED_SCREENS: {
   MemberForm: { path: 'member-form/:memberId', component: MemberFormScreen },
   Invites: { path: 'invites', component: InviteListScreen },
   CustomerHandover: { path: 'handover', component: CustomerHandoverScreen },
+  CustomerImport: { path: 'import/customers', component: CustomerImportScreen },
+  ProductImport: { path: 'import/products', component: ProductImportScreen },
   Categories: { path: 'categories', component: CategoryListScreen },
   CategoryForm: { path: 'category-form/:categoryId?', component: CategoryFormScreen },
   Grades: { path: 'grades', component: GradeListScreen },

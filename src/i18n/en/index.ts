@@ -10,6 +10,7 @@ import { flags } from './flags';
 import { guidance } from './guidance';
 import { handover } from './handover';
 import { home } from './home';
+import { imports } from './imports';
 import { insights } from './insights';
 import { labels } from './labels';
 import { map } from './map';
@@ -36,6 +37,7 @@ export const en = {
   guidance,
   handover,
   home,
+  imports,
   insights,
   labels,
   map,

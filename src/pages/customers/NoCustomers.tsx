@@ -8,12 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Spinner } from '../../components/Spinner';
 import { Words } from '../../components/Words';
+import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useStoreState } from '../../redux/storeHooks';
 import { NO_FILTER, readCustomerStock } from '../../services/customers/search';
+import { useImportAction } from '../imports/useImportAction';
 import type { CustomerSearch } from './useCustomerSearch';
 
-/** Says why a list of customers is empty, and offers the way on. */
+/** The empty state of a customer list: its cause, and the actions that resolve it. */
 export function NoCustomers({
   search: { filter, updateFilter },
   onAdd,
@@ -23,6 +25,8 @@ export function NoCustomers({
 }): ReactNode {
   const { t } = useTranslation('customers');
   const stock = useLocal(readCustomerStock);
+  const isAdmin = useIdentity().user.role === 'admin';
+  const importAction = useImportAction('customers');
   if (!stock) return <Spinner />;
   if (!stock.filled) return <AwaitingCustomers />;
 
@@ -42,6 +46,7 @@ export function NoCustomers({
       title={t(`${reason}.title`)}
       body={t(`${reason}.body`)}
       action={{ label: t(`${reason}.action`), ...notes[reason].action }}
+      secondaryAction={isAdmin && reason === 'empty' ? importAction : undefined}
     />
   );
 }

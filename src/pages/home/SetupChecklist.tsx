@@ -11,6 +11,7 @@ import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import type { SetupSteps } from '../../services/home/setupStatus';
+import { ImportSetupRow } from '../imports/entryRows';
 import { useScreens } from '../navigation';
 
 /** The steps that the admin of an empty team completes before the first visit. */
@@ -44,6 +45,7 @@ export function SetupChecklist({
             onPress={steps[step] ? undefined : onPress}
           />
         ))}
+        {!(steps.product && steps.customer) && <ImportSetupRow />}
       </RowGroup>
     </Section>
   );

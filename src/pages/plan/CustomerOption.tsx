@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { GradeTile } from '../../components/GradeTile';
 import { Row } from '../../components/Row';
+import { UncheckedCircle } from '../../components/UncheckedCircle';
 import type { Grade } from '../../domain/catalogue';
 import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
 import { dotted } from '../../i18n/formats';
-import { colors, radii } from '../../theme/tokens';
+import { colors } from '../../theme/tokens';
 import { LastVisitCaption } from '../customers/LastVisitCaption';
 
 interface CustomerOptionProps {
@@ -39,7 +40,7 @@ export function CustomerOption({
   const checkbox = isSelected ? (
     <TickCircle variant="Bold" size={28} color={colors.accent} />
   ) : (
-    <View style={styles.unchecked} />
+    <UncheckedCircle />
   );
   return (
     <Row
@@ -62,13 +63,5 @@ export function CustomerOption({
 }
 
 const styles = StyleSheet.create({
-  unchecked: {
-    width: 24,
-    height: 24,
-    margin: 2,
-    borderRadius: radii.pill,
-    borderWidth: 1.5,
-    borderColor: colors.secondary,
-  },
   caption: { alignItems: 'flex-start' },
 });

@@ -10,6 +10,7 @@ import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
+import { useImportAction } from '../imports/useImportAction';
 import { useScreens } from '../navigation';
 import { ProductRow } from './ProductRow';
 import { useProductList } from './useProductList';
@@ -26,6 +27,7 @@ function ProductList(): ReactNode {
   const { t } = useTranslation('products');
   const screens = useScreens();
   const { catalogue, status, search, setSearch, loadMore } = useProductList();
+  const importAction = useImportAction('products');
   const addAction = { icon: Add, label: t('add'), onPress: () => screens.navigate('ProductForm') };
 
   if (!catalogue?.totalCount) {
@@ -37,6 +39,7 @@ function ProductList(): ReactNode {
             title={t('empty.title')}
             body={t('empty.body')}
             action={addAction}
+            secondaryAction={importAction}
           />
         ) : (
           <Spinner />

@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { Section } from '../../components/Section';
+import { IMPORT_KINDS } from '../../domain/imports';
 import { LABEL_COLLECTIONS } from '../../domain/labels';
+import { ImportSettingRow } from '../imports/entryRows';
 import { LABEL_ICONS } from '../labels/labelIcons';
 import { useScreens } from '../navigation';
 import { SettingRow } from './rows';
@@ -63,6 +65,9 @@ export function CatalogueGroup(): ReactNode {
             body={t(`labels:${collection}.description`)}
             onPress={() => screens.navigate(LABEL_SCREENS[collection])}
           />
+        ))}
+        {IMPORT_KINDS.map((kind) => (
+          <ImportSettingRow key={kind} kind={kind} />
         ))}
       </RowGroup>
     </Section>
