@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { get as httpGet } from 'node:http';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { buildWorkbook } from '../../../server/src/exports/workbook';
 import { LIMITS } from '../../../src/domain/limits';
 import { aCustomer, TODAY } from '../../support/samples';
 import { buildArray, buildVisit } from '../support/builders';
@@ -73,6 +74,20 @@ describe('CSV', () => {
 });
 
 describe('.xlsx', () => {
+  test('an aborted build stops reading pages', async () => {
+    const abortController = new AbortController();
+    let pageCount = 0;
+    async function* readPages() {
+      while (pageCount < 10) {
+        if (++pageCount === 2) abortController.abort();
+        yield [];
+      }
+    }
+    const build = buildWorkbook({ columns: [], readPages }, abortController.signal);
+    await expect(build).rejects.toThrow('aborted');
+    expect(pageCount).toBe(2);
+  });
+
   test('amounts are numbers and dates are dates', async () => {
     const team = await fixture.createSoloTeam();
     await submitOrder(team);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { LIMITS } from '../../../src/domain/limits';
 import { orderReference } from '../../../src/domain/visits';
 import { aClockIn, aLine, aProduct, at } from '../../support/samples';
 import { buildArray } from '../support/builders';
@@ -197,6 +198,17 @@ test('the list pages through the batches, newest first', async () => {
   expect([...firstPage.items, ...lastPage.items].map(({ number }) => number)).toEqual(
     expectedNumbers,
   );
+});
+
+test('the entries of a batch come in pages that fit a receipt', async () => {
+  const { team, admin, takeBatch } = await createScenario();
+  await insertOrders(fixture.server.db, team, LIMITS.entriesPerReceipt + 1);
+  const path = `/order-batches/${(await takeBatch()).id}/entries`;
+  const { next } = await admin.get(path);
+  expect(await admin.get(`${path}?after=${next}`)).toMatchObject({
+    items: [{ seq: LIMITS.entriesPerReceipt + 1 }],
+    next: null,
+  });
 });
 
 describe('access', () => {
