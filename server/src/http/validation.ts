@@ -12,24 +12,26 @@ const LONGEST_LIST = Math.max(LIMITS.pushRecords, LIMITS.linesPerVisit, LIMITS.p
 /** Reaches `operations[n].after`, the deepest list of any schema. */
 const LIST_DEPTH = 4;
 
-/** The value with each overlong list cut to one item too many; the same value if it has none. */
-function shortened(value: unknown, depth: number): unknown {
+/** Returns `value` with each array cut to `LONGEST_LIST + 1` items; `value` itself if none is longer. */
+function truncateLists(value: unknown, depth: number): unknown {
   if (depth === 0 || typeof value !== 'object' || value === null) return value;
+  // The entries of an uploaded file are its bytes.
+  if (Buffer.isBuffer(value)) return value;
   if (Array.isArray(value)) {
-    const items = value.slice(0, LONGEST_LIST + 1).map((item) => shortened(item, depth - 1));
+    const items = value.slice(0, LONGEST_LIST + 1).map((item) => truncateLists(item, depth - 1));
     return value.every((item, index) => item === items[index]) ? value : items;
   }
   let copy: Record<string, unknown> | undefined;
   for (const [key, item] of Object.entries(value)) {
-    const short = shortened(item, depth - 1);
-    if (short !== item) (copy ??= { ...value })[key] = short;
+    const truncatedItem = truncateLists(item, depth - 1);
+    if (truncatedItem !== item) (copy ??= { ...value })[key] = truncatedItem;
   }
   return copy ?? value;
 }
 
 /** zod judges every item before a list's length, which for a million bad items would fill the heap. */
 function overlongList(schema: z.ZodType, data: unknown): z.core.$ZodIssue | undefined {
-  const sample = shortened(data, LIST_DEPTH);
+  const sample = truncateLists(data, LIST_DEPTH);
   if (sample === data) return undefined;
   const { error } = schema.safeParse(sample, { reportInput: true });
   const tooMany = error?.issues.find((one) => one.code === 'too_big' && one.origin === 'array');
