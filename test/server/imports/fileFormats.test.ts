@@ -43,6 +43,11 @@ describe('CSV', () => {
     ]);
   });
 
+  test('a placeholder is an empty cell, except as a name', async () => {
+    const { rows } = await parseRows('customers', 'Code,Name,Phone\nN/A,-,-');
+    expect(rows).toEqual([{ name: '-' }]);
+  });
+
   test('a single column keeps its commas', async () => {
     const { rows } = await parseRows('customers', 'Name\nSmith, Sons\nSari');
     expect(rows).toEqual([{ name: 'Smith, Sons' }, { name: 'Sari' }]);

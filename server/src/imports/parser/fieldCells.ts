@@ -5,7 +5,7 @@ import type { Cell, SourceRow } from './sourceRows';
 /** The non-empty cells of one row, by field. */
 export type FieldCells = Partial<Record<ImportField, Cell>>;
 
-/** What people and programs write for "no value". */
+/** What people and programs write for "no value". As a name it is kept, so that the row goes in. */
 const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|null)$/i;
 
 /** A space joins a street and its number; a comma precedes a further line or a town. */
@@ -33,7 +33,7 @@ export function createCellSelector(
     for (const { field, index, separator } of sources) {
       let cell = cells[index] ?? '';
       if (typeof cell === 'string') {
-        if (cell === '' || PLACEHOLDER_PATTERN.test(cell)) continue;
+        if (cell === '' || (field !== 'name' && PLACEHOLDER_PATTERN.test(cell))) continue;
         if (field !== 'notes') cell = cell.replace(/[\t\r\n\u00a0]+/g, ' ');
       }
       const previous = fieldCells[field];
