@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
+import { PageContent } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { Words } from '../../components/Words';
 import { listImportFields, REQUIRED_IMPORT_FIELDS, type ImportField } from '../../domain/imports';
@@ -9,7 +10,6 @@ import { dotted } from '../../i18n/formats';
 import { ColumnRow } from './ColumnRow';
 import { ColumnSheet } from './ColumnSheet';
 import { FileSummary } from './FileSummary';
-import { ImportStepPage } from './ImportStepPage';
 import type { ImportDraft, ImportWizard } from './useImportWizard';
 
 interface ColumnsStepProps {
@@ -41,8 +41,7 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
   );
 
   return (
-    <ImportStepPage
-      wizard={wizard}
+    <PageContent
       dock={
         missingField ? (
           <MainButton
@@ -79,6 +78,6 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
           onClose={() => setOpenField(null)}
         />
       )}
-    </ImportStepPage>
+    </PageContent>
   );
 }

@@ -6,13 +6,13 @@ import { Banner } from '../../components/Banner';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
+import { PageContent } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Words } from '../../components/Words';
 import { LIMITS } from '../../domain/limits';
 import { DownloadRow } from './DownloadRow';
 import { FileSummary } from './FileSummary';
-import { ImportStepPage } from './ImportStepPage';
 import { ProgressCard } from './ProgressCard';
 import type { ImportWizard } from './useImportWizard';
 
@@ -24,17 +24,13 @@ export function FileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
 
   if (request.progress) {
     return (
-      <ImportStepPage
-        wizard={wizard}
-        dock={<SideButton fill label={t('common:cancel')} onPress={request.cancel} />}
-      >
+      <PageContent dock={<SideButton fill label={t('common:cancel')} onPress={request.cancel} />}>
         <ProgressCard step="file" progress={request.progress} />
-      </ImportStepPage>
+      </PageContent>
     );
   }
   return (
-    <ImportStepPage
-      wizard={wizard}
+    <PageContent
       dock={
         <MainButton
           fill
@@ -68,6 +64,6 @@ export function FileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
           <Row title={t('file.emptyCells.title')} body={t('file.emptyCells.body')} />
         </RowGroup>
       </Section>
-    </ImportStepPage>
+    </PageContent>
   );
 }

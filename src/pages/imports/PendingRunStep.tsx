@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { MainButton, SideButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
-import { ImportStepPage } from './ImportStepPage';
+import { PageContent } from '../../components/Page';
 import { ProgressCard } from './ProgressCard';
 import type { ImportDraft, ImportWizard } from './useImportWizard';
 
@@ -25,19 +25,17 @@ export function PendingRunStep({ wizard, draft }: PendingRunStepProps): ReactNod
 
   if (!failure) {
     return (
-      <ImportStepPage
-        wizard={wizard}
+      <PageContent
         dock={isPreview && <SideButton fill label={t('common:cancel')} onPress={goToColumns} />}
       >
         {progress && <ProgressCard step={isPreview ? 'preview' : 'import'} progress={progress} />}
-      </ImportStepPage>
+      </PageContent>
     );
   }
 
   if (isPreview || failure.isRefused) {
     return (
-      <ImportStepPage
-        wizard={wizard}
+      <PageContent
         dock={
           <>
             <SideButton label={t('steps.columns')} onPress={goToColumns} />
@@ -51,13 +49,12 @@ export function PendingRunStep({ wizard, draft }: PendingRunStepProps): ReactNod
           title={t(isPreview ? 'failure.preview' : 'failure.refused')}
           body={failure.message}
         />
-      </ImportStepPage>
+      </PageContent>
     );
   }
 
   return (
-    <ImportStepPage
-      wizard={wizard}
+    <PageContent
       dock={
         <MainButton fill icon={Refresh} label={t('failure.runAgain')} onPress={repeatRequest} />
       }
@@ -69,6 +66,6 @@ export function PendingRunStep({ wizard, draft }: PendingRunStepProps): ReactNod
         title={t('failure.interrupted.title')}
         body={t('failure.interrupted.body')}
       />
-    </ImportStepPage>
+    </PageContent>
   );
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MainButton } from '../../components/buttons';
 import { ConfirmSlider } from '../../components/ConfirmSlider';
+import { PageContent } from '../../components/Page';
 import { sizes } from '../../theme/tokens';
 import { DecimalMarkCard } from './DecimalMarkCard';
-import { ImportStepPage } from './ImportStepPage';
 import { RunHeadline } from './RunHeadline';
 import { RunReport } from './RunReport';
 import type { CompletedRun, ImportDraft, ImportWizard } from './useImportWizard';
@@ -21,9 +21,8 @@ export function PreviewStep({ wizard, draft, run }: PreviewStepProps): ReactNode
   const { t } = useTranslation('imports');
   const { created, updated, ambiguousNumber } = run.result;
   return (
-    <ImportStepPage
+    <PageContent
       list
-      wizard={wizard}
       dock={
         created + updated > 0 ? (
           <View style={styles.slider}>
@@ -52,7 +51,7 @@ export function PreviewStep({ wizard, draft, run }: PreviewStepProps): ReactNode
           />
         )}
       </RunReport>
-    </ImportStepPage>
+    </PageContent>
   );
 }
 

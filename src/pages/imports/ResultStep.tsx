@@ -2,10 +2,8 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/esm/DocumentUpload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton, SideButton } from '../../components/buttons';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { PageContent } from '../../components/Page';
 import { useScreens } from '../navigation';
-import { ImportStepPage } from './ImportStepPage';
 import { RunHeadline } from './RunHeadline';
 import { RunReport } from './RunReport';
 import type { CompletedRun, ImportWizard } from './useImportWizard';
@@ -19,7 +17,6 @@ export function ResultStep({
 }): ReactNode {
   const { t } = useTranslation('imports');
   const screens = useScreens();
-  const sync = useSyncSummary();
   const { kind } = wizard;
 
   function openList(): void {
@@ -28,10 +25,8 @@ export function ResultStep({
   }
 
   return (
-    <ImportStepPage
+    <PageContent
       list
-      wizard={wizard}
-      status={dotted(t('result.status'), sync.text)}
       dock={
         <>
           <SideButton
@@ -47,6 +42,6 @@ export function ResultStep({
       <RunReport kind={kind} run={run}>
         <RunHeadline kind={kind} result={run.result} stage="result" />
       </RunReport>
-    </ImportStepPage>
+    </PageContent>
   );
 }

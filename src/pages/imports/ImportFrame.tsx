@@ -1,20 +1,20 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { PageFrame } from '../../components/Page';
 import { StepRail, type StepState } from '../../components/StepRail';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { dotted } from '../../i18n/formats';
 import { IMPORT_STEPS, type ImportWizard } from './useImportWizard';
 
-interface ImportStepPageProps extends Pick<
-  ComponentProps<typeof Page>,
-  'status' | 'dock' | 'list' | 'children'
-> {
+interface ImportFrameProps {
   wizard: ImportWizard;
+  children: ReactNode;
 }
 
-/** The layout of every step: header, step rail and dock. */
-export function ImportStepPage({ wizard, ...pageProps }: ImportStepPageProps): ReactNode {
+/** The header and the step rail, which stay mounted while the steps change. */
+export function ImportFrame({ wizard, children }: ImportFrameProps): ReactNode {
   const { t } = useTranslation('imports');
+  const sync = useSyncSummary();
   const { kind, state, request, isFinished } = wizard;
   const currentIndex = IMPORT_STEPS.indexOf(state.step);
   const isRailLocked = state.step === 'import' && !request.failure;
@@ -28,16 +28,20 @@ export function ImportStepPage({ wizard, ...pageProps }: ImportStepPageProps): R
     state: getStepState(index),
     isDisabled: isRailLocked || index >= currentIndex,
   }));
-
-  return (
-    <Page
-      title={t(`${kind}.title`)}
-      status={dotted(
+  const status = isFinished
+    ? dotted(t('result.status'), sync.text)
+    : dotted(
         t('stepNumber', { number: currentIndex + 1, total: steps.length }),
         state.draft?.file.name,
-      )}
+      );
+
+  return (
+    <PageFrame
+      title={t(`${kind}.title`)}
+      status={status}
       pinned={<StepRail steps={steps} onSelect={wizard.goToStep} />}
-      {...pageProps}
-    />
+    >
+      {children}
+    </PageFrame>
   );
 }
