@@ -1,3 +1,5 @@
+import { IMPORT_HEADERS } from '../../domain/imports';
+
 export const imports = {
   title: 'Import',
   description: 'From a CSV or Excel file',
@@ -37,24 +39,7 @@ export const imports = {
   },
   stepNumber: 'Step {{number}} of {{total}}',
   steps: { file: 'File', columns: 'Columns', preview: 'Preview', import: 'Import' },
-  fields: {
-    code: 'Code',
-    name: 'Name',
-    contact: 'Contact',
-    phone: 'Phone',
-    address: 'Address',
-    lat: 'Latitude',
-    lng: 'Longitude',
-    category: 'Category',
-    grade: 'Grade',
-    owner: 'Owner email',
-    notes: 'Notes',
-    archived: 'Archived',
-    sku: 'SKU',
-    unit: 'Unit',
-    unitPrice: 'Price',
-    active: 'Active',
-  },
+  fields: { ...IMPORT_HEADERS.customers, ...IMPORT_HEADERS.products },
   file: {
     body: 'Choose a CSV or Excel (.xlsx) file of up to {{rows, number}} rows and {{megabytes}} MB. You see a preview before anything is saved.',
     choose: 'Choose a file',
