@@ -1,4 +1,4 @@
-// Runs the import worker from its TypeScript source: a worker thread does not inherit the loader.
+// Runs the import worker from its TypeScript source: its process does not inherit the loader.
 import { register } from 'tsx/esm/api';
 
 register();

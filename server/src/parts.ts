@@ -10,7 +10,7 @@ export interface Parts {
   mailer: Mailer;
   clock: Clock;
   photoDir: string;
-  /** The file URL of the module that parses import files in a worker thread. */
+  /** The file URL of the module that parses import files in a child process. */
   importWorkerUrl: string;
   /** Without it the server has no map tiles, and addresses have no street. */
   tileSource?: TileSource;

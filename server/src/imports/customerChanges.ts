@@ -1,6 +1,7 @@
 // Applies one row of a file to one customer.
 import { randomUUID } from 'node:crypto';
 import { createCustomerDefaults, type Customer } from '../../../src/domain/customers';
+import { pinOf } from '../../../src/domain/geo';
 import type { ImportPreviewRow } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
 import { appendEarlierPin } from '../customers/pins';
@@ -70,7 +71,7 @@ export function createCustomer(
     address,
     notes,
     archived,
-    ...row.identity.pin,
+    ...pinOf(row.values),
     ...fields,
     // Only a customer with a creator counts towards a target for new customers.
     createdBy: null,

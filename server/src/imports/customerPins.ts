@@ -5,10 +5,8 @@ import { isSamePin } from './identity';
 import type { MatchedRow } from './importer';
 
 /** Returns the row's pin, or null if it has none or has the stored one. */
-export function getDifferingPin(
-  stored: CustomerRow | null,
-  { identity: { pin } }: MatchedRow,
-): Point | null {
+export function getDifferingPin(stored: CustomerRow | null, row: MatchedRow): Point | null {
+  const pin = pinOf(row.values);
   return pin && !isSamePin(pin, stored && pinOf(stored)) ? pin : null;
 }
 

@@ -71,16 +71,13 @@ export async function loadReferences(
   };
 }
 
-/** Throws if the categories that `rows` name would take the team past its limit. */
+/** Throws if creating the missing ones of `categoryKeys` would take the team past its limit. */
 export async function checkCategoryLimit(
   ledger: Ledger,
-  rows: readonly ParsedRow[],
+  categoryKeys: Iterable<string>,
 ): Promise<void> {
   const categories = await ledger.categories.find({ deleted: false });
-  const keys = new Set(categories.map(({ name }) => uniqueKey(name)));
-  for (const { values } of rows) {
-    if (values.category) keys.add(uniqueKey(values.category));
-    if (keys.size > LIMITS.categories)
-      throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
-  }
+  const keys = new Set([...categories.map(({ name }) => uniqueKey(name)), ...categoryKeys]);
+  if (keys.size > LIMITS.categories)
+    throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Clock } from '../../../src/domain/clock';
 import { toInstant } from '../../../src/domain/days';
@@ -16,22 +15,26 @@ import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
 import { uniqueKey } from '../sync/work';
 import { currentMember, requireAdmin } from '../teams/access';
 import { say } from '../wording';
-import { customerImporter } from './customerImporter';
+import { decodeChunk } from './chunks';
+import { applyCustomerRows } from './customerImporter';
 import { checkCategoryLimit } from './customerReferences';
 import type { Importer, MatchedRow, RowOutcome } from './importer';
-import { matchRows, type RowMatch } from './matchRows';
-import type { ParsedFile, ParsedRow } from './parser/parseFile';
-import { productImporter } from './productImporter';
+import type { ParsedFile } from './parser/parseFile';
+import type { ImportPlan } from './parser/planImport';
+import type { ParserPool } from './parserPool';
+import { applyProductRows } from './productImporter';
+import { readStoredRecords } from './storedRecords';
 
 const IMPORTERS: Record<ImportKind, Importer> = {
-  customers: customerImporter,
-  products: productImporter,
+  customers: applyCustomerRows,
+  products: applyProductRows,
 };
 
 interface ImportJob extends TeamCaller {
   kind: ImportKind;
   isDryRun: boolean;
   clock: Clock;
+  parser: ParserPool;
   reportProgress(processedCount: number): Promise<void>;
 }
 
@@ -40,23 +43,18 @@ function checkRecordLimit(ledger: Ledger, kind: ImportKind, newRecordCount: numb
     throw new Problem('team_full', { field: kind, limit: LIMITS[kind] });
 }
 
-/** Matches `rows` without the team's lock, and throws if importing them would exceed a limit. */
-async function planImport(
+/** Matches the rows of `file`, and throws if importing them would exceed a limit. */
+async function createPlan(
   db: Database,
-  rows: readonly ParsedRow[],
-  { kind, teamId }: ImportJob,
-): Promise<Map<number, RowMatch>> {
-  const matches = await db
-    .transaction()
-    .execute((tx) => matchRows(rows, IMPORTERS[kind].readStoredPages(tx, teamId)));
-  const newRows = rows.filter(
-    ({ rowNumber, values }) =>
-      !matches.has(rowNumber) && REQUIRED_IMPORT_FIELDS[kind].every((field) => field in values),
-  );
+  file: ParsedFile,
+  { kind, teamId, parser }: ImportJob,
+): Promise<ImportPlan> {
+  const recordChunks = await readStoredRecords(db, teamId, kind);
+  const plan = await parser.planImport({ kind, rowChunks: file.chunks, recordChunks });
   const ledger = await openLedger(db, teamId, false);
-  checkRecordLimit(ledger, kind, newRows.length);
-  await checkCategoryLimit(ledger, rows);
-  return matches;
+  checkRecordLimit(ledger, kind, plan.newRecordCount);
+  await checkCategoryLimit(ledger, plan.categoryKeys);
+  return plan;
 }
 
 interface ChunkResult {
@@ -73,7 +71,7 @@ async function importChunk(
   async function applyChunk(ledger: Ledger): Promise<ChunkResult> {
     requireAdmin(await currentMember(ledger, userId));
     const editor = { teamId, userId, now: toInstant(clock.now()) };
-    const outcomes = await IMPORTERS[kind].applyRows(ledger, rows, editor);
+    const outcomes = await IMPORTERS[kind](ledger, rows, editor);
     checkRecordLimit(ledger, kind, ledger[kind].growth());
     return { outcomes, newCategories: ledger.categories.changes().map(({ row }) => row.name) };
   }
@@ -95,10 +93,7 @@ function addOutcome(result: ImportResult, outcome: RowOutcome): void {
 }
 
 async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Promise<ImportResult> {
-  const chunks: ParsedRow[][] = [];
-  for (const json of file.chunks.splice(0)) chunks.push(await setImmediate(JSON.parse(json)));
-  const matches = await planImport(db, chunks.flat(), job);
-
+  const plan = await createPlan(db, file, job);
   const result: ImportResult = {
     created: 0,
     updated: 0,
@@ -110,16 +105,16 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
     newCategories: [],
     ambiguousNumber: file.ambiguousNumber,
   };
-  for (const chunk of chunks) {
+  for (const chunk of file.chunks) {
     const rows: MatchedRow[] = [];
-    for (const row of chunk) {
-      const match = matches.get(row.rowNumber);
-      if (match?.type === 'ambiguous')
-        result.problems.push({
-          row: row.rowNumber,
-          message: say(`imports:ambiguousMatch.${job.kind}`),
-        });
-      else rows.push(match?.type === 'identity' ? { ...row, identityMatchId: match.id } : row);
+    for (const row of decodeChunk(chunk)) {
+      const { rowNumber } = row;
+      if (plan.ambiguousRowNumbers.has(rowNumber)) {
+        const message = say(`imports:ambiguousMatch.${job.kind}`);
+        result.problems.push({ row: rowNumber, message });
+      } else {
+        rows.push({ ...row, identityMatchId: plan.recordIds.get(rowNumber) });
+      }
     }
 
     const { outcomes, newCategories } = await importChunk(db, rows, job);
@@ -136,7 +131,7 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
 }
 
 /**
- * Imports the rows of `file`, and consumes its chunks. A team's imports run one at a time across
+ * Imports the rows of `file`. A team's imports run one at a time across
  * server processes, since each matches all of its rows before it writes. The chunks use the
  * connection that holds the advisory lock, so an import that loses the lock also stops writing.
  */

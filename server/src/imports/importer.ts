@@ -2,9 +2,8 @@
 import type { Instant } from '../../../src/domain/days';
 import type { ImportField, ImportPreviewRow } from '../../../src/domain/imports';
 import type { TeamCaller } from '../accounts/callers';
-import type { Database, EditTimes } from '../database/tables';
+import type { EditTimes } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
-import type { StoredRecord } from './matchRows';
 import type { ParsedRow } from './parser/parseFile';
 
 export interface MatchedRow extends ParsedRow {
@@ -21,12 +20,12 @@ export interface ImportEditor extends TeamCaller {
   now: Instant;
 }
 
-export interface Importer {
-  /** Yields all of the team's records. `tx` must be a transaction. */
-  readStoredPages(tx: Database, teamId: string): AsyncIterable<StoredRecord[]>;
-  /** Writes one chunk to `ledger`. Records may have changed since the rows were matched. */
-  applyRows(ledger: Ledger, rows: MatchedRow[], editor: ImportEditor): Promise<RowOutcome[]>;
-}
+/** Writes one chunk to `ledger`. Records may have changed since the rows were matched. */
+export type Importer = (
+  ledger: Ledger,
+  rows: MatchedRow[],
+  editor: ImportEditor,
+) => Promise<RowOutcome[]>;
 
 /** Returns a function that finds a row's record among `records`, by code and then by identity. */
 export function createRecordFinder<T extends { id: string }>(

@@ -1,4 +1,5 @@
-import { Piscina } from 'piscina';
+import pLimit from 'p-limit';
+import Tinypool from 'tinypool';
 import { SECOND } from '../../../src/domain/clock';
 import { Problem } from '../../../src/domain/problems';
 import type { ParserTasks, TaskResponse } from './parser/worker';
@@ -7,23 +8,39 @@ export interface ParserPool extends ParserTasks {
   close(): Promise<void>;
 }
 
-/** Runs the parser's tasks in a worker thread, one at a time and with a bounded heap. */
-export function createParserPool(workerUrl: string): ParserPool {
-  const pool = new Piscina({
+const MAX_HEAP_MB = 384;
+/** A worker with a larger heap exits after its task, which frees its memory before rows are written. */
+const RECYCLE_HEAP_BYTES = 96 * 2 ** 20;
+/** Tinypool's error for a process that aborted, as it does at `MAX_HEAP_MB`. It has no code. */
+const WORKER_EXIT_MESSAGE = 'Worker exited unexpectedly';
+
+/**
+ * Runs the parser's tasks one at a time in a child process. A worker thread would not do: one large
+ * allocation past its heap limit aborts the whole server.
+ */
+export function createParserPool(
+  workerUrl: string,
+  onIdleError: (error: unknown) => void,
+): ParserPool {
+  const pool = new Tinypool({
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`, '--max-semi-space-size=8'],
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: 10 * SECOND,
-    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 24 },
+    idleTimeout: 30 * SECOND,
+    maxMemoryLimitBeforeRecycle: RECYCLE_HEAP_BYTES,
   });
+  pool.on('error', onIdleError);
+  // After a worker aborts, the pool starts another only for a new task, not for a queued one.
+  const limitConcurrency = pLimit(1);
 
   async function runTask<Result>(taskName: keyof ParserTasks, input: unknown): Promise<Result> {
-    const response: TaskResponse = await pool
-      .run({ taskName, input }, { filename: workerUrl })
-      .catch((error: NodeJS.ErrnoException) => {
-        throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-          ? new Problem('import_too_many_cells')
-          : error;
-      });
+    const response: TaskResponse = await limitConcurrency(() =>
+      pool.run({ taskName, input }, { filename: workerUrl }),
+    ).catch((error: Error) => {
+      throw error.message === WORKER_EXIT_MESSAGE ? new Problem('import_too_many_cells') : error;
+    });
     if ('problem' in response) throw new Problem(response.problem.code, response.problem.values);
     return response.result as Result;
   }
@@ -31,6 +48,7 @@ export function createParserPool(workerUrl: string): ParserPool {
   return {
     inspectFile: (input) => runTask('inspectFile', input),
     parseFile: (input) => runTask('parseFile', input),
+    planImport: (input) => runTask('planImport', input),
     createProblemFile: (input) => runTask('createProblemFile', input),
     close: () => pool.destroy(),
   };

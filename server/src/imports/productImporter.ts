@@ -7,16 +7,14 @@ import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
 import { uniqueKey } from '../sync/work';
 import { say } from '../wording';
-import { createIdentity } from './identity';
 import {
   applyEdit,
   createRecordFinder,
   listChanges,
-  type Importer,
+  type ImportEditor,
   type MatchedRow,
   type RowOutcome,
 } from './importer';
-import { readPages } from './readPages';
 
 function createPreview(
   row: number,
@@ -54,37 +52,21 @@ function updateProduct(
   return { status, preview: createPreview(rowNumber, product, changes), notices: [] };
 }
 
-export const productImporter: Importer = {
-  readStoredPages(tx, teamId) {
-    const query = tx
-      .selectFrom('products')
-      .select(['id', 'skuKey', 'name', 'unit'])
-      .where('teamId', '=', teamId);
-    return readPages(tx, query, ({ id, skuKey: codeKey, ...product }) => ({
-      codeKey,
-      createCandidate: () => ({
-        id,
-        codeKey,
-        identity: createIdentity(product),
-        laterIdentities: [],
-      }),
-    }));
-  },
-
-  async applyRows(ledger, rows, { now }) {
-    const skuKeys = rows.flatMap(({ codeKey }) => (codeKey ? [{ skuKey: codeKey }] : []));
-    const findProduct = createRecordFinder(
-      [
-        ...(await ledger.products.findAny(skuKeys)),
-        ...(await ledger.products.findAny(
-          byIds(rows.map(({ identityMatchId }) => identityMatchId)),
-        )),
-      ],
-      ({ skuKey }) => skuKey,
-    );
-    return rows.map((row) => {
-      const stored = findProduct(row);
-      return stored ? updateProduct(ledger, stored, row, now) : createProduct(ledger, row);
-    });
-  },
-};
+export async function applyProductRows(
+  ledger: Ledger,
+  rows: MatchedRow[],
+  { now }: ImportEditor,
+): Promise<RowOutcome[]> {
+  const skuKeys = rows.flatMap(({ codeKey }) => (codeKey ? [{ skuKey: codeKey }] : []));
+  const findProduct = createRecordFinder(
+    [
+      ...(await ledger.products.findAny(skuKeys)),
+      ...(await ledger.products.findAny(byIds(rows.map(({ identityMatchId }) => identityMatchId)))),
+    ],
+    ({ skuKey }) => skuKey,
+  );
+  return rows.map((row) => {
+    const stored = findProduct(row);
+    return stored ? updateProduct(ledger, stored, row, now) : createProduct(ledger, row);
+  });
+}

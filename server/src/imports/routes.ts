@@ -13,6 +13,7 @@ import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
 import { sendAttachment } from '../exports/sendAttachment';
+import { logFault } from '../http/refusals';
 import { idParamsSchema } from '../http/validation';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
@@ -29,7 +30,9 @@ const MAX_FIELD_COUNT = 8;
 const MAX_REQUEST_BYTES = LIMITS.importBytes + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
 
 export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorkerUrl }) => {
-  const parser = createParserPool(importWorkerUrl);
+  const parser = createParserPool(importWorkerUrl, (error) =>
+    logFault(app.log, error, 'import worker'),
+  );
   const limitConcurrency = pLimit(MAX_CONCURRENT_IMPORTS);
   app.addHook('onClose', () => parser.close());
 
@@ -87,7 +90,14 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
             const reportProgress = async (processedCount: number): Promise<void> =>
               saveProgress?.({ rowCount: file.rowCount, processedCount });
             await reportProgress(file.problems.length);
-            return importRows(db, file, { ...admin, kind, isDryRun, clock, reportProgress });
+            return importRows(db, file, {
+              ...admin,
+              kind,
+              isDryRun,
+              clock,
+              parser,
+              reportProgress,
+            });
           });
         if (runId === undefined) return runImport();
         return trackRun({ db, clock }, { teamId: admin.teamId, id: runId }, source, runImport);

@@ -1,13 +1,14 @@
 import { expect } from 'vitest';
+import { decodeChunk } from '../../../server/src/imports/chunks';
 import { parseFile } from '../../../server/src/imports/parser/parseFile';
 import { problemMessage } from '../../../src/domain/problems';
 import { say } from '../../../server/src/wording';
 import { sendImportRequest } from '../../support/importRequests';
 
-/** Runs the parser in the calling thread. Returns the values of the valid rows, and the problems. */
+/** Runs the parser in the calling process. Returns the values of the valid rows, and the problems. */
 export async function parseRows(kind, content: string | Uint8Array, options = {}) {
   const { chunks, ...file } = await parseFile({ kind, file: Buffer.from(content), ...options });
-  return { ...file, rows: chunks.flatMap((json) => JSON.parse(json)).map(({ values }) => values) };
+  return { ...file, rows: chunks.flatMap(decodeChunk).map(({ values }) => values) };
 }
 
 /** Returns the message with which the parser rejects the whole file. */

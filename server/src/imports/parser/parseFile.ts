@@ -1,7 +1,8 @@
 import type { DecimalMark, ImportColumns, ImportRowMessage } from '../../../../src/domain/imports';
 import { uniqueKey } from '../../sync/work';
 import { say } from '../../wording';
-import { createIdentity, formatIdentityKey, type Identity } from '../identity';
+import { CHUNK_SIZE, encodeChunk, type EncodedChunk } from '../chunks';
+import { createIdentity, formatIdentityKey } from '../identity';
 import { createCellSelector, type FieldCells } from './fieldCells';
 import { requireColumns } from './matchColumns';
 import { detectDecimalMark } from './numbers';
@@ -9,21 +10,16 @@ import { parseValues, type CellError, type RowValues } from './parseValues';
 import { readTable, type Table, type TableSource } from './readTable';
 import { abbreviateCell, type SourceRow } from './sourceRows';
 
-/** The rows that one transaction writes. Bounds how long an import holds the team's lock. */
-const CHUNK_SIZE = 500;
-
 export interface ParsedRow {
   rowNumber: number;
   /** The unique key of the code or SKU. */
   codeKey: string | null;
-  identity: Identity;
   values: RowValues;
 }
 
 export interface ParsedFile {
   rowCount: number;
-  /** JSON arrays of `ParsedRow`, so that the main thread can deserialize one chunk at a time. */
-  chunks: string[];
+  chunks: EncodedChunk<ParsedRow>[];
   problems: ImportRowMessage[];
   ambiguousNumber: string | null;
 }
@@ -90,8 +86,7 @@ export async function parseFile(
     const code = values.code ?? values.sku ?? '';
     if (code === '' && values.name === undefined) return say('imports:missingName');
     const codeKey = uniqueKey(code);
-    const identity = createIdentity(values);
-    const key = codeKey ?? formatIdentityKey(identity);
+    const key = codeKey ?? formatIdentityKey(createIdentity(values));
     const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber !== undefined)
       return say(code ? 'imports:repeatedCode' : 'imports:repeatedRow', {
@@ -99,10 +94,10 @@ export async function parseFile(
         row: firstRowNumber,
       });
     rowNumbersByKey.set(key, row.rowNumber);
-    return { rowNumber: row.rowNumber, codeKey, identity, values };
+    return { rowNumber: row.rowNumber, codeKey, values };
   }
 
-  const chunks: string[] = [];
+  const chunks: EncodedChunk<ParsedRow>[] = [];
   const problems: ImportRowMessage[] = [];
   for (let start = 0; start < table.rows.length; start += CHUNK_SIZE) {
     const chunk: ParsedRow[] = [];
@@ -111,7 +106,7 @@ export async function parseFile(
       if (typeof result === 'string') problems.push({ row: row.rowNumber, message: result });
       else chunk.push(result);
     }
-    if (chunk.length > 0) chunks.push(JSON.stringify(chunk));
+    if (chunk.length > 0) chunks.push(encodeChunk(chunk));
   }
   return { rowCount: table.rows.length, chunks, problems, ambiguousNumber };
 }

@@ -14,6 +14,8 @@ const DELIMITERS = [',', ';', '\t', '|'] as const;
 const DELIMITER_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
 /** Each quote error can make the parser scan the rest of the file. */
 const MAX_QUOTE_ERROR_COUNT = 20;
+/** Excel can save every row of a sheet. Blank rows beyond that many count toward the row limit. */
+const MAX_BLANK_ROW_COUNT = 2 ** 20;
 /** The first two bytes of Excel's "Unicode text". */
 const UTF16_BYTE_ORDER_MARK = Buffer.from([0xff, 0xfe]);
 
@@ -45,7 +47,7 @@ function parseRows(text: string, delimiter: string, maxRowCount = Infinity): Sou
     const cells = texts.map((cellText) => unescapeCell(cellText.trim()));
     const row = createSourceRow(++rowNumber, cells);
     if (row) rows.push(hasQuoteError ? { ...row, hasQuoteError } : row);
-    checkRowLimit(rows.length - HEADER_SEARCH_ROW_COUNT);
+    checkRowLimit(Math.max(rows.length, rowNumber - MAX_BLANK_ROW_COUNT) - HEADER_SEARCH_ROW_COUNT);
   }
 
   /** Adds rows until the first quote error, and returns the text that it did not consume. */

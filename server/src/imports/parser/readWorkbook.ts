@@ -44,14 +44,22 @@ function convertCell(value: unknown): Cell {
   return String(value ?? '');
 }
 
+/** Converts the rows of `data` and empties it, so that a large sheet is not in memory twice. */
+function consumeRows(data: unknown[][]): SourceRow[] {
+  const rows: SourceRow[] = [];
+  for (let values = data.pop(); values; values = data.pop()) {
+    const row = createSourceRow(data.length + 1, values.map(convertCell));
+    if (row) rows.push(row);
+  }
+  return rows.reverse();
+}
+
 export async function readWorkbook(file: Buffer): Promise<Worksheet[]> {
   try {
     await checkUnpackedSize(file);
     return (await readXlsxFile(file)).map(({ sheet, data }) => ({
       name: sheet,
-      rows: data.flatMap(
-        (values, index) => createSourceRow(index + 1, values.map(convertCell)) ?? [],
-      ),
+      rows: consumeRows(data),
     }));
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('import_unreadable');
