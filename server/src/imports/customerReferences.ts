@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Customer } from '../../../src/domain/customers';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
+import { foldText } from '../../../src/domain/text';
 import { saveCategory } from '../labels/saveLabels';
 import type { Ledger } from '../ledger/ledger';
-import { uniqueKey } from '../sync/work';
 import { say } from '../wording';
 import type { ParsedRow } from './parser/parseFile';
 import type { RowValues } from './parser/parseValues';
@@ -31,16 +31,18 @@ export async function loadReferences(
   const members = rows.some(({ values }) => values.owner)
     ? await ledger.members.findAny([{ active: true }, { active: false }])
     : [];
-  const categoryIdsByKey = new Map(categories.map(({ id, name }) => [uniqueKey(name), id]));
+  // The exact name takes precedence, because a team can have both "Cafe" and "Café".
+  const categoryIdsByName = new Map(categories.map(({ id, name }) => [name, id]));
+  const categoryIdsByKey = new Map(categories.map(({ id, name }) => [foldText(name), id]));
   const categoryNamesById = new Map(categories.map(({ id, name }) => [id, name]));
   const membersByEmail = new Map(members.map((member) => [member.email, member]));
   const emailsById = new Map(members.map(({ id, email }) => [id, email]));
 
   async function findOrCreateCategory(name: string): Promise<string> {
-    const existingId = categoryIdsByKey.get(uniqueKey(name));
+    const existingId = categoryIdsByName.get(name) ?? categoryIdsByKey.get(foldText(name));
     if (existingId) return existingId;
     const { id } = await saveCategory(ledger, { id: randomUUID(), name });
-    categoryIdsByKey.set(uniqueKey(name), id);
+    categoryIdsByKey.set(foldText(name), id);
     categoryNamesById.set(id, name);
     return id;
   }
@@ -77,7 +79,7 @@ export async function checkCategoryLimit(
   categoryKeys: Iterable<string>,
 ): Promise<void> {
   const categories = await ledger.categories.find({ deleted: false });
-  const keys = new Set([...categories.map(({ name }) => uniqueKey(name)), ...categoryKeys]);
+  const keys = new Set([...categories.map(({ name }) => foldText(name)), ...categoryKeys]);
   if (keys.size > LIMITS.categories)
     throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
 }

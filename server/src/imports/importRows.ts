@@ -3,16 +3,15 @@ import type { Clock } from '../../../src/domain/clock';
 import { toInstant } from '../../../src/domain/days';
 import {
   IMPORT_PREVIEW_LENGTH,
-  REQUIRED_IMPORT_FIELDS,
   type ImportKind,
   type ImportResult,
 } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
+import { foldText } from '../../../src/domain/text';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
-import { uniqueKey } from '../sync/work';
 import { currentMember, requireAdmin } from '../teams/access';
 import { say } from '../wording';
 import { decodeChunk } from './chunks';
@@ -120,8 +119,8 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
     const { outcomes, newCategories } = await importChunk(db, rows, job);
     for (const outcome of outcomes) addOutcome(result, outcome);
     // In a dry run, each chunk creates its categories again.
-    const knownKeys = new Set(result.newCategories.map(uniqueKey));
-    result.newCategories.push(...newCategories.filter((name) => !knownKeys.has(uniqueKey(name))));
+    const knownKeys = new Set(result.newCategories.map(foldText));
+    result.newCategories.push(...newCategories.filter((name) => !knownKeys.has(foldText(name))));
     await job.reportProgress(
       result.created + result.updated + result.unchanged + result.problems.length,
     );

@@ -151,11 +151,11 @@ describe('customer fields', () => {
     expect(problems).toEqual([{ row: 2, message: expect.stringContaining(`“${value}”`) }]);
   });
 
-  test('a new category is created once, regardless of letter case', async () => {
+  test('a new category is created once, regardless of letter case and accents', async () => {
     const admin = await createAdmin();
     const { cursor } = await admin.pullChanges();
-    await admin.importCustomers('Name,Category\nA,Bakery\nB,BAKERY\nC,kiosk');
-    expect((await admin.pullChanges(cursor)).categories).toMatchObject([{ name: 'Bakery' }]);
+    await admin.importCustomers('Name,Category\nA,Café\nB,CAFE\nC,kiosk');
+    expect((await admin.pullChanges(cursor)).categories).toMatchObject([{ name: 'Café' }]);
   });
 
   test('an invalid phone is added to the notes once', async () => {

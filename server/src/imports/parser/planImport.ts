@@ -1,5 +1,6 @@
 import { REQUIRED_IMPORT_FIELDS, type ImportKind } from '../../../../src/domain/imports';
 import { LIMITS } from '../../../../src/domain/limits';
+import { foldText } from '../../../../src/domain/text';
 import { decodeChunk, type EncodedChunk } from '../chunks';
 import { createIdentity } from '../identity';
 import type { StoredRecord } from '../storedRecords';
@@ -9,7 +10,7 @@ import type { ParsedRow } from './parseFile';
 export interface ImportPlan extends RowMatches {
   /** The unmatched rows that have every required field. */
   newRecordCount: number;
-  /** The lower-case categories of the file, up to one more than a team can have. */
+  /** The folded category names of the file, up to one more than a team can have. */
   categoryKeys: Set<string>;
 }
 
@@ -52,7 +53,7 @@ export async function planImport(input: {
     const identity = createIdentity(values);
     rowCountsByName.set(identity.name, (rowCountsByName.get(identity.name) ?? 0) + 1);
     if (values.category && categoryKeys.size <= LIMITS.categories)
-      categoryKeys.add(values.category.toLowerCase());
+      categoryKeys.add(foldText(values.category));
 
     if (codeKey !== null && unmatchedCodeKeys.has(codeKey)) {
       unmatchedCodeKeys.delete(codeKey);
