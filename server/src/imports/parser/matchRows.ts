@@ -145,6 +145,8 @@ export function matchRows(
   rowCountsByName: ReadonlyMap<string, number>,
 ): RowMatches {
   const matches: RowMatches = { recordIds: new Map(), ambiguousRowNumbers: new Set() };
+  if (candidates.length === 0) return matches;
+
   const state: MatchState = { rows: new Set(rows), candidates: new Set(candidates), matches };
   matchExactly(state, ({ identity }) => [identity]);
   matchExactly(state, ({ laterIdentities }) => laterIdentities);

@@ -1,5 +1,4 @@
 import { REQUIRED_IMPORT_FIELDS, type ImportKind } from '../../../../src/domain/imports';
-import { LIMITS } from '../../../../src/domain/limits';
 import { foldText } from '../../../../src/domain/text';
 import { decodeChunk, type EncodedChunk } from '../chunks';
 import { createIdentity } from '../identity';
@@ -10,7 +9,7 @@ import type { ParsedRow } from './parseFile';
 export interface ImportPlan extends RowMatches {
   /** The unmatched rows that have every required field. */
   newRecordCount: number;
-  /** The folded category names of the file, up to one more than a team can have. */
+  /** The folded category names of the file. */
   categoryKeys: Set<string>;
 }
 
@@ -48,12 +47,11 @@ export async function planImport(input: {
   );
   const rows: (MatchableRow & { isComplete: boolean })[] = [];
   const rowCountsByName = new Map<string, number>();
-  const categoryKeys = new Set<string>();
+  const categories = new Set<string>();
   for (const { rowNumber, codeKey, values } of iterateItems(rowChunks)) {
     const identity = createIdentity(values);
     rowCountsByName.set(identity.name, (rowCountsByName.get(identity.name) ?? 0) + 1);
-    if (values.category && categoryKeys.size <= LIMITS.categories)
-      categoryKeys.add(foldText(values.category));
+    if (values.category) categories.add(values.category);
 
     if (codeKey !== null && unmatchedCodeKeys.has(codeKey)) {
       unmatchedCodeKeys.delete(codeKey);
@@ -81,5 +79,6 @@ export async function planImport(input: {
       !matches.recordIds.has(rowNumber) &&
       !matches.ambiguousRowNumbers.has(rowNumber),
   );
+  const categoryKeys = new Set(Array.from(categories, foldText));
   return { ...matches, newRecordCount: newRows.length, categoryKeys };
 }
