@@ -10,6 +10,8 @@ try {
   const settings = readSettings(process.env);
   const mapFile = settings.MAP_FILE ? await openMapFile(settings.MAP_FILE) : undefined;
   const db = connectDatabase(settings.DATABASE_URL);
+  // Registered first, because `serve` accepts requests while it catches up on scheduled work.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const server = await serve({
     db,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
@@ -23,10 +25,9 @@ try {
     host: settings.HOST,
     port: settings.PORT,
   });
-  const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.log(`Roundbook is listening on ${server.url}`);
 
-  await toldToStop;
+  await stopSignal;
   await server.close();
   await db.destroy();
   await mapFile?.close();
