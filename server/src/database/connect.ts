@@ -41,6 +41,8 @@ export function connectDatabase(url: string): Database {
     types,
     application_name: 'roundbook',
     keepAlive: true,
+    // With the system default, a query to a host that has lost power waits for two hours.
+    keepAliveInitialDelayMillis: 10 * SECOND,
     connectionTimeoutMillis: 20 * SECOND,
     // A process that hangs must not keep its team's lock.
     idle_in_transaction_session_timeout: 30 * SECOND,
