@@ -1,5 +1,5 @@
 // The four ways to get a token.
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type {
   PasswordChange,
   SignedIn,
@@ -41,6 +41,14 @@ async function replacePassword(
   return account;
 }
 
+/**
+ * A device stores its records under the account's id. A user whose account was lost in a restore
+ * gets the same id by signing up again, so the device finds those records and replays them.
+ */
+function deriveAccountId(email: string): string {
+  return createHash('sha256').update(email).digest('hex').slice(0, 32);
+}
+
 export function finishSignUp(
   db: Database,
   verification: SignUpVerification,
@@ -50,7 +58,13 @@ export function finishSignUp(
     const { email, name = signUp.name } = verification;
     const account = await tx
       .insertInto('accounts')
-      .values({ id: randomUUID(), email, name, passwordHash: signUp.passwordHash, createdAt: now })
+      .values({
+        id: deriveAccountId(email),
+        email,
+        name,
+        passwordHash: signUp.passwordHash,
+        createdAt: now,
+      })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returningAll()
       .executeTakeFirstOrThrow(() => new Problem('wrong_code'));
