@@ -28,7 +28,8 @@ create table tokens (
   hash text primary key,
   account_id uuid not null references accounts,
   used_at timestamptz not null,
-  last_synced_at timestamptz
+  last_synced_at timestamptz,
+  is_replay_pending boolean not null default false
 );
 create index on tokens (account_id);
 
@@ -100,6 +101,8 @@ create table marks (
   tag text not null,
   primary key (team_id, version)
 );
+
+create table database_identity (value text primary key);
 
 create table operations (
   team_id uuid not null,

@@ -2,6 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp, type AppOptions } from './app';
 import { migrate } from './database/migrate';
 import { startSchedule } from './schedule';
+import { requestReplayIfRestored } from './sync/restore';
 
 export interface RunningServer {
   url: string;
@@ -17,6 +18,7 @@ export async function serve({
   await mkdir(options.photoDir, { recursive: true });
   await access(options.photoDir, constants.W_OK);
   await migrate(options.db);
+  await requestReplayIfRestored(options.db);
   const app = await buildApp(options);
   const url = await app.listen({ host, port });
   const stopSchedule = await startSchedule(options, app.log);

@@ -43,6 +43,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   visit_locked: 409,
   not_an_order: 409,
   no_waiting_orders: 409,
+  replay_pending: 409,
   too_many_corrections: 409,
   report_locked: 409,
   plan_full: 409,

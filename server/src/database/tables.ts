@@ -116,6 +116,7 @@ type LedgerTables = {
 export interface Tables extends Omit<LedgerTables, 'teams'> {
   teams: Rows['teams'] & { version: number };
   teamHeads: { teamId: string } & { [K in keyof TeamHead]: Generated<TeamHead[K]> };
+  databaseIdentity: { value: string };
   invites: Invite;
   importRuns: ImportRun & {
     teamId: string;
@@ -135,7 +136,14 @@ export interface Tables extends Omit<LedgerTables, 'teams'> {
     lastSyncedAt: Instant | null;
     createdAt: Instant;
   };
-  tokens: { hash: string; accountId: string; usedAt: Instant; lastSyncedAt: Instant | null };
+  tokens: {
+    hash: string;
+    accountId: string;
+    usedAt: Instant;
+    lastSyncedAt: Instant | null;
+    /** Whether the token's device has yet to sync after a restore. */
+    isReplayPending: Generated<boolean>;
+  };
   mailedCodes: {
     email: string;
     purpose: 'signup' | 'reset';

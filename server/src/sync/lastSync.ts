@@ -12,17 +12,23 @@ interface SyncingDevice {
   tokenHash: string;
   /** The stored sync time of the token. */
   lastSyncedAt: Instant | null;
+  isReplayPending: boolean;
 }
 
 /** Stores `now` on the device's token, and on the account, where it outlasts a sign-out. */
 export async function recordSyncTime(
   db: Database,
-  { userId, tokenHash, lastSyncedAt }: SyncingDevice,
+  { userId, tokenHash, lastSyncedAt, isReplayPending }: SyncingDevice,
   now: Instant,
 ): Promise<void> {
-  if (lastSyncedAt && Date.parse(now) - Date.parse(lastSyncedAt) < WRITE_INTERVAL_MS) return;
+  const isRecent = lastSyncedAt && Date.parse(now) - Date.parse(lastSyncedAt) < WRITE_INTERVAL_MS;
+  if (isRecent && !isReplayPending) return;
   await db.updateTable('accounts').set({ lastSyncedAt: now }).where('id', '=', userId).execute();
-  await db.updateTable('tokens').set({ lastSyncedAt: now }).where('hash', '=', tokenHash).execute();
+  await db
+    .updateTable('tokens')
+    .set({ lastSyncedAt: now, isReplayPending: false })
+    .where('hash', '=', tokenHash)
+    .execute();
 }
 
 export function readSyncTimes(

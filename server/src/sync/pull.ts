@@ -14,6 +14,7 @@ interface Poll extends Mark {
   latest: number;
   knowsMarks: boolean;
   lastSyncedAt: Instant | null;
+  isReplayPending: boolean;
   travel: PullPage['travel'];
 }
 
@@ -23,7 +24,7 @@ const knows = (version: string, tag: string): string =>
 
 /** Read in the token's own statement, which is all that a poll with nothing new costs. */
 const POLL = {
-  columns: `team_heads.version, team_heads.tag, tokens.last_synced_at,
+  columns: `team_heads.version, team_heads.tag, tokens.last_synced_at, tokens.is_replay_pending,
     greatest(team_heads.shared_version, member_heads.own_version) as latest,
     ${knows('$2', '$3')} and ${knows('$4', '$5')} as knows_marks,
     (select json_build_object('date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)

@@ -68,6 +68,8 @@ export const problems = {
   visit_locked: 'This visit is submitted and cannot be changed.',
   not_an_order: 'This visit has no submitted order to correct.',
   no_waiting_orders: 'No orders are waiting. They are all in earlier batches.',
+  replay_pending:
+    'The server was restored from a backup. {{name}} must first open Roundbook on all their devices, or change their password if one is gone.',
   export_too_large:
     'An Excel export holds at most {{limit, number}} rows. Choose fewer days or one person, or use CSV.',
   too_many_corrections: 'A record can be corrected at most {{limit}} times.',

@@ -6,6 +6,7 @@ import { Problem } from '../../../../src/domain/problems';
 import type { Member } from '../../../../src/domain/teams';
 import type { Database } from '../../database/tables';
 import { advanceMark, readHead } from '../../ledger/ledger';
+import { requireAdminReplays } from '../../sync/restore';
 import { ORDER_SNAPSHOT } from './orderSnapshot';
 import { findBatch } from './readBatches';
 import { BATCH_TOTALS, readBatchedVersion, selectWaitingOrders } from './waitingOrders';
@@ -63,6 +64,8 @@ export function createBatch(db: Database, request: BatchRequest): Promise<OrderB
       const existingBatch = await findBatch(tx, teamId, request.id);
       if (existingBatch) return existingBatch;
 
+      // An admin's device may hold the only record of a batch that a restore lost.
+      await requireAdminReplays(tx, teamId);
       await insertBatch(tx, request);
       const batch = await findBatch(tx, teamId, request.id);
       if (!batch) throw new Problem('no_waiting_orders');
