@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     exclude: ['test/phone/**'],
+    globalSetup: 'test/support/buildServer.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // The default, one less than the CPU count, would run files serially on two cores.

@@ -1,7 +1,4 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { SMTPServer } from 'smtp-server';
@@ -10,26 +7,23 @@ import { connectDatabase } from '../../server/src/database/connect';
 import { migrate } from '../../server/src/database/migrate';
 import { readSettings } from '../../server/src/settings';
 import { createTestDatabase } from '../support/postgres';
+import { findFreePort } from '../support/productionServer';
+import { REQUIRED_SETTINGS, spawnServer } from '../support/serverProcess';
 import { createClient } from './support/client';
 
-const SETTINGS = {
-  DATABASE_URL: 'postgres://127.0.0.1/roundbook',
-  SMTP_URL: 'smtp://127.0.0.1',
-  MAIL_FROM: 'Roundbook <roundbook@example.com>',
-  PHOTO_DIR: tmpdir(),
-};
+const POLL_OPTIONS = { timeout: 50_000 };
 
-function spawnServer(settings) {
-  const env = { ...process.env, ...settings };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return { child, exitCode: once(child, 'exit').then(([code]) => code) };
+function spawnTestServer(settings) {
+  const server = spawnServer(settings);
+  onTestFinished(() => server.sendSignal('SIGKILL'));
+  return server;
 }
 
-async function readListeningUrl(child) {
-  for await (const line of createInterface(child.stdout))
-    if (line.startsWith('Roundbook is listening')) return line.slice(line.indexOf('http'));
-  throw new Error(await text(child.stderr));
+async function connectEmptyDatabase() {
+  const { url, drop } = await createTestDatabase();
+  const db = connectDatabase(url);
+  onTestFinished(() => db.destroy().then(drop));
+  return { db, url };
 }
 
 /** An SMTP server that emits `mail` with a callback, and accepts the message only when it is called. */
@@ -50,13 +44,13 @@ async function startPausingSmtpServer() {
 
 describe('settings', () => {
   test('the error names every missing setting', () => {
-    expect(() => readSettings({ ...SETTINGS, DATABASE_URL: undefined, PHOTO_DIR: '' })).toThrow(
-      'DATABASE_URL is not set; PHOTO_DIR is not set.',
-    );
+    expect(() =>
+      readSettings({ ...REQUIRED_SETTINGS, DATABASE_URL: undefined, PHOTO_DIR: '' }),
+    ).toThrow('DATABASE_URL is not set; PHOTO_DIR is not set.');
   });
 
   test('the defaults are loopback, port 3000 and no trusted proxy', () => {
-    expect(readSettings(SETTINGS)).toMatchObject({
+    expect(readSettings(REQUIRED_SETTINGS)).toMatchObject({
       HOST: '127.0.0.1',
       PORT: 3000,
       TRUST_PROXY: false,
@@ -67,7 +61,9 @@ describe('settings', () => {
     ['true', true],
     ['loopback', 'loopback'],
   ])('TRUST_PROXY=%s is parsed as %j', (value, expectedValue) => {
-    expect(readSettings({ ...SETTINGS, TRUST_PROXY: value }).TRUST_PROXY).toBe(expectedValue);
+    expect(readSettings({ ...REQUIRED_SETTINGS, TRUST_PROXY: value }).TRUST_PROXY).toBe(
+      expectedValue,
+    );
   });
 
   test.each([
@@ -76,56 +72,71 @@ describe('settings', () => {
     ['DATABASE_URL', 'roundbook'],
     ['MAIL_FROM', 'Roundbook'],
   ])('%s=%s is rejected by name', (name, value) => {
-    expect(() => readSettings({ ...SETTINGS, [name]: value })).toThrow(`${name} must`);
+    expect(() => readSettings({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`${name} must`);
   });
 });
 
 test('an unusable MAP_FILE stops the start with its error message', async () => {
-  const { child, exitCode } = spawnServer({ ...SETTINGS, MAP_FILE: 'absent.pmtiles' });
-  expect(await text(child.stderr)).toContain('MAP_FILE absent.pmtiles is missing');
+  const { errorOutput, exitCode } = spawnTestServer({ MAP_FILE: 'absent.pmtiles' });
+  expect(await errorOutput).toContain('MAP_FILE absent.pmtiles is missing');
   expect(await exitCode).toBe(1);
 });
 
-test('on SIGTERM the process completes an in-flight request, then exits', async () => {
-  const database = await createTestDatabase();
-  onTestFinished(database.drop);
-  const smtpServer = await startPausingSmtpServer();
-  const { child, exitCode } = spawnServer({
-    ...SETTINGS,
-    DATABASE_URL: database.url,
-    SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-    HOST: '127.0.0.1',
-    PORT: '0',
+describe('on SIGTERM the process completes an in-flight request, then exits', () => {
+  /** Starts a server on `databaseUrl`, with one request that is open until `completeRequest`. */
+  async function startServerWithOpenRequest(databaseUrl) {
+    const smtpServer = await startPausingSmtpServer();
+    const port = await findFreePort();
+    const server = spawnTestServer({
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+      PORT: String(port),
+    });
+    const client = createClient(`http://127.0.0.1:${port}`);
+    const getHealth = () => client.fetchStatus('GET', '/health').catch(() => 'connection refused');
+    await expect.poll(getHealth, POLL_OPTIONS).toBe('200');
+    const pendingStatus = client.fetchStatus('POST', '/auth/forgot', { email: 'sari@example.com' });
+    const [completeRequest] = await once(smtpServer, 'mail');
+    return { server, getHealth, pendingStatus, completeRequest };
+  }
+
+  async function expectGracefulExit({ server, getHealth, pendingStatus, completeRequest }) {
+    await expect.poll(getHealth, POLL_OPTIONS).toBe('connection refused');
+    completeRequest();
+    expect(await pendingStatus).toBe('202');
+    expect(await server.exitCode).toBe(0);
+  }
+
+  test('after the startup', async () => {
+    const { url } = await connectEmptyDatabase();
+    const scenario = await startServerWithOpenRequest(url);
+    await scenario.server.waitForUrl();
+    void scenario.server.sendSignal('SIGTERM');
+    await expectGracefulExit(scenario);
   });
-  const client = createClient(await readListeningUrl(child));
-  const pendingStatus = client.fetchStatus('POST', '/auth/forgot', { email: 'sari@example.com' });
-  const [acceptMail] = await once(smtpServer, 'mail');
 
-  child.kill('SIGTERM');
-  const getHealth = () => client.fetchStatus('GET', '/health').catch(() => 'connection refused');
-  await expect.poll(getHealth, { timeout: 8_000 }).toBe('connection refused');
-  acceptMail();
-
-  expect(await pendingStatus).toBe('202');
-  expect(await exitCode).toBe(0);
+  test('while the startup catches up on scheduled work', async () => {
+    const { db, url } = await connectEmptyDatabase();
+    await migrate(db);
+    const scenario = await db.transaction().execute(async (tx) => {
+      await sql`lock table attendance`.execute(tx);
+      const blockedScenario = await startServerWithOpenRequest(url);
+      void blockedScenario.server.sendSignal('SIGTERM');
+      return blockedScenario;
+    });
+    await expectGracefulExit(scenario);
+  });
 });
 
 describe('migrations', () => {
-  async function connectEmptyDatabase() {
-    const database = await createTestDatabase();
-    const db = connectDatabase(database.url);
-    onTestFinished(() => db.destroy().then(database.drop));
-    return db;
-  }
-
   test('concurrent runs both succeed', async () => {
-    const db = await connectEmptyDatabase();
+    const { db } = await connectEmptyDatabase();
     const results = await Promise.allSettled([migrate(db), migrate(db)]);
     expect(results).toEqual([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
   });
 
   test('a database with a newer schema is rejected', async () => {
-    const db = await connectEmptyDatabase();
+    const { db } = await connectEmptyDatabase();
     await migrate(db);
     await sql`insert into kysely_migration values ('9999-newer-schema', '2999')`.execute(db);
     await expect(migrate(db)).rejects.toThrow(/newer version of Roundbook/);

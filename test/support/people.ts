@@ -41,8 +41,8 @@ function personOf(backend: TestBackend, signedIn: SignedIn): Person {
 }
 
 /** Someone with a new account and no team. */
-export async function signUp(backend: TestBackend, name = 'Sari Wijaya') {
-  const details = { email: newEmail(), password: PASSWORD };
+export async function signUp(backend: TestBackend, name = 'Sari Wijaya', email = newEmail()) {
+  const details = { email, password: PASSWORD };
   await apiOf(backend).signUp({ ...details, name });
   const code = await backend.codeFor(details.email);
   return personOf(backend, await apiOf(backend).verify({ ...details, code }));
@@ -66,9 +66,13 @@ export async function startTeam(backend: TestBackend, details: Partial<NewTeam> 
     ...founded.team,
     admin,
     /** A new member: a rep with no manager, unless told otherwise. */
-    async join({ name, ...invite }: Partial<NewInvite> & { name?: string } = {}) {
+    async join({
+      name,
+      accountEmail,
+      ...invite
+    }: Partial<NewInvite> & { name?: string; accountEmail?: string } = {}) {
       const { code } = await admin.api.createInvite({ role: 'rep', managerId: null, ...invite });
-      const person = await signUp(backend, name);
+      const person = await signUp(backend, name, accountEmail);
       return personOf(backend, { ...person.session, ...(await person.api.redeemInvite(code)) });
     },
   };

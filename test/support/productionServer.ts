@@ -9,7 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { createTestDatabase } from './postgres';
 
-async function freePort() {
+export async function findFreePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
@@ -57,7 +57,7 @@ export async function startProductionServer(settings = {}) {
     createTestDatabase(),
     startMailServer(),
     mkdtemp(join(tmpdir(), 'roundbook-photos-')),
-    freePort(),
+    findFreePort(),
   ]);
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['server/dist/main.js'], {
