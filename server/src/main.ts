@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '../../src/domain/clock';
 import { connectDatabase } from './database/connect';
-import { smtpMailer } from './mail/smtpMailer';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { openMapFile } from './maps/mapFile';
 import { serve } from './serve';
 import { readSettings } from './settings';
@@ -14,7 +14,7 @@ try {
   const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const server = await serve({
     db,
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, systemClock),
     clock: systemClock,
     photoDir: settings.PHOTO_DIR,
     importWorkerUrl: new URL('importWorker.js', import.meta.url).href,

@@ -1,18 +1,26 @@
 import { createTransport } from 'nodemailer';
-import { SECOND } from '../../../src/domain/clock';
+import { SECOND, type Clock } from '../../../src/domain/clock';
 import type { Mailer } from './mailer';
 
-/** Shorter than the app's own wait, so that its user hears why no code came. */
+/** Shorter than the app's request timeout, so that the app receives `mail_unavailable`. */
 const TIMEOUT_MS = 10 * SECOND;
 
-export function smtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(url: string, from: string, clock: Clock): Mailer {
   const transport = createTransport(
     { url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
     { from },
   );
   return {
-    async send(mail) {
-      await transport.sendMail(mail);
-    },
+    // The transport's timeouts apply to each SMTP step, so the whole delivery needs its own.
+    send: (mail) =>
+      new Promise((resolve, reject) => {
+        const cancelTimeout = clock.after(TIMEOUT_MS, () =>
+          reject(new Error(`The SMTP server did not accept the mail within ${TIMEOUT_MS} ms`)),
+        );
+        transport
+          .sendMail(mail)
+          .then(() => resolve(), reject)
+          .finally(cancelTimeout);
+      }),
   };
 }
