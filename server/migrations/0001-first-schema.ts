@@ -304,6 +304,7 @@ create table photos (
   team_id uuid not null,
   id uuid not null,
   user_id uuid not null,
+  is_uploaded boolean not null default false,
   primary key (team_id, id),
   foreign key (team_id, user_id) references members
 );`;

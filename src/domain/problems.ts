@@ -49,6 +49,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   plan_full: 409,
   thread_full: 409,
   history_changed: 409,
+  photo_file_missing: 410,
   export_too_large: 413,
   import_too_many_rows: 413,
   import_too_many_columns: 413,

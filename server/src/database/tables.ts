@@ -84,7 +84,7 @@ export interface Rows extends LineRows {
   orderBatches: OrderBatch;
   orderBatchEntries: BatchEntry & { batchId: string };
   pings: Ping & { userId: string; date: Day };
-  photos: { id: string; userId: string };
+  photos: { id: string; userId: string; isUploaded: boolean };
   operations: {
     userId: string;
     id: string;

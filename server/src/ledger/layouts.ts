@@ -86,7 +86,7 @@ export const LAYOUTS: { [T in TableName]: Layout<T> } = {
     key: ['visitId', 'batchId'],
     columns: ['batchId', ...batchEntrySchema.keyof().options],
   },
-  photos: table(['id'], ['userId']),
+  photos: table(['id'], ['userId', 'isUploaded']),
   operations: table(['userId', 'id'], ['collection', 'recordId', 'receivedAt']),
   marks: table(['version'], ['tag']),
   memberHeads: table(['userId'], ['ownVersion']),

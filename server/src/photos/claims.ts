@@ -7,5 +7,6 @@ export async function claimPhotos(
   ids: readonly (string | null)[],
 ): Promise<void> {
   for (const photo of byIds(ids))
-    if (!(await ledger.photos.one(photo))) ledger.photos.put({ ...photo, userId: sender.id });
+    if (!(await ledger.photos.one(photo)))
+      ledger.photos.put({ ...photo, userId: sender.id, isUploaded: false });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { FastifyBaseLogger } from 'fastify';
 import { Problem } from '../../../src/domain/problems';
 
 const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code ?? '';
@@ -19,15 +20,21 @@ export async function readPhotoFile(path: string): Promise<Buffer | null> {
   }
 }
 
-/** The file appears whole or not at all. */
-export async function writePhotoFile(path: string, jpeg: Buffer): Promise<void> {
-  const unfinished = `${path}.${randomUUID()}.part`;
+/** Writes `jpeg` to `path` atomically. A full disk is logged, and rejects with `storage_full`. */
+export async function writePhotoFile(
+  path: string,
+  jpeg: Buffer,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  const temporaryPath = `${path}.${randomUUID()}.part`;
   try {
     await mkdir(dirname(path), { recursive: true });
-    await writeFile(unfinished, jpeg, { flush: true });
-    await rename(unfinished, path);
+    await writeFile(temporaryPath, jpeg, { flush: true });
+    await rename(temporaryPath, path);
   } catch (error) {
-    await rm(unfinished, { force: true });
-    throw ['ENOSPC', 'EDQUOT'].includes(codeOf(error)) ? new Problem('storage_full') : error;
+    await rm(temporaryPath, { force: true });
+    if (!['ENOSPC', 'EDQUOT'].includes(codeOf(error))) throw error;
+    log.error(`PHOTO_DIR has no free space (${codeOf(error)}), so a photo upload was rejected`);
+    throw new Problem('storage_full');
   }
 }

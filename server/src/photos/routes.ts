@@ -24,7 +24,7 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
         response: { 200: emptyAnswerSchema },
       },
     },
-    async ({ caller, params: { id }, body }) => {
+    async ({ caller, params: { id }, body, log }) => {
       const { teamId, userId } = inTeam(caller);
       if (!(await openSheets(db, teamId).photos.one({ id, userId })))
         throw new Problem('not_found', { field: 'id' });
@@ -33,7 +33,12 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
       const jpeg = await toStoredJpeg(body);
       const path = photoPath(photoDir, teamId, id);
       // A photo is evidence, so the first one stays.
-      if (!(await readPhotoFile(path))) await writePhotoFile(path, jpeg);
+      if (!(await readPhotoFile(path))) await writePhotoFile(path, jpeg, log);
+      await db
+        .updateTable('photos')
+        .set({ isUploaded: true })
+        .where((where) => where.and({ teamId, id }))
+        .execute();
       return {};
     },
   );
@@ -41,13 +46,16 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
   app.get(
     '/photos/:id',
     { schema: { summary: 'Download a photo as a JPEG', params: idParamsSchema } },
-    async ({ caller, params: { id } }, reply) => {
+    async ({ caller, params: { id }, log }, reply) => {
       const viewer = inTeam(caller);
       const photo = await openSheets(db, viewer.teamId).photos.one({ id });
       await new Sight(db, viewer).require(photo, 'id');
-      const jpeg = await readPhotoFile(photoPath(photoDir, viewer.teamId, id));
-      if (!jpeg) throw new Problem('not_found', { field: 'id' });
-      return reply.type('image/jpeg').send(jpeg);
+      const path = photoPath(photoDir, viewer.teamId, id);
+      const jpeg = await readPhotoFile(path);
+      if (jpeg) return reply.type('image/jpeg').send(jpeg);
+      if (!photo?.isUploaded) throw new Problem('not_found', { field: 'id' });
+      log.error(`The file of an uploaded photo is missing: ${path}`);
+      throw new Problem('photo_file_missing');
     },
   );
 };

@@ -92,6 +92,7 @@ export const problems = {
     'This file has too many cells to read. Remove the sheets and columns that you don’t need.',
   import_unpacked_size:
     'This workbook unpacks to more than the limit of {{limit}} MB. Save the list as “CSV UTF-8”, or split it.',
+  photo_file_missing: 'The server no longer has this photo’s file.',
   storage_full: 'The server has no room for photos. They will be sent again later.',
   history_changed:
     'The server was restored from a backup. Send recent work again, then pull afresh.',
