@@ -8,25 +8,31 @@ import type { Device, Sighting } from './platform';
 import { loadSession } from './session';
 import { openBook } from './shelf';
 import type { Reader } from './store/database';
+import { NewerDataError } from './store/migrations';
 import { readAttendance } from './workday';
 
 /**
- * Takes what the tracker has seen, with or without a screen. Each ping that is kept starts a sync,
- * which sends any waiting work along with it. Tracking ends here once nobody is clocked in.
+ * Handles the tracker's positions, also in the headless background task. A due ping starts a sync,
+ * which pushes the outbox. Stops the tracker if nobody is clocked in, or if the schema is newer.
  */
 export async function receiveSightings(device: Device, sightings: Sighting[]): Promise<void> {
   try {
     const book = await signedInBook(device);
     if (book) {
-      const kept = await keepPings(book, sightings);
-      if (kept === 0 && (await isClockedIn(book))) return;
-      // The day's last sync comes before the stop, after which the system may suspend the app.
+      // If the insert fails, as on a full disk, the outbox is still pushed.
+      const storedCount = await keepPings(book, sightings).catch((error: unknown) => {
+        console.warn('Failed to store pings', error);
+        return null;
+      });
+      if (storedCount === 0 && (await isClockedIn(book))) return;
+      // The sync precedes `tracker.stop`, after which the system may suspend the app.
       await book.sync.run();
     }
-    // Asked afresh, since someone may have signed in or clocked in or out during the sync.
+    // Read again, because the session or the attendance may have changed during the sync.
     if (!(await isClockedIn(await signedInBook(device)))) await device.tracker.stop();
   } catch (error) {
-    console.warn('Positions could not be kept', error);
+    console.warn('The location task failed', error);
+    if (error instanceof NewerDataError) await device.tracker.stop();
   }
 }
 

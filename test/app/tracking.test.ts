@@ -190,6 +190,16 @@ describe('the tracker', () => {
     expect(device.tracking).toBe(true);
   });
 
+  test('stops when the local database has a newer schema', async () => {
+    vi.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const { device } = await createClockedInRep();
+    for (const database of device.storage.databases.values())
+      database.pragma('user_version = 9999');
+    const restartedDevice = Object.assign(device.restart(), { tracking: true });
+    await receiveSightings(restartedDevice, [createPosition('09:00', 0)]);
+    expect(restartedDevice.tracking).toBe(false);
+  });
+
   test('keeps running when a ping insert fails on a full disk', async () => {
     vi.spyOn(console, 'warn').mockImplementation(() => undefined);
     const { device } = await createClockedInRep();

@@ -2,6 +2,7 @@ import { BackendError } from '../../api/backendError';
 import { toInstant } from '../../domain/days';
 import type { ErrorBody } from '../../domain/problems';
 import { UNSENT } from '../outbox/entries';
+import { IN_LIST } from '../store/database';
 import type { RestList } from './backoff';
 import type { SyncLink } from './link';
 
@@ -10,29 +11,37 @@ export const PHOTO_MISSING: ErrorBody = { code: 'photo_missing', message: '' };
 
 /** Uploads, one at a time, each waiting photo whose record is on the server. */
 export async function uploadPhotos(link: SyncLink, resting: RestList): Promise<void> {
-  const tried = new Set<string>();
+  const attemptedIds = new Set<string>();
   for (;;) {
     // An upload can take minutes, in which the next photo's record may be discarded or queued again.
-    const due = await link.db.read((sql) =>
+    const pendingRows = await link.db.read((sql) =>
       sql.all<{ id: string }>(
         `SELECT id FROM photos WHERE state = 'waiting'
          AND subject NOT IN (SELECT subject FROM outbox WHERE ${UNSENT}) ORDER BY rowid`,
       ),
     );
-    const id = due.map((photo) => photo.id).find((one) => !tried.has(one) && !resting.has(one));
+    const pendingIds = pendingRows.map((row) => row.id);
+    const id = pendingIds.find((photoId) => !attemptedIds.has(photoId) && !resting.has(photoId));
     if (!id) return;
-    tried.add(id);
+    attemptedIds.add(id);
 
-    const { state, error } = await upload(link, id).catch((obstacle: unknown) => {
-      // The fault may be this photo's own, so the next round starts with another.
+    const { state, error } = await upload(link, id).catch((uploadError: unknown) => {
+      // The error may be specific to this photo, so the next sync starts with another.
       resting.add(id);
-      throw obstacle;
+      throw uploadError;
     });
-    if (state === 'waiting') resting.add(id);
+    // A server without free space rejects every photo, so the others back off without an upload.
+    const affectedIds = error?.code === 'storage_full' ? pendingIds : [id];
+    if (state === 'waiting') affectedIds.forEach((photoId) => resting.add(photoId));
     await link.db.write((tx) =>
       tx.run(
-        "UPDATE photos SET state = ?, error = ?, kept_at = ? WHERE state = 'waiting' AND id = ?",
-        [state, error ? JSON.stringify(error) : null, toInstant(link.clock.now()), id],
+        `UPDATE photos SET state = ?, error = ?, kept_at = ? WHERE state = 'waiting' AND id IN ${IN_LIST}`,
+        [
+          state,
+          error ? JSON.stringify(error) : null,
+          toInstant(link.clock.now()),
+          JSON.stringify(affectedIds),
+        ],
       ),
     );
   }

@@ -120,10 +120,14 @@ export class Syncer {
   }
 
   private async exchange(): Promise<void> {
-    await this.link.db.write((tx) => queuePings(tx, this.link));
-    await this.pusher.pushAll((accepted) => {
-      if (accepted > 0) this.report({ accepted: this.status.accepted + accepted });
-    });
+    try {
+      await this.link.db.write((tx) => queuePings(tx, this.link));
+    } finally {
+      // On a full disk the pings cannot be queued, but the outbox can still be pushed.
+      await this.pusher.pushAll((accepted) => {
+        if (accepted > 0) this.report({ accepted: this.status.accepted + accepted });
+      });
+    }
     const serverNow = await this.puller.pullAll((records) => {
       if (records > 0) this.report({ pulled: this.status.pulled + records });
     });
