@@ -44,7 +44,7 @@ export function listImportFields(kind: ImportKind): ImportField[] {
   return Object.keys(IMPORT_HEADERS[kind]) as ImportField[];
 }
 
-/** The fields that must have a column. */
+/** The fields that a new record needs. */
 export const REQUIRED_IMPORT_FIELDS: Record<ImportKind, readonly ImportField[]> = {
   customers: ['name'],
   products: ['name', 'unitPrice'],
@@ -62,6 +62,11 @@ export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 /** Headers by field. `[]` means no column; an omitted field is matched by its header. */
 export type ImportColumns = Partial<Record<ImportField, string[]>>;
 const importColumnsSchema: z.ZodType<ImportColumns> = z.record(z.string(), z.array(z.string()));
+
+/** Whether rows have a code or SKU, which lets a file update records without the required fields. */
+export function hasCodeColumn(columns: ImportColumns): boolean {
+  return Boolean((columns.code ?? columns.sku)?.length);
+}
 
 export const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];

@@ -27,6 +27,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   managers_only: 403,
   not_found: 404,
   no_such_route: 404,
+  import_expired: 404,
   already_in_team: 409,
   team_full: 409,
   reporting_loop: 409,

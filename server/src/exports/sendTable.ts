@@ -35,7 +35,7 @@ async function createWorkbookBuffer(
   const limit = LIMITS.xlsxExportRows;
   if ((await table.countRows(limit + 1)) > limit) throw new Problem('export_too_large', { limit });
   try {
-    return Buffer.from(await buildWorkbook(table, abortController.signal));
+    return await buildWorkbook(table, abortController.signal);
   } catch (error) {
     if (abortController.signal.aborted) return undefined;
     throw error;

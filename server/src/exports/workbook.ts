@@ -1,33 +1,44 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
-import type { ColumnHeader, ExportTable } from './exportTable';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+import type { ExportTable } from './exportTable';
+import { STATIC_PARTS, WORKSHEET_PATH, XML_DECLARATION } from './workbookParts';
+import { formatRow, formatWorksheetStart, WORKSHEET_END } from './worksheetXml';
 
-/** A workbook is built in memory, so a process builds one at a time. */
-const limitConcurrency = pLimit(1);
+type WorkbookTable = Pick<ExportTable, 'columns' | 'readPages'>;
 
-async function postPages(worker: Worker, table: ExportTable, signal: AbortSignal): Promise<void> {
+/** Yields one chunk of XML per page. The first rows decide the widths of the columns. */
+async function* generateWorksheet(
+  table: WorkbookTable,
+  signal?: AbortSignal,
+): AsyncGenerator<string> {
+  const types = table.columns.map(({ type }) => type);
+  let rowCount = 0;
   for await (const rows of table.readPages()) {
-    signal.throwIfAborted();
-    worker.postMessage(rows);
+    signal?.throwIfAborted();
+    if (rows.length === 0) continue;
+    if (rowCount === 0) yield formatWorksheetStart(table.columns, rows);
+    const firstRowNumber = rowCount + 2;
+    yield rows.map((row, index) => formatRow(firstRowNumber + index, row, types)).join('');
+    rowCount += rows.length;
   }
-  worker.postMessage(null);
+  if (rowCount === 0) yield formatWorksheetStart(table.columns, []);
+  yield WORKSHEET_END;
 }
 
-/** Builds an .xlsx file on a worker thread. Rejects with an `AbortError` once `signal` aborts. */
-export function buildWorkbook(table: ExportTable, signal: AbortSignal): Promise<Uint8Array> {
-  return limitConcurrency(async () => {
-    signal.throwIfAborted();
-    const workerData: ColumnHeader[] = table.columns.map(({ header, type }) => ({ header, type }));
-    const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), { workerData });
-    try {
-      const [[bytes]] = await Promise.all([
-        once(worker, 'message', { signal }),
-        postPages(worker, table, signal),
-      ]);
-      return bytes;
-    } finally {
-      await worker.terminate();
-    }
-  });
+/**
+ * Builds an .xlsx file. Each page is compressed as it is read, so only the compressed file stays in
+ * memory. Rejects with an `AbortError` once `signal` aborts.
+ */
+export async function buildWorkbook(table: WorkbookTable, signal?: AbortSignal): Promise<Buffer> {
+  const zipFile = new ZipFile();
+  for (const [path, xml] of Object.entries(STATIC_PARTS))
+    zipFile.addBuffer(Buffer.from(XML_DECLARATION + xml), path);
+  const worksheet = Readable.from(generateWorksheet(table, signal), { objectMode: false });
+  zipFile.addReadStream(worksheet, WORKSHEET_PATH);
+  zipFile.end();
+  // yazl does not forward the error of an input stream.
+  const [file] = await Promise.all([buffer(zipFile.outputStream), finished(worksheet)]);
+  return file;
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { metresBetween, pinOf, type Point } from '../../../src/domain/geo';
 import { foldText } from '../../../src/domain/text';
 
@@ -23,9 +24,15 @@ export function createIdentity(record: {
   };
 }
 
-export function formatIdentityKey({ name, detail, pin }: Identity): string {
-  const microdegrees = pin ? [Math.round(pin.lat * 1e6), Math.round(pin.lng * 1e6)] : [];
-  return [name, detail, ...microdegrees].join('\0');
+export const toMicrodegrees = (degrees: number): number => Math.round(degrees * 1e6);
+
+/** Returns a key of fixed length, which takes less memory than `values`. */
+export function hashValues(values: readonly (string | number)[]): string {
+  return hash('sha256', values.join('\0'), 'base64');
+}
+
+export function hashIdentity({ name, detail, pin }: Identity): string {
+  return hashValues([name, detail, ...(pin ? [pin.lat, pin.lng].map(toMicrodegrees) : [])]);
 }
 
 /** Covers coordinates that a spreadsheet rounded to five decimals. */

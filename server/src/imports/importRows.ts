@@ -22,7 +22,7 @@ import type { ParsedFile } from './parser/parseFile';
 import type { ImportPlan } from './parser/planImport';
 import type { ParserPool } from './parserPool';
 import { applyProductRows } from './productImporter';
-import { readStoredRecords } from './storedRecords';
+import { readContentRecords, readStoredRecords } from './storedRecords';
 
 const IMPORTERS: Record<ImportKind, Importer> = {
   customers: applyCustomerRows,
@@ -49,7 +49,13 @@ async function createPlan(
   { kind, teamId, parser }: ImportJob,
 ): Promise<ImportPlan> {
   const recordChunks = await readStoredRecords(db, teamId, kind);
-  const plan = await parser.planImport({ kind, rowChunks: file.chunks, recordChunks });
+  const contentChunks = file.hasAllFields ? await readContentRecords(db, teamId, kind) : [];
+  const plan = await parser.planImport({
+    kind,
+    rowChunks: file.chunks,
+    recordChunks,
+    contentChunks,
+  });
   const ledger = await openLedger(db, teamId, false);
   checkRecordLimit(ledger, kind, plan.newRecordCount);
   await checkCategoryLimit(ledger, plan.categoryKeys);
@@ -108,7 +114,11 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
     const rows: MatchedRow[] = [];
     for (const row of decodeChunk(chunk)) {
       const { rowNumber } = row;
-      if (plan.ambiguousRowNumbers.has(rowNumber)) {
+      const otherRowNumber = plan.repeatedRows.get(rowNumber);
+      if (otherRowNumber !== undefined) {
+        const message = say('imports:repeatedRow', { row: otherRowNumber });
+        result.problems.push({ row: rowNumber, message });
+      } else if (plan.ambiguousRowNumbers.has(rowNumber)) {
         const message = say(`imports:ambiguousMatch.${job.kind}`);
         result.problems.push({ row: rowNumber, message });
       } else {

@@ -42,7 +42,7 @@ export function createRecordFinder<T extends { id: string }>(
   };
 }
 
-type FieldValues = Partial<Record<ImportField, string | number | boolean | null>>;
+export type FieldValues = Partial<Record<ImportField, string | number | boolean | null>>;
 
 const collapseWhitespace = (text: string): string => text.replace(/\s+/g, ' ');
 

@@ -2,7 +2,6 @@ import multipart from '@fastify/multipart';
 import pLimit from 'p-limit';
 import { exportFormatSchema } from '../../../src/domain/exports';
 import {
-  IMPORT_HEADERS,
   IMPORT_KINDS,
   importInspectionSchema,
   importResultSchema,
@@ -13,6 +12,7 @@ import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
 import { sendAttachment } from '../exports/sendAttachment';
+import { createImportColumns } from '../exports/tables/listTables';
 import { logFault } from '../http/refusals';
 import { idParamsSchema } from '../http/validation';
 import { openSheets } from '../ledger/sheet';
@@ -109,7 +109,7 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
         `/imports/${kind}/template.${format}`,
         { schema: { summary: `Download an empty file of ${kind} to fill in (admins)` } },
         async (_request, reply) => {
-          const template = await writeSpreadsheet(format, Object.values(IMPORT_HEADERS[kind]), []);
+          const template = await writeSpreadsheet(format, createImportColumns(kind), []);
           return sendAttachment(reply, template, {
             format,
             fileName: `${kind}_template.${format}`,

@@ -76,7 +76,10 @@ export async function getRun(db: Database, key: RunKey, now: Instant): Promise<I
   return isStalled ? { ...run, status: 'failed' } : run;
 }
 
-/** Returns the file and the problems of a finished run. Throws `not_found` if it had no problems. */
+/**
+ * Returns the file and the problems of a finished run. Throws `import_expired` if the team has no
+ * such run, and `not_found` if the run has no problems.
+ */
 export async function getRunProblems(
   db: Database,
   key: RunKey,
@@ -86,7 +89,8 @@ export async function getRunProblems(
     .select(['kind', 'columns', 'file', 'result'])
     .where((expression) => expression.and(key))
     .executeTakeFirst();
-  if (!run?.file || !run.result) throw new Problem('not_found', { field: 'id' });
+  if (!run) throw new Problem('import_expired');
+  if (!run.file || !run.result) throw new Problem('not_found', { field: 'id' });
   return { kind: run.kind, columns: run.columns, file: run.file, problems: run.result.problems };
 }
 

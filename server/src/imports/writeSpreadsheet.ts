@@ -1,18 +1,23 @@
-import writeXlsxFile from 'write-excel-file/node';
 import type { ExportFormat } from '../../../src/domain/exports';
 import { formatCsvFile } from '../exports/csv';
+import type { ColumnHeader } from '../exports/exportTable';
+import { buildWorkbook } from '../exports/workbook';
+import { CHUNK_SIZE } from './chunks';
 import type { Cell } from './parser/sourceRows';
 
-const COLUMN_WIDTH = 20;
-
-/** Writes a file in which each cell keeps its own type, so that an import reads the same cells. */
+/** Writes a template or a problem file. In a text column, each cell keeps its own type. */
 export async function writeSpreadsheet(
   format: ExportFormat,
-  headers: string[],
+  columns: readonly ColumnHeader[],
   rows: Cell[][],
 ): Promise<Uint8Array> {
-  if (format === 'csv') return Buffer.from(formatCsvFile([headers, ...rows]));
-  const headerCells = headers.map((value) => ({ value, fontWeight: 'bold' as const }));
-  const columns = headers.map(() => ({ width: COLUMN_WIDTH }));
-  return writeXlsxFile([headerCells, ...rows], { columns, stickyRowsCount: 1 }).toBuffer();
+  if (format === 'csv')
+    return Buffer.from(formatCsvFile([columns.map(({ header }) => header), ...rows]));
+  return buildWorkbook({
+    columns,
+    async *readPages() {
+      for (let start = 0; start < rows.length; start += CHUNK_SIZE)
+        yield rows.slice(start, start + CHUNK_SIZE);
+    },
+  });
 }

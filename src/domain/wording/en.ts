@@ -80,6 +80,8 @@ export const problems = {
   import_encoding: 'This file is not UTF-8 text. Save it as “CSV UTF-8” or .xlsx, then try again.',
   import_unreadable: 'This workbook cannot be read. Save it again as .xlsx or “CSV UTF-8”.',
   import_empty: 'This file is empty.',
+  import_expired:
+    'Problem rows are kept for an hour. Choose the same file again, and download them from its preview.',
   import_quotes:
     'Many rows have a quotation mark (") without its pair, starting at row {{row}}. Save the file again from a spreadsheet.',
   import_column_missing:

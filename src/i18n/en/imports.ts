@@ -12,6 +12,10 @@ export const imports = {
       title: 'Only a name is needed',
       body: 'A shop without latitude and longitude gets its pin from a rep.',
     },
+    updateOnly: {
+      title: 'Needed for new customers',
+      body: 'Without a name, this file only updates the customers that have its codes.',
+    },
     matching: 'A row finds its customer by code, or else by name, address and pin.',
     preview_zero: 'Nothing to import',
     preview_one: '{{count}} customer to import',
@@ -27,6 +31,10 @@ export const imports = {
     required: {
       title: 'A name and a price are needed',
       body: 'Decimal commas, thousands marks and currency signs are fine.',
+    },
+    updateOnly: {
+      title: 'Needed for new products',
+      body: 'Without both a name and a price, this file only updates the products that have its SKUs.',
     },
     matching: 'A row finds its product by SKU, or else by name.',
     preview_zero: 'Nothing to import',

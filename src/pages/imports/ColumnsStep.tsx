@@ -1,11 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MainButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
 import { PageContent } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { Words } from '../../components/Words';
-import { listImportFields, REQUIRED_IMPORT_FIELDS, type ImportField } from '../../domain/imports';
+import {
+  hasCodeColumn,
+  listImportFields,
+  REQUIRED_IMPORT_FIELDS,
+  type ImportField,
+} from '../../domain/imports';
 import { dotted } from '../../i18n/formats';
 import { ColumnRow } from './ColumnRow';
 import { ColumnSheet } from './ColumnSheet';
@@ -25,6 +31,10 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
     (field) => !requiredFields.includes(field),
   );
   const missingField = requiredFields.find((field) => !draft.columns[field]?.length);
+  const isUpdateOnly =
+    missingField !== undefined &&
+    hasCodeColumn(draft.columns) &&
+    !draft.inspection.candidates[missingField];
   const usedHeaders = Object.values(draft.columns).flat();
   const unusedHeaders = draft.inspection.headers
     .map(({ header }) => header)
@@ -35,7 +45,7 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
       key={field}
       field={field}
       draft={draft}
-      isRequired={requiredFields.includes(field)}
+      isRequired={requiredFields.includes(field) && !isUpdateOnly}
       onPress={() => setOpenField(field)}
     />
   );
@@ -43,7 +53,7 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
   return (
     <PageContent
       dock={
-        missingField ? (
+        missingField && !isUpdateOnly ? (
           <MainButton
             fill
             label={t('columns.chooseFor', { field: t(`fields.${missingField}`) })}
@@ -55,8 +65,13 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
       }
     >
       <FileSummary draft={draft} />
-      <Section title={t('columns.required')}>
+      <Section title={t(isUpdateOnly ? `${wizard.kind}.updateOnly.title` : 'columns.required')}>
         <RowGroup>{requiredFields.map(renderRow)}</RowGroup>
+        {isUpdateOnly && (
+          <Words type="detail" color="secondary" style={styles.hint}>
+            {t(`${wizard.kind}.updateOnly.body`)}
+          </Words>
+        )}
       </Section>
       <Section title={t('columns.optional')}>
         <RowGroup>{optionalFields.map(renderRow)}</RowGroup>
@@ -81,3 +96,7 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
     </PageContent>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: 4, paddingTop: 8 },
+});

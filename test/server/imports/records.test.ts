@@ -113,6 +113,17 @@ describe('matching customers', () => {
     expect(problems).toEqual([{ row: 2, message: expect.stringContaining('more than one') }]);
   });
 
+  test.each([1, 2])(
+    'a repeated row without a code is a problem in import number %i',
+    async (importCount) => {
+      const admin = await createAdmin();
+      let result;
+      for (let count = 0; count < importCount; count++)
+        result = await admin.importCustomers('Name,Address\nSari,Km 5\nSARI,Km 5');
+      expect(result.problems).toEqual([{ row: 3, message: 'This row repeats row 2.' }]);
+    },
+  );
+
   test('two simultaneous imports of one file create each customer once', async () => {
     const admin = await createAdmin();
     const file = ['Name', ...buildArray(600, (index) => `Shop ${index}`)].join('\n');
@@ -182,6 +193,14 @@ describe('products', () => {
     expect(await admin.listProducts()).toEqual([{ ...product, unitPrice: '13.00' }]);
   });
 
+  test('a file with SKUs and an unused column updates prices if columns.name is []', async () => {
+    const admin = await createAdmin();
+    await admin.post('/products', aProduct({ sku: 'TEA-1' }));
+    const columns = { name: [] };
+    const result = await admin.importProducts('SKU,Price,Supplier\nTEA-1,13,Sari', { columns });
+    expect(result.updated).toBe(1);
+  });
+
   test('products without a SKU match by name and unit', async () => {
     const admin = await createAdmin();
     await admin.importProducts('Name,Unit,Price\nTea,box,2\nTea,case,40');
@@ -221,7 +240,16 @@ test.each([
 );
 
 describe.each(['csv', 'xlsx'])('a %s export', (format) => {
-  const NAMES = ['=1+1', "'=quoted", "'t Hoekje", 'Café "Ñu"; 好运, 2', '-', '007', 'Total'];
+  const NAMES = [
+    '=1+1',
+    "'=quoted",
+    "'t Hoekje",
+    'Café "Ñu"; 好运, 2',
+    '-',
+    '007',
+    'Total',
+    '_x0041_ <&> 😀',
+  ];
 
   test('of customers imports as unchanged', async () => {
     const admin = await createAdmin();

@@ -123,10 +123,13 @@ describe('a run', () => {
     expect((await admin.get(`/imports/runs/${runId}`)).status).toBe('failed');
   });
 
-  test.each(['', '/problems.csv'])('at "%s" is not found by another team', async (suffix) => {
+  test.each([
+    ['', '404 not_found'],
+    ['/problems.csv', '404 import_expired'],
+  ])('at "%s" is %s for another team', async (suffix, expectedStatus) => {
     const { runPath } = await createFinishedRun();
     const otherAdmin = await createAdmin();
-    expect(await otherAdmin.fetchStatus('GET', runPath + suffix)).toBe('404 not_found');
+    expect(await otherAdmin.fetchStatus('GET', runPath + suffix)).toBe(expectedStatus);
   });
 
   test('is deleted after an hour', async () => {
@@ -138,6 +141,12 @@ describe('a run', () => {
 });
 
 describe('downloads', () => {
+  test('the problem file of a run that is no longer stored says how to get it again', async () => {
+    const admin = await createAdmin();
+    const { body } = await admin.sendRequest('GET', `/imports/runs/${randomUUID()}/problems.csv`);
+    expect(body.message).toContain('kept for an hour. Choose the same file again');
+  });
+
   test('the CSV problem file has each row after its number and cause, with formulas escaped', async () => {
     const { admin, runPath } = await createFinishedRun();
     expect(String(await admin.get(`${runPath}/problems.csv`))).toBe(

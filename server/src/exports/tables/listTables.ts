@@ -1,5 +1,5 @@
 // The customer and product exports. Their columns are those of an import, so they import unchanged.
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { IMPORT_HEADERS, type ImportField, type ImportKind } from '../../../../src/domain/imports';
 import type { Database } from '../../database/tables';
 import type { CellType, CellValue, Column, ExportTable } from '../exportTable';
@@ -14,9 +14,28 @@ const NUMERIC_FIELD_TYPES: Partial<Record<ImportField, CellType>> = {
   unitPrice: 'decimal',
 };
 
-type ListRow = Record<ImportField, CellValue>;
+export type ListRow = Record<ImportField, CellValue> & { id: string };
 
-function createImportColumns(kind: ImportKind): Column<ListRow>[] {
+/** Selects the team's `ListRow`s. The statement ends with a where clause. */
+export function selectListRows(kind: ImportKind, teamId: string): RawBuilder<ListRow> {
+  if (kind === 'products') {
+    return sql`
+      select id, sku, name, unit, unit_price, case when active then 'yes' else 'no' end as active
+      from products
+      where team_id = ${teamId}`;
+  }
+  return sql`
+    select customers.id, customers.code, customers.name, contact, phone, address, lat, lng, notes,
+      categories.name as category, grades.code as grade, members.email as owner,
+      case when archived then 'yes' else 'no' end as archived
+    from customers
+    ${joinById('categories', 'customers.category_id')}
+    ${joinById('grades', 'customers.grade_id')}
+    ${joinById('members', 'customers.owner_id')}
+    where customers.team_id = ${teamId} and not customers.deleted`;
+}
+
+export function createImportColumns(kind: ImportKind): Column<ListRow>[] {
   const headers = Object.entries(IMPORT_HEADERS[kind]) as [ImportField, string][];
   return headers.map(([field, header]) => ({
     header,
@@ -47,19 +66,10 @@ async function* listPageFiltersByName(
 }
 
 export function createCustomerTable(db: Database, { teamId, userId }: ExportScope): ExportTable {
-  const ownerFilter = userId ? sql`customers.owner_id = ${userId}` : sql`true`;
-  const filter: Condition = sql`not customers.deleted and ${ownerFilter}`;
+  const filter: Condition = userId ? sql`customers.owner_id = ${userId}` : sql`true`;
   return createQueryTable(db, {
     columns: createImportColumns('customers'),
-    query: sql`
-      select customers.code, customers.name, contact, phone, address, lat, lng, notes,
-        categories.name as category, grades.code as grade, members.email as owner,
-        case when archived then 'yes' else 'no' end as archived
-      from customers
-      ${joinById('categories', 'customers.category_id')}
-      ${joinById('grades', 'customers.grade_id')}
-      ${joinById('members', 'customers.owner_id')}
-      where customers.team_id = ${teamId}`,
+    query: selectListRows('customers', teamId),
     orderBy: sql`lower(customers.name), customers.id`,
     filter,
     listPageFilters: () => listPageFiltersByName(db, 'customers', teamId, filter),
@@ -70,10 +80,7 @@ export function createProductTable(db: Database, { teamId }: ExportScope): Expor
   const filter: Condition = sql`true`;
   return createQueryTable(db, {
     columns: createImportColumns('products'),
-    query: sql`
-      select sku, name, unit, unit_price, case when active then 'yes' else 'no' end as active
-      from products
-      where team_id = ${teamId}`,
+    query: selectListRows('products', teamId),
     orderBy: sql`lower(name), id`,
     filter,
     listPageFilters: () => listPageFiltersByName(db, 'products', teamId, filter),

@@ -15,5 +15,6 @@ export async function createProblemFile(
     return message === undefined ? [] : [[rowNumber, message, ...cells]];
   });
   const problemHeaders = [say('imports:rowHeader'), say('imports:problemHeader'), ...headers];
-  return writeSpreadsheet(source.format, problemHeaders, problemRows);
+  const columns = problemHeaders.map((header) => ({ header, type: 'text' as const }));
+  return writeSpreadsheet(source.format, columns, problemRows);
 }

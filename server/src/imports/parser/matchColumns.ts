@@ -1,4 +1,5 @@
 import {
+  hasCodeColumn,
   IMPORT_HEADERS,
   listImportFields,
   REQUIRED_IMPORT_FIELDS,
@@ -145,12 +146,15 @@ export function requireColumns(
     throw new Problem('import_column_ambiguous', values);
   }
 
-  // A file such as "SKU, Price" updates existing records, and has no column left to choose.
+  // A file such as "SKU, Price" only updates records. It may lack a required field if the request
+  // leaves that field out, or if the file has no column left to choose.
   const matchedHeaders = Object.values(columns).flat();
-  const hasCodeColumn = Boolean((columns.code ?? columns.sku)?.length);
-  if (hasCodeColumn && headers.every((header) => matchedHeaders.includes(header))) return columns;
-
-  const missingField = REQUIRED_IMPORT_FIELDS[kind].find((field) => !columns[field]?.length);
+  const hasUnusedHeader = headers.some((header) => !matchedHeaders.includes(header));
+  const isOptional = (field: ImportField): boolean =>
+    hasCodeColumn(columns) && (!hasUnusedHeader || requestedColumns?.[field] !== undefined);
+  const missingField = REQUIRED_IMPORT_FIELDS[kind].find(
+    (field) => !columns[field]?.length && !isOptional(field),
+  );
   if (!missingField) return columns;
   const values = { field: FIELD_LABELS[missingField], headers: quoteHeaders(headers) };
   throw new Problem('import_column_missing', values);

@@ -1,8 +1,12 @@
-import type { DecimalMark, ImportColumns, ImportRowMessage } from '../../../../src/domain/imports';
+import {
+  listImportFields,
+  type DecimalMark,
+  type ImportColumns,
+  type ImportRowMessage,
+} from '../../../../src/domain/imports';
 import { uniqueKey } from '../../sync/work';
 import { say } from '../../wording';
 import { CHUNK_SIZE, encodeChunk, type EncodedChunk } from '../chunks';
-import { createIdentity, formatIdentityKey } from '../identity';
 import { createCellSelector, type FieldCells } from './fieldCells';
 import { requireColumns } from './matchColumns';
 import { detectDecimalMark } from './numbers';
@@ -22,6 +26,8 @@ export interface ParsedFile {
   chunks: EncodedChunk<ParsedRow>[];
   problems: ImportRowMessage[];
   ambiguousNumber: string | null;
+  /** Whether every field has a column, as in an export. */
+  hasAllFields: boolean;
 }
 
 const TOTAL_PATTERN = /^((grand |sub ?)?total(s|es| general)?|合计|总计|小计) ?:?$/i;
@@ -66,7 +72,7 @@ export async function parseFile(
   const selectCells = createCellSelector(table.headers, columns);
   const prices = columns.unitPrice ? table.rows.map((row) => selectCells(row).unitPrice ?? '') : [];
   const decimalMark = source.decimalMark ?? detectDecimalMark(prices);
-  const rowNumbersByKey = new Map<string, number>();
+  const rowNumbersByCode = new Map<string, number>();
   let ambiguousNumber: string | null = null;
 
   /** Returns the parsed row, or the message of its problem. */
@@ -86,14 +92,12 @@ export async function parseFile(
     const code = values.code ?? values.sku ?? '';
     if (code === '' && values.name === undefined) return say('imports:missingName');
     const codeKey = uniqueKey(code);
-    const key = codeKey ?? formatIdentityKey(createIdentity(values));
-    const firstRowNumber = rowNumbersByKey.get(key);
-    if (firstRowNumber !== undefined)
-      return say(code ? 'imports:repeatedCode' : 'imports:repeatedRow', {
-        code,
-        row: firstRowNumber,
-      });
-    rowNumbersByKey.set(key, row.rowNumber);
+    if (codeKey !== null) {
+      const firstRowNumber = rowNumbersByCode.get(codeKey);
+      if (firstRowNumber !== undefined)
+        return say('imports:repeatedCode', { code, row: firstRowNumber });
+      rowNumbersByCode.set(codeKey, row.rowNumber);
+    }
     return { rowNumber: row.rowNumber, codeKey, values };
   }
 
@@ -108,5 +112,6 @@ export async function parseFile(
     }
     if (chunk.length > 0) chunks.push(encodeChunk(chunk));
   }
-  return { rowCount: table.rows.length, chunks, problems, ambiguousNumber };
+  const hasAllFields = listImportFields(source.kind).every((field) => columns[field]?.length);
+  return { rowCount: table.rows.length, chunks, problems, ambiguousNumber, hasAllFields };
 }

@@ -1,12 +1,25 @@
 import { REQUIRED_IMPORT_FIELDS, type ImportKind } from '../../../../src/domain/imports';
 import { foldText } from '../../../../src/domain/text';
 import { decodeChunk, type EncodedChunk } from '../chunks';
-import { createIdentity } from '../identity';
-import type { StoredRecord } from '../storedRecords';
-import { matchRows, type Candidate, type MatchableRow, type RowMatches } from './matchRows';
+import { hashContent } from '../contentHash';
+import { createIdentity, hashIdentity } from '../identity';
+import type { ContentRecord, StoredRecord } from '../storedRecords';
+import { closeRepeatedRows, matchExactly, type HashedRow } from './matchExactly';
+import { matchProbably, type IdentifiedRow } from './matchProbably';
+import { createIndex, resolveRow, type Candidate, type MatchState } from './matchState';
 import type { ParsedRow } from './parseFile';
 
-export interface ImportPlan extends RowMatches {
+interface PlanInput {
+  kind: ImportKind;
+  rowChunks: EncodedChunk<ParsedRow>[];
+  recordChunks: EncodedChunk<StoredRecord>[];
+  /** Empty unless the file has the columns of an export. */
+  contentChunks: EncodedChunk<ContentRecord>[];
+}
+
+export interface ImportPlan extends Pick<MatchState, 'recordIds' | 'ambiguousRowNumbers'> {
+  /** The number of the row that a row repeats, by row number. */
+  repeatedRows: Map<number, number>;
   /** The unmatched rows that have every required field. */
   newRecordCount: number;
   /** The folded category names of the file. */
@@ -14,15 +27,16 @@ export interface ImportPlan extends RowMatches {
 }
 
 function createCandidate(record: StoredRecord): Candidate {
-  const { id, codeKey } = record;
+  const { id } = record;
+  const hasCode = record.codeKey !== null;
   const currentIdentity = createIdentity(record);
-  if ('unit' in record) return { id, codeKey, identity: currentIdentity, laterIdentities: [] };
+  if ('unit' in record) return { id, hasCode, identity: currentIdentity, laterIdentities: [] };
 
   const { phone, createdBy, earlierPins, importState } = record;
   const isAddedInApp = createdBy !== null || !importState;
   return {
     id,
-    codeKey,
+    hasCode,
     identity: importState ? createIdentity(importState) : currentIdentity,
     laterIdentities: [currentIdentity].concat(
       earlierPins.map((pin) => ({ ...currentIdentity, pin })),
@@ -35,50 +49,76 @@ function* iterateItems<T>(chunks: readonly EncodedChunk<T>[]): Generator<T> {
   for (const chunk of chunks) yield* decodeChunk(chunk);
 }
 
-/** Matches the rows of a file to the team's records: by code, and the remaining ones by identity. */
-export async function planImport(input: {
-  kind: ImportKind;
-  rowChunks: EncodedChunk<ParsedRow>[];
-  recordChunks: EncodedChunk<StoredRecord>[];
-}): Promise<ImportPlan> {
+function* iterateIdentifiedRows({ rowChunks }: PlanInput): Generator<IdentifiedRow> {
+  for (const { rowNumber, codeKey, values } of iterateItems(rowChunks)) {
+    const identity = createIdentity(values);
+    yield { rowNumber, hasCode: codeKey !== null, identity, phone: values.phone };
+  }
+}
+
+/** Matches each row without a code to a record that equals it in every field, as in an export. */
+function matchByContent(state: MatchState, { kind, rowChunks, contentChunks }: PlanInput): void {
+  if (contentChunks.length === 0) return;
+  const findByHash = createIndex(iterateItems(contentChunks), ({ contentHash }) => [contentHash]);
+  for (const { rowNumber, codeKey, values } of iterateItems(rowChunks)) {
+    const record = codeKey === null && findByHash(hashContent(kind, values)).pop();
+    if (record) resolveRow(state, { rowNumber, hasCode: false }, [record]);
+  }
+}
+
+/** Matches the rows of a file to the team's records: by code, by content, and then by identity. */
+export async function planImport(input: PlanInput): Promise<ImportPlan> {
   const { kind, rowChunks, recordChunks } = input;
   const unmatchedCodeKeys = new Set(
     Array.from(iterateItems(recordChunks), ({ codeKey }) => codeKey),
   );
-  const rows: (MatchableRow & { isComplete: boolean })[] = [];
-  const rowCountsByName = new Map<string, number>();
+  const rows: (HashedRow & { isComplete: boolean })[] = [];
   const categories = new Set<string>();
   for (const { rowNumber, codeKey, values } of iterateItems(rowChunks)) {
-    const identity = createIdentity(values);
-    rowCountsByName.set(identity.name, (rowCountsByName.get(identity.name) ?? 0) + 1);
     if (values.category) categories.add(values.category);
-
     if (codeKey !== null && unmatchedCodeKeys.has(codeKey)) {
       unmatchedCodeKeys.delete(codeKey);
     } else {
-      const isComplete = REQUIRED_IMPORT_FIELDS[kind].every((field) => field in values);
-      rows.push({ rowNumber, codeKey, identity, phone: values.phone, isComplete });
+      rows.push({
+        rowNumber,
+        hasCode: codeKey !== null,
+        identityHash: hashIdentity(createIdentity(values)),
+        isComplete: REQUIRED_IMPORT_FIELDS[kind].every((field) => field in values),
+      });
     }
   }
 
-  const hasCodelessRows = rows.some(({ codeKey }) => codeKey === null);
-  const candidates: Candidate[] = [];
-  for (const record of iterateItems(recordChunks)) {
-    const isMatchable =
-      record.codeKey === null || (hasCodelessRows && unmatchedCodeKeys.has(record.codeKey));
-    if (!isMatchable) continue;
-    const candidate = createCandidate(record);
-    const identities = [candidate.identity, ...candidate.laterIdentities];
-    if (identities.some(({ name }) => rowCountsByName.has(name))) candidates.push(candidate);
+  const state: MatchState = {
+    openRowNumbers: new Set(rows.map(({ rowNumber }) => rowNumber)),
+    recordIds: new Map(),
+    matchedIds: new Set(),
+    ambiguousRowNumbers: new Set(),
+  };
+  const hasCodelessRows = rows.some(({ hasCode }) => !hasCode);
+
+  /** Yields the unmatched records that an open row could match. */
+  function* iterateCandidates(): Generator<Candidate> {
+    if (state.openRowNumbers.size === 0) return;
+    for (const record of iterateItems(recordChunks)) {
+      const isMatchable =
+        record.codeKey === null || (hasCodelessRows && unmatchedCodeKeys.has(record.codeKey));
+      if (isMatchable && !state.matchedIds.has(record.id)) yield createCandidate(record);
+    }
   }
 
-  const matches = matchRows(rows, candidates, rowCountsByName);
-  const newRows = rows.filter(
+  matchByContent(state, input);
+  matchExactly(state, rows, iterateCandidates());
+  const repeatedRows = closeRepeatedRows(state, rows);
+  matchProbably(state, () => iterateIdentifiedRows(input), iterateCandidates());
+
+  const { recordIds, ambiguousRowNumbers } = state;
+  const newRecordCount = rows.filter(
     ({ rowNumber, isComplete }) =>
       isComplete &&
-      !matches.recordIds.has(rowNumber) &&
-      !matches.ambiguousRowNumbers.has(rowNumber),
-  );
+      !recordIds.has(rowNumber) &&
+      !ambiguousRowNumbers.has(rowNumber) &&
+      !repeatedRows.has(rowNumber),
+  ).length;
   const categoryKeys = new Set(Array.from(categories, foldText));
-  return { ...matches, newRecordCount: newRows.length, categoryKeys };
+  return { recordIds, ambiguousRowNumbers, repeatedRows, newRecordCount, categoryKeys };
 }

@@ -1,11 +1,18 @@
 import type { ImportColumns, ImportKind } from '../../../../src/domain/imports';
+import { LIMITS } from '../../../../src/domain/limits';
 import { Problem } from '../../../../src/domain/problems';
+import { formatColumnLetters } from '../../exports/worksheetXml';
 import { say } from '../../wording';
-import { findHeaderRow } from './headerRow';
+import { findHeaderRow, type HeaderRow, type HeaderScorer } from './headerRow';
 import { createHeaderScorer } from './matchColumns';
 import { readCsv } from './readCsv';
-import { isWorkbook, readWorkbook } from './readWorkbook';
-import { abbreviateCell, checkRowLimit, type SourceRow } from './sourceRows';
+import {
+  abbreviateCell,
+  checkRowLimit,
+  HEADER_SEARCH_ROW_COUNT,
+  type SourceRow,
+} from './sourceRows';
+import { isWorkbook, readWorkbook, type Worksheet } from './workbook/readWorkbook';
 
 export interface TableSource {
   kind: ImportKind;
@@ -23,12 +30,6 @@ export interface Table {
   rows: SourceRow[];
 }
 
-/** Returns "A" for index 0, and "AA" for index 26. */
-function formatColumnLetters(index: number): string {
-  const prefix = index < 26 ? '' : formatColumnLetters(Math.floor(index / 26) - 1);
-  return prefix + String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-}
-
 function createUniqueHeaders(headerRow: SourceRow, rows: readonly SourceRow[]): string[] {
   const dataWidth = rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
   const columnCount = Math.max(headerRow.cells.length, Math.min(dataWidth, headerRow.cellCount));
@@ -42,26 +43,32 @@ function createUniqueHeaders(headerRow: SourceRow, rows: readonly SourceRow[]): 
   return headers;
 }
 
+/** A CSV file counts as one worksheet. */
+async function listWorksheets(file: Buffer, scoreHeaders: HeaderScorer): Promise<Worksheet[]> {
+  if (isWorkbook(file)) return readWorkbook(file);
+  const rows = readCsv(file, scoreHeaders);
+  return [{ name: '', readRows: async () => rows }];
+}
+
 /** Reads a CSV file, or the first worksheet with the most known headers. */
 export async function readTable({ kind, file, columns = {} }: TableSource): Promise<Table> {
   const buffer = Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   const scoreHeaders = createHeaderScorer(kind, columns);
-  const worksheets = isWorkbook(buffer)
-    ? await readWorkbook(buffer)
-    : [{ name: '', rows: readCsv(buffer, scoreHeaders) }];
+  const candidates: { worksheet: Worksheet; header: HeaderRow }[] = [];
+  for (const worksheet of await listWorksheets(buffer, scoreHeaders)) {
+    const header = findHeaderRow(await worksheet.readRows(HEADER_SEARCH_ROW_COUNT), scoreHeaders);
+    if (header) candidates.push({ worksheet, header });
+  }
+  const [best] = candidates.sort((first, second) => second.header.score - first.header.score);
+  if (!best) throw new Problem('import_empty');
 
-  const [worksheet, ...otherWorksheets] = worksheets
-    .flatMap(({ name, rows }) => {
-      const header = findHeaderRow(rows, scoreHeaders);
-      return header ? [{ name, header, rows: rows.slice(header.index + 1) }] : [];
-    })
-    .sort((first, second) => second.header.score - first.header.score);
-  if (!worksheet) throw new Problem('import_empty');
-
-  const { name, header, rows } = worksheet;
+  const { worksheet, header } = best;
+  const firstDataIndex = header.index + 1;
+  const allRows = await worksheet.readRows(firstDataIndex + LIMITS.importRows + 1);
+  const rows = allRows.slice(firstDataIndex);
   checkRowLimit(rows.length);
   return {
-    sheetName: otherWorksheets.length > 0 ? name : null,
+    sheetName: candidates.length > 1 ? worksheet.name : null,
     headerRow: header.row,
     headers: createUniqueHeaders(header.row, rows),
     rows,

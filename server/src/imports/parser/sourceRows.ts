@@ -13,7 +13,12 @@ export interface SourceRow {
   /** Includes trailing empty cells. */
   cellCount: number;
   hasQuoteError?: boolean;
+  /** By column index, the value of each number cell that `cells` has as text: 417 for "00417". */
+  unformattedNumbers?: Record<number, number>;
 }
+
+/** Whether `text` is what people and programs write for "no value". */
+export const isPlaceholder = (text: string): boolean => /^([-–—]+|#?n\/a|null)$/i.test(text);
 
 /** The header row is one of this many leading rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
