@@ -1,5 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { CrashGuard } from '../components/CrashGuard';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashNotice } from '../components/CrashNotice';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Ground } from '../components/Ground';
 import { resumeSession } from '../redux/sessionThunks';
 import { useStoreDispatch, useStoreState } from '../redux/storeHooks';
@@ -13,23 +15,33 @@ const HOME_STATE = { routes: [{ name: 'Screens' }] };
 
 /** Selects the guest or member routes from the session state. */
 export function RootRoutes(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const [hasCrashed, setHasCrashed] = useState(false);
   const { known, current: session } = useStoreState((state) => state.session);
   const pendingUrl = usePendingLink(Boolean(session?.team));
   useEffect(() => void dispatch(resumeSession()), [dispatch]);
 
+  // For errors outside a screen's own boundary: in a navigator, a sheet or an account screen.
+  function renderFallback(reset: () => void): ReactNode {
+    const openHome = (): void => {
+      setHasCrashed(true);
+      reset();
+    };
+    const label = t(session?.team ? 'crash.action' : 'retry');
+    return <CrashNotice action={{ label, onPress: openHome }} />;
+  }
+
   if (!known) return <Ground />;
   return (
-    <CrashGuard>
-      {(hasCrashed) =>
-        session?.team ? (
-          <MemberScope key={`${session.user.id} ${session.team.id}`} session={session}>
-            <MemberRoutes initialState={hasCrashed ? HOME_STATE : parseUrl(pendingUrl)} />
-          </MemberScope>
-        ) : (
-          <GuestRoutes />
-        )
-      }
-    </CrashGuard>
+    <ErrorBoundary renderFallback={renderFallback}>
+      {session?.team ? (
+        <MemberScope key={`${session.user.id} ${session.team.id}`} session={session}>
+          <MemberRoutes initialState={hasCrashed ? HOME_STATE : parseUrl(pendingUrl)} />
+        </MemberScope>
+      ) : (
+        <GuestRoutes />
+      )}
+    </ErrorBoundary>
   );
 }

@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashNotice } from '../components/CrashNotice';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { CustomersScreen } from '../pages/customers/CustomersScreen';
 import { TodayScreen } from '../pages/home/TodayScreen';
@@ -14,6 +17,18 @@ import { StackScreenLayout } from './StackScreenLayout';
 const Stack = createNativeStackNavigator<ScreenParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** Confines a render error to one tab, so that the tab bar and the drawer stay usable. */
+function TabErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ErrorBoundary
+      renderFallback={(reset) => <CrashNotice action={{ label: t('retry'), onPress: reset }} />}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
 function TabRoutes(): ReactNode {
   const isWide = useIsWideLayout();
   useReopenVisit();
@@ -21,6 +36,7 @@ function TabRoutes(): ReactNode {
     <Tabs.Navigator
       tabBar={(props) => !isWide && <PillBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabErrorBoundary>{children}</TabErrorBoundary>}
     >
       <Tabs.Screen name="Home" component={TodayScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />

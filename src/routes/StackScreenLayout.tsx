@@ -2,9 +2,10 @@ import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/na
 import type { ReactNode } from 'react';
 import { IsSectionRootContext } from '../components/Page';
 import { useFocusRestoration } from '../hooks/useFocusRestoration';
+import { ScreenErrorBoundary } from '../pages/ScreenErrorBoundary';
 import { SECTIONS } from './sections';
 
-/** Wraps every stacked screen: provides `IsSectionRootContext`, and restores the focus on return. */
+/** Wraps every stacked screen: provides `IsSectionRootContext`, catches errors and restores the focus. */
 export function StackScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const { key, name } = useRoute();
   const section = SECTIONS.find(({ screen }) => screen === name);
@@ -12,7 +13,7 @@ export function StackScreenLayout({ children }: { children: ReactNode }): ReactN
   useFocusRestoration(!useIsFocused());
   return (
     <IsSectionRootContext value={section !== undefined && isAboveTabs}>
-      {children}
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
     </IsSectionRootContext>
   );
 }

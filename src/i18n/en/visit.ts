@@ -172,6 +172,10 @@ export const visit = {
     confirm: 'Yes, check out',
     decline: 'Back to the order',
   },
+  stepCrash: {
+    title: 'This step cannot be shown',
+    body: 'What you entered is kept, and the other steps still work.',
+  },
   discard: {
     title: 'Discard this visit?',
     body: 'The check-in and everything you entered will be deleted.',

@@ -14,7 +14,7 @@ import { useDiscard } from './useDiscard';
 export function VisitFrame({ visit, children }: StepProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
   const { draft, saveErrorMessage } = visit;
-  const discard = useDiscard(visit);
+  const discard = useDiscard(draft, visit.releaseLeaveGuard);
   const steps = STEPS_BY_OUTCOME[draft.outcome];
   return (
     <PageFrame

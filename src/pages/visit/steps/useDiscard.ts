@@ -1,15 +1,17 @@
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useTranslation } from 'react-i18next';
-import { isCorrection } from '../../../domain/visitDraft';
+import { isCorrection, type VisitDraft } from '../../../domain/visitDraft';
 import { useBook } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { discardVisit } from '../../../services/visits/actions';
 import { useScreens } from '../../navigation';
-import type { OpenVisit } from '../useOpenVisit';
 
-/** Returns button props that confirm, discard the draft and navigate back. */
-export function useDiscard({ draft, releaseLeaveGuard }: OpenVisit): {
+/** Returns button props that confirm, discard `draft`, call `onDiscarded` and navigate back. */
+export function useDiscard(
+  draft: VisitDraft,
+  onDiscarded?: () => void,
+): {
   label: string;
   onPress(): void;
 } {
@@ -22,7 +24,7 @@ export function useDiscard({ draft, releaseLeaveGuard }: OpenVisit): {
   const discardTask = useAction(async () => {
     if (!(await confirm({ ...prompt, icon: Trash, destructive: true }))) return;
     await discardVisit(book, draft.id);
-    releaseLeaveGuard();
+    onDiscarded?.();
     if (screens.isFocused()) screens.goBack();
   });
   return { label: prompt.confirm, onPress: discardTask.run };
