@@ -1,8 +1,9 @@
 import { BackendError } from '../api/backendError';
 import { Problem, problemMessage } from '../domain/problems';
 import { i18n, say } from '../i18n';
+import { isStorageFullError } from '../services/storageErrors';
 
-/** One sentence for the user about anything that was thrown. */
+/** Returns the user-facing message for any thrown `error`. */
 export function errorText(error: unknown): string {
   if (error instanceof BackendError) {
     return (
@@ -12,9 +13,5 @@ export function errorText(error: unknown): string {
   }
   if (error instanceof Problem) return problemMessage(error, say);
   console.warn(error);
-  return i18n.t(
-    /disk is full|SQLITE_FULL|ENOSPC|quota|enough space|out of space/i.test(String(error))
-      ? 'errors.storageFull'
-      : 'errors.unexpected',
-  );
+  return i18n.t(isStorageFullError(error) ? 'errors.storageFull' : 'errors.unexpected');
 }

@@ -18,6 +18,7 @@ export function useSyncSummary(): SyncSummary {
   const waiting = useStoreState((state) => countUnsent(state, 'waiting'));
   const failed = useStoreState((state) => countUnsent(state, 'failed'));
   const text = useStoreState(({ sync: { status } }) => {
+    if (status.obstacle === 'device') return t('syncState.device');
     if (failed > 0) return t('syncState.failures', { count: failed });
     if (status.obstacle === 'offline')
       return waiting > 0
@@ -26,8 +27,7 @@ export function useSyncSummary(): SyncSummary {
     if (status.running && status.pulled >= LONG_PULL)
       return t('syncState.pulling', { count: status.pulled });
     if (waiting > 0) return t('syncState.waiting', { count: waiting });
-    if (status.obstacle === 'server' || status.obstacle === 'device')
-      return t(`syncState.${status.obstacle}`);
+    if (status.obstacle === 'server') return t('syncState.server');
     return t(status.syncedAt === null ? 'syncState.syncing' : 'syncState.synced');
   });
   return { waiting, failed, text };

@@ -1,15 +1,25 @@
 // A photo is `taken` until its record is in the outbox, then `waiting`, `failed` or `sent`.
 // One that came from the server is `fetched`.
+import { BackendError } from '../api/backendError';
 import { toInstant } from '../domain/days';
 import type { Book } from './book';
+import { isStorageFullError } from './storageErrors';
 
-async function keep(
+export type PhotoFailure =
+  'notUploaded' | 'missingOnDevice' | 'missingOnServer' | 'storageFull' | 'downloadFailed';
+
+export interface PhotoResult {
+  uri?: string;
+  failure?: PhotoFailure;
+}
+
+async function storePhoto(
   book: Book,
   id: string,
   jpeg: Uint8Array,
   state: 'taken' | 'fetched',
 ): Promise<void> {
-  await book.photos.write(id, jpeg);
+  // The row is written first, because retention never deletes a file that has no row.
   await book.db.write((tx) =>
     tx.run('INSERT OR IGNORE INTO photos (id, state, kept_at) VALUES (?, ?, ?)', [
       id,
@@ -17,12 +27,13 @@ async function keep(
       toInstant(book.clock.now()),
     ]),
   );
+  await book.photos.write(id, jpeg);
 }
 
 /** Keeps a new photo on this device and answers with its id. */
 export async function keepPhoto(book: Book, jpeg: Uint8Array): Promise<string> {
   const id = book.newId();
-  await keep(book, id, jpeg, 'taken');
+  await storePhoto(book, id, jpeg, 'taken');
   return id;
 }
 
@@ -30,8 +41,29 @@ export async function keepPhoto(book: Book, jpeg: Uint8Array): Promise<string> {
 export async function photoUri(book: Book, id: string): Promise<string | null> {
   const here = await book.photos.uri(id);
   if (here) return here;
-  await keep(book, id, await book.backend.downloadPhoto(id), 'fetched');
+  await storePhoto(book, id, await book.backend.downloadPhoto(id), 'fetched');
   return book.photos.uri(id);
+}
+
+async function classifyFailure(book: Book, id: string, error: unknown): Promise<PhotoFailure> {
+  if (!(error instanceof BackendError))
+    return isStorageFullError(error) ? 'storageFull' : 'downloadFailed';
+  if (error.body?.code === 'photo_file_missing') return 'missingOnServer';
+  const unsentRows = await book.db.read((sql) =>
+    sql.all("SELECT 1 FROM photos WHERE id = ? AND state IN ('taken', 'waiting', 'failed')", [id]),
+  );
+  if (unsentRows.length > 0) return 'missingOnDevice';
+  return error.body?.code === 'not_found' ? 'notUploaded' : 'downloadFailed';
+}
+
+/** Returns the URI of the photo `id`, or the reason that it cannot be displayed. */
+export async function loadPhoto(book: Book, id: string): Promise<PhotoResult> {
+  try {
+    const uri = await photoUri(book, id);
+    return uri ? { uri } : { failure: 'downloadFailed' };
+  } catch (error) {
+    return { failure: await classifyFailure(book, id, error) };
+  }
 }
 
 /** Deletes every photo in the state `fetched`. `photoUri` downloads them again on demand. */

@@ -87,9 +87,9 @@ describe('a photo file', () => {
     await expect(openPhotoStore().remove('photo-1')).resolves.toBeUndefined();
   });
 
-  test('is not left truncated by a write that fails on a full disk', async () => {
+  test('leaves no partial file after a write that fails on a full disk', async () => {
     phone.isDiskFull = true;
     await expect(writePhoto()).rejects.toThrow('No space');
-    expect(await openPhotoStore().read('photo-1')).toBeNull();
+    expect([...phone.filesByUri.keys()]).toEqual([]);
   });
 });

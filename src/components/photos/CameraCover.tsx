@@ -4,11 +4,13 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toastFailure } from '../../feedback/toast';
 import { usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { useKeepPictures } from '../../hooks/useKeepPictures';
+import { useSavePhotos } from '../../hooks/useSavePhotos';
 import type { Shutter } from '../../services/platform';
 import { colors, radii, space } from '../../theme/tokens';
+import { Banner } from '../Banner';
 import { MainButton, SideButton } from '../buttons';
 import { Cover } from '../Cover';
 import { RoundButton } from '../RoundButton';
@@ -39,9 +41,13 @@ export function CameraCover({
     handoff: { openSettings },
   } = usePlatform();
   const insets = useSafeAreaInsets();
-  const keepPictures = useKeepPictures();
   const shutter = useRef<Shutter>(null);
   const [camera, setCamera] = useState<'asking' | 'starting' | 'ready' | 'unavailable'>('asking');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  // The viewfinder fills the window, so it displays its own errors.
+  const showError =
+    camera === 'unavailable' ? toastFailure : (message: string) => setErrorMessage(message);
+  const savePhotos = useSavePhotos(showError);
 
   useEffect(() => {
     pictures.requestPermission().then(
@@ -51,14 +57,15 @@ export function CameraCover({
   }, [pictures]);
 
   const take = useAction(async () => {
+    setErrorMessage(undefined);
     const uris = shutter.current
       ? [await shutter.current.capture()]
       : await pictures.pickFromLibrary(libraryLimit);
-    const ids = await keepPictures(uris);
+    const ids = await savePhotos(uris);
     if (ids.length === 0) return;
     onPhotos(ids);
     onClose();
-  });
+  }, showError);
 
   if (camera === 'unavailable') {
     return (
@@ -94,6 +101,11 @@ export function CameraCover({
         <View style={styles.close}>
           <RoundButton look="onDark" icon={CloseCircle} label={t('close')} onPress={onClose} />
         </View>
+        {errorMessage ? (
+          <View style={styles.error}>
+            <Banner tone="error" message={errorMessage} />
+          </View>
+        ) : null}
         <View style={styles.finder}>
           {camera !== 'asking' && (
             <pictures.Viewfinder
@@ -126,6 +138,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   close: { alignSelf: 'flex-end', paddingRight: 8 },
+  error: { width: '100%', maxWidth: 640 },
   finder: { flex: 1, width: '100%', maxWidth: 640, borderRadius: radii.sheet, overflow: 'hidden' },
   shutterRing: { padding: 4, borderWidth: 3, borderColor: colors.card, borderRadius: radii.pill },
   shutter: {

@@ -5,13 +5,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhoto } from '../../hooks/usePhoto';
+import { dotted } from '../../i18n/formats';
 import { colors, radii, sizes, space } from '../../theme/tokens';
 import { Cover } from '../Cover';
 import { RoundButton } from '../RoundButton';
 import { Spinner } from '../Spinner';
 import { Touch } from '../Touch';
 import { Words } from '../Words';
+import { PhotoFailureSheet } from './PhotoFailureSheet';
 
 interface PhotoGridProps {
   ids: readonly string[];
@@ -50,18 +52,28 @@ function PhotoTile({
 }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const uri = usePhotoUri(id);
-  const [large, setLarge] = useState(false);
+  const { uri, failure, retry } = usePhoto(id);
+  const [isOpen, setIsOpen] = useState(false);
+  const closePhoto = (): void => setIsOpen(false);
+  const isLoading = !uri && !failure;
   const label = t('photos.photo', { number });
+  const failureTitle = failure && t(`photos.failures.${failure}.title`);
   return (
     <View>
-      <Touch aria-label={label} disabled={!uri} onPress={() => setLarge(true)} style={styles.tile}>
-        {uri === undefined && <Spinner />}
-        {uri === null && <GallerySlash size={24} color={colors.secondary} />}
-        {uri === null && (
-          <Words type="caption" color="secondary" centered>
-            {t('photos.unavailable')}
-          </Words>
+      <Touch
+        aria-label={dotted(label, failureTitle)}
+        disabled={isLoading}
+        onPress={() => setIsOpen(true)}
+        style={styles.tile}
+      >
+        {isLoading && <Spinner />}
+        {failure && (
+          <>
+            <GallerySlash size={24} color={colors.secondary} />
+            <Words type="caption" color="secondary" centered>
+              {failureTitle}
+            </Words>
+          </>
         )}
         {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
       </Touch>
@@ -76,11 +88,20 @@ function PhotoTile({
           </View>
         </Touch>
       )}
-      {large && uri ? (
-        <Cover label={label} onClose={() => setLarge(false)}>
+      {isOpen && failure && (
+        <PhotoFailureSheet
+          number={number}
+          failure={failure}
+          onRetry={retry}
+          onRemove={onRemove && (() => onRemove(id))}
+          onClose={closePhoto}
+        />
+      )}
+      {isOpen && uri ? (
+        <Cover label={label} onClose={closePhoto}>
           <Image aria-label={label} source={{ uri }} resizeMode="contain" style={styles.large} />
           <View style={[styles.closeLarge, { top: insets.top + 12 }]}>
-            <RoundButton icon={CloseCircle} label={t('close')} onPress={() => setLarge(false)} />
+            <RoundButton icon={CloseCircle} label={t('close')} onPress={closePhoto} />
           </View>
         </Cover>
       ) : null}

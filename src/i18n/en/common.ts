@@ -131,7 +131,19 @@ export const common = {
     unreadable: 'That picture could not be read. Try another.',
     photo: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
-    unavailable: 'Not here yet',
+    failures: {
+      notUploaded: { title: 'Not here yet', body: 'The phone that took it has not sent it yet.' },
+      missingOnDevice: {
+        title: 'Photo missing',
+        body: 'It was lost before it could be sent.',
+      },
+      missingOnServer: {
+        title: 'Photo missing',
+        body: 'The server no longer has it, so ask your admin to restore it from a backup.',
+      },
+      storageFull: { title: 'No room left', body: 'Free some space on this device to see it.' },
+      downloadFailed: { title: 'Not loaded', body: 'Check the connection, then try again.' },
+    },
   },
   flags: {
     out_of_range: 'Checked in {{distance}} from the shop',

@@ -20,6 +20,10 @@ export const sync = {
       title: 'Cannot save to this device',
       body: 'It may have no room left. Free some space, then tap Sync now.',
     },
+    serverFull: {
+      title: 'The server is full',
+      body: 'Your other work is sent as usual, and photos wait on this device until your admin frees some space.',
+    },
     syncing: {
       title: 'Syncing',
       body: 'Your work goes first, in the order you did it, and photos follow. You can keep working.',

@@ -16,10 +16,15 @@ export function openPhotoFolder(name: string): PhotoFolder {
   return {
     async write(id, jpeg) {
       folder.create({ intermediates: true, idempotent: true });
-      // A write that is cut short must not leave half a photo under the real name.
-      const unfinished = new File(folder, `${id}.part`);
-      unfinished.write(jpeg);
-      unfinished.moveSync(fileOf(id), { overwrite: true });
+      // An interrupted write must not leave a truncated file under the final name.
+      const temporaryFile = new File(folder, `${id}.part`);
+      try {
+        temporaryFile.write(jpeg);
+        temporaryFile.moveSync(fileOf(id), { overwrite: true });
+      } catch (error) {
+        if (temporaryFile.exists) temporaryFile.delete();
+        throw error;
+      }
     },
     read: async (id) => find(id)?.bytes() ?? null,
     uri: async (id) => find(id)?.uri ?? null,

@@ -1,6 +1,7 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ const ICONS: Record<OverallState, { icon: Icon; tone: Tone }> = {
   server: { icon: CloudCross, tone: 'warning' },
   device: { icon: Danger, tone: 'error' },
   failed: { icon: Danger, tone: 'error' },
+  serverFull: { icon: GallerySlash, tone: 'warning' },
   syncing: { icon: Refresh2, tone: 'accent' },
   synced: { icon: TickCircle, tone: 'good' },
 };

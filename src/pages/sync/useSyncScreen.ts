@@ -9,7 +9,8 @@ import { useStoreState } from '../../redux/storeHooks';
 import { readLastSentAt, readQueue, type QueueItem } from '../../services/queue/items';
 import type { SyncStatus } from '../../services/sync/syncer';
 
-export type OverallState = 'offline' | 'server' | 'device' | 'failed' | 'syncing' | 'synced';
+export type OverallState =
+  'offline' | 'server' | 'device' | 'failed' | 'serverFull' | 'syncing' | 'synced';
 
 /** A queue item with its position among the items that have the same state. */
 export interface QueueRow {
@@ -33,6 +34,7 @@ function getOverallState(
 ): OverallState {
   if (obstacle !== null && obstacle !== 'signed_out') return obstacle;
   if (items.some(({ state }) => state === 'failed')) return 'failed';
+  if (items.some(({ error }) => error?.code === 'storage_full')) return 'serverFull';
   return items.length > 0 || syncedAt === null ? 'syncing' : 'synced';
 }
 

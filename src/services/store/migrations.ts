@@ -2,7 +2,7 @@ import type { SqlConnection } from '../platform';
 import { inTransaction } from './database';
 
 /** Each entry takes the database one version on. A released entry is never edited. */
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE teams (key TEXT PRIMARY KEY, epoch INTEGER, data TEXT NOT NULL);
   CREATE TABLE members (key TEXT PRIMARY KEY, epoch INTEGER, sort_name TEXT, data TEXT NOT NULL);

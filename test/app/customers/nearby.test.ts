@@ -16,6 +16,14 @@ test('customers within the radius are returned nearest first', async ({ phone })
   expect(await findNamesWithin1Km(phone)).toEqual(['Toko Sari', 'Apotek Sehat']);
 });
 
+test('all of 4,000 customers within the radius are returned', async ({ phone }) => {
+  await storeCustomers(
+    phone,
+    Array.from({ length: 4_000 }, (_, index) => northOfShop(index / 5)),
+  );
+  expect(await findNamesWithin1Km(phone)).toHaveLength(4_000);
+});
+
 test.for([
   ['just outside the radius', northOfShop(1_005)],
   ['in a corner of the bounding box', { lat: SHOP.lat + 0.008, lng: SHOP.lng + 0.008 }],

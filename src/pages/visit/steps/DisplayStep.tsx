@@ -10,7 +10,7 @@ import { LIMITS } from '../../../domain/limits';
 import { addDisplayPhotos } from '../../../domain/visitDraft';
 import { usePlatform } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
-import { useKeepPictures } from '../../../hooks/useKeepPictures';
+import { useSavePhotos } from '../../../hooks/useSavePhotos';
 import type { StepProps } from '../useOpenVisit';
 import { ChoiceTiles } from './ChoiceTiles';
 import { StepPage } from './StepPage';
@@ -82,9 +82,9 @@ export function DisplayStep({ visit }: StepProps): ReactNode {
 /** Android may kill the process while the picker is open; its result is delivered after the restart. */
 function useRecoveredPhotos(onPhotos: (ids: string[]) => void): void {
   const { pictures } = usePlatform();
-  const keepPictures = useKeepPictures();
+  const savePhotos = useSavePhotos();
   const recoveryTask = useAction(async () => {
-    const ids = await keepPictures(await pictures.recoverPicked());
+    const ids = await savePhotos(await pictures.recoverPicked());
     if (ids.length > 0) onPhotos(ids);
   });
   const recoverPhotos = useEffectEvent(() => void recoveryTask.run());
