@@ -53,6 +53,18 @@ describe('matching customers', () => {
     expect(await admin.listCustomers()).toMatchObject([{ phone: '081255500199', ...REP_PIN }]);
   });
 
+  test('the same file without pins, imported again after a rep set the pin, keeps one customer', async () => {
+    const admin = await createAdmin();
+    const rep = createImportClient(fixture, await fixture.addMember(admin));
+    const file = '\ufeffcode;name;phone\r\n00417;"Toko Sari; Cabang 2";081255500142\r\n';
+    await admin.importCustomers(file);
+    await moveAllPins(rep);
+    await admin.importCustomers(file);
+    expect(await admin.listCustomers()).toMatchObject([
+      { code: '00417', name: 'Toko Sari; Cabang 2', phone: '081255500142', ...REP_PIN },
+    ]);
+  });
+
   test('a new position in a row with a code moves the pin', async () => {
     const admin = await createAdmin();
     await admin.importCustomers(CODED_FILE);
