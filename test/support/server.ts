@@ -9,8 +9,14 @@ import { serve } from '../../server/src/serve';
 import { systemClock } from '../../src/domain/clock';
 import { createTestDatabase } from './postgres';
 
-/** The real server on a free loopback port, with its own database and photo folder. */
-export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | 'photoDir'>> = {}) {
+/**
+ * Starts the server on a free loopback port, with its own database and photo directory.
+ * `prepareStorage` can fill both before the migrations run.
+ */
+export async function startTestServer(
+  options: Partial<Omit<AppOptions, 'db' | 'photoDir'>> = {},
+  prepareStorage = async (_storage: Pick<AppOptions, 'db' | 'photoDir'>) => {},
+) {
   const database = await createTestDatabase();
   const db = connectDatabase(database.url);
   const photoDir = await mkdtemp(join(tmpdir(), 'roundbook-photos-'));
@@ -22,6 +28,12 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
     await rm(photoDir, { recursive: true, force: true });
   }
 
+  async function cleanUpAndThrow(error: unknown): Promise<never> {
+    await cleanUp();
+    throw error;
+  }
+
+  await prepareStorage({ db, photoDir }).catch(cleanUpAndThrow);
   const server = await serve({
     ...options,
     clock: options.clock ?? systemClock,
@@ -31,10 +43,7 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
     importWorkerUrl: pathToFileURL('dev/importWorker.mjs').href,
     host: '127.0.0.1',
     port: 0,
-  }).catch(async (error) => {
-    await cleanUp();
-    throw error;
-  });
+  }).catch(cleanUpAndThrow);
 
   return {
     url: server.url,

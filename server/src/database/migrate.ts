@@ -3,7 +3,7 @@ import * as firstSchema from '../../migrations/0001-first-schema';
 import type { Database } from './tables';
 
 /** Imported by name, so that the server's bundle holds them. */
-const MIGRATIONS: Record<string, Migration> = { '0001-first-schema': firstSchema };
+export const MIGRATIONS: Record<string, Migration> = { '0001-first-schema': firstSchema };
 
 async function hasNewerSchema(db: Database): Promise<boolean> {
   const applied = sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`;
