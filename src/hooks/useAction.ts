@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { errorText } from '../feedback/errorText';
+import { getErrorMessage } from '../feedback/getErrorMessage';
 import { toastFailure } from '../feedback/toast';
 import { usePlatform } from './contexts';
 
@@ -26,7 +26,7 @@ export function useAction<Args extends unknown[]>(
       await work(...args);
     } catch (error) {
       haptic('warning');
-      onFailure(errorText(error), error);
+      onFailure(getErrorMessage(error), error);
     } finally {
       running.current = false;
       setBusy(false);

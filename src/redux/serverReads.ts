@@ -7,7 +7,7 @@ import type { VisitPage, VisitQuery, WorkedMonth, WorkedMonthQuery } from '../do
 import type { PlanQuery } from '../domain/plans';
 import type { DailyReport } from '../domain/reports';
 import type { Visit } from '../domain/visits';
-import { errorText } from '../feedback/errorText';
+import { getErrorMessage } from '../feedback/getErrorMessage';
 import type { Snapshot } from '../services/outbox/snapshots';
 import type { PlanSnapshot } from '../services/plans/reads';
 import type { Device } from '../services/platform';
@@ -53,7 +53,7 @@ const queryServer: BaseQueryFn<ServerRequest, unknown, ReadFailure> = async (
     const backendError = error instanceof BackendError ? error : undefined;
     if (session && backendError?.failure === 'signed_out')
       void dispatch(expireSession(session.token));
-    return { error: { code: backendError?.body?.code, message: errorText(error) } };
+    return { error: { code: backendError?.body?.code, message: getErrorMessage(error) } };
   }
 };
 

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Ground } from '../components/Ground';
 import { Notice } from '../components/Notice';
-import { errorText } from '../feedback/errorText';
+import { getErrorMessage } from '../feedback/getErrorMessage';
 import { BookContext, FormatsContext, IdentityContext, usePlatform } from '../hooks/contexts';
 import { useAccessRevocation } from '../hooks/useAccessRevocation';
 import { useFileCacheCleanup } from '../hooks/useFileCacheCleanup';
@@ -35,7 +35,7 @@ export function MemberScope({ session, children }: ScopeProps): ReactNode {
       (book) => book && setOpened({ book }),
       (error: unknown) =>
         setOpened({
-          failure: error instanceof NewerDataError ? t('cannotOpen.newer') : errorText(error),
+          failure: error instanceof NewerDataError ? t('cannotOpen.newer') : getErrorMessage(error),
         }),
     );
   }, [platform, session, attempt, t]);

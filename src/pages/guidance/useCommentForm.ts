@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { commentFormSchema } from '../../domain/guidance';
-import { errorText } from '../../feedback/errorText';
+import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { toastFailure } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
@@ -26,7 +26,9 @@ export function useCommentForm(target: CommentTarget, initialText: string): Comm
   const text = useWatch({ control, name: 'text' });
 
   useEffect(() => {
-    saveCommentDraft(book, target.refId, text).catch((error) => toastFailure(errorText(error)));
+    saveCommentDraft(book, target.refId, text).catch((error) =>
+      toastFailure(getErrorMessage(error)),
+    );
   }, [book, target.refId, text]);
 
   const submit = useAction<[]>(

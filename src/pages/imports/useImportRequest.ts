@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackendError } from '../../api/backendError';
 import type { ImportRun } from '../../domain/imports';
-import { errorText } from '../../feedback/errorText';
+import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { usePlatform } from '../../hooks/contexts';
 
 export interface ImportProgress {
@@ -48,7 +48,7 @@ export function useImportRequest(): ImportRequest {
     const backendError = error instanceof BackendError ? error : undefined;
     const isProxyLimit = backendError?.failure === 'too_large' && !backendError.body;
     if (isProxyLimit) return { message: t('failure.proxyLimit'), isRefused: true };
-    return { message: errorText(error), isRefused: backendError?.isFinal ?? false };
+    return { message: getErrorMessage(error), isRefused: backendError?.isFinal ?? false };
   }
 
   function finishRequest(finalStatus: RequestStatus): void {

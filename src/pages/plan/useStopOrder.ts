@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
-import { errorText } from '../../feedback/errorText';
+import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { toastFailure } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { reorderStops } from '../../services/plans/actions';
@@ -25,7 +25,7 @@ export function useStopOrder(storedStops: Stop[]): StopOrder {
     });
     reorderStops(book, reorderedStops).catch((error: unknown) => {
       setOptimistic(null);
-      toastFailure(errorText(error));
+      toastFailure(getErrorMessage(error));
     });
   }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { DayCounts } from '../../domain/counts';
 import { reportTextSchema, type ReportText } from '../../domain/reports';
 import { checkInDay } from '../../domain/visitDraft';
-import { errorText } from '../../feedback/errorText';
+import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { toastDone, toastFailure } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
@@ -42,7 +42,9 @@ export function useReportForm({ date, text }: OwnReport): ReportFormView {
       subscribe({
         formState: { values: true },
         callback: ({ values }) =>
-          saveReportDraft(book, date, values).catch((error) => toastFailure(errorText(error))),
+          saveReportDraft(book, date, values).catch((error) =>
+            toastFailure(getErrorMessage(error)),
+          ),
       }),
     [subscribe, book, date],
   );

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 
 import type { Catalogue } from '../../domain/productGroups';
 import type { ShopHistory } from '../../domain/shopHistory';
 import type { DraftUpdater, VisitDraft, VisitStep } from '../../domain/visitDraft';
-import { errorText } from '../../feedback/errorText';
+import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { useBook, usePlatform } from '../../hooks/contexts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLocal } from '../../hooks/useLocal';
@@ -66,7 +66,7 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     history: useLocal(readShopHistory, initialDraft.customerId, initialDraft.id),
     updateDraft,
     setFields,
-    saveErrorMessage: useMemo(() => (saveError ? errorText(saveError) : null), [saveError]),
+    saveErrorMessage: useMemo(() => (saveError ? getErrorMessage(saveError) : null), [saveError]),
     saveDraft,
     releaseLeaveGuard,
     goToStep,

@@ -111,15 +111,15 @@ export class Syncer {
 
   private async exchangeOrStartOver(): Promise<void> {
     try {
-      await this.exchange();
+      await this.pushAndPull();
     } catch (error) {
       if (!(error instanceof BackendError) || error.body?.code !== 'history_changed') throw error;
       await this.link.db.write(startOver);
-      await this.exchange();
+      await this.pushAndPull();
     }
   }
 
-  private async exchange(): Promise<void> {
+  private async pushAndPull(): Promise<void> {
     try {
       await this.link.db.write((tx) => queuePings(tx, this.link));
     } finally {

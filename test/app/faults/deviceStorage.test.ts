@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { errorText } from '../../../src/feedback/errorText';
+import { getErrorMessage } from '../../../src/feedback/getErrorMessage';
 import { loadPhoto } from '../../../src/services/photos';
 import { receiveSightings } from '../../../src/services/tracking';
 import { checkIn, checkOut } from '../../../src/services/visits/actions';
@@ -56,7 +56,7 @@ describe('a check-out when the database cannot grow', () => {
   });
 
   test('fails with the full-storage message', () => {
-    expect(errorText(checkOutError)).toBe(STORAGE_FULL_MESSAGE);
+    expect(getErrorMessage(checkOutError)).toBe(STORAGE_FULL_MESSAGE);
   });
 
   test('leaves the visit open after a restart', async () => {
@@ -141,5 +141,5 @@ test.each([
   'Writing image data to the file has failed: /cache/1.jpg',
   'QuotaExceededError',
 ])('"%s" is displayed as the full-storage message', (message) => {
-  expect(errorText(new Error(message))).toBe(STORAGE_FULL_MESSAGE);
+  expect(getErrorMessage(new Error(message))).toBe(STORAGE_FULL_MESSAGE);
 });

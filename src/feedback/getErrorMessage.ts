@@ -4,7 +4,7 @@ import { i18n, say } from '../i18n';
 import { isStorageFullError } from '../services/storageErrors';
 
 /** Returns the user-facing message for any thrown `error`. */
-export function errorText(error: unknown): string {
+export function getErrorMessage(error: unknown): string {
   if (error instanceof BackendError) {
     return (
       error.body?.message ??
