@@ -8,8 +8,8 @@ import type { Database, Tables } from '../database/tables';
 import { logFault } from '../http/refusals';
 import type { Parts } from '../parts';
 import { say } from '../wording';
-import { hashSecret, matchesSecret } from './secrets';
-import { refundTry, spendTry, type Throttle } from './throttles';
+import { hashSecret, verifySecret } from './secrets';
+import { countAttempt, listMailThrottles, refundAttempt } from './throttles';
 
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
@@ -17,26 +17,20 @@ const CODE_TRIES = 5;
 type MailedCode = Tables['mailedCodes'];
 
 /**
- * Mails a code, or a notice where a code would be of no use: a sign-up for an address that has an
- * account, or a reset for one that has none. Both take the same steps, so only the owner of the
- * mailbox learns which it was.
+ * Mails a code, or a notice for a sign-up of a registered `email` or a reset of an unknown one.
+ * Both run the same steps, so neither the response nor its timing reveals an account.
  */
 export async function mailCode(
   { db, mailer }: Parts,
   { email, purpose, name }: Pick<MailedCode, 'email' | 'purpose' | 'name'>,
   { now, log }: Pick<FastifyRequest, 'now' | 'log'>,
 ): Promise<void> {
-  const throttle: Throttle = { action: 'mail', subject: email };
-  await spendTry(db, throttle, now);
+  const throttles = listMailThrottles(email);
+  await countAttempt(db, throttles, now);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const expiresAt = toInstant(Date.parse(now) + CODE_MINUTES * MINUTE);
-  const fresh = { hash: await hashSecret(code), name, tries: 0, expiresAt };
-  await db
-    .insertInto('mailedCodes')
-    .values({ email, purpose, ...fresh })
-    .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(fresh))
-    .execute();
+  const codeColumns = { hash: await hashSecret(code), name, tries: 0, expiresAt };
 
   const accounts = await db
     .selectFrom('accounts')
@@ -44,18 +38,26 @@ export async function mailCode(
     .where('email', '=', email)
     .execute();
   const hasAccount = accounts.length > 0;
-  const mail = hasAccount === (purpose === 'reset') ? purpose : `${purpose}Notice`;
+  const template = hasAccount === (purpose === 'reset') ? purpose : `${purpose}Notice`;
   try {
     await mailer.send({
       to: email,
-      subject: say(`mails:${mail}.subject`),
-      text: say(`mails:${mail}.text`, { code, minutes: CODE_MINUTES }),
+      subject: say(`mails:${template}.subject`),
+      text: say(`mails:${template}.text`, { code, minutes: CODE_MINUTES }),
     });
   } catch (error) {
-    logFault(log, error, 'sending mail');
-    await refundTry(db, throttle);
+    // An SMTP rejection can quote the mail.
+    logFault(log, new Error(String(error).replaceAll(code, '[code]')), 'sending mail');
+    await refundAttempt(db, throttles);
     throw new Problem('mail_unavailable');
   }
+
+  // Stored last: a failed mail is not counted, so storing its code would allow unlimited guesses.
+  await db
+    .insertInto('mailedCodes')
+    .values({ email, purpose, ...codeColumns })
+    .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(codeColumns))
+    .execute();
 }
 
 /** Checks a code, then runs `grant` in the transaction that uses it up. */
@@ -73,7 +75,7 @@ export async function redeemCode<T>(
     .where('expiresAt', '>', now)
     .returning(['hash', 'name'])
     .executeTakeFirst();
-  if (!(await matchesSecret(mailed?.hash, code)) || !mailed) throw new Problem('wrong_code');
+  if (!(await verifySecret(mailed?.hash, code)) || !mailed) throw new Problem('wrong_code');
 
   const passwordHash = await hashSecret(password);
   return db.transaction().execute(async (tx) => {

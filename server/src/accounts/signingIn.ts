@@ -12,8 +12,8 @@ import { Problem } from '../../../src/domain/problems';
 import type { Database } from '../database/tables';
 import { redeemCode } from './mailedCodes';
 import { lockAccount, profileOf, readAccount, type AccountRow } from './profiles';
-import { hashSecret, matchesSecret } from './secrets';
-import { forgetTries, refundTry, spendTry, type Throttle } from './throttles';
+import { hashSecret, verifySecret } from './secrets';
+import { countAttempt, refundAttempt, resetAttempts, type Throttle } from './throttles';
 import { endAllTokens, issueToken } from './tokens';
 
 async function admit(tx: Database, account: AccountRow, now: Instant): Promise<SignedIn> {
@@ -36,7 +36,7 @@ async function replacePassword(
     .executeTakeFirst();
   if (account) {
     await endAllTokens(tx, account.id);
-    await forgetTries(tx, { action: 'login', subject: account.email });
+    await resetAttempts(tx, { action: 'login', subject: account.email });
   }
   return account;
 }
@@ -86,11 +86,11 @@ export async function signInWithPassword(
   now: Instant,
 ): Promise<SignedIn> {
   const throttle: Throttle = { action: 'login', subject: email };
-  await spendTry(db, throttle, now);
+  await countAttempt(db, [throttle], now);
   const [known] = await db.selectFrom('accounts').selectAll().where('email', '=', email).execute();
-  if (!(await matchesSecret(known?.passwordHash, password)) || !known)
+  if (!(await verifySecret(known?.passwordHash, password)) || !known)
     throw new Problem('wrong_login');
-  await refundTry(db, throttle);
+  await refundAttempt(db, [throttle]);
 
   return db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, known.id);
@@ -107,11 +107,11 @@ export async function changeOwnPassword(
   now: Instant,
 ): Promise<SignedIn> {
   const throttle: Throttle = { action: 'password', subject: id };
-  await spendTry(db, throttle, now);
+  await countAttempt(db, [throttle], now);
   const { passwordHash } = await readAccount(db, id);
-  if (!(await matchesSecret(passwordHash, change.currentPassword)))
+  if (!(await verifySecret(passwordHash, change.currentPassword)))
     throw new Problem('wrong_password');
-  await refundTry(db, throttle);
+  await refundAttempt(db, [throttle]);
 
   const newHash = await hashSecret(change.password);
   return db.transaction().execute(async (tx) => {

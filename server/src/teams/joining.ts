@@ -14,7 +14,7 @@ import {
   type NewTeam,
 } from '../../../src/domain/teams';
 import { lockAccount, type AccountRow } from '../accounts/profiles';
-import { spendTry } from '../accounts/throttles';
+import { countAttempt } from '../accounts/throttles';
 import type { Database } from '../database/tables';
 import { inTeamsTurn, openLedger, saveLedger, type Ledger } from '../ledger/ledger';
 import { readRoster } from './access';
@@ -105,7 +105,7 @@ export async function redeemInvite(
   code: string,
   now: Instant,
 ): Promise<Membership> {
-  await spendTry(db, { action: 'invite', subject: userId }, now);
+  await countAttempt(db, [{ action: 'invite', subject: userId }], now);
   const readInvite = (from: Database): Promise<Invite> =>
     from
       .selectFrom('invites')

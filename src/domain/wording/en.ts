@@ -44,7 +44,7 @@ export const problems = {
   wrong_password: 'The current password is wrong.',
   wrong_code: 'That code is wrong or has expired.',
   wrong_invite: 'That invite code is wrong, used or expired.',
-  too_many_tries: 'Too many tries. Wait a few minutes, then try again.',
+  too_many_tries: 'Too many tries. Try again in {{duration}}.',
   mail_unavailable: 'The server could not send the email. Try again in a few minutes.',
   deactivated: 'This account has been deactivated. Ask your admin.',
   no_team: 'Join or create a team first.',

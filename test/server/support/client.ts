@@ -1,15 +1,17 @@
 import { expect } from 'vitest';
 
-/** An HTTP client for the API at `baseUrl`. A Buffer body is sent as a JPEG, any other as JSON. */
+/** An HTTP client for the API at `baseUrl`. A Buffer is sent as a JPEG, FormData as multipart, any other body as JSON. */
 export function createClient(baseUrl: string, token?: string) {
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const isBinary = Buffer.isBuffer(body);
+    const isJsonBody = body !== undefined && !isBinary && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
       method,
-      body: isBinary ? body : JSON.stringify(body),
+      body: isJsonBody ? JSON.stringify(body) : body,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': isBinary ? 'image/jpeg' : 'application/json' }),
+        ...(isBinary && { 'content-type': 'image/jpeg' }),
+        ...(isJsonBody && { 'content-type': 'application/json' }),
         ...headers,
       },
     });

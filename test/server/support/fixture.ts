@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { hashSecret } from '../../../server/src/accounts/secrets';
 import { issueToken } from '../../../server/src/accounts/tokens';
 import { toInstant } from '../../../src/domain/days';
 import { fakeClock } from '../../support/fakeClock';
 import { aClockIn, aCustomer, at, ZONE } from '../../support/samples';
 import { startTestServer, type TestServer } from '../../support/server';
 import { createClient } from './client';
+import { hashCheaply } from './hashCheaply';
 
 export const PASSWORD = 'a long password';
 export const TEAM_DETAILS = { name: 'Sari Foods', timeZone: ZONE, currency: 'IDR' };
@@ -17,11 +17,10 @@ export function createServerFixture(options: Parameters<typeof startTestServer>[
   // Timers never fire, so scheduled work runs only when a test starts it.
   const clockWithoutTimers = { now: () => clock.now(), after: () => () => {} };
   let server: TestServer;
-  let passwordHash: string;
+  const passwordHash = hashCheaply(PASSWORD);
 
   beforeAll(async () => {
     server = await startTestServer({ clock: clockWithoutTimers, ...options });
-    passwordHash = await hashSecret(PASSWORD);
   });
   beforeEach(() => clock.set(at('12:00')));
   afterAll(() => server.close());
