@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import fastify, {
   type FastifyInstance,
+  type FastifyLoggerOptions,
   type FastifyPluginAsync,
   type FastifyServerOptions,
 } from 'fastify';
@@ -18,6 +19,7 @@ import { handoverRoutes } from './handover/routes';
 import { flagRoutes } from './flags/routes';
 import { guidanceRoutes } from './guidance/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
+import { LOG_SERIALIZERS } from './http/logSerializers';
 import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
@@ -35,7 +37,8 @@ import { targetRoutes } from './targets/routes';
 import { teamRoutes } from './teams/routes';
 import { visitRoutes } from './visits/routes';
 
-export interface AppOptions extends Parts, Pick<FastifyServerOptions, 'trustProxy' | 'logger'> {
+export interface AppOptions extends Parts, Pick<FastifyServerOptions, 'trustProxy'> {
+  logger?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
   /** The folder of the browser build. Without it only the API is served. */
   webDir?: string;
 }
@@ -76,7 +79,7 @@ const apiRoutes: FastifyPluginAsync<Parts> = async (app, parts) => {
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { webDir, trustProxy, logger, ...parts } = options;
   const app = fastify({
-    logger,
+    logger: logger && { ...logger, serializers: LOG_SERIALIZERS },
     trustProxy,
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 5 * MINUTE,

@@ -17,9 +17,9 @@ export function refusalOf(problem: Problem): { status: number; error: ErrorBody 
   return { status: PROBLEM_STATUS[code], error: { code, message: problemMessage(problem, say) } };
 }
 
-/** Logs only the stack: the other fields of a database error quote the row, positions and all. */
-export function logFault(log: FastifyBaseLogger, error: unknown, during: string): void {
-  log.error({ fault: error instanceof Error ? error.stack : String(error) }, `Failed: ${during}`);
+/** Logs `error` under the key `err`, whose serializer omits request data. */
+export function logFault(log: FastifyBaseLogger, error: unknown, taskName: string): void {
+  log.error({ err: error }, `Failed: ${taskName}`);
 }
 
 function sizeInWords(bytes: number): string {
