@@ -3,32 +3,45 @@ import sharp from 'sharp';
 import { LIMITS, PHOTO_LONG_SIDE } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+/** The first bytes of each accepted format, in hexadecimal. */
+const SIGNATURES = {
+  jpeg: /^ffd8ff/,
+  png: /^89504e470d0a1a0a/,
+  webp: /^52494646.{8}57454250/,
+};
+const SIGNATURE_BYTES = 12;
 
 /** Decoding takes memory, and threads that password checks and compression also need. */
-const decoding = pLimit(2);
+const limitConcurrency = pLimit(2);
 
-function unreadable(): never {
+function hasImageSignature(bytes: Buffer): boolean {
+  const header = bytes.toString('hex', 0, SIGNATURE_BYTES);
+  return Object.values(SIGNATURES).some((signature) => signature.test(header));
+}
+
+function rejectImage(): never {
   throw new Problem('not_an_image');
 }
 
-/** The picture as an upright JPEG of the stored size, without its metadata. */
-export function toStoredJpeg(bytes: Buffer): Promise<Buffer> {
-  return decoding(async () => {
-    if (bytes.length === 0) unreadable();
-    // Cameras write harmless oddities, so only errors count. The size is judged below, by name.
-    const picture = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-    const { format, width, height } = await picture.metadata().catch(unreadable);
-    if (!PHOTO_FORMATS.includes(format)) unreadable();
+/** Re-encodes `bytes` as an upright JPEG of the stored size, without metadata. */
+export async function convertToJpeg(bytes: Buffer): Promise<Buffer> {
+  // Checked before sharp sees the file: it inflates and parses a whole SVG to report its format.
+  if (!hasImageSignature(bytes)) rejectImage();
+
+  return limitConcurrency(async () => {
+    // Cameras cause harmless decoder warnings. The pixel limit is checked below, with its own error.
+    const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+    const { format, width, height } = await image.metadata().catch(rejectImage);
+    if (!(format in SIGNATURES)) rejectImage();
     if (width * height > LIMITS.photoPixels)
       throw new Problem('too_large', { limit: `${LIMITS.photoPixels / 1e6} megapixels` });
 
-    return picture
+    return image
       .autoOrient()
       .resize(PHOTO_LONG_SIDE, PHOTO_LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 80 })
       .toBuffer()
-      .catch(unreadable);
+      .catch(rejectImage);
   });
 }

@@ -6,7 +6,7 @@ import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
 import { Sight } from '../teams/access';
 import { photoPath, readPhotoFile, writePhotoFile } from './files';
-import { toStoredJpeg } from './pictures';
+import { convertToJpeg } from './pictures';
 
 export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
   // The bytes say what they are, whatever the sender calls them.
@@ -30,7 +30,7 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
         throw new Problem('not_found', { field: 'id' });
       if (!Buffer.isBuffer(body)) throw new Problem('not_an_image');
 
-      const jpeg = await toStoredJpeg(body);
+      const jpeg = await convertToJpeg(body);
       const path = photoPath(photoDir, teamId, id);
       // A photo is evidence, so the first one stays.
       if (!(await readPhotoFile(path))) await writePhotoFile(path, jpeg, log);
