@@ -29,12 +29,8 @@ export async function withdrawInvite({ tx, teamId }: Ledger, code: string): Prom
   if (invite?.usedBy) throw new Problem('invite_used');
 }
 
-export async function withdrawAdminInvites({ tx, teamId }: Ledger): Promise<void> {
-  await tx
-    .deleteFrom('invites')
-    .where((where) => where.and({ teamId, role: 'admin' }))
-    .where('usedBy', 'is', null)
-    .execute();
+export async function withdrawOpenInvites({ tx, teamId }: Ledger): Promise<void> {
+  await tx.deleteFrom('invites').where('teamId', '=', teamId).where('usedBy', 'is', null).execute();
 }
 
 /** Replaces `managerId` with `successorId` in the unused invites. */

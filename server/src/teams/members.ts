@@ -11,7 +11,7 @@ import { endAllTokens } from '../accounts/tokens';
 import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
 import { readRoster, type Roster } from './access';
-import { reassignInvites, withdrawAdminInvites } from './invites';
+import { reassignInvites, withdrawOpenInvites } from './invites';
 
 export function requireSeat(roster: Roster): void {
   if (roster.filter(({ active }) => active).length >= LIMITS.members)
@@ -78,8 +78,8 @@ export async function changeMember(
 
   // On reactivation too: a sign-in that raced with the deactivation may have left a token.
   if (member.active !== stored.active) await endAllTokens(ledger.tx, id);
-  // Every admin can read the open codes, and could regain the role by redeeming one.
-  if (isActiveAdmin(stored) && !isActiveAdmin(member)) await withdrawAdminInvites(ledger);
+  // Every admin can read the open codes, and could rejoin by redeeming one with a new account.
+  if (isActiveAdmin(stored) && !isActiveAdmin(member)) await withdrawOpenInvites(ledger);
   ledger.members.put(member);
   return member;
 }
