@@ -43,8 +43,9 @@ function getCreationTime(
 
 async function createComment(input: GuidanceInput, work: Work): Promise<GuidanceRow> {
   const { ledger, sender, sight, now } = work;
-  if (input.read !== undefined && input.text === undefined)
-    throw new Problem('not_found', { field: 'id' });
+  const isReadReceipt = input.read !== undefined && input.text === undefined;
+  const hasThreadKey = input.refType !== undefined || input.refId !== undefined;
+  if (isReadReceipt || !hasThreadKey) throw new Problem('not_found', { field: 'id' });
   const refType = requireField(input.refType, 'refType');
   const refId = requireField(input.refId, 'refId');
   const text = requireField(input.text, 'text');
@@ -92,8 +93,7 @@ async function updateComment(
   { text = stored.text, read }: GuidanceInput,
   work: Work,
 ): Promise<GuidanceRow> {
-  const { sender, sight } = work;
-  await sight.require(stored, 'id');
+  const { sender } = work;
   if (sender.id === stored.authorId) return updateText(stored, text, work);
   const isRecipient = isReply(stored) || sender.id === stored.userId;
   return isRecipient && read !== undefined ? updateReadState(stored, read, work) : stored;
@@ -103,9 +103,17 @@ export const guidanceHandler: Handler<'guidance'> = {
   summary: 'Comment on a visit or report of someone below you, reply on your own, or mark as read',
 
   async apply(input, work) {
-    const { guidance } = work.ledger;
-    const stored = await guidance.one({ id: input.id });
-    guidance.put(await (stored ? updateComment(stored, input, work) : createComment(input, work)));
+    const { ledger, sight } = work;
+    const stored = await ledger.guidance.one({ id: input.id });
+    if (stored && (await sight.memberIds()).has(stored.userId)) {
+      ledger.guidance.put(await updateComment(stored, input, work));
+      return input;
+    }
+
+    // An inaccessible id is validated like an unknown id, so both get the same errors.
+    const comment = await createComment(input, work);
+    if (stored) throw new Problem('not_found', { field: 'id' });
+    ledger.guidance.put(comment);
     return input;
   },
 };
