@@ -5,6 +5,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vit
 import { verifySecret } from '../../server/src/accounts/secrets';
 import { buildApp } from '../../server/src/app';
 import { connectDatabase } from '../../server/src/database/connect';
+import { MailTimeoutError } from '../../server/src/mail/mailer';
 import { DAY, HOUR, MINUTE } from '../../src/domain/clock';
 import { buildArray, buildOperation, buildVisit } from './support/builders';
 import { createClient } from './support/client';
@@ -197,6 +198,13 @@ describe('mails', () => {
     const body = { email: createEmail(), password: PASSWORD, name: 'Sari' };
     await Promise.all([repeatPost(4, '/auth/signup', body), repeatPost(4, '/auth/forgot', body)]);
     expect(mailer.send).toHaveBeenCalledTimes(5);
+  });
+
+  test('one that times out is counted, because it may still be delivered', async () => {
+    const email = createEmail();
+    mailer.send.mockRejectedValue(new MailTimeoutError());
+    await repeatPost(5, '/auth/forgot', { email });
+    expect(await requestReset(email)).toBe(THROTTLED);
   });
 
   test('an address gets 10 per day', async () => {

@@ -6,6 +6,7 @@ import { toInstant, type Instant } from '../../../src/domain/days';
 import { Problem } from '../../../src/domain/problems';
 import type { Database, Tables } from '../database/tables';
 import { logFault } from '../http/refusals';
+import { MailTimeoutError } from '../mail/mailer';
 import type { Parts } from '../parts';
 import { say } from '../wording';
 import { hashSecret, verifySecret } from './secrets';
@@ -48,11 +49,11 @@ export async function mailCode(
   } catch (error) {
     // An SMTP rejection can quote the mail.
     logFault(log, new Error(String(error).replaceAll(code, '[code]')), 'sending mail');
-    await refundAttempt(db, throttles);
+    if (!(error instanceof MailTimeoutError)) await refundAttempt(db, throttles);
     throw new Problem('mail_unavailable');
   }
 
-  // Stored last: a failed mail is not counted, so storing its code would allow unlimited guesses.
+  // Stored last: the codes of refunded attempts would allow unlimited guesses.
   await db
     .insertInto('mailedCodes')
     .values({ email, purpose, ...codeColumns })

@@ -7,3 +7,6 @@ export interface Mail {
 export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
+
+/** `send` stopped waiting for the mail server, which may still deliver the mail. */
+export class MailTimeoutError extends Error {}

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import { SECOND, type Clock } from '../../../src/domain/clock';
-import type { Mailer } from './mailer';
+import { MailTimeoutError, type Mailer } from './mailer';
 
 /** Shorter than the app's request timeout, so that the app receives `mail_unavailable`. */
 const TIMEOUT_MS = 10 * SECOND;
@@ -15,7 +15,9 @@ export function createSmtpMailer(url: string, from: string, clock: Clock): Maile
     send: (mail) =>
       new Promise((resolve, reject) => {
         const cancelTimeout = clock.after(TIMEOUT_MS, () =>
-          reject(new Error(`The SMTP server did not accept the mail within ${TIMEOUT_MS} ms`)),
+          reject(
+            new MailTimeoutError(`The SMTP server did not accept the mail within ${TIMEOUT_MS} ms`),
+          ),
         );
         transport
           .sendMail(mail)

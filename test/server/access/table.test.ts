@@ -36,13 +36,11 @@ function listOperationRows(kind: string, rows) {
   return [syncRow, ...recordRows].map((row) => ({ ...row, isWrite: true }));
 }
 
-// The import rows run first, before the worker that the scenario started reaches its idle timeout.
-const isImportRow = ({ route }) => route.includes('/imports/');
 const ROWS = [
   ...listRouteRows(READ_ROWS, false),
   ...listRouteRows(WRITE_ROWS, true),
   ...Object.entries(OPERATION_ROWS).flatMap(([kind, rows]) => listOperationRows(kind, rows)),
-].sort((a, b) => Number(isImportRow(b)) - Number(isImportRow(a)));
+];
 
 // Routes are collected from the router, because /openapi.json omits hidden ones.
 const registeredRoutes = new Set<string>();
