@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { Problem } from '../../../src/domain/problems';
@@ -20,6 +20,13 @@ export async function readPhotoFile(path: string): Promise<Buffer | null> {
   }
 }
 
+/** Makes a rename in `directory` survive a power loss. Windows cannot flush a directory. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
 /** Writes `jpeg` to `path` atomically. A full disk is logged, and rejects with `storage_full`. */
 export async function writePhotoFile(
   path: string,
@@ -31,6 +38,7 @@ export async function writePhotoFile(
     await mkdir(dirname(path), { recursive: true });
     await writeFile(temporaryPath, jpeg, { flush: true });
     await rename(temporaryPath, path);
+    await flushDirectory(dirname(path));
   } catch (error) {
     await rm(temporaryPath, { force: true });
     if (!['ENOSPC', 'EDQUOT'].includes(codeOf(error))) throw error;
