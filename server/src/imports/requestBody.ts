@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import * as field from '../../../src/domain/fields';
 import {
@@ -8,9 +9,24 @@ import {
   type ImportKind,
   type ImportOptions,
 } from '../../../src/domain/imports';
+import { Problem } from '../../../src/domain/problems';
 import { breaks } from '../../../src/domain/rules';
 
 const MAX_JOINED_COLUMN_COUNT = 20;
+
+/** Sets `request.body` to the form's values by name. Throws `malformed` if the form cannot be parsed. */
+export async function readMultipartBody(request: FastifyRequest): Promise<void> {
+  if (!request.isMultipart()) return;
+  const values: Record<string, unknown> = {};
+  try {
+    for await (const part of request.parts())
+      values[part.fieldname] = part.type === 'file' ? await part.toBuffer() : part.value;
+  } catch (error) {
+    const isFileTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    throw isFileTooLarge ? error : new Problem('malformed');
+  }
+  request.body = values;
+}
 
 export const fileBodySchema = z.object({
   file: z

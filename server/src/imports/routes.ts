@@ -19,7 +19,7 @@ import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
 import { importRows } from './importRows';
 import { createParserPool } from './parserPool';
-import { createImportBodySchema, fileBodySchema } from './requestBody';
+import { createImportBodySchema, fileBodySchema, readMultipartBody } from './requestBody';
 import { getRun, getRunProblems, trackRun, type ProgressReporter } from './runs';
 import { writeSpreadsheet } from './writeSpreadsheet';
 
@@ -44,8 +44,10 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
     if (Number(headers['content-length']) > MAX_REQUEST_BYTES)
       throw new app.multipartErrors.RequestFileTooLargeError();
   });
+  // A body of another content type has no file, so it is not read into the heap.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _payload, done) => done(null, {}));
   await app.register(multipart, {
-    attachFieldsToBody: 'keyValues',
     limits: {
       files: 1,
       fileSize: LIMITS.importBytes,
@@ -53,6 +55,7 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
       fieldSize: MAX_FIELD_BYTES,
     },
   });
+  app.addHook('preValidation', readMultipartBody);
   const consumes = ['multipart/form-data'];
 
   for (const kind of IMPORT_KINDS) {
