@@ -34,8 +34,9 @@ const inKnownYears = (value: string): boolean => value >= '1970' && value < '300
 
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(inKnownYears, breaks('instant'))
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  // After the conversion to UTC, so that a stored instant is valid in a page cursor.
+  .refine(inKnownYears, breaks('instant'));
 
 export const day = z.iso.date({ abort: true }).refine(inKnownYears, breaks('day'));
 

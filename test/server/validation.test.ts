@@ -31,6 +31,7 @@ test.each([
   ['/customers', 'name: Use at most 80 characters.', aCustomer({ name: 'x'.repeat(81) })],
   ['/customers', 'phone: Use only digits', aCustomer({ phone: 'call me' })],
   ['/customers', 'lng: A pin is required', aCustomer({ lng: undefined })],
+  ['/customers', 'createdAt: This must be', aCustomer({ createdAt: '2999-12-31T23:00:00-07:00' })],
   ['/customers', 'body: This must be of type object.', []],
   ['/products', 'unitPrice: This must be of type string.', aProduct({ unitPrice: 12.5 })],
   ['/attendance', 'inLat: This is required.', aClockIn({ inLat: undefined })],
