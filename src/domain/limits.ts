@@ -23,6 +23,7 @@ export const LIMITS = {
   freeText: 4_000,
   pushRecords: 500,
   pushBytes: 5 * 1024 * 1024,
+  jsonValues: 500_000,
   pingsPerRecord: 500,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 40_000_000,

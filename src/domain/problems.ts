@@ -57,6 +57,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   import_too_many_cells: 413,
   import_unpacked_size: 413,
   too_large: 413,
+  too_many_values: 413,
   too_many_tries: 429,
   server_error: 500,
   mail_unavailable: 503,

@@ -39,6 +39,7 @@ export const problems = {
   invalid: '{{field}}: {{reason}}',
   malformed: 'The request could not be read.',
   too_large: 'That is over the limit of {{limit}}.',
+  too_many_values: 'One request can have at most {{limit, number}} JSON values.',
   unauthorized: 'Sign in to go on.',
   wrong_login: 'The email or the password is wrong.',
   wrong_password: 'The current password is wrong.',
