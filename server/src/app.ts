@@ -21,7 +21,7 @@ import { guidanceRoutes } from './guidance/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
 import { LOG_SERIALIZERS } from './http/logSerializers';
 import { limitJsonValues } from './http/jsonParser';
-import { OWN_HEADERS, refuse, refuseConnection } from './http/refusals';
+import { OWN_HEADERS, refuseConnection, sendError } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
 import { checkRequestPart } from './http/validation';
@@ -86,15 +86,17 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: 5 * MINUTE,
     // Fastify's own answers in these three cases would lack our header and our form of error.
     return503OnClosing: false,
-    frameworkErrors: refuse,
+    frameworkErrors: sendError,
     clientErrorHandler: refuseConnection,
   });
   limitJsonValues(app);
   app.setValidatorCompiler(checkRequestPart);
   // The schemas of answers describe them and check their types; running them would only cost time.
   app.setSerializerCompiler(() => JSON.stringify);
-  app.setErrorHandler(refuse);
-  app.setNotFoundHandler((request, reply) => refuse(new Problem('no_such_route'), request, reply));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new Problem('no_such_route'), request, reply),
+  );
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(OWN_HEADERS).header('cache-control', 'no-store');
     done();

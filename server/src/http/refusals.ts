@@ -35,8 +35,11 @@ function problemOf(error: Error & { statusCode?: number }, request: FastifyReque
   return new Problem(error instanceof DatabaseUnavailable ? 'unavailable' : 'server_error');
 }
 
-export function refuse(thrown: Error, request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(thrown: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, error } = refusalOf(problemOf(thrown, request));
+  // Fastify closes the connection after a 413, so a client that is still sending would get a network
+  // error and retry. On an open connection, Node discards the rest of the body within `requestTimeout`.
+  if (status === 413) reply.header('connection', 'keep-alive');
   void reply.status(status).headers(OWN_HEADERS).send(error);
 }
 

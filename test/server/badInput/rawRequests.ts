@@ -21,6 +21,8 @@ export interface RawRequest {
   path: string;
   headers: Record<string, string>;
   payload?: Buffer;
+  /** Uses a connection of its own. One with an unfinished body must not return to the pool. */
+  agent?: false;
 }
 
 export const BOUNDARY = 'test-boundary';
