@@ -5,6 +5,7 @@ import { Problem } from '../../../src/domain/problems';
 import { authorizeOwnerChange } from '../handover/customers';
 import { resolveLabelId } from '../labels/removeLabel';
 import { requireRoom, type Ledger } from '../ledger/ledger';
+import { isDeletedWithoutRow, preloadDeletions } from '../sync/deletions';
 import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
 import { recordPinMove } from './pins';
 import { newCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
@@ -46,8 +47,10 @@ async function editCustomer(
   let row = { ...(stored ?? newCustomerRow(customer)), ...customer, editTimes };
   let ownerBefore = stored?.ownerId;
 
-  if (!stored) requireRoom(ledger, 'customers');
-  else if (stored.fromVisit && input.name !== undefined && pinOf(input)) {
+  if (!stored) {
+    row.deleted = await isDeletedWithoutRow(work, 'customers', input.id);
+    if (!row.deleted) requireRoom(ledger, 'customers');
+  } else if (stored.fromVisit && input.name !== undefined && pinOf(input)) {
     // The customer's own record has caught up with the visit, and says whose shop it is.
     const { ownerId, createdBy, createdAt } = applyCustomer(null, input, editor);
     row = { ...row, createdBy, createdAt, fromVisit: false };
@@ -61,7 +64,13 @@ async function editCustomer(
 export const customerHandler: Handler<'customers'> = {
   summary: 'Add, change or delete a customer',
 
-  async preload(inputs, { ledger }) {
+  async preload(inputs, batch) {
+    const { ledger } = batch;
+    // Only an input with a `name` can create a customer.
+    await preloadDeletions(
+      batch,
+      inputs.flatMap(({ id, name }) => (name ? [id] : [])),
+    );
     await ledger.customers.preload(inputs.map(({ id }) => ({ id })));
     await ledger.customers.preload(
       inputs.flatMap(({ code }) => (code ? [{ codeKey: uniqueKey(code) }] : [])),

@@ -7,6 +7,7 @@ import {
 } from '../../../src/domain/plans';
 import { Problem } from '../../../src/domain/problems';
 import { byIds } from '../ledger/sheet';
+import { isDeletedWithoutRow } from '../sync/deletions';
 import { isOutdated, unusedId, type Handler, type Receipt, type Work } from '../sync/work';
 import { visitsOn } from '../visits/rows';
 
@@ -31,7 +32,11 @@ async function setStop(input: PlanInput, userId: string, work: Work): Promise<Re
   const { ledger, sender, at } = work;
   const { date, customerId } = input;
   const customer = await ledger.customers.one({ id: customerId });
-  if (!customer) throw new Problem('not_found', { field: 'customerId' });
+  if (!customer) {
+    if (await isDeletedWithoutRow(work, 'customers', customerId))
+      return { id: await unusedId(ledger.plans, input.id) };
+    throw new Problem('not_found', { field: 'customerId' });
+  }
 
   const stops = await ledger.plans.find({ userId, date });
   const stored = stops.find((stop) => stop.customerId === customerId);

@@ -14,6 +14,7 @@ import type { Ledger } from '../ledger/ledger';
 import { withLines } from '../ledger/records';
 import { byIds } from '../ledger/sheet';
 import { claimPhotos } from '../photos/claims';
+import { isDeletedWithoutRow } from '../sync/deletions';
 import { requireOwn, type Handler, type Work } from '../sync/work';
 import { storeVisit, visitsOn, type VisitRow } from './rows';
 
@@ -130,6 +131,10 @@ async function discard(ledger: Ledger, stored: VisitRow): Promise<void> {
   await storeVisit(ledger, { ...stored, ...noLines, status: 'draft', deleted: true }, stored);
 }
 
+async function isDiscarded(work: Work, id: string, stored: VisitRow | null): Promise<boolean> {
+  return stored ? stored.deleted : isDeletedWithoutRow(work, 'visits', id);
+}
+
 export const visitHandler: Handler<'visits'> = {
   summary: 'Check in, submit a visit, or discard one that is not submitted',
 
@@ -166,8 +171,8 @@ export const visitHandler: Handler<'visits'> = {
     }
     requireOwn(record, work);
     if (stored?.status === 'submitted') await requireRepeat(ledger, stored, record);
-    // A late check-in does not bring a discarded visit back, but finished work does.
-    else if (!stored?.deleted || record.status === 'submitted')
+    // A delayed check-in does not restore a discarded visit, but a submission does.
+    else if (record.status === 'submitted' || !(await isDiscarded(work, record.id, stored)))
       await register(record, stored, work);
     return record;
   },
