@@ -27,7 +27,7 @@ import { readOpenVisit } from './openVisit';
  */
 export function checkIn(book: Book, customerId: string, fix: Fix): Promise<VisitDraft> {
   return book.act(async (action) => {
-    const { tx, now, today } = action;
+    const { tx, now, today, zone } = action;
     const openVisit = await readOpenVisit(tx);
     if (openVisit) return openVisit;
     const day = await readAttendance(tx, book.userId, today, now);
@@ -42,7 +42,8 @@ export function checkIn(book: Book, customerId: string, fix: Fix): Promise<Visit
       customerName: customer.name,
       customerLat: pin.lat,
       customerLng: pin.lng,
-      timeZone: day.timeZone,
+      // In `day.timeZone`, which may be an earlier zone, `now` can fall on another date than `today`.
+      timeZone: zone,
       status: 'in_progress',
       outcome: 'visited',
       checkInAt: now,
