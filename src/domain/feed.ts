@@ -70,9 +70,9 @@ export const pullPageSchema = z.object({
   changes: changesSchema,
   travel: attendanceSchema
     .pick({ date: true, distanceKm: true, trackingStopped: true })
-    .nullable()
+    .array()
     .describe(
-      "The user's open day. Pings stay out of the feed, so its distance travels beside it.",
+      "The distance of each of the user's open days. A ping changes it without a new version.",
     ),
 });
 export type PullPage = Omit<z.infer<typeof pullPageSchema>, 'changes'> & { changes: Changes };

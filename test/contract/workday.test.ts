@@ -52,16 +52,14 @@ onBothBackends(() => {
     test('gets its distance from the pings within its hours, even late ones', async ({ rep }) => {
       const clockIn = await save(rep, 'attendance', aClockIn());
       await save(rep, 'pings', { pings: [aPing(at('07:50'), 9_000), aPing(at('08:10'), 1_000)] });
-      expect((await rep.api.pull({})).travel).toEqual({
-        date: TODAY,
-        distanceKm: 1,
-        trackingStopped: false,
-      });
+      expect((await rep.api.pull({})).travel).toEqual([
+        { date: TODAY, distanceKm: 1, trackingStopped: false },
+      ]);
 
       await save(rep, 'attendance', { ...clockIn, outAt: at('08:30') });
       await save(rep, 'pings', { pings: [aPing(at('08:20'), 2_500), aPing(at('08:40'), 9_000)] });
       expect(await rep.api.pull({})).toMatchObject({
-        travel: null,
+        travel: [],
         changes: { attendance: [{ distanceKm: 2.5 }] },
       });
     });

@@ -28,7 +28,7 @@ async function startTrackedWorkday() {
   await (await openBook(platform, session))?.sync.run();
   await platform.locator.requestPermission();
   await platform.tracker.start(NOTIFICATION);
-  const getServerDistanceKm = async () => (await api.pull({})).travel?.distanceKm;
+  const getServerDistanceKm = async () => (await api.pull({})).travel[0]?.distanceKm;
   return { backend, getServerDistanceKm };
 }
 

@@ -108,13 +108,13 @@ describe('pings', () => {
     );
     const outlier = aPing(addMinutesToClockIn(63), 2_200, 1_500);
     expect(await rep.post('/pings', { pings: [...jitter, outlier] })).toEqual({ kept: 97 });
-    expect((await rep.pullChanges()).travel).toMatchObject({ date: TODAY, distanceKm: 0 });
+    expect((await rep.pullChanges()).travel).toMatchObject([{ date: TODAY, distanceKm: 0 }]);
   });
 
   test('a move of 0.01° of latitude gives 1.11 km', async () => {
     const { rep } = await fixture.createSoloTeam();
     await rep.post('/pings', { pings: [{ ...aPing(at('08:05')), lat: SHOP.lat + 0.01 }] });
-    expect((await rep.pullChanges()).travel.distanceKm).toBe(1.11);
+    expect((await rep.pullChanges()).travel[0].distanceKm).toBe(1.11);
   });
 
   test("pings of an open day are stored while another transaction holds the team's lock", async () => {
@@ -129,7 +129,7 @@ describe('pings', () => {
     const { rep } = await fixture.createSoloTeam();
     const { cursor } = await rep.pullChanges();
     await rep.post('/pings', { pings: [aPing(at('08:05'), 400)] });
-    expect(await rep.pullChanges(cursor)).toMatchObject({ cursor, travel: { distanceKm: 0.4 } });
+    expect(await rep.pullChanges(cursor)).toMatchObject({ cursor, travel: [{ distanceKm: 0.4 }] });
   });
 
   test('pings of a closed day put its new distance in the feed', async () => {
@@ -146,7 +146,7 @@ describe('pings', () => {
       aPing(addMinutesToClockIn(index + 1), index % 2 ? 0 : 200),
     );
     await Promise.all(pings.map((ping) => rep.post('/pings', { pings: [ping] })));
-    expect((await rep.pullChanges()).travel.distanceKm).toBe(2);
+    expect((await rep.pullChanges()).travel[0].distanceKm).toBe(2);
   });
 
   test.each([

@@ -50,7 +50,7 @@ describe('a day with a clock-in at 08:00 and no clock-out', () => {
     await runScheduleAt(at('23:59'));
     expect(await rep.pullChanges(cursor)).toMatchObject({
       attendance: [AUTO_CLOSED_DAY],
-      travel: null,
+      travel: [],
     });
   });
 

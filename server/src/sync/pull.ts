@@ -27,9 +27,10 @@ const POLL = {
   columns: `team_heads.version, team_heads.tag, tokens.last_synced_at, tokens.is_replay_pending,
     greatest(team_heads.shared_version, member_heads.own_version) as latest,
     ${knows('$2', '$3')} and ${knows('$4', '$5')} as knows_marks,
-    (select json_build_object('date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)
+    (select coalesce(json_agg(json_build_object(
+       'date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)), '[]')
      from attendance where attendance.team_id = accounts.team_id and attendance.user_id = accounts.id
-     and state = 'in' order by date desc limit 1) as travel`,
+     and state = 'in') as travel`,
   joins: `left join team_heads on team_heads.team_id = accounts.team_id
     left join member_heads
       on member_heads.team_id = accounts.team_id and member_heads.user_id = accounts.id`,
@@ -61,16 +62,19 @@ export async function pullChanges(
     now,
     changes: page.changes,
     // The page was read after the poll, so a day that it carries has the newer figure.
-    travel: newerTravel(poll.travel, page.changes.attendance),
+    travel: mergeTravel(poll.travel, page.changes.attendance),
   };
 }
 
-function newerTravel(
-  polled: PullPage['travel'],
-  days: PullPage['changes']['attendance'],
+/** Updates each of `polledTravel` from the same date in `pageDays`, and omits it if that day is closed. */
+function mergeTravel(
+  polledTravel: PullPage['travel'],
+  pageDays: PullPage['changes']['attendance'],
 ): PullPage['travel'] {
-  const day = days.find((one) => 'date' in one && one.date === polled?.date);
-  if (!day || !('date' in day)) return polled;
-  const { state, date, distanceKm, trackingStopped } = day;
-  return state === 'in' ? { date, distanceKm, trackingStopped } : null;
+  return polledTravel.flatMap((travel) => {
+    const day = pageDays.find((change) => 'date' in change && change.date === travel.date);
+    if (!day || !('date' in day)) return travel;
+    const { state, date, distanceKm, trackingStopped } = day;
+    return state === 'in' ? { date, distanceKm, trackingStopped } : [];
+  });
 }

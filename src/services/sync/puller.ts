@@ -54,18 +54,18 @@ export class Puller {
     }
   }
 
-  /** A poll that brings nothing writes nothing. */
-  private async storePage(tx: Transaction, page: PullPage, moved: boolean): Promise<void> {
-    if (moved) {
+  /** `hasAdvanced` is false if the cursor and the mark are unchanged, so an empty poll does not write. */
+  private async storePage(tx: Transaction, page: PullPage, hasAdvanced: boolean): Promise<void> {
+    if (hasAdvanced) {
       await storeChanges(tx, page.changes);
       await writeNote(tx, 'cursor', page.cursor);
       await writeNote(tx, 'mark', page.mark);
     }
     if (page.hasMore) return;
 
-    // Pushes and pulls take turns, so the feed's end holds the effect of everything sent.
+    // Pushes and pulls never overlap, so the last page includes the effect of every sent operation.
     await dropOverlays(tx, "state = 'sent'");
-    await this.storeTravel(tx, page.travel);
+    for (const travel of page.travel) await this.storeTravel(tx, travel);
     if (!(await readNote(tx, 'filled'))) await writeNote(tx, 'filled', 'yes');
     await this.sweepAfterRestore(tx);
   }
@@ -79,9 +79,8 @@ export class Puller {
     await writeNote(tx, 'sweptEpoch', String(epoch));
   }
 
-  private async storeTravel(tx: Transaction, travel: PullPage['travel']): Promise<void> {
-    const day =
-      travel && (await getServerCopy(tx, 'attendance', periodKey(this.link.userId, travel.date)));
+  private async storeTravel(tx: Transaction, travel: PullPage['travel'][number]): Promise<void> {
+    const day = await getServerCopy(tx, 'attendance', periodKey(this.link.userId, travel.date));
     if (
       !day ||
       (day.distanceKm === travel.distanceKm && day.trackingStopped === travel.trackingStopped)

@@ -65,7 +65,7 @@ export class MemberSync {
     const { ledger, user } = this;
     const now = toInstant(this.clock.now());
     const open = ledger.find('attendance', { userId: user.id, state: 'in' });
-    const travel = open && { date: open.date, ...travelOf(ledger, open) };
+    const travel = open ? [{ date: open.date, ...travelOf(ledger, open) }] : [];
     return { ...ledger.page(user, query, now), now, travel };
   }
 
