@@ -27,6 +27,7 @@ export interface Action extends Identity {
 export class Book {
   readonly clock: Clock;
   readonly sync: Syncer;
+  readonly newPhotoIds = new Set<string>();
   backend: Backend;
 
   constructor(

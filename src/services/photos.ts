@@ -33,6 +33,7 @@ async function storePhoto(
 /** Keeps a new photo on this device and answers with its id. */
 export async function keepPhoto(book: Book, jpeg: Uint8Array): Promise<string> {
   const id = book.newId();
+  book.newPhotoIds.add(id);
   await storePhoto(book, id, jpeg, 'taken');
   return id;
 }

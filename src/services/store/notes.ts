@@ -13,6 +13,8 @@ type NoteName =
   | 'filled'
   /** The clock's reading at the latest record, to notice when it runs backwards. */
   | 'lastRecordAt'
+  /** The JSON object that `storeClockLag` stored. */
+  | 'clockLag'
   /** The JSON array of member ids that `saveAccessScope` stored. */
   | 'accessScope'
   /** Set once background tracking has been explained. */

@@ -8,6 +8,8 @@ export interface SyncLink {
   readonly userId: string;
   readonly db: LocalDatabase;
   readonly photos: PhotoFolder;
+  /** The ids of the photos taken since the app started. A screen may still attach them. */
+  readonly newPhotoIds: ReadonlySet<string>;
   readonly backend: SyncCalls;
   readonly clock: Clock;
   newId(): string;

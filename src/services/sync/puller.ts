@@ -6,6 +6,7 @@ import { readEpoch, readNote, writeNote } from '../store/notes';
 import { dropOverlays } from '../store/overlays';
 import { getServerCopy, storeChanges, sweepEarlierEpochs } from '../store/serverCopies';
 import { periodKey } from '../store/tables';
+import { storeClockLag } from './clockLag';
 import type { SyncLink } from './link';
 
 const SMALLEST_PAGE = 25;
@@ -61,6 +62,7 @@ export class Puller {
       await writeNote(tx, 'cursor', page.cursor);
       await writeNote(tx, 'mark', page.mark);
     }
+    await storeClockLag(tx, this.link.clock.now(), Date.parse(page.now));
     if (page.hasMore) return;
 
     // Pushes and pulls never overlap, so the last page includes the effect of every sent operation.

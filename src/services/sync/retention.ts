@@ -1,15 +1,12 @@
 // How long the phone keeps things, and what it does with them when the server has lost them.
-import { DAY } from '../../domain/clock';
 import { addDays, toInstant } from '../../domain/days';
 import { COLLECTIONS } from '../../domain/feed';
 import { LOCAL_HISTORY_DAYS } from '../../domain/limits';
-import type { Transaction } from '../store/database';
+import { IN_LIST, type Transaction } from '../store/database';
 import { readEpoch, writeNote } from '../store/notes';
 import { TABLES } from '../store/tables';
+import { readClockLagMs, RETENTION_MS } from './clockLag';
 import type { SyncLink } from './link';
-
-/** How long sent operations and photos stay, to be sent again after a restore from a backup. */
-const KEPT_DAYS = 14;
 
 /** Lines up everything kept to go again, and starts the feed from its beginning. */
 export async function startOver(tx: Transaction): Promise<void> {
@@ -23,15 +20,17 @@ export async function startOver(tx: Transaction): Promise<void> {
 }
 
 /**
- * Forgets what is old and safely on the server. Age is judged by the server's clock, so that a
- * phone set to next year does not empty itself.
+ * Deletes synced data that is past its retention period, and photos that nothing refers to.
+ * Age is measured from `serverNow`, so a fast device clock deletes nothing early.
  */
-export async function forgetOldWork({ db, photos }: SyncLink, serverNow: number): Promise<void> {
-  const keptSince = toInstant(serverNow - KEPT_DAYS * DAY);
+export async function deleteExpiredData(link: SyncLink, serverNow: number): Promise<void> {
+  const { db, photos, newPhotoIds } = link;
+  const lagMs = await db.read((sql) => readClockLagMs(sql, serverNow));
+  const cutoffTime = toInstant(serverNow - lagMs - RETENTION_MS);
   const firstDay = addDays(toInstant(serverNow).slice(0, 10), -LOCAL_HISTORY_DAYS);
-  const oldPhotos = await db.write(async (tx) => {
-    await tx.run("DELETE FROM outbox WHERE state = 'sent' AND sent_at < ?", [keptSince]);
-    await tx.run('DELETE FROM pings WHERE queued = 1 AND at < ?', [keptSince]);
+  const expiredPhotos = await db.write(async (tx) => {
+    await tx.run("DELETE FROM outbox WHERE state = 'sent' AND sent_at < ?", [cutoffTime]);
+    await tx.run('DELETE FROM pings WHERE queued = 1 AND at < ?', [cutoffTime]);
     for (const collection of COLLECTIONS.filter((name) => 'date' in TABLES[name].columns)) {
       await tx.run(
         `DELETE FROM ${collection} WHERE date < ? AND key NOT IN (SELECT key FROM shadows WHERE collection = ?)`,
@@ -41,11 +40,12 @@ export async function forgetOldWork({ db, photos }: SyncLink, serverNow: number)
     await tx.run('DELETE FROM guidance WHERE read = 1 AND created_at < ?', [firstDay]);
     return tx.all<{ id: string }>(
       `SELECT id FROM photos WHERE state IN ('sent', 'fetched', 'taken') AND kept_at < ?
-       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(drafts.data, photos.id) > 0)`,
-      [keptSince],
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(drafts.data, photos.id) > 0)
+       AND NOT (state = 'taken' AND id IN ${IN_LIST})`,
+      [cutoffTime, JSON.stringify([...newPhotoIds])],
     );
   });
-  for (const { id } of oldPhotos) {
+  for (const { id } of expiredPhotos) {
     await photos.remove(id);
     await db.write((tx) => tx.run('DELETE FROM photos WHERE id = ?', [id]));
   }

@@ -6,7 +6,7 @@ import { uploadPhotos } from './photoUploads';
 import { queuePings } from './pingBatches';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
-import { forgetOldWork, startOver } from './retention';
+import { deleteExpiredData, startOver } from './retention';
 import { takingTurns } from './turns';
 
 export interface SyncStatus {
@@ -133,7 +133,7 @@ export class Syncer {
     });
     if (serverNow - this.tidiedAt > DAY) {
       this.tidiedAt = serverNow;
-      await forgetOldWork(this.link, serverNow);
+      await deleteExpiredData(this.link, serverNow);
     }
   }
 
