@@ -30,7 +30,7 @@ async function storePhoto(
   await book.photos.write(id, jpeg);
 }
 
-/** Keeps a new photo on this device and answers with its id. */
+/** Stores `jpeg` as a new photo on this device, and returns its id. */
 export async function keepPhoto(book: Book, jpeg: Uint8Array): Promise<string> {
   const id = book.newId();
   book.newPhotoIds.add(id);
