@@ -113,8 +113,7 @@ create table operations (
   received_at timestamptz not null,
   primary key (team_id, user_id, id),
   foreign key (team_id, user_id) references members
-);
-create index on operations (team_id, user_id, record_id) where record_id is not null;`;
+);`;
 
 const CATALOGUE = `
 create table categories (

@@ -1,9 +1,13 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import * as firstSchema from '../../migrations/0001-first-schema';
+import * as operationsByRecord from '../../migrations/0002-operations-by-record';
 import type { Database } from './tables';
 
 /** Imported by name, so that the server's bundle holds them. */
-export const MIGRATIONS: Record<string, Migration> = { '0001-first-schema': firstSchema };
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-first-schema': firstSchema,
+  '0002-operations-by-record': operationsByRecord,
+};
 
 async function hasNewerSchema(db: Database): Promise<boolean> {
   const applied = sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`;
