@@ -1,5 +1,6 @@
 import type { ThreadKey } from '../../domain/guidance';
 import type { Book } from '../book';
+import { readUnsent } from '../outbox/entries';
 import { removeDraft, writeDraft } from '../store/drafts';
 
 /** A thread, with the id of the member who owns its record. */
@@ -21,10 +22,18 @@ export function sendComment(
     const id = book.newId();
     const record = { id, refType, refId, text, createdAt: now };
     const comment = { ...record, authorId: user.id, userId: ownerId, read: false };
+    const earlierComments = await readUnsent(
+      tx,
+      "kind = 'guidance' AND state = 'waiting' AND record ->> 'refId' = ?",
+      [refId],
+    );
     await send({
       kind: 'guidance',
       key: id,
       record,
+      // The server orders a thread by arrival, so a comment must not overtake one that is retrying.
+      needs: earlierComments.slice(-1).map(({ subject }) => subject),
+      prerequisite: true,
       // Only threads on the user's own records are stored locally.
       overlays: ownerId === user.id ? [{ collection: 'guidance', key: id, put: comment }] : [],
     });

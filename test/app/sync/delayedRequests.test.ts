@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { deleteCustomer } from '../../../src/services/customers/actions';
+import { sendComment } from '../../../src/services/guidance/actions';
 import { addStops } from '../../../src/services/plans/actions';
 import { checkIn, discardVisit } from '../../../src/services/visits/actions';
 import { feedOf, save } from '../../support/calls';
-import type { Phone } from '../../support/people';
-import { aVisit, TODAY } from '../../support/samples';
+import { openPhone, type Phone } from '../../support/people';
+import { aClockIn, aVisit, TODAY } from '../../support/samples';
 import { FIX_AT_SHOP } from '../visits/fixtures';
 import { addCustomer, clockIn } from './fieldWork';
 import { offline, onTheServer, outboxOf, reconnect } from './harness';
@@ -57,4 +58,19 @@ test('a stop at a customer added and deleted offline is not refused', async ({ p
   });
   await reconnect(phone);
   expect(await outboxOf(phone)).toEqual([]);
+});
+
+test('a comment does not overtake an earlier one that timed out', async ({ admin, rep, shop }) => {
+  await save(rep, 'attendance', aClockIn());
+  const { id } = await save(rep, 'visits', aVisit({ customerId: shop }));
+  const thread = { refType: 'visit', refId: id, ownerId: rep.id } as const;
+  const { book, device } = await openPhone(admin);
+  device.line.fail('timed_out', { only: 'push', times: 1 });
+  for (const text of ['First', 'Second']) {
+    await sendComment(book, thread, text);
+    await book.sync.run();
+  }
+
+  await book.sync.runAll();
+  expect((await feedOf(rep)).guidance.map(({ text }) => text)).toEqual(['First', 'Second']);
 });
