@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { newCustomerRow } from '../../server/src/customers/rows';
+import { createCustomerRow } from '../../server/src/customers/rows';
 import { writeTeam } from '../../server/src/ledger/ledger';
 import { DAY } from '../../src/domain/clock';
 import { COLLECTIONS, pullPageSchema } from '../../src/domain/feed';
@@ -82,7 +82,7 @@ describe('paging', () => {
   test('12,000 customers written in one instant each arrive once when the pull is interrupted halfway', async () => {
     const { rep, customer } = await fixture.createSoloTeam();
     let { cursor } = await rep.pullChanges();
-    const rows = buildArray(12_000, () => newCustomerRow({ ...customer, id: randomUUID() }));
+    const rows = buildArray(12_000, () => createCustomerRow({ ...customer, id: randomUUID() }));
     await writeTeam(fixture.server.db, rep.teamId, ({ customers }) =>
       rows.forEach((row) => customers.put(row)),
     );

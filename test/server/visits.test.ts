@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { newCustomerRow } from '../../server/src/customers/rows';
+import { createCustomerRow } from '../../server/src/customers/rows';
 import { writeTeam } from '../../server/src/ledger/ledger';
 import { LIMITS } from '../../src/domain/limits';
 import {
@@ -289,7 +289,7 @@ describe("a visit's customer", () => {
 
   test("gets the snapshot's pin if it has none", async () => {
     const { rep, customer } = await fixture.createSoloTeam();
-    const row = newCustomerRow({ ...customer, id: randomUUID(), lat: null, lng: null });
+    const row = createCustomerRow({ ...customer, id: randomUUID(), lat: null, lng: null });
     await writeTeam(fixture.server.db, rep.teamId, ({ customers }) => customers.put(row));
     await rep.post('/visits', buildVisit(row, CUSTOMER_SNAPSHOT));
     expect((await rep.pullChanges()).customers.at(-1)).toMatchObject({ id: row.id, ...SHOP });

@@ -8,7 +8,7 @@ import { requireRoom, type Ledger } from '../ledger/ledger';
 import { isDeletedWithoutRow, preloadDeletions } from '../sync/deletions';
 import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
 import { recordPinMove } from './pins';
-import { newCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
+import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 
 async function removeCustomer(customer: CustomerRow, work: Work): Promise<void> {
   const { ledger } = work;
@@ -44,7 +44,7 @@ async function editCustomer(
   const resolvedInput = await resolveLabels(ledger, input);
   const { edit, editTimes } = currentEdit(resolvedInput, stored?.editTimes, work);
   const customer = applyCustomer(stored, edit, editor);
-  let row = { ...(stored ?? newCustomerRow(customer)), ...customer, editTimes };
+  let row = { ...(stored ?? createCustomerRow(customer)), ...customer, editTimes };
   let ownerBefore = stored?.ownerId;
 
   if (!stored) {

@@ -6,16 +6,15 @@ import { say } from '../wording';
 
 export type CustomerRow = Rows['customers'];
 
-/** The row of a customer that has no past. */
-export function newCustomerRow(customer: Customer): CustomerRow {
-  return {
-    ...customer,
+/** Returns the row of a new customer. A spread would use more memory in a large import. */
+export function createCustomerRow(customer: Customer): CustomerRow {
+  return Object.assign({}, customer, {
     codeKey: uniqueKey(customer.code),
     editTimes: {},
     earlierPins: [],
     fromVisit: false,
     deleted: false,
-  };
+  });
 }
 
 /**

@@ -2,7 +2,7 @@ import { applyCustomer } from '../../../src/domain/customers';
 import { pinOf, type Point } from '../../../src/domain/geo';
 import { Problem } from '../../../src/domain/problems';
 import type { Work } from '../sync/work';
-import { newCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
+import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 
 /**
  * The customer as a visit needs it: brought back if it was deleted, and completed from the name
@@ -17,7 +17,7 @@ export async function visitedCustomer(
     if (name === undefined || !pin) throw new Problem('not_found', { field: 'customerId' });
     const editor = { teamId: ledger.teamId, userId: sender.id, now };
     const customer = applyCustomer(null, { id, name, ...pin }, editor);
-    return { ...newCustomerRow(customer), createdBy: null, fromVisit: true };
+    return { ...createCustomerRow(customer), createdBy: null, fromVisit: true };
   }
 
   const pinned = pin && !pinOf(stored) ? { ...stored, ...pin, updatedAt: now } : stored;

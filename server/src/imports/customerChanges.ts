@@ -5,7 +5,7 @@ import { pinOf } from '../../../src/domain/geo';
 import type { ImportPreviewRow } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
 import { appendEarlierPin } from '../customers/pins';
-import { newCustomerRow, type CustomerRow } from '../customers/rows';
+import { createCustomerRow, type CustomerRow } from '../customers/rows';
 import type { Ledger } from '../ledger/ledger';
 import { uniqueKey } from '../sync/work';
 import { say } from '../wording';
@@ -62,8 +62,9 @@ export function createCustomer(
 ): RowOutcome {
   const { code = '', contact = '', phone = '', address = '', archived = false } = row.values;
   const { notes, notices } = mergeNotes(row, '');
-  const customer: Customer = {
-    ...createCustomerDefaults(context),
+  // In Node 20, a leading spread gives each object its own hidden class, which is slow and fills the
+  // old heap generation. `Object.assign` does not.
+  const customer: Customer = Object.assign(createCustomerDefaults(context), {
     id: randomUUID(),
     code,
     contact,
@@ -76,11 +77,9 @@ export function createCustomer(
     // Only a customer with a creator counts towards a target for new customers.
     createdBy: null,
     updatedAt: context.now,
-  };
-  context.ledger.customers.put({
-    ...newCustomerRow(customer),
-    importState: getNextImportState(null, row),
   });
+  const importState = getNextImportState(null, row);
+  context.ledger.customers.put(Object.assign(createCustomerRow(customer), { importState }));
   return { status: 'created', preview: createPreview(row.rowNumber, customer, []), notices };
 }
 
@@ -100,8 +99,8 @@ export function updateCustomer(
   const { code, name, contact, phone, address, archived } = row.values;
   const fields = { code, name, contact, phone, address, ...pin, notes, archived };
   const changes = listChanges(
-    { ...stored, ...references.resolveNames(stored) },
-    { ...fields, ...references.resolveNames(ids) },
+    Object.assign(references.resolveNames(stored), stored),
+    Object.assign(references.resolveNames(ids), fields),
   );
   const importState = getNextImportState(stored, row);
   if (changes.length === 0) {

@@ -112,8 +112,7 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
   };
   for (const chunk of file.chunks) {
     const rows: MatchedRow[] = [];
-    for (const row of decodeChunk(chunk)) {
-      const { rowNumber } = row;
+    for (const { rowNumber, codeKey, values } of decodeChunk(chunk)) {
       const otherRowNumber = plan.repeatedRows.get(rowNumber);
       if (otherRowNumber !== undefined) {
         const message = say('imports:repeatedRow', { row: otherRowNumber });
@@ -122,7 +121,7 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
         const message = say(`imports:ambiguousMatch.${job.kind}`);
         result.problems.push({ row: rowNumber, message });
       } else {
-        rows.push({ ...row, identityMatchId: plan.recordIds.get(rowNumber) });
+        rows.push({ rowNumber, codeKey, values, identityMatchId: plan.recordIds.get(rowNumber) });
       }
     }
 
