@@ -15,7 +15,7 @@ import { readAttendance } from './workday';
  * Handles the tracker's positions, also in the headless background task. A due ping starts a sync,
  * which pushes the outbox. Stops the tracker if nobody is clocked in, or if the schema is newer.
  */
-export async function receiveSightings(device: Device, sightings: Sighting[]): Promise<void> {
+export async function processPositions(device: Device, sightings: Sighting[]): Promise<void> {
   try {
     const book = await signedInBook(device);
     if (book) {

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { instantAt } from '../../src/domain/days';
 import { forgetSession } from '../../src/services/session';
 import { periodKey } from '../../src/services/store/tables';
-import { receiveSightings } from '../../src/services/tracking';
+import { processPositions } from '../../src/services/tracking';
 import { fakeClock } from '../support/fakeClock';
 import { memoryBackend } from '../support/memoryBackend';
 import { openPhone, startTeam } from '../support/people';
@@ -79,37 +79,37 @@ describe('ping storage', () => {
     const positions = [0, 60, 120, 180, 240].map((northOffsetM, minute) =>
       createPosition(`09:0${minute}`, northOffsetM),
     );
-    await receiveSightings(device, positions.reverse());
+    await processPositions(device, positions.reverse());
     expect(await readPingTimestamps()).toEqual(['09:00', '09:02', '09:04'].map(toTimestamp));
   });
 
   test('stores a ping every 5 minutes while stationary', async () => {
     const { device, readPingTimestamps } = await createClockedInRep();
     for (const localTime of ['09:00', '09:04', '09:05'])
-      await receiveSightings(device, [createPosition(localTime, 0, null)]);
+      await processPositions(device, [createPosition(localTime, 0, null)]);
     expect(await readPingTimestamps()).toEqual(['09:00', '09:05'].map(toTimestamp));
   });
 
   test('stores an accurate position 20 m from a preceding inaccurate one', async () => {
     const { device, readPingTimestamps } = await createClockedInRep();
-    await receiveSightings(device, [
+    await processPositions(device, [
       createPosition('09:00', 0),
       createPosition('09:01', 480, 1500),
     ]);
-    await receiveSightings(device, [createPosition('09:02', 500)]);
+    await processPositions(device, [createPosition('09:02', 500)]);
     expect(await readPingTimestamps()).toContain(toTimestamp('09:02'));
   });
 
   test('stores a position that follows one with a future timestamp', async () => {
     const { device, readPingTimestamps } = await createClockedInRep();
-    await receiveSightings(device, [createPosition('15:00', 0)]);
-    await receiveSightings(device, [createPosition('09:00', 500)]);
+    await processPositions(device, [createPosition('15:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 500)]);
     expect(await readPingTimestamps()).toContain(toTimestamp('09:00'));
   });
 
   test('stores only positions between clock-in and clock-out', async () => {
     const { device, readPingTimestamps } = await createClockedOutRep();
-    await receiveSightings(device, [
+    await processPositions(device, [
       createPosition('07:59', 0),
       createPosition('10:59', 200),
       createPosition('11:01', 400),
@@ -119,7 +119,7 @@ describe('ping storage', () => {
 
   test('stores no position after the automatic clock-out at 23:59', async () => {
     const { device, readPingTimestamps } = await createAutoClosedRep();
-    await receiveSightings(device, [createPosition('23:58', 0), createPosition('23:59:30', 500)]);
+    await processPositions(device, [createPosition('23:58', 0), createPosition('23:59:30', 500)]);
     expect(await readPingTimestamps()).toEqual([toTimestamp('23:58')]);
   });
 
@@ -128,7 +128,7 @@ describe('ping storage', () => {
     ['after sign-out', createSignedOutRep],
   ])('stores no position %s', async (_state, createFixture) => {
     const { device, readPingTimestamps } = await createFixture();
-    await receiveSightings(device, [createPosition('09:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 0)]);
     expect(await readPingTimestamps()).toEqual([]);
   });
 });
@@ -136,16 +136,16 @@ describe('ping storage', () => {
 describe('background sync', () => {
   test('sends no request when no ping is due', async () => {
     const { device } = await createClockedInRep();
-    await receiveSightings(device, [createPosition('09:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 0)]);
     const requestCount = device.line.calls.length;
-    await receiveSightings(device, [createPosition('09:04', 5)]);
+    await processPositions(device, [createPosition('09:04', 5)]);
     expect(device.line.calls).toHaveLength(requestCount);
   });
 
   test('pushes a position once when it is delivered twice concurrently', async () => {
     const { device } = await createClockedInRep();
     const pings = [createPosition('09:00', 0)];
-    await Promise.all([receiveSightings(device, pings), receiveSightings(device, pings)]);
+    await Promise.all([processPositions(device, pings), processPositions(device, pings)]);
     expect(device.line.sent('push')).toMatchObject([{ operations: [{ record: { pings } }] }]);
   });
 
@@ -159,7 +159,7 @@ describe('background sync', () => {
 
     const restartedDevice = device.restart();
     restartedDevice.line.mend();
-    await receiveSightings(restartedDevice, [createPosition('12:00', 0)]);
+    await processPositions(restartedDevice, [createPosition('12:00', 0)]);
     expect((await api.pull({})).changes.reports).toMatchObject([record]);
   });
 });
@@ -172,21 +172,21 @@ describe('the tracker', () => {
     ['offline after the automatic clock-out at 23:59', createAutoClosedRep],
   ])('stops %s', async (_state, createFixture) => {
     const { device } = await createFixture();
-    await receiveSightings(device, [createPosition('09:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 0)]);
     expect(device.tracking).toBe(false);
   });
 
   test('stops when the sync pulls a clock-out from another device', async () => {
     const { device, pushAttendance } = await createClockedInRep();
     await pushAttendance({ outAt: toTimestamp('11:00') });
-    await receiveSightings(device, [createPosition('12:00', 0)]);
+    await processPositions(device, [createPosition('12:00', 0)]);
     expect(device.tracking).toBe(false);
   });
 
   test('keeps running when the sync pulls a clock-in from another device', async () => {
     const { device, pushAttendance } = await createRep();
     await pushAttendance();
-    await receiveSightings(device, [createPosition('09:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 0)]);
     expect(device.tracking).toBe(true);
   });
 
@@ -196,7 +196,7 @@ describe('the tracker', () => {
     for (const database of device.storage.databases.values())
       database.pragma('user_version = 9999');
     const restartedDevice = Object.assign(device.restart(), { tracking: true });
-    await receiveSightings(restartedDevice, [createPosition('09:00', 0)]);
+    await processPositions(restartedDevice, [createPosition('09:00', 0)]);
     expect(restartedDevice.tracking).toBe(false);
   });
 
@@ -206,7 +206,7 @@ describe('the tracker', () => {
     device.beforeSql = (sql) => {
       if (sql.includes('INTO pings')) throw new Error('database or disk is full');
     };
-    await receiveSightings(device, [createPosition('09:00', 0)]);
+    await processPositions(device, [createPosition('09:00', 0)]);
     expect(device.tracking).toBe(true);
   });
 });

@@ -13,7 +13,7 @@ import { addStops } from '../../src/services/plans/actions';
 import { saveProduct } from '../../src/services/products/saveProduct';
 import { saveReportDraft, submitReport } from '../../src/services/reports/actions';
 import { setTargets } from '../../src/services/targets/actions';
-import { receiveSightings } from '../../src/services/tracking';
+import { processPositions } from '../../src/services/tracking';
 import { checkIn, checkOut } from '../../src/services/visits/actions';
 import { createDraftStore } from '../../src/services/visits/draftStore';
 import { takePhoto } from '../app/sync/fieldWork';
@@ -68,7 +68,7 @@ async function recordMorning(phone, date, customerName) {
   await addStops(book, { userId: book.userId, dates: [date], customerIds: [customerId] });
 
   device.clock.set(at('09:00', date));
-  await receiveSightings(device, [aPing(at('08:30', date), 500)]);
+  await processPositions(device, [aPing(at('08:30', date), 500)]);
   const draft = await createVisitDraft(phone, customerId, '12.50');
   await checkOut(book, draft);
   await submitCustomerForm(phone, { name: customerName, ...northOfShop(400) }, customerId);

@@ -1,7 +1,7 @@
 import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { AppPlatform } from '../../services/platform';
-import { receiveSightings } from '../../services/tracking';
+import { processPositions } from '../../services/tracking';
 import { createBasics } from '../common/basics';
 import LeafletMap from '../common/leaflet/LeafletMap';
 import { openDatabase } from './database';
@@ -41,7 +41,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     vault,
     locator,
     tracker: createTracker(locator, basics.clock, (sightings) =>
-      receiveSightings(platform, sightings),
+      processPositions(platform, sightings),
     ),
     DateTimePicker,
     pictures,

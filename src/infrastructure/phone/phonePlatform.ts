@@ -1,5 +1,5 @@
 import type { AppPlatform } from '../../services/platform';
-import { receiveSightings } from '../../services/tracking';
+import { processPositions } from '../../services/tracking';
 import { createBasics } from '../common/basics';
 import { openDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
@@ -23,7 +23,7 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     openPhotoFolder,
     vault,
     locator,
-    tracker: createTracker((sightings) => receiveSightings(platform, sightings)),
+    tracker: createTracker((sightings) => processPositions(platform, sightings)),
     DateTimePicker,
     pictures,
     MapView: selectMapView(),

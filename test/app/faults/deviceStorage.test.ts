@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { getErrorMessage } from '../../../src/feedback/getErrorMessage';
 import { loadPhoto } from '../../../src/services/photos';
-import { receiveSightings } from '../../../src/services/tracking';
+import { processPositions } from '../../../src/services/tracking';
 import { checkIn, checkOut } from '../../../src/services/visits/actions';
 import { readOpenVisit } from '../../../src/services/visits/openVisit';
 import { feedOf } from '../../support/calls';
@@ -77,7 +77,7 @@ describe('when every database write fails, with a visit and a ping unsent', () =
     await offline(phone, async () => submitVisit(phone, shop, [await takePhoto(phone)]));
     // Without its sync, the ping is stored but not yet in the outbox.
     vi.spyOn(phone.book.sync, 'run').mockResolvedValueOnce();
-    await receiveSightings(phone.device, [aPing(at('08:30'))]);
+    await processPositions(phone.device, [aPing(at('08:30'))]);
     phone.device.line.mend();
     failDatabaseWrites();
   });
@@ -88,7 +88,7 @@ describe('when every database write fails, with a visit and a ping unsent', () =
   });
 
   test('the background task pushes the visit', async () => {
-    await receiveSightings(phone.device, [aPing(at('09:00'), 500)]);
+    await processPositions(phone.device, [aPing(at('09:00'), 500)]);
     expect((await feedOf(rep)).visits).toMatchObject([{ orderTotal: '45.50' }]);
   });
 

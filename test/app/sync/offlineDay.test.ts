@@ -3,7 +3,7 @@ import { attendanceState, hoursWorked } from '../../../src/domain/attendance';
 import { HOUR, MINUTE, SECOND } from '../../../src/domain/clock';
 import { countDay } from '../../../src/domain/counts';
 import { toInstant } from '../../../src/domain/days';
-import { receiveSightings } from '../../../src/services/tracking';
+import { processPositions } from '../../../src/services/tracking';
 import { readWorkday } from '../../../src/services/workday';
 import { feedOf, save } from '../../support/calls';
 import { fakeClock } from '../../support/fakeClock';
@@ -173,7 +173,7 @@ test("a day's pings follow their clock-in in a few batches, and both ends agree 
   await offline(phone, async () => {
     await clockIn(phone);
     clock.set(at('15:00'));
-    while (pings.length > 0) await receiveSightings(phone.device, pings.splice(0, 110));
+    while (pings.length > 0) await processPositions(phone.device, pings.splice(0, 110));
   });
   expect((await workdayOn(phone)).attendance?.distanceKm).toBe(121);
 
@@ -194,10 +194,10 @@ test('a report written offline keeps the distance that the rep saw, though track
   await offline(phone, async () => {
     await clockIn(phone);
     clock.set(at('08:10'));
-    await receiveSightings(phone.device, [aPing(at('08:10'), 2_000)]);
+    await processPositions(phone.device, [aPing(at('08:10'), 2_000)]);
     await submitReport(phone);
     clock.set(at('08:20'));
-    await receiveSightings(phone.device, [aPing(at('08:20'), 2_000)]);
+    await processPositions(phone.device, [aPing(at('08:20'), 2_000)]);
   });
   await reconnect(phone);
   expect(await recordsOn(phone, 'reports')).toMatchObject([{ distanceKm: 2 }]);
@@ -212,8 +212,8 @@ test('pings that join a batch whose answer was lost still arrive, and an impossi
   await phone.book.sync.run();
   clock.set(at('09:00'));
   phone.device.line.fail('answer_lost', { times: 1 });
-  await receiveSightings(phone.device, [aPing(at('08:10'), 1_000)]);
-  await receiveSightings(phone.device, [aPing(at('08:15'), 1_500, -1), aPing(at('08:20'), 2_000)]);
+  await processPositions(phone.device, [aPing(at('08:10'), 1_000)]);
+  await processPositions(phone.device, [aPing(at('08:15'), 1_500, -1), aPing(at('08:20'), 2_000)]);
   expect(await recordsOn(phone, 'attendance')).toMatchObject([{ distanceKm: 2 }]);
   await expectInStep(phone, rep);
 });

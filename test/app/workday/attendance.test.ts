@@ -9,7 +9,7 @@ import {
   readNearbyCustomerName,
 } from '../../../src/services/attendance/reads';
 import type { Book } from '../../../src/services/book';
-import { receiveSightings } from '../../../src/services/tracking';
+import { processPositions } from '../../../src/services/tracking';
 import { readAttendance, readWorkday } from '../../../src/services/workday';
 import { feedOf, save } from '../../support/calls';
 import type { FakeClock } from '../../support/fakeClock';
@@ -97,7 +97,7 @@ test('the distance includes pings that were pushed before a failed pull', async 
   await book.sync.run();
   device.line.fail('unreachable', { only: 'pull' });
   clock.set(at('08:05'));
-  await receiveSightings(device, [aPing(at('08:05'), 400)]);
+  await processPositions(device, [aPing(at('08:05'), 400)]);
   const { attendance } = await book.db.read((sql) =>
     readWorkday(sql, book.userId, TODAY, at('08:05')),
   );

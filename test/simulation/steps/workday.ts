@@ -2,7 +2,7 @@ import { addDays, toInstant } from '../../../src/domain/days';
 import * as attendanceActions from '../../../src/services/attendance/actions';
 import * as reportActions from '../../../src/services/reports/actions';
 import { readOwnReport } from '../../../src/services/reports/reads';
-import { receiveSightings } from '../../../src/services/tracking';
+import { processPositions } from '../../../src/services/tracking';
 import { readOpenVisit } from '../../../src/services/visits/openVisit';
 import { readAttendance } from '../../../src/services/workday';
 import { aPing } from '../../support/samples';
@@ -43,7 +43,7 @@ export const clockOut: Step = async (context, phone) => {
 export const recordPosition: Step = (context, phone) => {
   const ping = aPing(toInstant(phone.clock.now()), context.random.nextInteger(0, 3_000));
   context.logStep(phone, 'record a position');
-  phone.startAction(() => receiveSightings(phone.device, [ping]));
+  phone.startAction(() => processPositions(phone.device, [ping]));
 };
 
 export const submitReport: Step = async (context, phone) => {
