@@ -65,6 +65,8 @@ export default defineConfig(
           ],
         },
       ],
+      // A Playwright fixture that uses no other must still destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // TypeScript checks these, and faster.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
