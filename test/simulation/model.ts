@@ -110,7 +110,9 @@ export class ReferenceModel {
   recordPush(senderId: string, { operations }: Push, { results }: PushAnswer) {
     for (const { id, kind, record } of operations) {
       const { status, error } = results.find((result) => result.id === id)!;
-      const writes = this.textWrites.filter(({ text }) => Object.values(record).includes(text));
+      // A visit has a copy of its customer's name, which is not a write of that name.
+      const values = kind === 'visits' ? [] : Object.values(record);
+      const writes = this.textWrites.filter(({ text }) => values.includes(text));
       if (status === 200) {
         for (const write of writes) this.acceptedWrites.add(write);
         if (kind === 'visits' && record.status === 'submitted')
