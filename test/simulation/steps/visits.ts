@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../src/domain/limits';
 import type { VisitDraft } from '../../../src/domain/visitDraft';
 import * as visitActions from '../../../src/services/visits/actions';
 import { createDraftStore } from '../../../src/services/visits/draftStore';
@@ -53,6 +54,8 @@ function enterOrder(context: Context, phone: SimulatedPhone, draft: VisitDraft) 
 
 /** Makes `draft` a full visit: adds a display photo, and sets one expense and one stock count. */
 function enterShopDetails(context: Context, phone: SimulatedPhone, draft: VisitDraft) {
+  // At this count the display step hides its add tile.
+  if (draft.displayPhotos.length === LIMITS.displayPhotos) return;
   const { model, random, products } = context;
   const product = random.pickItem(products);
   const expenseCents = random.nextInteger(1, 99_999);
