@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import type { Reader } from '../services/store/database';
 import { takingTurns } from '../services/sync/turns';
 import { useBook } from './contexts';
+import { useLatestRef } from './useLatestRef';
 
 /**
  * Returns the result of `query(sql, ...args)` on the local database, and runs it again after each
@@ -17,7 +18,7 @@ export function useLocal<Args extends unknown[], T>(
   const { db } = useBook();
   const navigation = use(NavigationContext);
   const [result, setResult] = useState<{ value: T } | { error: unknown }>();
-  const runQuery = useEffectEvent((sql: Reader) => query(sql, ...args));
+  const argsRef = useLatestRef(args);
   const argsKey = JSON.stringify(args);
 
   useEffect(() => {
@@ -28,7 +29,7 @@ export function useLocal<Args extends unknown[], T>(
       if (!isActive) return;
       isStale = false;
       const nextResult = await db
-        .read((sql) => runQuery(sql), readTables)
+        .read((sql) => query(sql, ...argsRef.current), readTables)
         .then(
           (value) => ({ value }),
           (error: unknown) => ({ error }),
@@ -50,7 +51,7 @@ export function useLocal<Args extends unknown[], T>(
       removeWriteListener();
       removeFocusListener?.();
     };
-  }, [db, navigation, query, argsKey]);
+  }, [db, navigation, query, argsRef, argsKey]);
 
   if (result && 'error' in result) throw result.error;
   return result?.value;

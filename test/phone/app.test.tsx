@@ -1,5 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DAY } from '../../src/domain/clock';
+import { toInstant } from '../../src/domain/days';
 import { phone } from './support/fakePhone';
 import { createBackend, createClockedInRep } from './support/fixtures';
 import { setAppState } from './support/native/appState';
@@ -26,6 +28,18 @@ test('a signed-in member reaches Home after an offline restart', async () => {
   phone.connectivity = 'offline';
   await renderApp(backend);
   expect(await screen.findByRole('tab', { name: /Home/, selected: true })).toBeTruthy();
+});
+
+test('Home offers Clock in after staying open overnight without a network', async () => {
+  const { backend, session } = await createClockedInRep();
+  await renderApp(backend, session);
+  await screen.findByText('Clocked in', { includeHiddenElements: true });
+
+  phone.connectivity = 'offline';
+  await act(async () => setAppState('background'));
+  phone.clock.set(toInstant(phone.clock.now() + DAY));
+  await act(async () => setAppState('active'));
+  expect(await screen.findByText('Start your day', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('tracking that the system stopped restarts when the app enters the foreground', async () => {
