@@ -1,9 +1,15 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
-export function toastDone(message: string): void {
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2_500 });
+function replaceToast(params: ToastShowParams): void {
+  // Cancels the previous toast's timer, which could otherwise hide this one before it renders.
+  Toast.hide();
+  Toast.show(params);
 }
 
-export function toastFailure(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: 6_000 });
+export function showSuccessToast(message: string): void {
+  replaceToast({ type: 'success', text1: message, visibilityTime: 2_500 });
+}
+
+export function showErrorToast(message: string): void {
+  replaceToast({ type: 'error', text1: message, visibilityTime: 6_000 });
 }

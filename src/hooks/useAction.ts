@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { getErrorMessage } from '../feedback/getErrorMessage';
-import { toastFailure } from '../feedback/toast';
+import { showErrorToast } from '../feedback/toast';
 import { usePlatform } from './contexts';
 
 export interface Task<Args extends unknown[] = []> {
@@ -12,7 +12,7 @@ export interface Task<Args extends unknown[] = []> {
 /** Something that the user starts: fast taps run it once, and a failure is shown, as a toast by default. */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  onFailure: (message: string, error: unknown) => void = toastFailure,
+  onFailure: (message: string, error: unknown) => void = showErrorToast,
 ): Task<Args> {
   const { haptic } = usePlatform();
   const running = useRef(false);

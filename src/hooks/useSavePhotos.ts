@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { toastFailure } from '../feedback/toast';
+import { showErrorToast } from '../feedback/toast';
 import { keepPhoto } from '../services/photos';
 import { isStorageFullError } from '../services/storageErrors';
 import { useBook, usePlatform } from './contexts';
@@ -9,7 +9,7 @@ import { useBook, usePlatform } from './contexts';
  * that cannot be read or stored is skipped, and reported to `onError`.
  */
 export function useSavePhotos(
-  onError: (message: string) => void = toastFailure,
+  onError: (message: string) => void = showErrorToast,
 ): (uris: readonly string[]) => Promise<string[]> {
   const { t } = useTranslation();
   const { pictures } = usePlatform();

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useSavePhotos } from '../../hooks/useSavePhotos';
@@ -46,7 +46,7 @@ export function CameraCover({
   const [errorMessage, setErrorMessage] = useState<string>();
   // The viewfinder fills the window, so it displays its own errors.
   const showError =
-    camera === 'unavailable' ? toastFailure : (message: string) => setErrorMessage(message);
+    camera === 'unavailable' ? showErrorToast : (message: string) => setErrorMessage(message);
   const savePhotos = useSavePhotos(showError);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attendance } from '../../domain/attendance';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats, usePlatform } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useFix, type FixTaker } from '../../hooks/useFix';
@@ -50,7 +50,7 @@ export function useClockActions({ selfieId, onClocked }: ClockActionOptions = {}
     const customerName = await book.db.read((sql) => readNearbyCustomerName(sql, position));
     const attendance = await clockIn(book, position, selfieId);
     haptic('success');
-    toastDone(
+    showSuccessToast(
       dotted(
         formatAttendanceState(attendance, t, format),
         position.weak ? t('weakFix') : formatLocation(position, customerName, t),
@@ -66,7 +66,7 @@ export function useClockActions({ selfieId, onClocked }: ClockActionOptions = {}
     const attendance = await clockOut(book, position, selfieId);
     setIsClockOutSheetOpen(false);
     if (!attendance) return;
-    toastDone(formatAttendanceState(attendance, t, format));
+    showSuccessToast(formatAttendanceState(attendance, t, format));
     onClocked?.(attendance);
     const { userId, date } = attendance;
     const { submitted } = await book.db.read((sql) => readOwnReport(sql, userId, date));

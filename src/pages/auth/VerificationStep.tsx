@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton, MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { verificationSchema, type SignedIn, type Verification } from '../../domain/accounts';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { CodeField, PasswordField } from './accountFields';
 import { useAuth } from './authContext';
@@ -44,7 +44,7 @@ export function VerificationStep({
     await resendCode();
     form.resetField('code');
     form.setFocus('code');
-    toastDone(t('code.resent'));
+    showSuccessToast(t('code.resent'));
   });
   usePreventRemove(true, onBack);
 

@@ -12,7 +12,7 @@ import { correctionReasonSchema } from '../../domain/corrections';
 import { calculateOrderTotal } from '../../domain/money';
 import { getCorrectionType, type OrderCorrectionInput } from '../../domain/orderCorrections';
 import type { Visit } from '../../domain/visits';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { correctOrder } from '../../services/corrections/actions';
@@ -48,7 +48,7 @@ export function OrderReasonSheet({
   const saveTask = useAction(
     form.handleSubmit(async ({ reason }) => {
       await correctOrder(book, visit, { orderLines, reason });
-      toastDone(t(`order.${type}`));
+      showSuccessToast(t(`order.${type}`));
       onSaved();
     }),
   );

@@ -12,7 +12,7 @@ import {
 } from '../../domain/attendanceCorrectionForm';
 import { dayOf } from '../../domain/days';
 import { FieldProblem, ruleMessage } from '../../domain/problems';
-import { toastDone, toastFailure } from '../../feedback/toast';
+import { showSuccessToast, showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
@@ -60,11 +60,11 @@ export function useAttendanceCorrectionForm(
         ...times,
         reason: values.reason,
       });
-      toastDone(t('attendance.saved'));
+      showSuccessToast(t('attendance.saved'));
       onSaved();
     }),
     (message, error) => {
-      if (!(error instanceof FieldProblem)) return toastFailure(message);
+      if (!(error instanceof FieldProblem)) return showErrorToast(message);
       form.setError(error.field === 'inAt' ? 'inAt' : 'outAt', {
         message: ruleMessage(error.broken, say),
       });

@@ -13,7 +13,7 @@ import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
 import { leadsPeople } from '../../domain/access';
 import { pinOf } from '../../domain/geo';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { dotted } from '../../i18n/formats';
@@ -42,7 +42,7 @@ export function CustomerFacts({
   // `call` rejects on a device without a dialer, and on iOS when the user cancels the prompt.
   const call = useAction(
     () => handoff.call(phone),
-    () => toastFailure(t('detail.callNotStarted', { phone })),
+    () => showErrorToast(t('detail.callNotStarted', { phone })),
   );
   const owner = labels?.members.get(customer.ownerId);
   const grade = labels?.grades.get(customer.gradeId);

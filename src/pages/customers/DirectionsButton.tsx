@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons';
 import type { Point } from '../../domain/geo';
-import { toastDone, toastFailure } from '../../feedback/toast';
+import { showSuccessToast, showErrorToast } from '../../feedback/toast';
 import { usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 
@@ -12,9 +12,9 @@ export function DirectionsButton({ destination }: { destination: Point }): React
   const openDirections = useAction(
     async () => {
       const result = await handoff.openDirections(destination);
-      if (result === 'copied') toastDone(t('directions.copied'));
+      if (result === 'copied') showSuccessToast(t('directions.copied'));
     },
-    () => toastFailure(t('directions.failed')),
+    () => showErrorToast(t('directions.failed')),
   );
   return <LinkButton label={t('directions.action')} onPress={openDirections.run} />;
 }

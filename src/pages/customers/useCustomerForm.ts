@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { Customer } from '../../domain/customers';
 import { Problem } from '../../domain/problems';
-import { toastDone, toastFailure } from '../../feedback/toast';
+import { showSuccessToast, showErrorToast } from '../../feedback/toast';
 import { useBook, usePlatform } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -64,7 +64,7 @@ export function useCustomerForm(opened: Customer | null, deletedMeanwhile: boole
     await saveCustomer(book, id, values, before);
     markSaved();
     haptic('success');
-    toastDone(t('form.saved'));
+    showSuccessToast(t('form.saved'));
     screens.popTo('Customer', { customerId: id });
   }
 
@@ -72,7 +72,7 @@ export function useCustomerForm(opened: Customer | null, deletedMeanwhile: boole
     ({ despiteLookalikes }: { despiteLookalikes: boolean }) =>
       form.handleSubmit((typed) => submit(typed, despiteLookalikes))(),
     (message, error) => {
-      if (!(error instanceof Problem) || error.code !== 'taken') return toastFailure(message);
+      if (!(error instanceof Problem) || error.code !== 'taken') return showErrorToast(message);
       const taken = t('form.codeTaken', { holder: String(error.values.holder) });
       form.setError('code', { message: taken }, { shouldFocus: true });
     },

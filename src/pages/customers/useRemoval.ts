@@ -2,7 +2,7 @@ import Archive from 'iconsax-react-nativejs/dist/esm/Archive';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../domain/customers';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -20,7 +20,7 @@ export function useRemoval(
 
   const shelve = useAction(async (away: boolean) => {
     await setArchived(book, id, away);
-    toastDone(t(away ? 'removal.archived' : 'removal.restored'));
+    showSuccessToast(t(away ? 'removal.archived' : 'removal.restored'));
   });
 
   const offerArchive = useAction(async () => {
@@ -43,7 +43,7 @@ export function useRemoval(
     });
     if (!agreed) return;
     await deleteCustomer(book, id);
-    toastDone(t('removal.deleted'));
+    showSuccessToast(t('removal.deleted'));
     onDeleted();
   });
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { commentFormSchema } from '../../domain/guidance';
 import { getErrorMessage } from '../../feedback/getErrorMessage';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { saveCommentDraft, sendComment, type CommentTarget } from '../../services/guidance/actions';
@@ -27,7 +27,7 @@ export function useCommentForm(target: CommentTarget, initialText: string): Comm
 
   useEffect(() => {
     saveCommentDraft(book, target.refId, text).catch((error) =>
-      toastFailure(getErrorMessage(error)),
+      showErrorToast(getErrorMessage(error)),
     );
   }, [book, target.refId, text]);
 

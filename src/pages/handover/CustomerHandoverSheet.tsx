@@ -6,7 +6,7 @@ import { FormChoiceField } from '../../components/fields/FormChoiceField';
 import { ProgressBar } from '../../components/ProgressBar';
 import { customerHandoverSchema } from '../../domain/handover';
 import { LIMITS } from '../../domain/limits';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { handOverCustomers } from '../../services/handover';
@@ -46,7 +46,7 @@ export function CustomerHandoverSheet({
         { customerIds, ownerId },
         (totals) => setMovedCount(totals.customerCount),
       );
-      toastDone(
+      showSuccessToast(
         dotted(
           t('customers.done', { count: customerCount }),
           stopCount > 0 && t('stops.done', { count: stopCount }),

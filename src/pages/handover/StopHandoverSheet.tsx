@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import type { Day } from '../../domain/days';
 import { stopHandoverSchema } from '../../domain/handover';
 import type { PlanKey } from '../../domain/plans';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats, usePlatform } from '../../hooks/contexts';
 import { useGetAssignmentsQuery } from '../../redux/adminQueries';
 import { handOverStops } from '../../services/handover';
@@ -48,7 +48,7 @@ export function StopHandoverSheet({
     defaultValues: { userId, recipientId: '', from: date, to: date },
     async send(handover) {
       const { stopCount } = await handOverStops(book, handover);
-      toastDone(t('stops.done', { count: stopCount }));
+      showSuccessToast(t('stops.done', { count: stopCount }));
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import { ChoiceField } from '../../components/fields/ChoiceField';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import { LABEL_FIELDS, labelRemovalSchema, type LabelCollection } from '../../domain/labels';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import type { Labels } from '../../services/customers/labels';
 import { removeLabel } from '../../services/labels/actions';
@@ -48,7 +48,7 @@ export function RemoveLabelSheet({
     async send({ replacementId }) {
       setMovedCount(0);
       await removeLabel(book, { collection, id: labelId, replacementId }, setMovedCount);
-      toastDone(t(`${collection}.removed`));
+      showSuccessToast(t(`${collection}.removed`));
       onRemoved();
     },
     fieldByErrorCode: { label_in_use: 'replacementId' },

@@ -1,7 +1,7 @@
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { Book } from '../../services/book';
@@ -32,7 +32,7 @@ export function useLabelForm<Values extends FieldValues, Input>({
     fieldByErrorCode: { label_taken: uniqueField },
     async send(input) {
       await saveLabel(book, input);
-      toastDone(t('saved', { name: getName(input) }));
+      showSuccessToast(t('saved', { name: getName(input) }));
       closeForm();
     },
   });

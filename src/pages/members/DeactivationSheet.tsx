@@ -10,7 +10,7 @@ import { FormChoiceField } from '../../components/fields/FormChoiceField';
 import type { Deactivation } from '../../domain/handover';
 import { listSuccessors } from '../../domain/reportingLines';
 import type { Member } from '../../domain/teams';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { deactivateMember } from '../../services/handover';
 import { RequestSheet } from '../auth/RequestSheet';
@@ -51,7 +51,7 @@ export function DeactivationSheet({
     async send(values) {
       const entries = Object.entries(values).filter(([, value]) => value !== OMITTED);
       await deactivateMember(book, member.id, Object.fromEntries(entries));
-      toastDone(active ? t('deactivation.done', { name }) : t('deactivation.handedOver'));
+      showSuccessToast(active ? t('deactivation.done', { name }) : t('deactivation.handedOver'));
       onClose();
     },
   });

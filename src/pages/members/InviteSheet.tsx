@@ -7,7 +7,7 @@ import { MainButton, SideButton } from '../../components/buttons';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import type { Invite } from '../../domain/teams';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useIdentity, usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -40,7 +40,7 @@ export function InviteSheet({
 
   const shareTask = useAction(async () => {
     const message = t('invites.message', { team: team.name, serverUrl, code, expiry });
-    if ((await handoff.shareText(message)) === 'copied') toastDone(t('invites.copied'));
+    if ((await handoff.shareText(message)) === 'copied') showSuccessToast(t('invites.copied'));
   });
 
   const withdrawTask = useAction(async () => {
@@ -53,7 +53,7 @@ export function InviteSheet({
     });
     if (!isConfirmed) return;
     await book.backend.withdrawInvite(invite.code);
-    toastDone(t('invites.withdrawn'));
+    showSuccessToast(t('invites.withdrawn'));
     onWithdrawn();
   });
 

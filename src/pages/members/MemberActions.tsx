@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import type { Member } from '../../domain/teams';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -49,7 +49,7 @@ export function MemberActions({ member, members, assignments }: MemberActionsPro
     });
     if (!isConfirmed) return;
     await changeMember(book, id, { active: true });
-    toastDone(t('reactivation.done', { name }));
+    showSuccessToast(t('reactivation.done', { name }));
   });
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { changedFields } from '../../domain/edits';
 import { getSubtreeIds, isEligibleManager, listSuccessors } from '../../domain/reportingLines';
 import { memberChangeSchema, type Member, type MemberChange } from '../../domain/teams';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -48,7 +48,7 @@ export function useMemberForm(member: Member, members: readonly Member[]): Membe
       const change = changedFields(defaultValues, values);
       if (id === book.userId && change.role && !(await confirmOwnDemotion())) return;
       await changeMember(book, id, needsSuccessor ? { ...change, subordinatesTo } : change);
-      toastDone(t('form.saved', { name }));
+      showSuccessToast(t('form.saved', { name }));
       markSaved();
       if (screens.isFocused()) screens.goBack();
     },

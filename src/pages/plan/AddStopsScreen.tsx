@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Page } from '../../components/Page';
 import { LIMITS } from '../../domain/limits';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -25,7 +25,7 @@ export function AddStopsScreen({ route, navigation }: ScreenProps<'AddStops'>): 
   const selection = useCustomerSelection(search, {
     plannedIds: new Set(dayPlan?.stops.map(({ customerId }) => customerId)),
     maxCount: LIMITS.stopsPerDay,
-    onLimitExceeded: () => toastFailure(t('add.limit', { limit: LIMITS.stopsPerDay })),
+    onLimitExceeded: () => showErrorToast(t('add.limit', { limit: LIMITS.stopsPerDay })),
   });
   const { selectedIds } = selection;
   const hasSelection = selectedIds.size > 0;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Sheet } from '../../components/Sheet';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useLocal } from '../../hooks/useLocal';
@@ -38,7 +38,7 @@ function DateSheet({ customerId, onClose }: { customerId: string; onClose(): voi
   const addTask = useAction(async () => {
     await addStops(book, { userId, dates: [date], customerIds: [customerId] });
     onClose();
-    toastDone(t('addCustomer.added', { date: dateLabel }));
+    showSuccessToast(t('addCustomer.added', { date: dateLabel }));
   });
 
   return (

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import type { Day } from '../../domain/days';
 import { getRecurrenceDates, type PlanKey } from '../../domain/plans';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { dotted } from '../../i18n/formats';
@@ -58,7 +58,9 @@ export function CopySheet({ userId, date, stops, today, onClose }: CopySheetProp
   const copyTask = useAction(async () => {
     const addedCount = await copyStops(book, stops, { userId, dates });
     onClose();
-    toastDone(addedCount > 0 ? t('copy.copied', { count: dates.length }) : t('copy.unchanged'));
+    showSuccessToast(
+      addedCount > 0 ? t('copy.copied', { count: dates.length }) : t('copy.unchanged'),
+    );
   });
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons';
 import type { Point } from '../../domain/geo';
 import { optimizeStops } from '../../domain/planRoute';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useFix } from '../../hooks/useFix';
@@ -49,7 +49,7 @@ export function OptimizeButton({ stops, position, isOwnPlan }: OptimizeButtonPro
         savingM: shorter.savingM,
       },
     );
-    toastDone(t('route.optimized'));
+    showSuccessToast(t('route.optimized'));
   });
 
   const acceptTask = useAction(async ({ customerIds, savingM }: Suggestion) => {
@@ -58,7 +58,7 @@ export function OptimizeButton({ stops, position, isOwnPlan }: OptimizeButtonPro
       book,
       [...stops].sort((a, b) => getRank(a) - getRank(b)),
     );
-    toastDone(t('route.saved', { distance: format.distance(savingM) }));
+    showSuccessToast(t('route.saved', { distance: format.distance(savingM) }));
   });
 
   return suggestion?.fingerprint === getFingerprint(stops) ? (

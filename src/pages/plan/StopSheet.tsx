@@ -14,7 +14,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import type { Day } from '../../domain/days';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { dotted } from '../../i18n/formats';
@@ -60,7 +60,7 @@ export function StopSheet({
   const removeTask = useAction(async () => {
     await removeStop(book, stop);
     onClose();
-    toastDone(t('stop.removed'));
+    showSuccessToast(t('stop.removed'));
   });
 
   if (isSkipping) return <SkipSheet stop={stop} onClose={onClose} />;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 import { getErrorMessage } from '../../feedback/getErrorMessage';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { reorderStops } from '../../services/plans/actions';
 import type { Stop } from '../../services/plans/reads';
@@ -25,7 +25,7 @@ export function useStopOrder(storedStops: Stop[]): StopOrder {
     });
     reorderStops(book, reorderedStops).catch((error: unknown) => {
       setOptimistic(null);
-      toastFailure(getErrorMessage(error));
+      showErrorToast(getErrorMessage(error));
     });
   }
 

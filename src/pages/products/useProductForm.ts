@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { productFields, type Product } from '../../domain/catalogue';
 import { typedAmount } from '../../domain/fields';
-import { toastDone, toastFailure } from '../../feedback/toast';
+import { showSuccessToast, showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -44,7 +44,7 @@ export function useProductForm(product: Product | null): ProductForm {
       let isSaved = false;
       await form.handleSubmit(async (details) => {
         await saveProduct(book, id, details, initialProduct);
-        toastDone(t('form.saved', { name: details.name }));
+        showSuccessToast(t('form.saved', { name: details.name }));
         isSaved = true;
       })();
       if (!isSaved) return;
@@ -58,7 +58,7 @@ export function useProductForm(product: Product | null): ProductForm {
       }
     },
     (message, error) => {
-      if (!(error instanceof DuplicateSkuError)) return toastFailure(message);
+      if (!(error instanceof DuplicateSkuError)) return showErrorToast(message);
       form.setError(
         'sku',
         { message: t('form.skuTaken', { name: error.conflictingProduct.name }) },

@@ -7,7 +7,7 @@ import type { DayCounts } from '../../domain/counts';
 import { reportTextSchema, type ReportText } from '../../domain/reports';
 import { checkInDay } from '../../domain/visitDraft';
 import { getErrorMessage } from '../../feedback/getErrorMessage';
-import { toastDone, toastFailure } from '../../feedback/toast';
+import { showSuccessToast, showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -43,7 +43,7 @@ export function useReportForm({ date, text }: OwnReport): ReportFormView {
         formState: { values: true },
         callback: ({ values }) =>
           saveReportDraft(book, date, values).catch((error) =>
-            toastFailure(getErrorMessage(error)),
+            showErrorToast(getErrorMessage(error)),
           ),
       }),
     [subscribe, book, date],
@@ -64,7 +64,7 @@ export function useReportForm({ date, text }: OwnReport): ReportFormView {
       });
       if (!isConfirmed) return;
       await submitReport(book, date, values);
-      toastDone(t('done'));
+      showSuccessToast(t('done'));
     }),
   );
 

@@ -8,7 +8,7 @@ import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { changedFields } from '../../domain/edits';
 import { newTeamSchema, type NewTeam } from '../../domain/teams';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useIdentity } from '../../hooks/contexts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
@@ -43,7 +43,7 @@ function useTeamForm(): RequestForm<NewTeam> {
       await dispatch(
         updateMembership(async (backend) => ({ user, team: await backend.changeTeam(change) })),
       );
-      toastDone(t('teamForm.saved'));
+      showSuccessToast(t('teamForm.saved'));
       markSaved();
       if (screens.isFocused()) screens.goBack();
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { Words } from '../../components/Words';
 import { passwordChangeSchema, profileChangeSchema } from '../../domain/accounts';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useIdentity } from '../../hooks/contexts';
 import { changePassword, updateMembership } from '../../redux/sessionThunks';
 import { useStoreDispatch } from '../../redux/storeHooks';
@@ -26,7 +26,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactNode {
           return { team, user: { ...user, name } };
         }),
       );
-      toastDone(t('account.nameSaved'));
+      showSuccessToast(t('account.nameSaved'));
       onClose();
     },
   });
@@ -51,7 +51,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
     defaultValues: { currentPassword: '', password: '' },
     async send(change) {
       await dispatch(changePassword(change));
-      toastDone(t('account.passwordSaved'));
+      showSuccessToast(t('account.passwordSaved'));
       onClose();
     },
     fieldByErrorCode: { wrong_password: 'currentPassword' },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCorrection } from '../../domain/visitDraft';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useIdentity } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useLocal } from '../../hooks/useLocal';
@@ -49,7 +49,7 @@ export function useFailedItem(item: QueueItem): FailedItemActions {
   const retry = useAction(() => retryItem(book, item));
   const archive = useAction(async (customerId: string) => {
     await setArchived(book, customerId, true);
-    toastDone(t('customers:removal.archived'));
+    showSuccessToast(t('customers:removal.archived'));
   });
   const requestDiscard = useAction(async () => {
     setDependents(await book.db.read((sql) => readDependents(sql, item, zone)));
@@ -57,7 +57,7 @@ export function useFailedItem(item: QueueItem): FailedItemActions {
   const confirmDiscard = useAction(async () => {
     setDependents(null);
     await discardItem(book, item);
-    toastDone(t('discard.done'));
+    showSuccessToast(t('discard.done'));
   });
 
   const isCustomerDelete = entry?.kind === 'customers' && entry.record.deleted;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { toInstant } from '../../domain/days';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useBook, useFormats, useIdentity } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useLocal } from '../../hooks/useLocal';
@@ -54,7 +54,7 @@ export function useSyncScreen(): SyncScreenModel {
 
   const syncNow = useAction(async () => {
     await book.sync.runAll();
-    if (book.sync.status.obstacle === 'offline') toastFailure(t('common:errors.unreachable'));
+    if (book.sync.status.obstacle === 'offline') showErrorToast(t('common:errors.unreachable'));
   });
 
   // `syncedAt` is kept in memory, so after an offline start only the outbox has a timestamp.

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import { shiftMonth, type Month } from '../../domain/days';
 import { groupCopyableTargets, type MemberTargets } from '../../domain/targets';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { copyPreviousTargets } from '../../services/targets/actions';
@@ -30,7 +30,7 @@ export function CopyTargetsSheet({ month, rows, onClose }: CopyTargetsSheetProps
   };
 
   const copyTask = useAction(async (members: readonly MemberTargets[]) => {
-    toastDone(t('saved', { count: await copyPreviousTargets(book, month, members) }));
+    showSuccessToast(t('saved', { count: await copyPreviousTargets(book, month, members) }));
     onClose();
   });
 

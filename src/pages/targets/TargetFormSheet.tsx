@@ -11,7 +11,7 @@ import { Words } from '../../components/Words';
 import type { Month } from '../../domain/days';
 import { createTargetFormSchema, getTargetFormValues } from '../../domain/targetForm';
 import { TARGET_METRICS, ZERO_FIGURES } from '../../domain/targets';
-import { toastDone } from '../../feedback/toast';
+import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { dotted } from '../../i18n/formats';
@@ -42,7 +42,7 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
 
   const saveTask = useAction(
     form.handleSubmit(async (figures) => {
-      toastDone(t('saved', { count: await setTargets(book, month, rows, figures) }));
+      showSuccessToast(t('saved', { count: await setTargets(book, month, rows, figures) }));
       onClose();
     }),
   );

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pinOf } from '../../domain/geo';
 import type { VisitDraft } from '../../domain/visitDraft';
-import { toastFailure } from '../../feedback/toast';
+import { showErrorToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -50,7 +50,7 @@ export function useCheckInGate(
     },
     (message) => {
       setHasFailed(true);
-      toastFailure(message);
+      showErrorToast(message);
     },
   );
 

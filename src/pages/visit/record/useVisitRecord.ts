@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateOrderTotal } from '../../../domain/money';
 import { getOriginalOrderLines } from '../../../domain/orderCorrections';
 import { orderReference, type OrderLine, type Visit } from '../../../domain/visits';
-import { toastDone } from '../../../feedback/toast';
+import { showSuccessToast } from '../../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
 import { useLocal } from '../../../hooks/useLocal';
@@ -83,7 +83,7 @@ export function useVisitRecord(visit: Visit): {
     const header = [orderTitle, dotted(visit.customerName, format.day(visit.date, 'dated'))];
     const footer = [t('share.total', { total }), dotted(names?.repName, team.name)];
     const text = [header, lines, footer].map((part) => part.join('\n')).join('\n\n');
-    if ((await handoff.shareText(text)) === 'copied') toastDone(t('share.copied'));
+    if ((await handoff.shareText(text)) === 'copied') showSuccessToast(t('share.copied'));
   });
 
   const entries = [

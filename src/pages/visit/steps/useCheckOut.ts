@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findUnusualQuantities } from '../../../domain/shopHistory';
 import { findFirstInvalidStep, findSkippedStepsWithInput } from '../../../domain/visitValidation';
-import { toastDone } from '../../../feedback/toast';
+import { showSuccessToast } from '../../../feedback/toast';
 import { useBook, usePlatform } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -74,7 +74,7 @@ export function useCheckOut({
     await checkOut(book, draft);
     releaseLeaveGuard();
     haptic('success');
-    toastDone(t('summary.done'));
+    showSuccessToast(t('summary.done'));
     await guardElapsed;
     if (screens.isFocused()) screens.popTo('Customer', { customerId: draft.customerId });
   });

@@ -6,7 +6,7 @@ import type { SearchableProduct } from '../../../domain/productGroups';
 import { isInvalidStockLine } from '../../../domain/visitValidation';
 import type { DraftProductLine } from '../../../domain/visitDraft';
 import { findLine, setStockCount } from '../../../domain/visitLines';
-import { toastFailure } from '../../../feedback/toast';
+import { showErrorToast } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
 import { useProductList, type ProductListView } from './useProductList';
 
@@ -47,7 +47,7 @@ export function useInventory({ draft, catalogue, history, updateDraft }: OpenVis
       setCount(product, qty) {
         const { stockLines } = updateDraft((previous) => setStockCount(previous, product, qty));
         if (qty !== '' && !findLine(stockLines, product.id))
-          toastFailure(t('inventory.limitReached', { limit: LIMITS.linesPerVisit }));
+          showErrorToast(t('inventory.limitReached', { limit: LIMITS.linesPerVisit }));
       },
       registerInput: (productId, input) => void inputs.current.set(productId, input),
       focusNextInput(productId) {

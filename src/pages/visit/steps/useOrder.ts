@@ -4,7 +4,7 @@ import { LIMITS } from '../../../domain/limits';
 import { isInvalidOrderLine } from '../../../domain/visitValidation';
 import type { DraftOrderLine } from '../../../domain/visitDraft';
 import { findLine, repeatOrder } from '../../../domain/visitLines';
-import { toastFailure } from '../../../feedback/toast';
+import { showErrorToast } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
 import { useOrderLineActions, type OrderLineActions } from './useOrderLineActions';
 import { useProductList, type ProductListView } from './useProductList';
@@ -46,7 +46,7 @@ export function useOrder({ draft, catalogue, history, updateDraft }: OpenVisit):
     );
     const inactiveLines = omittedLines.filter(({ productId }) => !catalogue.get(productId)?.active);
     setOmittedNames(inactiveLines.map(({ productName }) => productName));
-    if (omittedLines.length > inactiveLines.length) toastFailure(lineLimitMessage);
+    if (omittedLines.length > inactiveLines.length) showErrorToast(lineLimitMessage);
   }
 
   return {

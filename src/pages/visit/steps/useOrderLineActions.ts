@@ -9,7 +9,7 @@ import {
   removeOrderLine,
   updateOrderLine,
 } from '../../../domain/visitLines';
-import { toastFailure } from '../../../feedback/toast';
+import { showErrorToast } from '../../../feedback/toast';
 
 /** Referentially stable, so that an edit re-renders only its own row. */
 export interface OrderLineActions {
@@ -28,7 +28,7 @@ export function useOrderLineActions<Draft extends OrderDraft>(
     () => ({
       adjustQuantity(product, delta) {
         const { orderLines } = updateDraft((previous) => adjustQuantity(previous, product, delta));
-        if (delta > 0 && !findLine(orderLines, product.id)) toastFailure(lineLimitMessage);
+        if (delta > 0 && !findLine(orderLines, product.id)) showErrorToast(lineLimitMessage);
       },
       updateLine: (product, fields) =>
         updateDraft((previous) => updateOrderLine(previous, product, fields)),
