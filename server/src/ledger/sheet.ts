@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows } from '../database/tables';
-import { LAYOUTS, sqlName, STATEMENTS, TABLE_NAMES, type Column, type TableName } from './layouts';
+import { LAYOUTS, sqlName, TABLE_NAMES, type Column, type TableName } from './layouts';
+import { buildSelectQuery } from './selectQuery';
 
 interface Change<Row> {
   action: 'put' | 'amend' | 'remove';
@@ -21,7 +22,7 @@ export type Journal = (() => void)[];
 export class TableSheet<T extends TableName> {
   private readonly stored = new Map<string, Rows[T]>();
   private readonly pending = new Map<string, Change<Rows[T]>>();
-  private readonly asked = new Set<string>();
+  private readonly loadedMatchKeys = new Set<string>();
 
   constructor(
     private readonly db: Database,
@@ -30,26 +31,21 @@ export class TableSheet<T extends TableName> {
     private readonly journal: Journal,
   ) {}
 
-  /** Reads in one statement what these matches will need. They must all name the same columns. */
+  /** Loads the rows for `matches` in one statement. All matches must name the same columns. */
   async preload(matches: readonly Match<T>[]): Promise<void> {
     const columns = columnsOf(matches);
-    const questionOf = (match: Match<T>): string => `${columns}=${valuesOf(match, columns)}`;
-    const unasked = matches.filter((match) => !this.asked.has(questionOf(match)));
-    if (unasked.length === 0) return;
+    const getMatchKey = (match: Match<T>): string => `${columns}=${valuesOf(match, columns)}`;
+    const newMatches = matches.filter((match) => !this.loadedMatchKeys.has(getMatchKey(match)));
+    if (newMatches.length === 0) return;
 
-    const values: unknown[] = [this.teamId];
-    const conditions = columns.map((column) => {
-      const wanted = [...new Set(unasked.map((match) => match[column]))];
-      return wanted.length === 1
-        ? `${sqlName(column)} = $${values.push(wanted[0])}`
-        : `${sqlName(column)} = any($${values.push(wanted)})`;
-    });
-    // Pings change an open day without the team's lock, so days are also locked one by one.
-    const locking = this.name === 'attendance' ? 'order by id for no key update' : '';
-    const text = `${STATEMENTS[this.name].select} and ${conditions.join(' and ')} ${locking}`;
-    for (const row of await runPrepared<Rows[T]>(this.db, text, values))
+    const filters = columns.map((column) => ({
+      column: sqlName(column),
+      values: [...new Set(newMatches.map((match) => match[column]))],
+    }));
+    const { text, parameters } = buildSelectQuery(this.name, this.teamId, filters);
+    for (const row of await runPrepared<Rows[T]>(this.db, text, parameters))
       this.stored.set(this.keyOf(row), row);
-    for (const match of unasked) this.asked.add(questionOf(match));
+    for (const match of newMatches) this.loadedMatchKeys.add(getMatchKey(match));
   }
 
   /** The rows that fit any of the matches, tombstones included, in no order. */
