@@ -61,7 +61,6 @@ async function createScenario(backend) {
 }
 
 export const test = base
-  // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructuring pattern here.
   .extend('backend', { scope: 'file' }, async ({}, { onCleanup }) => {
     const backend = await realBackend(fakeClock(at('08:00')));
     onCleanup(() => backend.close());
