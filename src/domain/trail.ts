@@ -16,7 +16,6 @@ export const pingSchema = z.object({
 export type Ping = z.infer<typeof pingSchema>;
 
 export const pingsInputSchema = z.object({ pings: z.array(pingSchema).max(LIMITS.pingsPerRecord) });
-export type PingsInput = z.infer<typeof pingsInputSchema>;
 
 export const pingsKeptSchema = z.object({ kept: z.number() });
 

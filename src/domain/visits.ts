@@ -23,7 +23,6 @@ const stockLineSchema = z.object({
   productName: z.string(),
   qty: z.number(),
 });
-export type StockLine = z.infer<typeof stockLineSchema>;
 
 const orderLineSchema = stockLineSchema.extend({
   listPrice: z.string(),
