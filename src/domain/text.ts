@@ -4,6 +4,12 @@ const ZERO_DIGITS = [
   0xed0, 0xf20, 0x1040, 0x1090, 0x17e0, 0x1810,
 ];
 
+/** ASCII text needs no Unicode normalization, which is slow. */
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+/** Matches any whitespace except a single space. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+
 const INVISIBLE_MARKS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Letters that Unicode does not split into a base and an accent. */
@@ -32,6 +38,7 @@ export function storableText(text: string): string {
 
 /** Typed or pasted digits of any script as 0–9, without the marks that a paste brings along. */
 export function plainDigits(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text;
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_MARKS, '')
@@ -54,13 +61,15 @@ export function phoneDigits(text: string): string {
   return plainDigits(text).replace(/\D/g, '');
 }
 
-/** Text as search and sorting compare it: no case, no accents, single spaces. */
-export function foldText(text: string): string {
-  return plainDigits(text)
-    .toLowerCase()
+function removeAccents(lowerCaseText: string): string {
+  if (PRINTABLE_ASCII.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøđðłħıς’]/g, (letter) => STROKED_LETTERS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[ßæœøđðłħıς’]/g, (letter) => STROKED_LETTERS[letter] ?? letter);
+}
+
+/** Text as search and sorting compare it: no case, no accents, single spaces. */
+export function foldText(text: string): string {
+  return removeAccents(plainDigits(text).toLowerCase()).replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
