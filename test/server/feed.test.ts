@@ -3,9 +3,11 @@ import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createCustomerRow } from '../../server/src/customers/rows';
 import { writeTeam } from '../../server/src/ledger/ledger';
+import { changesOf } from '../../server/src/ledger/records';
+import { byIds, openSheets } from '../../server/src/ledger/sheet';
 import { DAY } from '../../src/domain/clock';
 import { COLLECTIONS, pullPageSchema } from '../../src/domain/feed';
-import { aCustomer, aLine, aProduct, northOfShop, TODAY } from '../support/samples';
+import { aCustomer, aLine, aProduct, at, northOfShop, TODAY } from '../support/samples';
 import { buildArray, buildOperation, buildOrderLines, buildVisit } from './support/builders';
 import { createServerFixture } from './support/fixture';
 
@@ -40,6 +42,27 @@ describe('content', () => {
     const page = await rep.get('/sync');
     expect(listNonEmptyCollections(page.changes)).toEqual(COLLECTIONS);
     expect(pullPageSchema.parse(page)).toEqual(page);
+  });
+
+  test('every record equals the one that the other routes return', async () => {
+    const { admin, rep, customer } = await createPopulatedTeam();
+    const product = await admin.post('/products', aProduct({ name: 'Tea "A" \\ 茶 😀' }));
+    await rep.post(
+      '/visits',
+      buildVisit(customer, {
+        checkOutAt: at('09:30').replace('.000Z', '.070Z'),
+        orderLines: [aLine(2, product)],
+        stockLines: [{ productId: product.id, productName: product.name, qty: 0 }],
+        expenseLines: [{ type: 'gift', amount: '1.00', note: 'Two\nlines' }],
+      }),
+    );
+
+    const changes = await rep.pullChanges();
+    const sheets = openSheets(fixture.server.db, changes.teams[0].id);
+    for (const name of COLLECTIONS) {
+      const rows = await sheets[name].findAny(byIds(changes[name].map(({ id }) => id)));
+      expect(changes[name]).toEqual(await changesOf(sheets, name, rows));
+    }
   });
 
   test("an admin gets the shared collections and none of a rep's records", async () => {

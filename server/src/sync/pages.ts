@@ -1,13 +1,12 @@
 import { addDays, type Instant } from '../../../src/domain/days';
-import { COLLECTIONS, type Changes, type Collection } from '../../../src/domain/feed';
+import { COLLECTIONS, type Collection, type PullPage } from '../../../src/domain/feed';
 import { LOCAL_HISTORY_DAYS } from '../../../src/domain/limits';
 import type { TeamCaller } from '../accounts/callers';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows } from '../database/tables';
-import { sqlName, STATEMENTS, teamColumn } from '../ledger/layouts';
+import { sqlName, teamColumn } from '../ledger/layouts';
 import { readHead, type Mark } from '../ledger/ledger';
-import { changesOf } from '../ledger/records';
-import { openSheets } from '../ledger/sheet';
+import { buildChangeJson } from './changeJson';
 
 /** A page ends at about this size, however few its records. */
 const PAGE_BYTES = 2 * 1024 * 1024;
@@ -38,7 +37,7 @@ const EXTRA_BYTES: Partial<Record<Collection, string>> = {
 };
 
 /** The casts give every parameter a type, and `version >= 0` admits the feed's partial indexes. */
-function unread(collection: Collection): string {
+function buildUnreadCondition(collection: Collection): string {
   return `$2::uuid is not null and $3::date is not null and version >= 0 and version > $4
     and ${READERS_PART[collection] ?? 'true'}`;
 }
@@ -46,7 +45,7 @@ function unread(collection: Collection): string {
 const OUTLINE = `${COLLECTIONS.map(
   (name) =>
     `(select '${name}' as collection, version, ${EXTRA_BYTES[name] ?? 0} as extra_bytes
-      from ${sqlName(name)} where ${teamColumn(name)} = $1 and ${unread(name)}
+      from ${sqlName(name)} where ${teamColumn(name)} = $1 and ${buildUnreadCondition(name)}
       order by version limit $5)`,
 ).join(' union all ')} order by version limit $5`;
 
@@ -56,20 +55,33 @@ interface OutlineEntry {
   extraBytes: number;
 }
 
+/** Selects the changes of `collection` up to version $5, as the text of one JSON array. */
+function buildChangesQuery(collection: Collection): string {
+  const table = sqlName(collection);
+  return `select array_to_json(array(
+    select ${buildChangeJson(collection)} from ${table}
+    where ${teamColumn(collection)} = $1 and ${buildUnreadCondition(collection)} and version <= $5
+    order by version))::text as json`;
+}
+
+const CHANGES_QUERIES = Object.fromEntries(
+  COLLECTIONS.map((name) => [name, buildChangesQuery(name)]),
+) as Record<Collection, string>;
+
 export interface FeedPage {
   position: number;
   mark: Mark;
   hasMore: boolean;
-  changes: Changes;
+  /** The text of a JSON array for each collection that has changes in this page. */
+  changesJson: Partial<Record<Collection, string>>;
 }
 
-export function emptyPage(mark: Mark): FeedPage {
-  const changes = Object.fromEntries(COLLECTIONS.map((name) => [name, [] as unknown[]])) as Changes;
-  return { position: mark.version, mark, hasMore: false, changes };
+export function createEmptyPage(mark: Mark): FeedPage {
+  return { position: mark.version, mark, hasMore: false, changesJson: {} };
 }
 
-/** The entries that fit in one page. The first always does, so a reader always gets on. */
-function fitting(outline: readonly OutlineEntry[], limit: number): OutlineEntry[] {
+/** Returns the entries that fit in one page. The first is always included, so the cursor advances. */
+function selectPageEntries(outline: readonly OutlineEntry[], limit: number): OutlineEntry[] {
   let bytes = 0;
   return outline.slice(0, limit).filter(({ extraBytes }, index) => {
     bytes += RECORD_BYTES + extraBytes;
@@ -86,19 +98,27 @@ export function readPage(
   const values = [teamId, userId, addDays(now.slice(0, 10), -LOCAL_HISTORY_DAYS), position];
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return snapshot.execute(async (tx) => {
-    const page = emptyPage(await readHead(tx, teamId, false));
+    const page = createEmptyPage(await readHead(tx, teamId, false));
     const outline = await runPrepared<OutlineEntry>(tx, OUTLINE, [...values, limit + 1]);
-    const entries = fitting(outline, limit);
-    const firstLeftOut = outline[entries.length];
-    if (firstLeftOut) Object.assign(page, { hasMore: true, position: firstLeftOut.version - 1 });
+    const entries = selectPageEntries(outline, limit);
+    const nextEntry = outline[entries.length];
+    if (nextEntry) Object.assign(page, { hasMore: true, position: nextEntry.version - 1 });
 
-    const sheets = openSheets(tx, teamId);
-    async function fill<C extends Collection>(name: C): Promise<void> {
-      const text = `${STATEMENTS[name].select} and ${unread(name)} and version <= $5 order by version`;
-      const rows = await runPrepared<Rows[C]>(tx, text, [...values, page.position]);
-      page.changes[name] = await changesOf(sheets, name, rows);
+    for (const name of new Set(entries.map(({ collection }) => collection))) {
+      const query = CHANGES_QUERIES[name];
+      const [row] = await runPrepared<{ json: string }>(tx, query, [...values, page.position]);
+      page.changesJson[name] = row?.json;
     }
-    for (const name of new Set(entries.map(({ collection }) => collection))) await fill(name);
     return page;
   });
+}
+
+/** Returns the JSON text of the `PullPage` that has `changesJson` and `otherFields`. */
+export function serializePage(
+  changesJson: FeedPage['changesJson'],
+  otherFields: Omit<PullPage, 'changes'>,
+): string {
+  const changes = COLLECTIONS.map((name) => `"${name}":${changesJson[name] ?? '[]'}`);
+  const unclosedObject = JSON.stringify(otherFields).slice(0, -1);
+  return `${unclosedObject},"changes":{${changes.join()}}}`;
 }

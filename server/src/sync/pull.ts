@@ -7,7 +7,7 @@ import type { Database } from '../database/tables';
 import type { Mark } from '../ledger/ledger';
 import { recordSyncTime } from './lastSync';
 import { cursorText, markText, readCursor, readMark } from './marks';
-import { emptyPage, readPage } from './pages';
+import { createEmptyPage, readPage, serializePage } from './pages';
 
 interface Poll extends Mark {
   /** The version of the latest change that concerns this reader. */
@@ -36,11 +36,12 @@ const POLL = {
       on member_heads.team_id = accounts.team_id and member_heads.user_id = accounts.id`,
 };
 
+/** Returns a `PullPage` as JSON text. */
 export async function pullChanges(
   db: Database,
   request: FastifyRequest,
   { since, mark, limit = PULL_PAGE_RECORDS }: PullQuery,
-): Promise<PullPage> {
+): Promise<string> {
   const { now } = request;
   const cursor = since ? readCursor(since) : undefined;
   const values = [cursor?.mark, mark ? readMark(mark) : undefined].flatMap((claimed) =>
@@ -54,16 +55,17 @@ export async function pullChanges(
 
   const position = cursor?.position ?? 0;
   const page =
-    poll.latest > position ? await readPage(db, reader, { position, limit, now }) : emptyPage(poll);
-  return {
+    poll.latest > position
+      ? await readPage(db, reader, { position, limit, now })
+      : createEmptyPage(poll);
+  return serializePage(page.changesJson, {
     cursor: cursorText(page.position, page.mark),
     mark: markText(page.mark),
     hasMore: page.hasMore,
     now,
-    changes: page.changes,
     // The page was read after the poll, so a day that it carries has the newer figure.
-    travel: mergeTravel(poll.travel, page.changes.attendance),
-  };
+    travel: mergeTravel(poll.travel, JSON.parse(page.changesJson.attendance ?? '[]')),
+  });
 }
 
 /** Updates each of `polledTravel` from the same date in `pageDays`, and omits it if that day is closed. */

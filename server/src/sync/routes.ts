@@ -1,6 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { pullPageSchema, pullQuerySchema, RECORD_SCHEMAS } from '../../../src/domain/feed';
+import {
+  pullPageSchema,
+  pullQuerySchema,
+  RECORD_SCHEMAS,
+  type PullQuery,
+} from '../../../src/domain/feed';
 import * as field from '../../../src/domain/fields';
 import { LIMITS } from '../../../src/domain/limits';
 import {
@@ -43,7 +48,7 @@ function getResponseSchema(kind: OperationKind): z.ZodType {
 }
 
 export const syncRoutes: SubjectRoutes = async (app, { db }) => {
-  app.get(
+  app.get<{ Querystring: PullQuery; Reply: string }>(
     '/sync',
     {
       config: { access: 'own check' },
@@ -53,7 +58,10 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
         response: { 200: pullPageSchema },
       },
     },
-    (request) => pullChanges(db, request, request.query),
+    (request, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return pullChanges(db, request, request.query);
+    },
   );
 
   app.post(
