@@ -101,5 +101,5 @@ export async function startProductionServer(settings = {}) {
     return found.body.replaceAll('=\r\n', '').match(/\b\d{6}\b/)?.[0];
   }
 
-  return { url, databaseUrl: database.url, mailedCode, close };
+  return { url, pid: child.pid, databaseUrl: database.url, mailedCode, close };
 }
