@@ -25,14 +25,19 @@ export function selectLines(scope: InsightScope, table: 'order_lines' | 'expense
 /** Excludes the stops that can still be visited: future ones, and today's open ones. */
 export function selectStops(scope: InsightScope): Subquery {
   const { members, now } = scope;
+  // `offset 0` keeps one index scan per member; a hash join would read all of the team's plans.
   return sql`(
-    select plans.* from plans
-    join unnest(
+    select stop.* from unnest(
       ${members.map(({ id }) => id)}::uuid[],
       ${members.map(({ timeZone }) => dayOf(now, timeZone))}::date[]
-    ) as member (user_id, today) using (user_id)
-    where team_id = ${scope.teamId} and date between ${scope.from} and ${scope.to} and not deleted
-      and (date < today or (date = today and status <> 'planned'))
+    ) as member (id, today)
+    cross join lateral (
+      select * from plans
+      where team_id = ${scope.teamId} and user_id = member.id and not deleted
+        and date between ${scope.from} and ${scope.to}
+        and (date < today or (date = today and status <> 'planned'))
+      offset 0
+    ) as stop
   )`;
 }
 
