@@ -21,7 +21,7 @@ export function formatCsvFile(rows: CellValue[][]): string {
   return BYTE_ORDER_MARK + formatRows(rows);
 }
 
-/** Yields the header, then one chunk per page. A page is queried only when its chunk is requested. */
+/** Yields the header, then one chunk per page. Pages are read as their chunks are requested. */
 export async function* generateCsvChunks(table: ExportTable): AsyncGenerator<string> {
   yield formatCsvFile([table.columns.map(({ header }) => header)]);
   for await (const rows of table.readPages()) {

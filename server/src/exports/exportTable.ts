@@ -19,7 +19,7 @@ export interface ExportTable {
   columns: readonly ColumnHeader[];
   /** Returns the number of rows. It may stop counting at `limit`. */
   countRows(limit: number): Promise<number>;
-  /** Yields pages of rows, possibly empty. No database connection is held between two pages. */
+  /** Yields pages of rows, possibly empty. No database connection waits for the consumer. */
   readPages(): AsyncIterable<CellValue[][]>;
 }
 

@@ -45,12 +45,12 @@ export function createImportColumns(kind: ImportKind): Column<ListRow>[] {
 }
 
 /** Reads all ids first, so that a record renamed during the download appears exactly once. */
-async function* listPageFiltersByName(
+async function* listIdPagesByName(
   db: Database,
   table: ImportKind,
   teamId: string,
   filter: Condition,
-): AsyncGenerator<Condition> {
+): AsyncGenerator<string[]> {
   const rows = await db
     .selectFrom(table)
     .select('id')
@@ -59,10 +59,8 @@ async function* listPageFiltersByName(
     .orderBy(sql`lower(name)`)
     .orderBy('id')
     .execute();
-  for (let offset = 0; offset < rows.length; offset += PAGE_SIZE) {
-    const pageIds = rows.slice(offset, offset + PAGE_SIZE).map(({ id }) => id);
-    yield sql`${sql.table(table)}.id = any(${pageIds})`;
-  }
+  for (let offset = 0; offset < rows.length; offset += PAGE_SIZE)
+    yield rows.slice(offset, offset + PAGE_SIZE).map(({ id }) => id);
 }
 
 export function createCustomerTable(db: Database, { teamId, userId }: ExportScope): ExportTable {
@@ -70,9 +68,9 @@ export function createCustomerTable(db: Database, { teamId, userId }: ExportScop
   return createQueryTable(db, {
     columns: createImportColumns('customers'),
     query: selectListRows('customers', teamId),
-    orderBy: sql`lower(customers.name), customers.id`,
     filter,
-    listPageFilters: () => listPageFiltersByName(db, 'customers', teamId, filter),
+    keyColumn: 'customers.id',
+    listPageKeys: () => listIdPagesByName(db, 'customers', teamId, filter),
   });
 }
 
@@ -81,8 +79,8 @@ export function createProductTable(db: Database, { teamId }: ExportScope): Expor
   return createQueryTable(db, {
     columns: createImportColumns('products'),
     query: selectListRows('products', teamId),
-    orderBy: sql`lower(name), id`,
     filter,
-    listPageFilters: () => listPageFiltersByName(db, 'products', teamId, filter),
+    keyColumn: 'products.id',
+    listPageKeys: () => listIdPagesByName(db, 'products', teamId, filter),
   });
 }

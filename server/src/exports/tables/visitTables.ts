@@ -13,19 +13,17 @@ import {
   type ProductFields,
   type VisitFields,
 } from './sharedColumns';
-import { buildVisitFilter, listVisitPageFilters } from './visitPages';
+import { buildVisitFilter, listVisitIdPages } from './visitPages';
 
 interface VisitQueryOptions<Row> {
   columns: Column<Row>[];
   /** The select list of the fields that are not `VisitFields`. */
   fields: RawBuilder<unknown>;
   joins: RawBuilder<unknown>;
-  orderBy: RawBuilder<unknown>;
+  sortColumn?: string;
 }
 
-const VISIT_ORDER = sql`visits.check_in_at, visits.id`;
-const LINE_ORDER = sql`${VISIT_ORDER}, lines.seq`;
-const PRODUCT_FIELDS = sql`products.sku, products.unit, lines.product_name, lines.qty`;
+const PRODUCT_FIELDS = sql`lines.seq, products.sku, products.unit, lines.product_name, lines.qty`;
 
 /** The inner `order by` forces an index lookup per visit; see `joinById`. */
 function joinLines(table: 'order_lines' | 'expense_lines' | 'stock_lines'): RawBuilder<unknown> {
@@ -39,7 +37,7 @@ function joinLines(table: 'order_lines' | 'expense_lines' | 'stock_lines'): RawB
 function createVisitQueryTable<Row>(
   db: Database,
   scope: ExportScope,
-  { columns, fields, joins, orderBy }: VisitQueryOptions<Row>,
+  { columns, fields, joins, sortColumn }: VisitQueryOptions<Row>,
 ): ExportTable {
   return createQueryTable(db, {
     columns,
@@ -52,9 +50,10 @@ function createVisitQueryTable<Row>(
       ${joinById('customers', 'visits.customer_id')}
       ${joins}
       where visits.team_id = ${scope.teamId}`,
-    orderBy,
     filter: buildVisitFilter(scope),
-    listPageFilters: () => listVisitPageFilters(db, scope),
+    keyColumn: 'visits.id',
+    listPageKeys: () => listVisitIdPages(db, scope),
+    sortColumn,
   });
 }
 
@@ -64,7 +63,7 @@ export function createOrderTable(db: Database, scope: ExportScope): ExportTable 
     fields: sql`${PRODUCT_FIELDS}, lines.list_price, lines.unit_price, lines.line_total,
       visits.order_corrections -> -1 ->> 'reason' as correction_reason`,
     joins: sql`${joinLines('order_lines')} ${joinById('products', 'lines.product_id')}`,
-    orderBy: LINE_ORDER,
+    sortColumn: 'seq',
   });
 }
 
@@ -73,7 +72,7 @@ export function createStockTable(db: Database, scope: ExportScope): ExportTable 
     columns: [...VISIT_COLUMNS, ...PRODUCT_COLUMNS],
     fields: PRODUCT_FIELDS,
     joins: sql`${joinLines('stock_lines')} ${joinById('products', 'lines.product_id')}`,
-    orderBy: LINE_ORDER,
+    sortColumn: 'seq',
   });
 }
 
@@ -85,9 +84,9 @@ export function createExpenseTable(db: Database, scope: ExportScope): ExportTabl
       { header: 'Amount', type: 'decimal', getValue: (row) => row.amount },
       { header: 'Note', type: 'text', getValue: (row) => row.note },
     ],
-    fields: sql`lines.type, lines.amount, lines.note`,
+    fields: sql`lines.seq, lines.type, lines.amount, lines.note`,
     joins: joinLines('expense_lines'),
-    orderBy: LINE_ORDER,
+    sortColumn: 'seq',
   });
 }
 
@@ -142,6 +141,5 @@ export function createVisitTable(db: Database, scope: ExportScope): ExportTable 
       (select coalesce(sum(amount), 0.00) from expense_lines
        where team_id = visits.team_id and visit_id = visits.id) as expense_total`,
     joins: sql`join teams on teams.id = visits.team_id`,
-    orderBy: VISIT_ORDER,
   });
 }

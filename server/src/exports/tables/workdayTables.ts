@@ -29,9 +29,10 @@ function createWorkdayTable<Row>(
       from ${sql.table(table)} as workdays
       ${joinById('members', 'workdays.user_id')}
       where workdays.team_id = ${teamId} and date between ${from} and ${to} and ${condition}`,
-    orderBy: sql`date`,
     filter: sql`user_id = any(${userIds})`,
-    async *listPageFilters() {
+    keyColumn: 'workdays.user_id',
+    sortColumn: 'date',
+    async *listPageKeys() {
       const members = await db
         .selectFrom('members')
         .select('id')
@@ -40,7 +41,7 @@ function createWorkdayTable<Row>(
         .orderBy(sql`lower(name)`)
         .orderBy('id')
         .execute();
-      for (const { id } of members) yield sql`user_id = ${id}`;
+      for (const { id } of members) yield [id];
     },
   });
 }
