@@ -60,10 +60,11 @@ export const longitude = z.number().min(-180).max(180);
 export const accuracy = z.number().min(0).max(40_000_000);
 
 function moneyUpTo(max: Money): z.ZodString {
+  const maxCents = toCents(max);
   return z
     .string()
     .refine((value) => /^\d{1,30}(\.\d{1,2})?$/.test(value), breaks('amount'))
-    .refine((value) => toCents(value) <= toCents(max), breaks('tooLarge', Number(max)))
+    .refine((value) => toCents(value) <= maxCents, breaks('tooLarge', Number(max)))
     .overwrite((value) => fromCents(toCents(value)));
 }
 

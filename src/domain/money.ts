@@ -4,8 +4,9 @@ export type Money = string;
 export const NO_MONEY: Money = '0.00';
 
 export function toCents(amount: Money): bigint {
-  const [whole = '0', fraction = ''] = amount.split('.');
-  return BigInt(whole + fraction.padEnd(2, '0'));
+  const pointIndex = amount.indexOf('.');
+  if (pointIndex < 0) return BigInt(`${amount}00`);
+  return BigInt(amount.slice(0, pointIndex) + amount.slice(pointIndex + 1).padEnd(2, '0'));
 }
 
 export function fromCents(cents: bigint): Money {

@@ -68,7 +68,7 @@ export function trailOf(
   const isWorkTime = withinHours(day);
   return points
     .filter(({ at, weak, accuracyM }) => isWorkTime(at) && !weak && !isInaccurate(accuracyM))
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+    .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
 }
 
 // A phone at rest may rightly stay silent, so only a silence that ends somewhere else shows that

@@ -7,6 +7,7 @@ import {
 } from '../../../src/domain/attendance';
 import { withHoursFlag } from '../../../src/domain/visitRecord';
 import type { Ledger } from '../ledger/ledger';
+import { byIds } from '../ledger/sheet';
 import { claimPhotos } from '../photos/claims';
 import { requireOwn, unusedId, type Handler } from '../sync/work';
 import { visitsOn } from '../visits/rows';
@@ -25,11 +26,12 @@ export async function applyNewHours(ledger: Ledger, day: Attendance): Promise<vo
 export const attendanceHandler: Handler<'attendance'> = {
   summary: 'Clock in, or send the same day again with its clock-out',
 
-  async preload(inputs, batch) {
+  async preload(inputs, scope) {
     await daysAround(
-      batch,
+      scope,
       inputs.map(({ inAt }) => inAt),
     );
+    await scope.ledger.attendance.preload(byIds(inputs.map(({ id }) => id)));
   },
 
   async apply(input, work) {

@@ -19,6 +19,11 @@ export function createPingFilter(day: Attendance): (at: Instant) => boolean {
 export const pingsHandler: Handler<'pings'> = {
   summary: 'Add positions. Those outside the hours of a day are dropped',
 
+  async preload(records, scope) {
+    const pingTimes = records.flatMap(({ pings }) => pings.map(({ at }) => at));
+    await daysAround(scope, pingTimes);
+  },
+
   async apply({ pings }, work) {
     const { ledger, movedDays } = work;
     const keptTimes = new Set<Instant>();
@@ -32,7 +37,7 @@ export const pingsHandler: Handler<'pings'> = {
       const storedTimes = new Set((await ledger.pings.find({ userId, date })).map(({ at }) => at));
       for (const ping of dayPings) {
         if (!storedTimes.has(ping.at) && !keptTimes.has(ping.at))
-          ledger.pings.put({ ...ping, userId, date });
+          ledger.pings.put({ userId, date, ...ping });
         keptTimes.add(ping.at);
       }
       movedDays.add(date);

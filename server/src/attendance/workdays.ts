@@ -1,10 +1,10 @@
 import type { Attendance } from '../../../src/domain/attendance';
 import { addDays, type Instant } from '../../../src/domain/days';
-import type { Batch } from '../sync/work';
+import type { PreloadScope } from '../sync/work';
 
 /** The sender's days on which these moments could fall in any time zone, earliest first. */
 export async function daysAround(
-  { ledger, sender }: Batch,
+  { ledger, sender }: PreloadScope,
   moments: readonly Instant[],
 ): Promise<Attendance[]> {
   const utcDays = [...new Set(moments.map((at) => at.slice(0, 10)))];

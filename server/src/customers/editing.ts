@@ -64,11 +64,11 @@ async function editCustomer(
 export const customerHandler: Handler<'customers'> = {
   summary: 'Add, change or delete a customer',
 
-  async preload(inputs, batch) {
-    const { ledger } = batch;
+  async preload(inputs, scope) {
+    const { ledger } = scope;
     // Only an input with a `name` can create a customer.
     await preloadDeletions(
-      batch,
+      scope,
       inputs.flatMap(({ id, name }) => (name ? [id] : [])),
     );
     await ledger.customers.preload(inputs.map(({ id }) => ({ id })));

@@ -46,6 +46,9 @@ export function connectDatabase(url: string): Database {
     connectionTimeoutMillis: 20 * SECOND,
     // A process that hangs must not keep its team's lock.
     idle_in_transaction_session_timeout: 30 * SECOND,
+    // PostgreSQL overestimates the cost of correlated subqueries, and would then spend a second
+    // compiling a statement that runs in a fraction of that.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without listeners a dropped connection ends the process. Its next query reports the loss.
   const ignore = (): void => {};

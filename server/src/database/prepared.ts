@@ -2,7 +2,7 @@ import { CompiledQuery } from 'kysely';
 import type { Database } from './tables';
 
 /** Bounds the plans that each connection keeps. Statements beyond it run unprepared. */
-const MOST_PREPARED = 200;
+export const MAX_PREPARED_STATEMENTS = 300;
 
 const names = new Map<string, string>();
 
@@ -12,7 +12,8 @@ export async function runPrepared<Row>(
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
-  if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `roundbook_${names.size}`);
+  if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS)
+    names.set(text, `roundbook_${names.size}`);
   return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
 

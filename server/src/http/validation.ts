@@ -22,7 +22,8 @@ function truncateLists(value: unknown, depth: number): unknown {
     return value.every((item, index) => item === items[index]) ? value : items;
   }
   let copy: Record<string, unknown> | undefined;
-  for (const [key, item] of Object.entries(value)) {
+  for (const key of Object.keys(value)) {
+    const item: unknown = value[key as keyof object];
     const truncatedItem = truncateLists(item, depth - 1);
     if (truncatedItem !== item) (copy ??= { ...value })[key] = truncatedItem;
   }
@@ -38,6 +39,14 @@ function overlongList(schema: z.ZodType, data: unknown): z.core.$ZodIssue | unde
   return tooMany ?? error?.issues[0];
 }
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** Compiles `schema` on first use, so that the server's start does not wait for every route's. */
+function getCompiledSchema<T>(schema: z.ZodType<T>): z.ZodType<T> {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as z.ZodType<T>;
+}
+
 /** The checked value, or the refusal of its first bad field. `whole` names the value itself. */
 export function check<T>(
   schema: z.ZodType<T>,
@@ -46,7 +55,7 @@ export function check<T>(
 ): { value: T } | { error: FieldProblem } {
   let issue = overlongList(schema, data);
   if (!issue) {
-    const parsed = schema.safeParse(data, { reportInput: true });
+    const parsed = getCompiledSchema(schema).safeParse(data, { reportInput: true });
     if (parsed.success) return { value: parsed.data };
     [issue] = parsed.error.issues as [z.core.$ZodIssue];
   }

@@ -108,7 +108,6 @@ export function teamColumn(name: TableName): string {
 
 /** In each statement `$1` is the team, and `rows` is the placeholder of what `encode` made. */
 interface Statements {
-  select: string;
   upsert(rows: string): string;
   remove(rows: string): string;
   encode(row: object, version: number): object;
@@ -131,7 +130,6 @@ function statementsOf(name: TableName): Statements {
   const decoded = (rows: string): string => `json_populate_recordset(null::${tableName}, ${rows})`;
 
   return {
-    select: `select ${fields.map(({ column }) => column)} from ${tableName} where ${team} = $1`,
     upsert: (rows) =>
       `insert into ${tableName} (${team}, ${columns}) select $1::uuid, ${columns} from ${decoded(rows)}
        on conflict (${[...new Set([team, ...key])]}) do update set ${updates}`,

@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { runPrepared } from '../database/prepared';
 import type { Database, Rows } from '../database/tables';
-import { LAYOUTS, sqlName, TABLE_NAMES, type Column, type TableName } from './layouts';
-import { buildSelectQuery } from './selectQuery';
+import { LAYOUTS, TABLE_NAMES, type Column, type TableName } from './layouts';
+import { createRowLoader, type RowLoader } from './rowLoader';
 
 interface Change<Row> {
   action: 'put' | 'amend' | 'remove';
@@ -11,6 +10,15 @@ interface Change<Row> {
 
 /** Columns and the values that they must equal. */
 type Match<T extends TableName> = Partial<Rows[T]>;
+
+/** Finds a sheet's rows by their values in `columns`. */
+interface ColumnIndex<T extends TableName> {
+  columns: Column<T>[];
+  /** The values whose rows have been read from the database. */
+  loadedValues: Set<string>;
+  /** The keys of the rows that have or once had each value. Null if `columns` include the key. */
+  keysByValue: Map<string, Set<string>> | null;
+}
 
 /** The steps that take changes back, oldest first. */
 export type Journal = (() => void)[];
@@ -22,44 +30,35 @@ export type Journal = (() => void)[];
 export class TableSheet<T extends TableName> {
   private readonly stored = new Map<string, Rows[T]>();
   private readonly pending = new Map<string, Change<Rows[T]>>();
-  private readonly loadedMatchKeys = new Set<string>();
+  private readonly indexes = new Map<string, ColumnIndex<T>>();
 
   constructor(
-    private readonly db: Database,
-    private readonly teamId: string,
+    private readonly loader: RowLoader,
     private readonly name: T,
     private readonly journal: Journal,
   ) {}
 
-  /** Loads the rows for `matches` in one statement. All matches must name the same columns. */
+  /**
+   * Loads the rows for `matches`, which must all name the same columns. Concurrent loads of one
+   * ledger's sheets run as one statement.
+   */
   async preload(matches: readonly Match<T>[]): Promise<void> {
-    const columns = columnsOf(matches);
-    const getMatchKey = (match: Match<T>): string => `${columns}=${valuesOf(match, columns)}`;
-    const newMatches = matches.filter((match) => !this.loadedMatchKeys.has(getMatchKey(match)));
-    if (newMatches.length === 0) return;
-
-    const filters = columns.map((column) => ({
-      column: sqlName(column),
-      values: [...new Set(newMatches.map((match) => match[column]))],
-    }));
-    const { text, parameters } = buildSelectQuery(this.name, this.teamId, filters);
-    for (const row of await runPrepared<Rows[T]>(this.db, text, parameters))
-      this.stored.set(this.keyOf(row), row);
-    for (const match of newMatches) this.loadedMatchKeys.add(getMatchKey(match));
+    if (matches.length > 0) await this.loadMatches(this.getIndex(matches), matches);
   }
 
   /** The rows that fit any of the matches, tombstones included, in no order. */
   async findAny(matches: readonly Match<T>[]): Promise<Rows[T][]> {
     if (matches.length === 0) return [];
-    await this.preload(matches);
-    const columns = columnsOf(matches);
-    const wanted = new Set(matches.map((match) => valuesOf(match, columns)));
-    const keys = LAYOUTS[this.name].key.every((column) => columns.includes(column))
-      ? matches.map((match) => this.keyOf(match))
-      : [...this.stored.keys(), ...this.pending.keys()];
-    return [...new Set(keys)]
-      .map((key) => this.current(key))
-      .filter((row): row is Rows[T] => row !== undefined && wanted.has(valuesOf(row, columns)));
+    const index = this.getIndex(matches);
+    const rows: Rows[T][] = [];
+    for (const [values, match] of await this.loadMatches(index, matches)) {
+      const keys = index.keysByValue ? index.keysByValue.get(values) : [this.keyOf(match)];
+      for (const key of keys ?? []) {
+        const row = this.current(key);
+        if (row && valuesOf(row, index.columns) === values) rows.push(row);
+      }
+    }
+    return rows;
   }
 
   find(match: Match<T>): Promise<Rows[T][]> {
@@ -72,18 +71,20 @@ export class TableSheet<T extends TableName> {
 
   /** Writes a row, unless it is already so. A row that may exist must have been read first. */
   put(row: Rows[T]): void {
-    if (this.differs(row)) this.note({ action: 'put', row });
+    const key = this.keyOf(row);
+    if (this.differs(key, row)) this.recordChange(key, { action: 'put', row });
   }
 
   /** Changes a row without giving it a new version, so that the feed does not carry it again. */
   amend(row: Rows[T]): void {
-    const action = this.pending.get(this.keyOf(row))?.action === 'put' ? 'put' : 'amend';
-    if (this.differs(row)) this.note({ action, row });
+    const key = this.keyOf(row);
+    const action = this.pending.get(key)?.action === 'put' ? 'put' : 'amend';
+    if (this.differs(key, row)) this.recordChange(key, { action, row });
   }
 
   /** Only for tables outside the feed. The others keep a tombstone. */
   remove(row: Rows[T]): void {
-    this.note({ action: 'remove', row });
+    this.recordChange(this.keyOf(row), { action: 'remove', row });
   }
 
   /** Returns the loaded database row with the key of `row`, without any pending change. */
@@ -104,6 +105,48 @@ export class TableSheet<T extends TableName> {
     return growth;
   }
 
+  private getIndex([firstMatch]: readonly Match<T>[]): ColumnIndex<T> {
+    const columns = Object.keys(firstMatch ?? {}).sort() as Column<T>[];
+    const existingIndex = this.indexes.get(columns.join());
+    if (existingIndex) return existingIndex;
+
+    const includesKey = LAYOUTS[this.name].key.every((column) => columns.includes(column));
+    const keysByValue = includesKey ? null : new Map();
+    const index: ColumnIndex<T> = { columns, loadedValues: new Set(), keysByValue };
+    for (const [key, row] of this.stored) addToIndex(index, key, row);
+    for (const [key, { row }] of this.pending) addToIndex(index, key, row);
+    this.indexes.set(columns.join(), index);
+    return index;
+  }
+
+  /** Reads the rows of those `matches` that are new to `index`. Returns all distinct matches by value. */
+  private async loadMatches(
+    { columns, loadedValues }: ColumnIndex<T>,
+    matches: readonly Match<T>[],
+  ): Promise<Map<string, Match<T>>> {
+    const distinctMatches = new Map<string, Match<T>>();
+    let newMatches: Map<string, Match<T>> | undefined;
+    for (const match of matches) {
+      const values = valuesOf(match, columns);
+      distinctMatches.set(values, match);
+      if (!loadedValues.has(values)) (newMatches ??= new Map()).set(values, match);
+    }
+    if (newMatches) {
+      const onRows = (rows: object[]): void => this.storeRows(rows as Rows[T][]);
+      await this.loader.load({ table: this.name, fields: columns, matches: newMatches, onRows });
+      for (const values of newMatches.keys()) loadedValues.add(values);
+    }
+    return distinctMatches;
+  }
+
+  private storeRows(rows: readonly Rows[T][]): void {
+    for (const row of rows) {
+      const key = this.keyOf(row);
+      this.stored.set(key, row);
+      for (const index of this.indexes.values()) addToIndex(index, key, row);
+    }
+  }
+
   private keyOf(row: Match<T>): string {
     return valuesOf(row, LAYOUTS[this.name].key);
   }
@@ -114,22 +157,32 @@ export class TableSheet<T extends TableName> {
     return change.action === 'remove' ? undefined : change.row;
   }
 
-  private differs(row: Rows[T]): boolean {
-    const current = this.current(this.keyOf(row));
+  private differs(key: string, row: Rows[T]): boolean {
+    const current = this.current(key);
     const { columns } = LAYOUTS[this.name];
     return !current || columns.some((column) => !isDeepStrictEqual(current[column], row[column]));
   }
 
-  private note(change: Change<Rows[T]>): void {
-    const key = this.keyOf(change.row);
+  private recordChange(key: string, change: Change<Rows[T]>): void {
     const before = this.pending.get(key);
+    this.setPending(key, change);
+    this.journal.push(() => (before ? this.setPending(key, before) : this.pending.delete(key)));
+  }
+
+  private setPending(key: string, change: Change<Rows[T]>): void {
     this.pending.set(key, change);
-    this.journal.push(() => (before ? this.pending.set(key, before) : this.pending.delete(key)));
+    for (const index of this.indexes.values()) addToIndex(index, key, change.row);
   }
 }
 
-function columnsOf<T extends TableName>([first]: readonly Match<T>[]): Column<T>[] {
-  return Object.keys(first ?? {}).sort() as Column<T>[];
+function addToIndex<T extends TableName>(
+  { columns, keysByValue }: ColumnIndex<T>,
+  key: string,
+  row: Rows[T],
+): void {
+  if (!keysByValue) return;
+  const values = valuesOf(row, columns);
+  keysByValue.set(values, (keysByValue.get(values) ?? new Set<string>()).add(key));
 }
 
 function valuesOf<T extends TableName>(row: Match<T>, columns: readonly Column<T>[]): string {
@@ -139,8 +192,9 @@ function valuesOf<T extends TableName>(row: Match<T>, columns: readonly Column<T
 export type Sheets = { [T in TableName]: TableSheet<T> };
 
 export function openSheets(db: Database, teamId: string, journal: Journal = []): Sheets {
+  const loader = createRowLoader(db, teamId);
   return Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, new TableSheet(db, teamId, name, journal)]),
+    TABLE_NAMES.map((name) => [name, new TableSheet(loader, name, journal)]),
   ) as Sheets;
 }
 

@@ -2,13 +2,12 @@ import type { Instant } from '../../../src/domain/days';
 import { clockFlags } from '../../../src/domain/flags';
 import type { CheckedRecords, Operation, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
-import { zoneOf } from '../../../src/domain/teams';
 import type { TeamCaller } from '../accounts/callers';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import { currentMember, Sight } from '../teams/access';
 import { getWrittenCollection, HANDLERS } from './handlers';
-import { notAfter, type Batch } from './work';
+import { loadSenderZone, notAfter, type Batch, type PreloadScope } from './work';
 
 /** Who sent a push, and when by both clocks. */
 export interface Delivery extends TeamCaller {
@@ -26,41 +25,42 @@ export interface CheckedOperation<K extends OperationKind = OperationKind> exten
 type Written = Pick<Rows['operations'], 'collection' | 'recordId'> | { kept: number };
 
 /** Pings alone seldom change the feed, so they first try to do without the team's lock. */
-export function lockingFor(operations: readonly CheckedOperation[]): { lock: boolean } {
+export function lockingFor(operations: readonly { kind: string }[]): { lock: boolean } {
   return { lock: operations.some(({ kind }) => kind !== 'pings') };
 }
 
-async function preload<K extends OperationKind>(
+async function preloadKind<K extends OperationKind>(
   kind: K,
   operations: readonly CheckedOperation[],
-  batch: Batch,
+  scope: PreloadScope,
 ): Promise<void> {
   const ofKind = operations.filter((one): one is CheckedOperation<K> => one.kind === kind);
   await HANDLERS[kind].preload?.(
     ofKind.map(({ record }) => record),
-    batch,
+    scope,
   );
 }
 
-export async function openBatch(
+/** Reads what `operations` of the member `userId` will need, in as few statements as possible. */
+export async function preloadOperations(
   ledger: Ledger,
-  delivery: Delivery,
+  userId: string,
   operations: readonly CheckedOperation[],
-): Promise<Batch> {
+): Promise<void> {
+  const scope = { ledger, sender: { id: userId } };
+  const kinds = new Set(operations.map(({ kind }) => kind));
+  await Promise.all([
+    loadSenderZone(scope),
+    ...[...kinds].map((kind) => preloadKind(kind, operations, scope)),
+  ]);
+}
+
+export async function openBatch(ledger: Ledger, delivery: Delivery): Promise<Batch> {
   const sender = await currentMember(ledger, delivery.userId);
-  const team = await ledger.teams.one({ id: ledger.teamId });
-  if (!team) throw new Problem('no_team');
-  const batch: Batch = {
-    ledger,
-    sender,
-    zone: zoneOf(sender, team),
-    sight: new Sight(ledger.tx, delivery),
-    now: delivery.now,
-    movedDays: new Set(),
-  };
-  for (const kind of new Set(operations.map((one) => one.kind)))
-    await preload(kind, operations, batch);
-  return batch;
+  const zone = await loadSenderZone({ ledger, sender });
+  if (zone === null) throw new Problem('no_team');
+  const sight = new Sight(ledger.tx, delivery);
+  return { ledger, sender, zone, sight, now: delivery.now, movedDays: new Set() };
 }
 
 /** Applies one operation and notes its id, or throws and changes nothing. */
@@ -73,10 +73,10 @@ export function applyOperation<K extends OperationKind>(
   const clocks = { serverNow: Date.parse(now), deviceNow: Date.parse(deviceTime), ranBackMs };
   return ledger.attempt(async () => {
     const receipt = await HANDLERS[kind].apply(record, {
-      ...batch,
       at: notAfter(now, at),
       replay,
-      clockFlags: (recordedAt) => clockFlags({ ...clocks, recordedAt }),
+      clockFlags: (recordedAt) => clockFlags({ recordedAt, ...clocks }),
+      ...batch,
     });
     // Pings are known by their own times, so their operations need not be remembered.
     if ('kept' in receipt) return receipt;

@@ -1,32 +1,17 @@
 // PostgreSQL serializes the records of the feed, which takes a fraction of the time of parsing each
 // row in Node.js and serializing it again. The result equals that of `changesOf`.
-import { z } from 'zod';
+import type { z } from 'zod';
 import { RECORD_SCHEMAS, type Collection } from '../../../src/domain/feed';
 import { visitSchema } from '../../../src/domain/visits';
 import type { LineTable } from '../database/tables';
+import { buildColumnValue } from '../ledger/columnJson';
 import { LAYOUTS, LINE_TABLES, sqlName } from '../ledger/layouts';
 
-/** Matches the names of the fields that are stored as `timestamptz`. */
-const INSTANT_FIELD_PATTERN = /^at$|At$/;
-/** The format of `Date.prototype.toISOString`. */
-const INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
-
-function buildFieldValue(table: string, field: string, schema: z.ZodType): string {
-  const lineTable = LINE_TABLES.find((name) => name === field);
-  if (lineTable) return buildLinesJson(lineTable);
-
-  const column = `${table}.${sqlName(field)}`;
-  if (INSTANT_FIELD_PATTERN.test(field))
-    return `to_char(${column} at time zone interval '0', '${INSTANT_FORMAT}')`;
-  // Without the cast, a `numeric` amount would become a JSON number.
-  const valueSchema = schema instanceof z.ZodNullable ? schema.unwrap() : schema;
-  return valueSchema instanceof z.ZodString ? `${column}::text` : column;
-}
-
 function buildObjectJson(table: string, schema: z.ZodObject): string {
-  const fields = Object.entries(schema.shape).map(
-    ([field, fieldSchema]) => `${buildFieldValue(table, field, fieldSchema)} as "${field}"`,
-  );
+  const fields = Object.keys(schema.shape).map((field) => {
+    const lineTable = LINE_TABLES.find((name) => name === field);
+    return `${lineTable ? buildLinesJson(lineTable) : buildColumnValue(table, field)} as "${field}"`;
+  });
   return `(select row_to_json(fields) from (select ${fields}) as fields)`;
 }
 

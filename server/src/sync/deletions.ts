@@ -1,10 +1,10 @@
 // A phone drops the unsent creation of a record that the user deletes. A request that it has given
 // up on may still deliver that creation later, and other queued operations may name the record.
-import type { Batch } from './work';
+import type { Batch, PreloadScope } from './work';
 
 /** Loads, in one statement, what `isDeletedWithoutRow` needs for each of `recordIds`. */
 export function preloadDeletions(
-  { ledger, sender }: Batch,
+  { ledger, sender }: PreloadScope,
   recordIds: readonly string[],
 ): Promise<void> {
   return ledger.operations.preload(recordIds.map((recordId) => ({ userId: sender.id, recordId })));

@@ -1,9 +1,7 @@
 // A mark is "version.tag". A cursor is "position.version.tag": how far the reader has come, and
 // in which history.
-import { FieldProblem, Problem } from '../../../src/domain/problems';
-import type { Database } from '../database/tables';
+import { FieldProblem } from '../../../src/domain/problems';
 import type { Mark } from '../ledger/ledger';
-import { openSheets } from '../ledger/sheet';
 
 export function markText({ version, tag }: Mark): string {
   return `${version}.${tag}`;
@@ -25,9 +23,4 @@ export function readCursor(text: string): { position: number; mark: Mark } {
   if (mark.tag === '' || Number(position) > mark.version)
     throw new FieldProblem('since', { rule: 'invalid' });
   return { position: Number(position), mark };
-}
-
-export async function requireKnownMark(db: Database, teamId: string, text: string): Promise<void> {
-  if (!(await openSheets(db, teamId).marks.one(readMark(text))))
-    throw new Problem('history_changed');
 }

@@ -2,7 +2,6 @@ import { addDays, type Instant } from '../../../src/domain/days';
 import { COLLECTIONS, type Collection, type PullPage } from '../../../src/domain/feed';
 import { LOCAL_HISTORY_DAYS } from '../../../src/domain/limits';
 import type { TeamCaller } from '../accounts/callers';
-import { disableJit } from '../database/jit';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows } from '../database/tables';
 import { sqlName, teamColumn } from '../ledger/layouts';
@@ -106,7 +105,6 @@ export function readPage(
     if (nextEntry) Object.assign(page, { hasMore: true, position: nextEntry.version - 1 });
 
     const collections = new Set(entries.map(({ collection }) => collection));
-    if (collections.has('visits')) await disableJit(tx);
     for (const name of collections) {
       const query = CHANGES_QUERIES[name];
       const [row] = await runPrepared<{ json: string }>(tx, query, [...values, page.position]);

@@ -2,8 +2,9 @@ import type { FastifyRequest } from 'fastify';
 import type { Instant } from '../../../src/domain/days';
 import { PULL_PAGE_RECORDS, type PullPage, type PullQuery } from '../../../src/domain/feed';
 import { Problem } from '../../../src/domain/problems';
-import { identify, inTeam } from '../accounts/callers';
+import { createAuthenticator, inTeam, type Authenticate } from '../accounts/callers';
 import type { Database } from '../database/tables';
+import { buildColumnValue } from '../ledger/columnJson';
 import type { Mark } from '../ledger/ledger';
 import { recordSyncTime } from './lastSync';
 import { cursorText, markText, readCursor, readMark } from './marks';
@@ -18,15 +19,17 @@ interface Poll extends Mark {
   travel: PullPage['travel'];
 }
 
-const knows = (version: string, tag: string): string =>
-  `(${version}::bigint is null or exists (select from marks where marks.team_id = accounts.team_id
-     and marks.version = ${version} and marks.tag = ${tag}))`;
+const buildMarkCheck = (input: 'cursor' | 'mark'): string =>
+  `(input.${input}_version is null or exists (select from marks where marks.team_id = accounts.team_id
+     and marks.version = input.${input}_version and marks.tag = input.${input}_tag offset 0))`;
 
 /** Read in the token's own statement, which is all that a poll with nothing new costs. */
 const POLL = {
-  columns: `team_heads.version, team_heads.tag, tokens.last_synced_at, tokens.is_replay_pending,
+  inputs: ['cursor_version bigint', 'cursor_tag text', 'mark_version bigint', 'mark_tag text'],
+  columns: `team_heads.version, team_heads.tag, tokens.is_replay_pending,
+    ${buildColumnValue('tokens', 'lastSyncedAt')} as last_synced_at,
     greatest(team_heads.shared_version, member_heads.own_version) as latest,
-    ${knows('$2', '$3')} and ${knows('$4', '$5')} as knows_marks,
+    ${buildMarkCheck('cursor')} and ${buildMarkCheck('mark')} as knows_marks,
     (select coalesce(json_agg(json_build_object(
        'date', date, 'distanceKm', distance_km, 'trackingStopped', tracking_stopped)), '[]')
      from attendance where attendance.team_id = accounts.team_id and attendance.user_id = accounts.id
@@ -36,18 +39,26 @@ const POLL = {
       on member_heads.team_id = accounts.team_id and member_heads.user_id = accounts.id`,
 };
 
+export function createPollReader(db: Database): Authenticate<Poll> {
+  return createAuthenticator(db, POLL);
+}
+
 /** Returns a `PullPage` as JSON text. */
 export async function pullChanges(
   db: Database,
+  readPoll: Authenticate<Poll>,
   request: FastifyRequest,
   { since, mark, limit = PULL_PAGE_RECORDS }: PullQuery,
 ): Promise<string> {
   const { now } = request;
   const cursor = since ? readCursor(since) : undefined;
-  const values = [cursor?.mark, mark ? readMark(mark) : undefined].flatMap((claimed) =>
-    claimed ? [claimed.version, claimed.tag] : [null, null],
-  );
-  const poll = await identify<Poll>(db, request, { ...POLL, values });
+  const claimedMark = mark ? readMark(mark) : undefined;
+  const poll = await readPoll(request, {
+    cursor_version: cursor?.mark.version,
+    cursor_tag: cursor?.mark.tag,
+    mark_version: claimedMark?.version,
+    mark_tag: claimedMark?.tag,
+  });
   const reader = inTeam(poll);
   if (!poll.knowsMarks) throw new Problem('history_changed');
   // A device pulls after it has pushed, so a pull implies that its outbox was sent.

@@ -18,11 +18,13 @@ import { receiptResultSchema } from '../../../src/domain/orderBatches';
 import { pingsKeptSchema } from '../../../src/domain/trail';
 import { inTeam } from '../accounts/callers';
 import { emptyAnswerSchema } from '../http/validation';
+import { createGroupCommitter } from '../ledger/groupCommit';
 import type { SubjectRoutes } from '../parts';
 import type { Delivery } from './batches';
 import { getWrittenCollection, HANDLERS, OPERATION_KINDS } from './handlers';
-import { pullChanges } from './pull';
-import { pushBacklog, pushRecord } from './push';
+import { createPollReader, pullChanges } from './pull';
+import { pushBacklog } from './push';
+import { pushRecord } from './pushRecord';
 
 const pushHeaders = z.object({
   'device-time': field.instant.optional().describe("The sender's clock."),
@@ -48,6 +50,9 @@ function getResponseSchema(kind: OperationKind): z.ZodType {
 }
 
 export const syncRoutes: SubjectRoutes = async (app, { db }) => {
+  const readPoll = createPollReader(db);
+  const commitGrouped = createGroupCommitter(db);
+
   app.get<{ Querystring: PullQuery; Reply: string }>(
     '/sync',
     {
@@ -60,7 +65,7 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
     },
     (request, reply) => {
       reply.type('application/json; charset=utf-8');
-      return pullChanges(db, request, request.query);
+      return pullChanges(db, readPoll, request, request.query);
     },
   );
 
@@ -75,7 +80,13 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
         response: { 200: pushAnswerSchema },
       },
     },
-    (request) => pushBacklog(db, deliveryOf(request), request.body, request.log),
+    (request) =>
+      pushBacklog(db, commitGrouped, {
+        delivery: deliveryOf(request),
+        push: request.body,
+        byteCount: Number(request.raw.headers['content-length'] ?? LIMITS.pushBytes),
+        log: request.log,
+      }),
   );
 
   for (const kind of OPERATION_KINDS) {

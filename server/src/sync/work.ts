@@ -4,14 +4,19 @@ import type { Day, Instant } from '../../../src/domain/days';
 import type { Flag } from '../../../src/domain/flags';
 import type { CheckedRecords, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
-import type { Member } from '../../../src/domain/teams';
+import { zoneOf, type Member } from '../../../src/domain/teams';
 import type { EditTimes } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import type { Sight } from '../teams/access';
 
-/** What the operations of one push have in common. */
-export interface Batch {
+/** What is known of a push before its first read. */
+export interface PreloadScope {
   ledger: Ledger;
+  sender: Pick<Member, 'id'>;
+}
+
+/** What the operations of one push have in common. */
+export interface Batch extends PreloadScope {
   sender: Member;
   /** The sender's time zone. */
   zone: string;
@@ -35,9 +40,18 @@ export type Receipt = { id: string } | { kept: number };
 export interface Handler<K extends OperationKind> {
   summary: string;
   /** Reads at once what these records will need, so that a backlog takes few statements. */
-  preload?(records: CheckedRecords[K][], batch: Batch): Promise<void>;
+  preload?(records: CheckedRecords[K][], scope: PreloadScope): Promise<void>;
   /** Changes only the ledger's sheets, so that a refusal can be taken back. */
   apply(record: CheckedRecords[K], work: Work): Promise<Receipt>;
+}
+
+/** Returns the sender's time zone, or null if the sender is not a member of the ledger's team. */
+export async function loadSenderZone({ ledger, sender }: PreloadScope): Promise<string | null> {
+  const [member, team] = await Promise.all([
+    ledger.members.one({ id: sender.id }),
+    ledger.teams.one({ id: ledger.teamId }),
+  ]);
+  return member && team && zoneOf(member, team);
 }
 
 /** A time that a phone stated, unless it lies in the future. */

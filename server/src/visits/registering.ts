@@ -15,7 +15,7 @@ import { withLines } from '../ledger/records';
 import { byIds } from '../ledger/sheet';
 import { claimPhotos } from '../photos/claims';
 import { isDeletedWithoutRow } from '../sync/deletions';
-import { requireOwn, type Handler, type Work } from '../sync/work';
+import { loadSenderZone, requireOwn, type Handler, type Work } from '../sync/work';
 import { storeVisit, visitsOn, type VisitRow } from './rows';
 
 const photosOf = (input: VisitInput): (string | null)[] => [
@@ -138,20 +138,26 @@ async function isDiscarded(work: Work, id: string, stored: VisitRow | null): Pro
 export const visitHandler: Handler<'visits'> = {
   summary: 'Check in, submit a visit, or discard one that is not submitted',
 
-  async preload(records, batch) {
-    const { ledger, sender, zone } = batch;
+  async preload(records, scope) {
+    const { ledger, sender } = scope;
     const inputs = records.filter((record): record is VisitInput => !isRemoval(record));
+    const checkInTimes = inputs.map(({ checkInAt }) => checkInAt);
+    const [zone] = await Promise.all([
+      loadSenderZone(scope),
+      daysAround(scope, checkInTimes),
+      ledger.visits.preload(records.map(({ id }) => ({ id }))),
+      ledger.visits.preload([{ userId: sender.id, status: 'in_progress' }]),
+      ledger.customers.preload(inputs.map(({ customerId }) => ({ id: customerId }))),
+      ledger.products.preload(inputs.flatMap(productsOf)),
+      ledger.photos.preload(byIds(inputs.flatMap(photosOf))),
+    ]);
+    if (zone === null) return;
+
+    // `daysAround` has locked these days, so no concurrent push can add a ping to them.
     const days = inputs.map((input) => ({ userId: sender.id, date: visitDay(input, zone) }));
-    await daysAround(
-      batch,
-      inputs.map(({ checkInAt }) => checkInAt),
+    await Promise.all(
+      [ledger.visits, ledger.plans, ledger.pings].map((sheet) => sheet.preload(days)),
     );
-    await ledger.visits.preload(records.map(({ id }) => ({ id })));
-    await ledger.visits.preload(days);
-    await ledger.plans.preload(days);
-    await ledger.customers.preload(inputs.map(({ customerId }) => ({ id: customerId })));
-    await ledger.products.preload(inputs.flatMap(productsOf));
-    await ledger.photos.preload(byIds(inputs.flatMap(photosOf)));
   },
 
   async apply(record, work) {

@@ -34,15 +34,17 @@ export function getLineVisitColumns(visit: Visit): LineVisitColumns {
 
 async function replaceLines<T extends LineTable>(
   sheet: Sheets[T],
-  visitId: string,
+  visit: Visit,
   lines: readonly object[],
   hadLines: boolean,
 ): Promise<void> {
+  const visitId = visit.id;
   if (hadLines) {
     for (const line of await sheet.find({ visitId } as object))
       if (line.seq >= lines.length) sheet.remove(line);
   }
-  lines.forEach((line, seq) => sheet.put({ ...line, visitId, seq } as Rows[T]));
+  const visitColumns = getLineVisitColumns(visit);
+  lines.forEach((line, seq) => sheet.put({ visitId, seq, ...visitColumns, ...line } as Rows[T]));
 }
 
 /** Writes a visit and its lines in place of `stored`. */
@@ -51,12 +53,10 @@ export async function storeVisit(
   visit: Visit & { deleted: boolean },
   stored: VisitRow | null,
 ): Promise<void> {
-  const visitColumns = getLineVisitColumns(visit);
   let linesLength = 0;
   for (const table of LINE_TABLES) {
     const lines = visit[table];
-    const lineRows = lines.map((line) => ({ ...line, ...visitColumns }));
-    await replaceLines(sheets[table], visit.id, lineRows, Boolean(stored?.linesLength));
+    await replaceLines(sheets[table], visit, lines, Boolean(stored?.linesLength));
     if (lines.length > 0) linesLength += JSON.stringify(lines).length;
   }
   if (visit.orderCorrections.length > 0)

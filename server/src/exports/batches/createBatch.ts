@@ -4,7 +4,6 @@ import type { Instant } from '../../../../src/domain/days';
 import type { OrderBatch } from '../../../../src/domain/orderBatches';
 import { Problem } from '../../../../src/domain/problems';
 import type { Member } from '../../../../src/domain/teams';
-import { disableJit } from '../../database/jit';
 import type { Database } from '../../database/tables';
 import { advanceMark, readHead } from '../../ledger/ledger';
 import { requireAdminReplays } from '../../sync/restore';
@@ -29,7 +28,6 @@ async function insertBatch(tx: Database, { id, author, now }: BatchRequest): Pro
   const { version } = await readHead(tx, teamId, false);
   const waitingOrders = selectWaitingOrders(teamId, await readBatchedVersion(tx, teamId));
 
-  await disableJit(tx);
   // `created_at` orders the batches, so it must increase even if the server's clock does not.
   await sql`
     with entries as (${waitingOrders}),
