@@ -47,6 +47,9 @@ export interface AppOptions extends Parts, Pick<FastifyServerOptions, 'trustProx
 /** Routes that take records or photos raise this. */
 const SMALL_BODY_BYTES = 64 * 1024;
 
+/** Each chunk of output costs a round trip to the thread pool and a socket write. */
+const COMPRESSION_CHUNK_BYTES = 64 * 1024;
+
 const SUBJECTS = [
   serviceRoutes,
   accountRoutes,
@@ -113,8 +116,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
   await app.register(compress, {
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } },
-    zlibOptions: { level: 3 },
+    brotliOptions: {
+      chunkSize: COMPRESSION_CHUNK_BYTES,
+      params: { [zlib.BROTLI_PARAM_QUALITY]: 2 },
+    },
+    zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: 3 },
     threshold: 8 * 1024,
     globalDecompression: false,
   });

@@ -1,5 +1,5 @@
 import { addDays, type Instant } from '../../../src/domain/days';
-import { COLLECTIONS, type Collection, type PullPage } from '../../../src/domain/feed';
+import { COLLECTIONS, type Collection } from '../../../src/domain/feed';
 import { LOCAL_HISTORY_DAYS } from '../../../src/domain/limits';
 import type { TeamCaller } from '../accounts/callers';
 import { runPrepared } from '../database/prepared';
@@ -42,26 +42,38 @@ function buildUnreadCondition(collection: Collection): string {
     and ${READERS_PART[collection] ?? 'true'}`;
 }
 
-const OUTLINE = `${COLLECTIONS.map(
+/** The next changes: one more than the page's limit, which is $5. */
+const NEXT_CHANGES = `${COLLECTIONS.map(
   (name) =>
-    `(select '${name}' as collection, version, ${EXTRA_BYTES[name] ?? 0} as extra_bytes
+    `(select '${name}' as collection, version, ${RECORD_BYTES} + ${EXTRA_BYTES[name] ?? 0} as bytes
       from ${sqlName(name)} where ${teamColumn(name)} = $1 and ${buildUnreadCondition(name)}
-      order by version limit $5)`,
-).join(' union all ')} order by version limit $5`;
+      order by version limit $5 + 1)`,
+).join(' union all ')} order by version limit $5 + 1`;
 
-interface OutlineEntry {
-  collection: Collection;
-  version: number;
-  extraBytes: number;
+/** The first change is always in the page, whatever its size, so that the cursor advances. */
+const OUTLINE_QUERY = `
+  select coalesce(array_agg(distinct collection) filter (where is_in_page), '{}') as collections,
+    min(version) filter (where not is_in_page) as next_version
+  from (
+    select collection, version,
+      count(*) over running = 1
+        or (count(*) over running <= $5 and sum(bytes) over running <= ${PAGE_BYTES}) as is_in_page
+    from (${NEXT_CHANGES}) as changes
+    window running as (order by version rows unbounded preceding)
+  ) as changes`;
+
+interface PageOutline {
+  /** The collections that have changes in the page. */
+  collections: Collection[];
+  /** The version of the first change after the page, or null if there is none. */
+  nextVersion: number | null;
 }
 
-/** Selects the changes of `collection` up to version $5, as the text of one JSON array. */
+/** Selects the changes of `collection` up to version $5, each as JSON text. */
 function buildChangesQuery(collection: Collection): string {
-  const table = sqlName(collection);
-  return `select array_to_json(array(
-    select ${buildChangeJson(collection)} from ${table}
+  return `select (${buildChangeJson(collection)})::text as json from ${sqlName(collection)}
     where ${teamColumn(collection)} = $1 and ${buildUnreadCondition(collection)} and version <= $5
-    order by version))::text as json`;
+    order by version`;
 }
 
 const CHANGES_QUERIES = Object.fromEntries(
@@ -72,21 +84,12 @@ export interface FeedPage {
   position: number;
   mark: Mark;
   hasMore: boolean;
-  /** The text of a JSON array for each collection that has changes in this page. */
-  changesJson: Partial<Record<Collection, string>>;
+  /** The JSON text of each change, for the collections that have any. */
+  changesJson: Partial<Record<Collection, string[]>>;
 }
 
 export function createEmptyPage(mark: Mark): FeedPage {
   return { position: mark.version, mark, hasMore: false, changesJson: {} };
-}
-
-/** Returns the entries that fit in one page. The first is always included, so the cursor advances. */
-function selectPageEntries(outline: readonly OutlineEntry[], limit: number): OutlineEntry[] {
-  let bytes = 0;
-  return outline.slice(0, limit).filter(({ extraBytes }, index) => {
-    bytes += RECORD_BYTES + extraBytes;
-    return index === 0 || bytes <= PAGE_BYTES;
-  });
 }
 
 /** The reader's changes after `position`, all from one snapshot. */
@@ -99,27 +102,15 @@ export function readPage(
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return snapshot.execute(async (tx) => {
     const page = createEmptyPage(await readHead(tx, teamId, false));
-    const outline = await runPrepared<OutlineEntry>(tx, OUTLINE, [...values, limit + 1]);
-    const entries = selectPageEntries(outline, limit);
-    const nextEntry = outline[entries.length];
-    if (nextEntry) Object.assign(page, { hasMore: true, position: nextEntry.version - 1 });
+    const [outline] = await runPrepared<PageOutline>(tx, OUTLINE_QUERY, [...values, limit]);
+    if (outline?.nextVersion)
+      Object.assign(page, { hasMore: true, position: outline.nextVersion - 1 });
 
-    const collections = new Set(entries.map(({ collection }) => collection));
-    for (const name of collections) {
+    for (const name of outline?.collections ?? []) {
       const query = CHANGES_QUERIES[name];
-      const [row] = await runPrepared<{ json: string }>(tx, query, [...values, page.position]);
-      page.changesJson[name] = row?.json;
+      const rows = await runPrepared<{ json: string }>(tx, query, [...values, page.position]);
+      page.changesJson[name] = rows.map(({ json }) => json);
     }
     return page;
   });
-}
-
-/** Returns the JSON text of the `PullPage` that has `changesJson` and `otherFields`. */
-export function serializePage(
-  changesJson: FeedPage['changesJson'],
-  otherFields: Omit<PullPage, 'changes'>,
-): string {
-  const changes = COLLECTIONS.map((name) => `"${name}":${changesJson[name] ?? '[]'}`);
-  const unclosedObject = JSON.stringify(otherFields).slice(0, -1);
-  return `${unclosedObject},"changes":{${changes.join()}}}`;
 }

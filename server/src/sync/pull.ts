@@ -8,7 +8,8 @@ import { buildColumnValue } from '../ledger/columnJson';
 import type { Mark } from '../ledger/ledger';
 import { recordSyncTime } from './lastSync';
 import { cursorText, markText, readCursor, readMark } from './marks';
-import { createEmptyPage, readPage, serializePage } from './pages';
+import { createEmptyPage, readPage } from './pages';
+import { serializePage } from './serializePage';
 
 interface Poll extends Mark {
   /** The version of the latest change that concerns this reader. */
@@ -43,13 +44,13 @@ export function createPollReader(db: Database): Authenticate<Poll> {
   return createAuthenticator(db, POLL);
 }
 
-/** Returns a `PullPage` as JSON text. */
+/** Returns a `PullPage` as JSON. */
 export async function pullChanges(
   db: Database,
   readPoll: Authenticate<Poll>,
   request: FastifyRequest,
   { since, mark, limit = PULL_PAGE_RECORDS }: PullQuery,
-): Promise<string> {
+): Promise<Buffer> {
   const { now } = request;
   const cursor = since ? readCursor(since) : undefined;
   const claimedMark = mark ? readMark(mark) : undefined;
@@ -69,13 +70,14 @@ export async function pullChanges(
     poll.latest > position
       ? await readPage(db, reader, { position, limit, now })
       : createEmptyPage(poll);
+  const pageDays = page.changesJson.attendance?.map((json) => JSON.parse(json)) ?? [];
   return serializePage(page.changesJson, {
     cursor: cursorText(page.position, page.mark),
     mark: markText(page.mark),
     hasMore: page.hasMore,
     now,
     // The page was read after the poll, so a day that it carries has the newer figure.
-    travel: mergeTravel(poll.travel, JSON.parse(page.changesJson.attendance ?? '[]')),
+    travel: mergeTravel(poll.travel, pageDays),
   });
 }
 

@@ -53,7 +53,7 @@ export const syncRoutes: SubjectRoutes = async (app, { db }) => {
   const readPoll = createPollReader(db);
   const commitGrouped = createGroupCommitter(db);
 
-  app.get<{ Querystring: PullQuery; Reply: string }>(
+  app.get<{ Querystring: PullQuery; Reply: Buffer }>(
     '/sync',
     {
       config: { access: 'own check' },
