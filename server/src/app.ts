@@ -20,7 +20,7 @@ import { flagRoutes } from './flags/routes';
 import { guidanceRoutes } from './guidance/routes';
 import { BROWSER_BUILD_PATH, serveBrowserBuild } from './http/browserBuild';
 import { LOG_SERIALIZERS } from './http/logSerializers';
-import { limitJsonValues } from './http/jsonParser';
+import { createJsonParser } from './http/jsonParser';
 import { OWN_HEADERS, refuseConnection, sendError } from './http/refusals';
 import { describeRoutes, serviceRoutes } from './http/service';
 import { disableKeepAliveOnShutdown } from './http/shutdown';
@@ -92,7 +92,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     frameworkErrors: sendError,
     clientErrorHandler: refuseConnection,
   });
-  limitJsonValues(app);
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    createJsonParser(app),
+  );
   app.setValidatorCompiler(checkRequestPart);
   // The schemas of answers describe them and check their types; running them would only cost time.
   app.setSerializerCompiler(() => JSON.stringify);

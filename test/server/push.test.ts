@@ -1,6 +1,9 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { PARSED_BODIES_PER_TEAM } from '../../server/src/sync/bodyQueue';
 import { openLedger } from '../../server/src/ledger/ledger';
 import { aClockIn, aCustomer, aLine, aProduct, at } from '../support/samples';
 import { buildArray, buildOperation, buildOrderLines, buildVisit } from './support/builders';
@@ -174,5 +177,36 @@ describe("with 20 writes waiting for one team's lock", () => {
       '503 unavailable',
       '503 unavailable',
     ]);
+  });
+});
+
+describe('a team can still write after filling its queue of parsed bodies', () => {
+  const requestCount = PARSED_BODIES_PER_TEAM + 1;
+
+  /** Sends `body` on a connection of its own, and settles on the response or the abort. */
+  function postCustomer({ token }, body: string, signal?: AbortSignal) {
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    const options = { method: 'POST', headers, signal, agent: false };
+    return once(request(`${fixture.server.url}/customers`, options).end(body), 'close');
+  }
+
+  test('with malformed requests', async () => {
+    const admin = await fixture.createAdmin();
+    await Promise.all(buildArray(requestCount, () => postCustomer(admin, '{')));
+    expect(await admin.fetchStatus('POST', '/customers', aCustomer())).toBe('200');
+  });
+
+  test.each([
+    ['valid', aCustomer()],
+    ['rejected', { id: aCustomer().id, phone: '1' }],
+  ])('with %s requests whose clients timed out', async (_, customer) => {
+    const admin = await fixture.createAdmin();
+    await fixture.server.db.transaction().execute(async (transaction) => {
+      await openLedger(transaction, admin.teamId);
+      const sendRequest = () =>
+        postCustomer(admin, JSON.stringify(customer), AbortSignal.timeout(300));
+      await Promise.allSettled(buildArray(requestCount, sendRequest));
+    });
+    expect(await admin.fetchStatus('POST', '/customers', aCustomer())).toBe('200');
   });
 });

@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 
@@ -16,20 +16,22 @@ function countJsonValues(json: string): number {
   return valueCount;
 }
 
+type JsonParser = (
+  request: FastifyRequest,
+  json: string,
+  done: (error: Error | null, body?: unknown) => void,
+) => void;
+
 /**
- * Rejects a JSON body with more than `LIMITS.jsonValues` values before it is parsed. `bodyLimit`
+ * The parser rejects a body with more than `LIMITS.jsonValues` values before parsing it. `bodyLimit`
  * alone does not bound the heap: 5 MB of `{},` parse to about 100 MB.
  */
-export function limitJsonValues(app: FastifyInstance): void {
+export function createJsonParser(app: FastifyInstance): JsonParser {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, json, done) => {
-      const limit = LIMITS.jsonValues;
-      if (json.length > limit && countJsonValues(json) > limit)
-        done(new Problem('too_many_values', { limit }));
-      else void parseJson(request, json, done);
-    },
-  );
+  return (request, json, done) => {
+    const limit = LIMITS.jsonValues;
+    if (json.length > limit && countJsonValues(json) > limit)
+      done(new Problem('too_many_values', { limit }));
+    else void parseJson(request, json, done);
+  };
 }

@@ -2,13 +2,13 @@
 // changes in memory, numbers them from the team's counter and saves them in one statement. Because
 // the lock lasts until the commit, readers see versions appear in order and never miss one.
 import { randomBytes } from 'node:crypto';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { COLLECTIONS } from '../../../src/domain/feed';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows, TeamHead } from '../database/tables';
 import { updateFlagIndex } from '../flags/flagIndex';
+import { createKeyedLimit } from '../keyedLimit';
 import { STATEMENTS, TABLE_NAMES } from './layouts';
 import { openSheets, type Journal, type Sheets } from './sheet';
 
@@ -137,22 +137,15 @@ export async function advanceMark(tx: Database, teamId: string): Promise<void> {
 /** One holds the lock and one stands ready. More would only keep connections from other teams. */
 const CONNECTIONS_PER_TEAM = 2;
 
-const queues = new Map<string, { limit: LimitFunction; writers: number }>();
+const limitPerTeam = createKeyedLimit(CONNECTIONS_PER_TEAM);
 
 /** Runs a transaction that will take the team's lock, once the team has a connection to spare. */
-export async function inTeamsTurn<T>(
+export function inTeamsTurn<T>(
   db: Database,
   teamId: string,
   transaction: (tx: Database) => Promise<T>,
 ): Promise<T> {
-  const queue = queues.get(teamId) ?? { limit: pLimit(CONNECTIONS_PER_TEAM), writers: 0 };
-  queues.set(teamId, queue);
-  queue.writers++;
-  try {
-    return await queue.limit(() => db.transaction().execute(transaction));
-  } finally {
-    if (--queue.writers === 0) queues.delete(teamId);
-  }
+  return limitPerTeam(teamId, () => db.transaction().execute(transaction));
 }
 
 /**

@@ -186,6 +186,8 @@ function addToIndex<T extends TableName>(
 }
 
 function valuesOf<T extends TableName>(row: Match<T>, columns: readonly Column<T>[]): string {
+  // Most keys are a single id, which is reused with its cached hash.
+  if (columns.length === 1) return String(row[columns[0] as Column<T>] ?? '');
   return columns.map((column) => row[column]).join('\0');
 }
 

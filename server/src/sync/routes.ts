@@ -21,6 +21,7 @@ import { emptyAnswerSchema } from '../http/validation';
 import { createGroupCommitter } from '../ledger/groupCommit';
 import type { SubjectRoutes } from '../parts';
 import type { Delivery } from './batches';
+import { queueJsonBodies } from './bodyQueue';
 import { getWrittenCollection, HANDLERS, OPERATION_KINDS } from './handlers';
 import { createPollReader, pullChanges } from './pull';
 import { pushBacklog } from './push';
@@ -50,6 +51,7 @@ function getResponseSchema(kind: OperationKind): z.ZodType {
 }
 
 export const syncRoutes: SubjectRoutes = async (app, { db }) => {
+  queueJsonBodies(app);
   const readPoll = createPollReader(db);
   const commitGrouped = createGroupCommitter(db);
 
