@@ -16,6 +16,8 @@ import { durableStore } from './storage';
 
 /** File reads are slow in a browser, so the page cache may grow far past the 2 MiB default. */
 const PAGE_CACHE_KIB = 128 * 1024;
+/** Each page is a separate file operation, so large pages halve the time of a first sync. */
+const PAGE_SIZE_BYTES = 32 * 1024;
 const MOST_IN_PLACE = 3;
 /** The key of the list of files that SQLite holds, newest first. Every other key is a parked file. */
 const IN_PLACE = 'inPlace';
@@ -29,6 +31,8 @@ const without = (file: string, files: string[] = []): string[] =>
 
 async function openOrRestoreFile(file: string): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync(file);
+  // Has no effect on a database that already has tables.
+  await database.execAsync(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
   // A temporary file would use one of the six file handles.
   await database.execAsync(`PRAGMA temp_store = MEMORY; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const serialized = await get<Uint8Array>(file, parking);
