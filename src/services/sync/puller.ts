@@ -10,6 +10,8 @@ import { storeClockLag } from './clockLag';
 import type { SyncLink } from './link';
 
 const SMALLEST_PAGE = 25;
+/** Enough for an action that reads and then writes, and for the screen's queries after it. */
+const YIELDS_BETWEEN_PAGES = 3;
 
 /** Reads the feed to its end. Each page and its cursor are stored together, so a cut pull resumes. */
 export class Puller {
@@ -39,8 +41,15 @@ export class Puller {
           onPage(Object.values(page.changes).reduce((sum, { length }) => sum + length, 0)),
         );
       if (!page.hasMore) return storing.then(() => Date.parse(page.now));
+      storing = storing.then(() => this.yieldDatabase());
       ({ cursor: since, mark } = page);
     }
+  }
+
+  /** Goes to the back of the queue repeatedly, so that each step of an action does not wait for a page. */
+  private async yieldDatabase(): Promise<void> {
+    for (let count = 0; count < YIELDS_BETWEEN_PAGES; count++)
+      await this.link.db.read((sql) => sql.all('SELECT 1'));
   }
 
   private async fetchPage(since?: string, mark?: string): Promise<PullPage> {

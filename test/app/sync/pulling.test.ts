@@ -41,6 +41,30 @@ test(
   },
 );
 
+test('consecutive reads of one action all run before the next page is stored', async ({
+  phone,
+  rep,
+}) => {
+  const lastPage = await rep.api.pull({});
+  const pages = [true, true, false].map((hasMore, index) => ({
+    ...lastPage,
+    cursor: `page ${index}`,
+    hasMore,
+    changes: { customers: [{ ...lastPage.changes.customers[0], id: `customer ${index}` }] },
+  }));
+  phone.device.line.intercept(async () => pages.shift());
+
+  const countCustomers = async () => (await recordsOn(phone, 'customers')).length;
+  const firstPageStored = new Promise((resolve) => phone.book.db.onWrite(resolve));
+  const pendingSync = phone.book.sync.run();
+  await firstPageStored;
+  const counts = [await countCustomers(), await countCustomers(), await countCustomers()];
+  await pendingSync;
+
+  expect(counts).toEqual([2, 2, 2]);
+  expect(await countCustomers()).toBe(4);
+});
+
 test('a time-out halves the page', async ({ phone }) => {
   phone.device.line.fail('timed_out', { times: 2 });
   for (let round = 0; round < 3; round++) await phone.book.sync.run();
