@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   ios: {
     bundleIdentifier: APP_ID,

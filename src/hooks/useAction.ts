@@ -2,9 +2,10 @@ import { useRef, useState } from 'react';
 import { getErrorMessage } from '../feedback/getErrorMessage';
 import { showErrorToast } from '../feedback/toast';
 import { usePlatform } from './contexts';
+import { useLatestRef } from './useLatestRef';
 
 export interface Task<Args extends unknown[] = []> {
-  /** Never rejects, and does nothing while an earlier call is running. */
+  /** Referentially stable. Never rejects, and does nothing while an earlier call is running. */
   run(...args: Args): Promise<void>;
   busy: boolean;
 }
@@ -15,6 +16,7 @@ export function useAction<Args extends unknown[]>(
   onFailure: (message: string, error: unknown) => void = showErrorToast,
 ): Task<Args> {
   const { haptic } = usePlatform();
+  const callbacksRef = useLatestRef({ work, onFailure });
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
@@ -22,15 +24,15 @@ export function useAction<Args extends unknown[]>(
     if (running.current) return;
     running.current = true;
     setBusy(true);
+    const callbacks = callbacksRef.current;
     try {
-      await work(...args);
+      await callbacks.work(...args);
     } catch (error) {
       haptic('warning');
-      onFailure(getErrorMessage(error), error);
-    } finally {
-      running.current = false;
-      setBusy(false);
+      callbacks.onFailure(getErrorMessage(error), error);
     }
+    running.current = false;
+    setBusy(false);
   }
 
   return { run, busy };

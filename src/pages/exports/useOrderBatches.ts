@@ -50,7 +50,7 @@ export function useOrderBatches(format: ExportFormat): OrderBatchesState {
   const createAndDownload = useAction(async () => {
     if (batches.some(({ id, isDownloaded }) => id === pendingBatchId.current && isDownloaded))
       pendingBatchId.current = null;
-    pendingBatchId.current ??= book.newId();
+    if (!pendingBatchId.current) pendingBatchId.current = book.newId();
     await downloadBatch(await createOrderBatch(book, pendingBatchId.current));
     pendingBatchId.current = null;
   });

@@ -23,16 +23,18 @@ interface CustomerSelectionOptions {
   onLimitExceeded?: () => void;
 }
 
+const NO_IDS: ReadonlySet<string> = new Set();
+
 export function useCustomerSelection(
   { filter, queryOrder }: CustomerSearch,
   {
-    plannedIds = new Set(),
+    plannedIds = NO_IDS,
     maxCount = LIMITS.customers,
     onLimitExceeded,
   }: CustomerSelectionOptions = {},
 ): CustomerSelection {
   const { db } = useBook();
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
 
   function selectCustomers(customerIds: readonly string[]): void {
     const nextIds = new Set([...selectedIds, ...customerIds].filter((id) => !plannedIds.has(id)));
@@ -56,6 +58,6 @@ export function useCustomerSelection(
       else selectCustomers([customerId]);
     },
     selectAllMatches: selectAllTask.run,
-    clearSelection: () => setSelectedIds(new Set()),
+    clearSelection: () => setSelectedIds(NO_IDS),
   };
 }
