@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
-import type { Reader } from '../services/store/database';
+import type { Query } from '../services/store/queryCache';
 import { takingTurns } from '../services/sync/turns';
 import { useBook } from './contexts';
 import { useLatestRef } from './useLatestRef';
@@ -8,16 +8,19 @@ import { useLatestRef } from './useLatestRef';
 /**
  * Returns the result of `query(sql, ...args)` on the local database, and runs it again after each
  * write to a table that it read. In a screen that is not focused, that run waits for the focus.
- * The value is undefined until the first result, and keeps the previous result during a run.
+ * The value is undefined until the first result, unless that is cached, and keeps the previous result
+ * during a run. It must not be mutated.
  * `query` must be the same function on every render, and `args` must be JSON values.
  */
 export function useLocal<Args extends unknown[], T>(
-  query: (sql: Reader, ...args: Args) => Promise<T>,
+  query: Query<Args, T>,
   ...args: Args
 ): T | undefined {
-  const { db } = useBook();
+  const { db, queryCache } = useBook();
   const navigation = use(NavigationContext);
-  const [result, setResult] = useState<{ value: T } | { error: unknown }>();
+  const [result, setResult] = useState<{ value: T } | { error: unknown } | undefined>(() =>
+    queryCache.peek(query, args),
+  );
   const argsRef = useLatestRef(args);
   const argsKey = JSON.stringify(args);
 
@@ -28,12 +31,9 @@ export function useLocal<Args extends unknown[], T>(
     const refreshResult = takingTurns(async () => {
       if (!isActive) return;
       isStale = false;
-      const nextResult = await db
-        .read((sql) => query(sql, ...argsRef.current), readTables)
-        .then(
-          (value) => ({ value }),
-          (error: unknown) => ({ error }),
-        );
+      const nextResult = await queryCache
+        .read(query, () => argsRef.current, readTables)
+        .catch((error: unknown) => ({ error }));
       if (isActive) setResult(nextResult);
     });
     void refreshResult();
@@ -51,7 +51,7 @@ export function useLocal<Args extends unknown[], T>(
       removeWriteListener();
       removeFocusListener?.();
     };
-  }, [db, navigation, query, argsRef, argsKey]);
+  }, [db, queryCache, navigation, query, argsRef, argsKey]);
 
   if (result && 'error' in result) throw result.error;
   return result?.value;

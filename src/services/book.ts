@@ -7,6 +7,7 @@ import { enqueue, type Outgoing } from './outbox/enqueue';
 import { enqueueBatch, type BatchOperation } from './outbox/enqueueBatch';
 import type { Device, PhotoFolder } from './platform';
 import type { LocalDatabase, Transaction } from './store/database';
+import { QueryCache } from './store/queryCache';
 import { storeChanges } from './store/serverCopies';
 import { queuePings } from './sync/pingBatches';
 import { Syncer } from './sync/syncer';
@@ -26,6 +27,7 @@ export interface Action extends Identity {
 /** Everything that one user has on this device for one server: records, outbox, photos, and their sync. */
 export class Book {
   readonly clock: Clock;
+  readonly queryCache: QueryCache;
   readonly sync: Syncer;
   readonly newPhotoIds = new Set<string>();
   backend: Backend;
@@ -39,6 +41,7 @@ export class Book {
   ) {
     this.clock = device.clock;
     this.backend = device.connect(connection);
+    this.queryCache = new QueryCache(db);
     this.sync = new Syncer(this);
   }
 

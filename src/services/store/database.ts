@@ -22,6 +22,7 @@ function noteTables(sql: string, pattern: RegExp, tables: Set<string>): void {
  */
 export class LocalDatabase {
   private queue: Promise<unknown> = Promise.resolve();
+  private pendingWriteCount = 0;
   private readonly listeners = new Set<(tables: ReadonlySet<string>) => void>();
 
   constructor(private readonly connection: SqlConnection) {}
@@ -40,6 +41,7 @@ export class LocalDatabase {
 
   /** Runs `work` as one transaction. */
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    this.pendingWriteCount++;
     return this.inTurn(async () => {
       const tables = new Set<string>();
       const result = await inTransaction(this.connection, () =>
@@ -50,10 +52,15 @@ export class LocalDatabase {
             return this.connection.run(sql, params);
           },
         }),
-      );
+      ).finally(() => this.pendingWriteCount--);
       if (tables.size > 0) this.listeners.forEach((listener) => listener(tables));
       return result;
     });
+  }
+
+  /** Whether a transaction is queued or running. */
+  hasPendingWrites(): boolean {
+    return this.pendingWriteCount > 0;
   }
 
   /** Reports the tables of each committed write, and returns how to stop. */
