@@ -16,6 +16,11 @@ export async function openDatabaseAsync(name: string) {
   return {
     execAsync: bindToProcess(exec),
     runAsync: bindToProcess(run),
-    getAllAsync: bindToProcess(all),
+    prepareAsync: bindToProcess(async (sql: string) => ({
+      executeAsync: bindToProcess(async (params) => {
+        const rows = await all(sql, params);
+        return { getAllAsync: async () => rows };
+      }),
+    })),
   };
 }
