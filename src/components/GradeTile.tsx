@@ -1,7 +1,6 @@
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Grade } from '../domain/catalogue';
 import { IconWell, Well } from './IconWell';
 import { Words } from './Words';
@@ -15,12 +14,10 @@ export const GradeTile = memo(function GradeTile({
   const { t } = useTranslation('customers');
   if (!grade) return <IconWell icon={Shop} tone="neutral" />;
   return (
-    <View role="img" aria-label={t('grade', { code: grade.code })}>
-      <Well color={grade.color}>
-        <Words type="strong" style={{ color: grade.color }}>
-          {grade.code}
-        </Words>
-      </Well>
-    </View>
+    <Well role="img" aria-label={t('grade', { code: grade.code })} color={grade.color}>
+      <Words type="strong" style={{ color: grade.color }}>
+        {grade.code}
+      </Words>
+    </Well>
   );
 });

@@ -1,6 +1,6 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { tones, washOf, type Tone } from '../theme/tokens';
 
 interface WellProps {
@@ -13,8 +13,8 @@ export function Well({
   color,
   size = 38,
   round,
-  children,
-}: WellProps & { color: string; children: ReactNode }): ReactNode {
+  ...viewProps
+}: WellProps & { color: string } & Pick<ViewProps, 'children' | 'role' | 'aria-label'>): ReactNode {
   return (
     <View
       style={[
@@ -26,9 +26,8 @@ export function Well({
           backgroundColor: washOf(color),
         },
       ]}
-    >
-      {children}
-    </View>
+      {...viewProps}
+    />
   );
 }
 

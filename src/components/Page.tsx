@@ -1,6 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -65,28 +73,38 @@ function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 
+/** Sets the route's title in a background render, because that re-renders the navigator. */
+function RouteTitle({ title }: { title: string }): null {
+  const navigation = useNavigation();
+  const deferredTitle = useDeferredValue(title, '');
+  useEffect(() => {
+    if (deferredTitle) navigation.setOptions({ title: deferredTitle });
+  }, [navigation, deferredTitle]);
+  return null;
+}
+
 /** The background and header of a <Page>, for a screen that replaces its <PageContent>. */
 export function PageFrame({
   pinned,
   maxWidth = sizes.column,
+  title,
+  status,
+  leading,
+  actions,
   children,
-  ...header
 }: PageFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const isSectionRoot = useContext(IsSectionRootContext);
   const isTab = useIsTabScreen();
   const isWide = useIsWideLayout();
   const closeDetail = useContext(CloseDetailContext);
   const isDetailPane = closeDetail !== undefined;
   const hasBackButton = isDetailPane ? !isWide : !isTab && !(isWide && isSectionRoot);
-
-  useEffect(() => {
-    if (!isDetailPane) navigation.setOptions({ title: header.title });
-  }, [isDetailPane, navigation, header.title]);
+  const backButton = hasBackButton && <BackButton onPress={closeDetail} />;
 
   return (
     <Ground>
+      {!isDetailPane && <RouteTitle title={title} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={[
@@ -95,7 +113,12 @@ export function PageFrame({
             { maxWidth, paddingTop: Math.max(insets.top + 8, space.sections) },
           ]}
         >
-          <PageHeader leading={hasBackButton && <BackButton onPress={closeDetail} />} {...header} />
+          <PageHeader
+            title={title}
+            status={status}
+            leading={leading === undefined ? backButton : leading}
+            actions={actions}
+          />
           {pinned}
         </View>
         {children}
@@ -152,12 +175,15 @@ export function usePageListStyle(extraStyle?: StyleProp<ViewStyle>): StyleProp<V
   );
 }
 
-interface PageListProps<Item> extends FlatListProps<Item> {
+/** Makes `FlatList` skip a row whose item and `renderItem` are unchanged. Its types lack the prop. */
+const MEMOIZED_ROW_PROPS = { strictMode: true };
+
+interface PageListProps<Item> extends Omit<FlatListProps<Item>, 'onScroll'> {
   /** A new value scrolls to the top. Unlike a new `key`, it keeps the rows mounted. */
   scrollResetKey?: string;
 }
 
-/** The virtualised content of a <Page list>. It re-renders its rows only when a prop changes. */
+/** The virtualised content of a <Page list>. */
 export function PageList<Item>({
   contentContainerStyle,
   scrollResetKey,
@@ -166,9 +192,11 @@ export function PageList<Item>({
   const listRef = useRef<FlatList<Item>>(null);
   const listStyle = usePageListStyle(contentContainerStyle);
 
+  const hasScrolled = useRef(false);
+
   useEffect(() => {
-    if (scrollResetKey !== undefined)
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // In a browser, scrolling forces a layout even when the offset stays the same.
+    if (hasScrolled.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
@@ -178,6 +206,10 @@ export function PageList<Item>({
       // The visible rows, plus one viewport above and one below.
       windowSize={3}
       contentContainerStyle={listStyle}
+      onScroll={() => {
+        hasScrolled.current = true;
+      }}
+      {...MEMOIZED_ROW_PROPS}
       {...listProps}
     />
   );

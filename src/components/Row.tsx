@@ -6,7 +6,10 @@ import { MemoizedIcon } from './MemoizedIcon';
 import { Touch, type TouchProps } from './Touch';
 import { Words } from './Words';
 
-interface RowProps extends Pick<TouchProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
+interface RowProps extends Pick<
+  TouchProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'onPressIn'
+> {
   title: string;
   titleColor?: ColorName;
   body?: string;

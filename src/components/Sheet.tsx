@@ -34,8 +34,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
         style={[styles.stage, { paddingTop: insets.top + 48 }, isWide && styles.centered]}
       >
         <Rise
-          distance={isWide ? 18 : 80}
-          duration={320}
+          entrance={isWide ? 'content' : 'sheet'}
           style={[styles.sheet, isWide && styles.dialog, list && styles.fill]}
         >
           <View style={styles.titleRow}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/tokens';
-import { typeScale, type TypeName } from '../theme/typography';
+import { MAX_FONT_SCALE, typeScale, type TypeName } from '../theme/typography';
 
 export interface WordsProps extends TextProps {
   type?: TypeName;
@@ -22,7 +22,7 @@ export function Words({
 }: WordsProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typeStyles[type],
         colorStyles[color],

@@ -24,6 +24,7 @@ interface ChoiceChipProps {
   'aria-label'?: string;
   /** On a white card, where a white chip would not show. */
   onCard?: boolean;
+  onPressIn?(): void;
   onPress(): void;
 }
 

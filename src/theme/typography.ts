@@ -22,6 +22,9 @@ export const fonts = {
   800: 'Inter_800ExtraBold',
 } as const satisfies Record<number, keyof typeof FONT_FILES>;
 
+/** The highest multiple of a font size that the system's text size setting can reach. */
+export const MAX_FONT_SCALE = 1.6;
+
 function face(fontSize: number, weight: keyof typeof fonts): TextStyle {
   const large = fontSize >= 22;
   return {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -21,7 +21,9 @@ export function MapFrame({ style, children }: MapFrameProps): ReactNode {
   function updateSize({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     // A screen that is covered by another one can report 0 × 0.
-    if (width > 0 && height > 0) setSize({ width, height });
+    if (width === 0 || height === 0) return;
+    // A map is slow to mount, and must not delay the rest of its screen.
+    startTransition(() => setSize({ width, height }));
   }
 
   return (
