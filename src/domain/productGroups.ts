@@ -20,7 +20,14 @@ export interface ProductRow {
   last: boolean;
 }
 
-export type ProductEntry = { key: ProductGroup } | { key: string; row: ProductRow };
+/** A group's heading, or a product of the preceding heading's group. */
+export type ProductEntry = ProductGroup | SearchableProduct;
+
+export const isProductEntry = (entry: ProductEntry | undefined): entry is SearchableProduct =>
+  typeof entry === 'object';
+
+export const getEntryKey = (entry: ProductEntry): string =>
+  isProductEntry(entry) ? entry.id : entry;
 
 /** Keeps `line` editable when its product is missing from the local catalogue. */
 function createProductFromLine(line: DraftProductLine & { listPrice?: Money }): SearchableProduct {
@@ -35,34 +42,30 @@ export function groupProducts(
   previousProductIds: readonly string[],
   searchTerms: readonly string[],
 ): ProductEntry[] {
-  const groupedIds = new Set<string>();
-  const buildGroup = (
-    key: ProductGroup,
-    candidates: Iterable<SearchableProduct | undefined>,
-  ): ProductEntry[] => {
-    const products: SearchableProduct[] = [];
-    for (const product of candidates) {
-      if (!product || groupedIds.has(product.id) || !(product.active || key === 'selected'))
-        continue;
-      groupedIds.add(product.id);
-      if (searchTerms.every((word) => product.search.includes(word))) products.push(product);
-    }
-    const rows = products.map((product, index) => ({
-      key: product.id,
-      row: { product, first: index === 0, last: index === products.length - 1 },
-    }));
-    return rows.length > 0 ? [{ key }, ...rows] : [];
-  };
+  const selectedProducts = new Map(
+    selectedLines.map((line) => [
+      line.productId,
+      catalogue.get(line.productId) ?? createProductFromLine(line),
+    ]),
+  );
+  const previousIds = new Set(previousProductIds);
+  const isOffered = ({ id, active }: SearchableProduct): boolean =>
+    active && !selectedProducts.has(id);
+  const previousProducts = [...previousIds]
+    .flatMap((id) => catalogue.get(id) ?? [])
+    .filter(isOffered);
+  const otherProducts = [...catalogue.values()].filter(
+    (product) => isOffered(product) && !previousIds.has(product.id),
+  );
 
-  return [
-    ...buildGroup(
-      'selected',
-      selectedLines.map((line) => catalogue.get(line.productId) ?? createProductFromLine(line)),
-    ),
-    ...buildGroup(
-      'previous',
-      previousProductIds.map((id) => catalogue.get(id)),
-    ),
-    ...buildGroup('other', catalogue.values()),
-  ];
+  function buildGroup(group: ProductGroup, products: SearchableProduct[]): ProductEntry[] {
+    let matches = products;
+    for (const term of searchTerms) matches = matches.filter(({ search }) => search.includes(term));
+    return matches.length > 0 ? [group, ...matches] : [];
+  }
+
+  return buildGroup('selected', [...selectedProducts.values()]).concat(
+    buildGroup('previous', previousProducts),
+    buildGroup('other', otherProducts),
+  );
 }

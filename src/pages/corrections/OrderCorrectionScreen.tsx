@@ -9,7 +9,6 @@ import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { hasSubmittedOrder } from '../../domain/orderCorrections';
-import { findLine } from '../../domain/visitLines';
 import { sumOrderLines } from '../../domain/visitValidation';
 import { isOrder, orderReference, type Visit } from '../../domain/visits';
 import { dotted } from '../../i18n/formats';
@@ -73,14 +72,10 @@ function OrderEditor({ visit }: { visit: Visit }): ReactNode {
     >
       <ProductEntryList
         products={products}
+        lines={draftLines}
         renderHeading={(group) => <Section title={t(`visit:order.groups.${group}`)} />}
-        renderRow={(row) => (
-          <OrderRow
-            {...row}
-            isCorrection
-            line={findLine(draftLines, row.product.id)}
-            actions={correction.actions}
-          />
+        renderRow={(row, line) => (
+          <OrderRow {...row} isCorrection line={line} actions={correction.actions} />
         )}
       />
       {correction.isReasonSheetOpen && (

@@ -1,7 +1,13 @@
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { createContext, useEffect, useState, useSyncExternalStore } from 'react';
 import type { Catalogue } from '../../domain/productGroups';
 import type { ShopHistory } from '../../domain/shopHistory';
-import type { DraftUpdater, VisitDraft, VisitStep } from '../../domain/visitDraft';
+import {
+  getNextStep,
+  type DraftUpdater,
+  type VisitDraft,
+  type VisitStep,
+} from '../../domain/visitDraft';
+import { isStepValid } from '../../domain/visitValidation';
 import { getErrorMessage } from '../../feedback/getErrorMessage';
 import { useBook, usePlatform } from '../../hooks/contexts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -14,7 +20,7 @@ export interface OpenVisit {
   /** `catalogue` and `history` are preloaded during the first steps; undefined until loaded. */
   catalogue?: Catalogue;
   history?: ShopHistory;
-  /** Referentially stable. Returns the updated draft. */
+  /** Returns the updated draft. */
   updateDraft(updater: DraftUpdater): VisitDraft;
   setFields(fields: Partial<VisitDraft>): void;
   /** Null unless the last save failed. */
@@ -22,13 +28,18 @@ export interface OpenVisit {
   saveDraft(): void;
   /** Call after check-out or discard, so that a failed save no longer blocks navigation. */
   releaseLeaveGuard(): void;
-  /** Referentially stable. */
   goToStep(step: VisitStep): void;
+  /** Navigates to the next step if the current one is valid, and otherwise shows its errors. */
+  goToNextStep(): void;
   /** Navigates to `step` and displays its validation errors. */
   showStepErrors(step: VisitStep): void;
-  /** Reset to 0 by `goToStep`. */
-  validationFailureCount: number;
+  /** True from `showStepErrors` until `goToStep`. */
+  shouldShowErrors: boolean;
+  /** A step's key changes when it is left or fails validation, which resets its local state. */
+  stepKeys: Partial<Record<VisitStep, number>>;
 }
+
+export const OpenVisitContext = createContext<OpenVisit | null>(null);
 
 export interface StepProps {
   visit: OpenVisit;
@@ -42,16 +53,37 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     createDraftStore(db, initialDraft),
   );
   const { draft, saveError } = useSyncExternalStore(subscribe, getSnapshot);
-  const [validationFailureCount, setValidationFailureCount] = useState(0);
-  const setFields = (fields: Partial<VisitDraft>): void =>
-    void updateDraft((previous) => ({ ...previous, ...fields }));
-  const goToStep = useCallback(
-    (step: VisitStep) => {
-      updateDraft((previous) => ({ ...previous, step }));
-      setValidationFailureCount(0);
-    },
-    [updateDraft],
-  );
+  const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  const [stepKeys, setStepKeys] = useState<OpenVisit['stepKeys']>({});
+
+  function setFields(fields: Partial<VisitDraft>): void {
+    updateDraft((previous) => ({ ...previous, ...fields }));
+  }
+
+  function resetStep(step: VisitStep): void {
+    setStepKeys((keys) => ({ ...keys, [step]: (keys[step] ?? 0) + 1 }));
+  }
+
+  function goToStep(step: VisitStep): void {
+    const previousStep = getSnapshot().draft.step;
+    if (step !== previousStep) resetStep(previousStep);
+    setFields({ step });
+    setShouldShowErrors(false);
+  }
+
+  function showStepErrors(step: VisitStep): void {
+    haptic('warning');
+    goToStep(step);
+    // Remounting the step scrolls its errors into view.
+    resetStep(step);
+    setShouldShowErrors(true);
+  }
+
+  function goToNextStep(): void {
+    const latestDraft = getSnapshot().draft;
+    if (isStepValid(latestDraft, latestDraft.step)) goToStep(getNextStep(latestDraft));
+    else showStepErrors(latestDraft.step);
+  }
 
   const releaseLeaveGuard = useLeaveGuard(Boolean(saveError));
 
@@ -66,15 +98,13 @@ export function useOpenVisit(initialDraft: VisitDraft): OpenVisit {
     history: useLocal(readShopHistory, initialDraft.customerId, initialDraft.id),
     updateDraft,
     setFields,
-    saveErrorMessage: useMemo(() => (saveError ? getErrorMessage(saveError) : null), [saveError]),
+    saveErrorMessage: saveError ? getErrorMessage(saveError) : null,
     saveDraft,
     releaseLeaveGuard,
     goToStep,
-    showStepErrors(step) {
-      haptic('warning');
-      setFields({ step });
-      setValidationFailureCount((count) => count + 1);
-    },
-    validationFailureCount,
+    goToNextStep,
+    showStepErrors,
+    shouldShowErrors,
+    stepKeys,
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '../../../src/domain/limits';
-import { groupProducts } from '../../../src/domain/productGroups';
+import { getEntryKey, groupProducts } from '../../../src/domain/productGroups';
 import { buildShopHistory, findUnusualQuantities } from '../../../src/domain/shopHistory';
 import { adjustQuantity, repeatOrder, updateOrderLine } from '../../../src/domain/visitLines';
 import { aLine } from '../../support/samples';
@@ -57,7 +57,7 @@ describe('repeatOrder', () => {
 });
 
 describe('groupProducts', () => {
-  const getKeys = (entries) => entries.map(({ key }) => key);
+  const getKeys = (entries) => entries.map(getEntryKey);
 
   test('lists selected, previous and other active products in that order, each once', () => {
     const entries = groupProducts(

@@ -69,11 +69,9 @@ export function CheckInStep({ visit }: StepProps): ReactNode {
   );
 }
 
-function RangeReason({
-  visit: { draft, setFields, validationFailureCount },
-}: StepProps): ReactNode {
+function RangeReason({ visit: { draft, setFields, shouldShowErrors } }: StepProps): ReactNode {
   const { t } = useTranslation(['visit', 'rules']);
-  const isReasonMissing = validationFailureCount > 0 && !isStepValid(draft, 'checkIn');
+  const isReasonMissing = shouldShowErrors && !isStepValid(draft, 'checkIn');
   return (
     <Card>
       <TextField

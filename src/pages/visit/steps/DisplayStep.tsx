@@ -23,7 +23,7 @@ export function DisplayStep({ visit }: StepProps): ReactNode {
   const { displayPhotos, displayScore } = visit.draft;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const remainingPhotoCount = LIMITS.displayPhotos - displayPhotos.length;
-  const shouldShowErrors = visit.validationFailureCount > 0;
+  const { shouldShowErrors } = visit;
   const addPhotos = (ids: string[]): void =>
     void visit.updateDraft((previous) => addDisplayPhotos(previous, ids));
   useRecoveredPhotos(addPhotos);

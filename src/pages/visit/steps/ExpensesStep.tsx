@@ -23,9 +23,7 @@ export function ExpensesStep({ visit }: StepProps): ReactNode {
   const book = useBook();
   const lines = visit.draft.expenseLines;
   const [focusedId, setFocusedId] = useState(() =>
-    visit.validationFailureCount > 0
-      ? lines.find((line) => parseExpenseLine(line).error)?.id
-      : undefined,
+    visit.shouldShowErrors ? lines.find((line) => parseExpenseLine(line).error)?.id : undefined,
   );
   const updateLines = (updater: (current: DraftExpense[]) => DraftExpense[]): void =>
     void visit.updateDraft((previous) => ({

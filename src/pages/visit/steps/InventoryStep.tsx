@@ -9,7 +9,6 @@ import { Words } from '../../../components/Words';
 import type { ProductRow } from '../../../domain/productGroups';
 import { isInvalidStockLine, parseStockLine } from '../../../domain/visitValidation';
 import type { DraftProductLine } from '../../../domain/visitDraft';
-import { findLine } from '../../../domain/visitLines';
 import { dotted } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
@@ -21,11 +20,12 @@ export function InventoryStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
   const lines = visit.draft.stockLines;
   const { products, actions } = useInventory(visit);
-  const invalidLine = visit.validationFailureCount > 0 && lines.find(isInvalidStockLine);
+  const invalidLine = visit.shouldShowErrors && lines.find(isInvalidStockLine);
   return (
     <ProductStepPage
       visit={visit}
       products={products}
+      lines={lines}
       banners={
         invalidLine ? (
           <Banner
@@ -39,10 +39,10 @@ export function InventoryStep({ visit }: StepProps): ReactNode {
         )
       }
       renderHeading={(group) => <Section title={t(`inventory.groups.${group}`)} />}
-      renderRow={(row) => (
+      renderRow={(row, line) => (
         <StockRow
           {...row}
-          line={findLine(lines, row.product.id)}
+          line={line}
           lastCount={visit.history?.lastStockCounts.get(row.product.id)}
           actions={actions}
         />

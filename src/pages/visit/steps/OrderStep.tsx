@@ -4,7 +4,6 @@ import { Banner } from '../../../components/Banner';
 import { LinkButton } from '../../../components/buttons';
 import { Section } from '../../../components/Section';
 import { isInvalidOrderLine, sumOrderLines } from '../../../domain/visitValidation';
-import { findLine } from '../../../domain/visitLines';
 import type { StepProps } from '../useOpenVisit';
 import { OrderRow } from './OrderRow';
 import { ProductStepPage } from './ProductStepPage';
@@ -16,16 +15,17 @@ const MAX_LISTED_NAMES = 4;
 
 export function OrderStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
-  const { history, validationFailureCount } = visit;
+  const { history, shouldShowErrors } = visit;
   const lines = visit.draft.orderLines;
   const { products, actions, repeatLastOrder, omittedNames, clearOmittedNames } = useOrder(visit);
-  const invalidLine = validationFailureCount > 0 && lines.find(isInvalidOrderLine);
+  const invalidLine = shouldShowErrors && lines.find(isInvalidOrderLine);
   const remainingCount = omittedNames.length - MAX_LISTED_NAMES;
 
   return (
     <ProductStepPage
       visit={visit}
       products={products}
+      lines={lines}
       dock={
         <TotalDock {...sumOrderLines(lines)}>
           <NextButton visit={visit} />
@@ -58,10 +58,10 @@ export function OrderStep({ visit }: StepProps): ReactNode {
           }
         />
       )}
-      renderRow={(row) => (
+      renderRow={(row, line) => (
         <OrderRow
           {...row}
-          line={findLine(lines, row.product.id)}
+          line={line}
           lastQty={history?.lastOrderQuantities.get(row.product.id)}
           lastStockCount={history?.lastStockCounts.get(row.product.id)}
           actions={actions}

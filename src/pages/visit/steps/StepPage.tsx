@@ -2,30 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../../components/buttons';
 import { PageContent, type PageContentProps } from '../../../components/Page';
-import { isStepValid } from '../../../domain/visitValidation';
 import { getNextStep } from '../../../domain/visitDraft';
 import type { StepProps } from '../useOpenVisit';
 
 /** The content of a step inside <VisitFrame>. `dock` defaults to <NextButton>. */
 export function StepPage({
   visit,
-  dock = <NextButton visit={visit} />,
+  dock,
   ...contentProps
 }: StepProps & PageContentProps): ReactNode {
-  return <PageContent dock={dock} {...contentProps} />;
+  return <PageContent dock={dock ?? <NextButton visit={visit} />} {...contentProps} />;
 }
 
-/** Navigates to the next step if the current one is valid, and otherwise shows its errors. */
-export function NextButton({ visit: { draft, goToStep, showStepErrors } }: StepProps): ReactNode {
+export function NextButton({ visit: { draft, goToNextStep } }: StepProps): ReactNode {
   const { t } = useTranslation('visit');
-  const nextStep = getNextStep(draft);
-  return (
-    <MainButton
-      fill
-      label={t(`steps.${nextStep}`)}
-      onPress={() =>
-        isStepValid(draft, draft.step) ? goToStep(nextStep) : showStepErrors(draft.step)
-      }
-    />
-  );
+  return <MainButton fill label={t(`steps.${getNextStep(draft)}`)} onPress={goToNextStep} />;
 }

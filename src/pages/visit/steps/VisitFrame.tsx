@@ -13,7 +13,7 @@ import { useDiscard } from './useDiscard';
 /** The header and the step rail, which stay mounted across steps. `children` renders a <StepPage>. */
 export function VisitFrame({ visit, children }: StepProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
-  const { draft, saveErrorMessage } = visit;
+  const { draft, saveErrorMessage, saveDraft } = visit;
   const discard = useDiscard(draft, visit.releaseLeaveGuard);
   const steps = STEPS_BY_OUTCOME[draft.outcome];
   return (
@@ -26,12 +26,12 @@ export function VisitFrame({ visit, children }: StepProps & { children: ReactNod
       actions={<RoundButton icon={Trash} {...discard} />}
       pinned={
         <>
-          <VisitStepRail draft={draft} onSelect={visit.goToStep} />
+          <VisitStepRail />
           {saveErrorMessage ? (
             <Banner
               tone="error"
               message={saveErrorMessage}
-              action={{ label: t('common:retry'), onPress: visit.saveDraft }}
+              action={{ label: t('common:retry'), onPress: saveDraft }}
             />
           ) : null}
         </>

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepRail, type StepState } from '../../../components/StepRail';
-import { STEPS_BY_OUTCOME, type VisitDraft, type VisitStep } from '../../../domain/visitDraft';
+import { STEPS_BY_OUTCOME, type VisitStep } from '../../../domain/visitDraft';
 import { isStepValid } from '../../../domain/visitValidation';
+import { useProvided } from '../../../hooks/contexts';
+import { OpenVisitContext } from '../useOpenVisit';
 
-interface VisitStepRailProps {
-  draft: VisitDraft;
-  onSelect(step: VisitStep): void;
-}
-
-export function VisitStepRail({ draft, onSelect }: VisitStepRailProps): ReactNode {
+export function VisitStepRail(): ReactNode {
+  const { draft, goToStep } = useProvided(OpenVisitContext);
   const { t } = useTranslation('visit');
   const steps = STEPS_BY_OUTCOME[draft.outcome];
   const getStepState = (step: VisitStep): StepState => {
@@ -20,7 +18,7 @@ export function VisitStepRail({ draft, onSelect }: VisitStepRailProps): ReactNod
   return (
     <StepRail
       steps={steps.map((step) => ({ step, name: t(`steps.${step}`), state: getStepState(step) }))}
-      onSelect={onSelect}
+      onSelect={goToStep}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
-import type { SearchableProduct } from '../../../domain/productGroups';
+import { isProductEntry, type SearchableProduct } from '../../../domain/productGroups';
 import { isInvalidStockLine } from '../../../domain/visitValidation';
 import type { DraftProductLine } from '../../../domain/visitDraft';
 import { findLine, setStockCount } from '../../../domain/visitLines';
@@ -51,7 +51,7 @@ export function useInventory({ draft, catalogue, history, updateDraft }: OpenVis
       },
       registerInput: (productId, input) => void inputs.current.set(productId, input),
       focusNextInput(productId) {
-        const ids = entries?.filter((entry) => 'row' in entry).map(({ key }) => key) ?? [];
+        const ids = entries?.filter(isProductEntry).map(({ id }) => id) ?? [];
         const nextInput = inputs.current.get(ids[ids.indexOf(productId) + 1] ?? '');
         if (nextInput) nextInput.focus();
         else Keyboard.dismiss();

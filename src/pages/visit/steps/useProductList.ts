@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { groupProducts, type Catalogue, type ProductEntry } from '../../../domain/productGroups';
 import type { DraftProductLine } from '../../../domain/visitDraft';
+import { useLatestRef } from '../../../hooks/useLatestRef';
 import { matchingWords } from '../../../services/store/records';
 
 export interface ProductListView<Line> {
@@ -25,6 +26,7 @@ export function useProductList<Line extends DraftProductLine>(
     search: '',
     selectedLines: currentLines,
   });
+  const currentLinesRef = useLatestRef(currentLines);
   const entries = useMemo(() => {
     if (!catalogue || !previousProductIds) return undefined;
     const sortedLines = [...selectedLines.filter(isInvalid), ...selectedLines];
@@ -34,6 +36,7 @@ export function useProductList<Line extends DraftProductLine>(
   return {
     entries,
     search,
-    setSearch: (text, lines = currentLines) => setGrouping({ search: text, selectedLines: lines }),
+    setSearch: (text, lines) =>
+      setGrouping({ search: text, selectedLines: lines ?? currentLinesRef.current }),
   };
 }
