@@ -8,6 +8,8 @@ import { MapCard } from '../../components/map/MapCard';
 import { Page, PageBody } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import type { Point } from '../../domain/geo';
+import { usePrefetch } from '../../hooks/usePrefetch';
+import { findNearbyCustomers } from '../../services/customers/nearby';
 import { radii, shadows, space } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { NearbyCustomerCard } from './NearbyCustomerCard';
@@ -20,6 +22,7 @@ const RADII_KM = [1, 3, 5, 10] as const;
 export function NearbyMapPage({ position }: { position: Point }): ReactNode {
   const { t } = useTranslation(['map', 'common']);
   const screens = useScreens();
+  const prefetch = usePrefetch();
   const [radiusKm, setRadiusKm] = useState<number>(RADII_KM[0]);
   const [recenterCount, setRecenterCount] = useState(0);
   const [pressedId, setPressedId] = useState<string>();
@@ -62,6 +65,7 @@ export function NearbyMapPage({ position }: { position: Point }): ReactNode {
               role="radio"
               label={formatRadius(value)}
               selected={value === radiusKm}
+              onPressIn={() => prefetch(findNearbyCustomers, position, value * 1000)}
               onPress={() => setRadiusKm(value)}
             />
           ))}

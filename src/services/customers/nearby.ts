@@ -6,6 +6,8 @@ import { findRecords } from '../store/records';
 /** The fields of a customer that a map marker needs. */
 export type NearbyCustomer = Point & Pick<Customer, 'id' | 'name' | 'gradeId'>;
 
+type NearbyRow = [id: string, name: string, gradeId: string | null, lat: number, lng: number];
+
 /** Returns the unarchived customers within `radiusM` of `center`, nearest first. */
 export async function findNearbyCustomers(
   sql: Reader,
@@ -16,13 +18,16 @@ export async function findNearbyCustomers(
   const polewardLat = Math.min(90, Math.abs(center.lat) + latOffset);
   const lngOffset = latOffset / Math.cos(radians(polewardLat));
   // The bounding box is tested on the index. Its longitude difference wraps at the antimeridian.
-  const candidates = await sql.all<NearbyCustomer>(
-    `SELECT key AS id, data ->> 'name' AS name, grade_id AS gradeId, lat, lng FROM customers
-     WHERE archived = 0 AND abs(lat - ?) <= ? AND 180 - abs(abs(lng - ?) - 180) <= ?
-     ORDER BY sort_name`,
+  // One JSON value crosses from SQLite much faster than thousands of rows.
+  const [result] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(json_array(key, data ->> 'name', grade_id, lat, lng) ORDER BY sort_name)
+     AS json FROM customers
+     WHERE archived = 0 AND abs(lat - ?) <= ? AND 180 - abs(abs(lng - ?) - 180) <= ?`,
     [center.lat, latOffset, center.lng, lngOffset],
   );
-  return candidates
+  const rows: NearbyRow[] = JSON.parse(result?.json ?? '[]');
+  return rows
+    .map(([id, name, gradeId, lat, lng]) => ({ id, name, gradeId, lat, lng }))
     .map((customer) => ({ customer, distanceM: metresBetween(center, customer) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM)
