@@ -61,6 +61,13 @@ export function createFormats({ locale, currency, zone }: Reader, t: TFunction):
   const kilometres = (km: number): string =>
     t('units.kilometres', { value: (km < 100 ? tenths : whole).format(km) });
 
+  // Cached by day count, because every row of the customer list shows one and a plural is slow.
+  const daysAgoTexts: Record<number, string> = {};
+  function formatDaysAgo(count: number): string {
+    if (count === 0) return t('ago.today');
+    return count === 1 ? t('ago.yesterday') : t('ago.days', { count });
+  }
+
   return {
     number: (value) => whole.format(value),
     money: (amount) => exactMoney.format(amount as `${number}`),
@@ -90,9 +97,8 @@ export function createFormats({ locale, currency, zone }: Reader, t: TFunction):
         : t('ago.days', { count: Math.floor(ms / DAY) });
     },
     daysAgo(at, today) {
-      const count = daysBetween(dayOf(at, zone), today);
-      if (count <= 0) return t('ago.today');
-      return count === 1 ? t('ago.yesterday') : t('ago.days', { count });
+      const count = Math.max(0, daysBetween(dayOf(at, zone), today));
+      return (daysAgoTexts[count] ??= formatDaysAgo(count));
     },
   };
 }

@@ -1,6 +1,6 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ListRenderItem } from 'react-native';
 import { Page } from '../../components/Page';
@@ -14,6 +14,7 @@ import { useScreens } from '../navigation';
 import { CustomerFilterBar } from './CustomerFilterBar';
 import { CustomerResultList } from './CustomerResultList';
 import { CustomerRow } from './CustomerRow';
+import { usePrefetchCustomer } from './useCustomerPage';
 import { useCustomerSearch } from './useCustomerSearch';
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
@@ -33,30 +34,29 @@ export function CustomerListPage({
   const screens = useScreens();
   const today = useToday();
   const search = useCustomerSearch();
-  const { found, filter, labels, position, order } = search;
+  const prefetchCustomer = usePrefetchCustomer();
+  const { matchCount, filter, labels, position, order } = search;
 
-  const renderRow = useCallback<ListRenderItem<Customer>>(
-    ({ item }) => (
-      <CustomerRow
-        customer={item}
-        labels={labels}
-        position={position}
-        today={today}
-        isOpen={item.id === openCustomerId}
-        onPress={onOpenCustomer}
-      />
-    ),
-    [labels, position, today, openCustomerId, onOpenCustomer],
+  const renderRow: ListRenderItem<Customer> = ({ item }) => (
+    <CustomerRow
+      customer={item}
+      labels={labels}
+      position={position}
+      today={today}
+      isOpen={item.id === openCustomerId}
+      onPressIn={prefetchCustomer}
+      onPress={onOpenCustomer}
+    />
   );
 
-  const count = found?.count ?? 0;
+  const count = matchCount ?? 0;
   const countText = filter.archived ? t('list.archivedCount', { count }) : format.number(count);
 
   return (
     <Page
       list
       title={t('common:sections.customers')}
-      status={found ? dotted(countText, t(`list.orders.${order}`)) : ''}
+      status={dotted(matchCount !== undefined && countText, t(`list.orders.${order}`))}
       actions={
         <>
           <RoundButton

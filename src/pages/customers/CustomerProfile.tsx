@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { SideButton } from '../../components/buttons';
+import { Deferred } from '../../components/Deferred';
 import { pinOf } from '../../domain/geo';
 import { hasVisits, type CustomerDetails } from '../../services/customers/details';
 import type { Labels } from '../../services/customers/labels';
 import { space } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { CustomerFacts } from './CustomerFacts';
-import { useRemoval } from './useRemoval';
+import { useRemoval, useSetArchived } from './useRemoval';
 import { useVisitHistory } from './useVisitHistory';
 import { VisitHistory } from './VisitHistory';
 
@@ -27,8 +28,7 @@ export function CustomerProfile({ details, labels, onDeleted }: CustomerProfileP
   const { t } = useTranslation('customers');
   const screens = useScreens();
   const { customer } = details;
-  const history = useVisitHistory(details);
-  const removal = useRemoval(customer, hasVisits(details) || history.visits.length > 0, onDeleted);
+  const setIsArchived = useSetArchived(customer.id);
 
   return (
     <>
@@ -37,7 +37,7 @@ export function CustomerProfile({ details, labels, onDeleted }: CustomerProfileP
           tone="accent"
           icon={Archive}
           message={t('detail.archived')}
-          action={{ label: t('removal.restore'), onPress: removal.restore }}
+          action={{ label: t('removal.restore'), onPress: () => void setIsArchived(false) }}
         />
       )}
       {!pinOf(customer) && (
@@ -52,6 +52,22 @@ export function CustomerProfile({ details, labels, onDeleted }: CustomerProfileP
         />
       )}
       <CustomerFacts details={details} labels={labels} />
+      <Deferred>
+        <HistoryAndRemoval details={details} labels={labels} onDeleted={onDeleted} />
+      </Deferred>
+    </>
+  );
+}
+
+/** The visit history, which also decides whether the customer can be deleted. */
+function HistoryAndRemoval({ details, labels, onDeleted }: CustomerProfileProps): ReactNode {
+  const { t } = useTranslation('customers');
+  const { customer } = details;
+  const history = useVisitHistory(details);
+  const removal = useRemoval(customer, hasVisits(details) || history.visits.length > 0, onDeleted);
+
+  return (
+    <>
       <VisitHistory history={history} lastVisitAt={customer.lastVisitAt} labels={labels} />
       <View style={styles.removal}>
         {!customer.archived && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import type { FlatListProps } from 'react-native';
 import { PageList } from '../../components/Page';
 import { Spinner } from '../../components/Spinner';
@@ -8,7 +8,7 @@ import { NoCustomers } from './NoCustomers';
 import type { CustomerSearch } from './useCustomerSearch';
 
 /** The rows that fill a phone's screen. */
-const INITIAL_ROW_COUNT = 8;
+const VISIBLE_ROW_COUNT = 8;
 
 const getIndexKey = (_customer: Customer, index: number): string => String(index);
 
@@ -25,17 +25,22 @@ interface CustomerResultListProps extends Pick<
  */
 export function CustomerResultList({ search, ...listProps }: CustomerResultListProps): ReactNode {
   const screens = useScreens();
-  const { found } = search;
-  if (!found) return <Spinner />;
+  const { customers } = search;
+  const deferredCustomers = useDeferredValue(customers);
+  if (!customers) return <Spinner />;
+  // The rows below the first screen are updated in a background render, which typing interrupts.
+  const rows = customers.map((customer, index) =>
+    index < VISIBLE_ROW_COUNT ? customer : (deferredCustomers?.[index] ?? customer),
+  );
   return (
     <PageList
       scrollResetKey={search.queryKey}
-      data={found.customers}
+      data={rows}
       keyExtractor={getIndexKey}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       // An element is a new prop on every render, so it is passed only when it is displayed.
       ListEmptyComponent={
-        found.count === 0 ? (
+        rows.length === 0 ? (
           <NoCustomers search={search} onAdd={() => screens.navigate('CustomerForm')} />
         ) : null
       }

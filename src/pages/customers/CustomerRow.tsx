@@ -23,6 +23,7 @@ interface CustomerRowProps {
   today: Day;
   /** Whether the customer's detail is displayed beside the list. */
   isOpen?: boolean;
+  onPressIn?(customerId: string): void;
   onPress(customerId: string): void;
 }
 
@@ -32,6 +33,7 @@ export const CustomerRow = memo(function CustomerRow({
   position,
   today,
   isOpen,
+  onPressIn,
   onPress,
 }: CustomerRowProps): ReactNode {
   const { t } = useTranslation('customers');
@@ -55,6 +57,7 @@ export const CustomerRow = memo(function CustomerRow({
           </Words>
         )
       }
+      onPressIn={() => onPressIn?.(id)}
       onPress={() => onPress(id)}
     >
       <View style={styles.states}>

@@ -6,18 +6,15 @@ import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
-import { useLocal } from '../../hooks/useLocal';
 import { usePosition } from '../../hooks/usePosition';
 import { dotted } from '../../i18n/formats';
-import { readCustomerDetails } from '../../services/customers/details';
-import { readLabels } from '../../services/customers/labels';
-import { readOpenVisit } from '../../services/visits/openVisit';
 import { useScreens, type ScreenProps } from '../navigation';
 import { AddToPlanButton } from '../plan/AddToPlanButton';
 import { useStartVisit } from '../visit/useStartVisit';
 import { CustomerProfile } from './CustomerProfile';
 import { distanceTo } from './distanceTo';
 import { MissingCustomer } from './MissingCustomer';
+import { useCustomerPage } from './useCustomerPage';
 import { useSplitViewRedirect } from './useSplitViewRedirect';
 
 export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): ReactNode {
@@ -36,9 +33,7 @@ export function CustomerPage({ customerId, onDeleted }: CustomerPageProps): Reac
   const format = useFormats();
   const position = usePosition();
   const startVisit = useStartVisit();
-  const labels = useLocal(readLabels);
-  const openVisit = useLocal(readOpenVisit);
-  const details = useLocal(readCustomerDetails, customerId);
+  const { details, labels, hasOpenVisit } = useCustomerPage(customerId);
   // The same root element as below, so that the page stays mounted when `details` loads.
   if (details === undefined)
     return (
@@ -71,7 +66,7 @@ export function CustomerPage({ customerId, onDeleted }: CustomerPageProps): Reac
           {!customer.archived && <AddToPlanButton customerId={customerId} />}
           <MainButton
             fill
-            label={t(openVisit?.customerId === customerId ? 'resumeVisit' : 'startVisit')}
+            label={t(hasOpenVisit ? 'resumeVisit' : 'startVisit')}
             onPress={() => startVisit(customerId)}
           />
         </>

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
 import type { Point } from '../../domain/geo';
 import { useIdentity } from '../../hooks/contexts';
@@ -12,7 +13,6 @@ import {
   searchCustomers,
   type CustomerFilter,
   type CustomerOrder,
-  type CustomerPage,
 } from '../../services/customers/search';
 
 const PAGE_SIZE = 60;
@@ -21,7 +21,6 @@ export type Sort = CustomerOrder['by'];
 
 export interface CustomerSearch {
   filter: CustomerFilter;
-  /** Referentially stable. */
   updateFilter(change: Partial<CustomerFilter>): void;
   /** What the user asked for. */
   sort: Sort;
@@ -34,7 +33,10 @@ export interface CustomerSearch {
   queryKey: string;
   position: Point | null;
   labels: Labels | undefined;
-  found: CustomerPage | undefined;
+  /** The loaded pages of the matches. */
+  customers: Customer[] | undefined;
+  /** The number of all matches, which is updated after `customers`. */
+  matchCount: number | undefined;
   /** The number of due customers that match the other filters. */
   dueCount: number | undefined;
   toggleDueFilter(): void;
@@ -72,19 +74,19 @@ export function useCustomerSearch({
   // Derived on each render, so that an active due filter follows the date past midnight.
   const filter = { ...chosenFilter, ownerIds, dueOn: chosenFilter.dueOn && dueDay };
   const queryOrder = dueFirstOn ? { ...order, dueFirstOn: dueDay } : order;
-  // Queries run in hook order, so the rows first render with their labels.
+  // Queries run in hook order, so the rows first render with their labels and before their counts.
   const labels = useLocal(readLabels);
-  const found = useLocal(searchCustomers, filter, queryOrder, limit);
-  const dueCount = useLocal(countCustomers, { ...filter, dueOn: dueDay });
+  const customers = useLocal(searchCustomers, filter, queryOrder, limit);
+  const counts = useLocal(countCustomers, { ...filter, dueOn: null }, dueDay);
 
-  const updateFilter = useCallback((change: Partial<CustomerFilter>) => {
+  function updateFilter(change: Partial<CustomerFilter>): void {
     setChosenFilter((previous) => ({ ...previous, ...change }));
     setLimit(PAGE_SIZE);
-  }, []);
+  }
 
-  const loadNextPage = useCallback(() => {
-    if (found && found.customers.length < found.count) setLimit(found.customers.length + PAGE_SIZE);
-  }, [found]);
+  function loadNextPage(): void {
+    if (customers?.length === limit) setLimit(limit + PAGE_SIZE);
+  }
 
   return {
     filter,
@@ -99,8 +101,9 @@ export function useCustomerSearch({
     queryKey: JSON.stringify([filter, order.by]),
     position,
     labels,
-    found,
-    dueCount,
+    customers,
+    matchCount: filter.dueOn ? counts?.dueCount : counts?.matchCount,
+    dueCount: counts?.dueCount,
     toggleDueFilter: () => updateFilter({ dueOn: filter.dueOn ? null : dueDay }),
     loadNextPage,
   };

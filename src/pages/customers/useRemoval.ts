@@ -8,20 +8,26 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { deleteCustomer, setArchived } from '../../services/customers/actions';
 
-/** Archive, restore and delete. Deleting a `visited` customer is refused, and Archive offered. */
+/** Returns a function that archives or restores the customer, and confirms it with a toast. */
+export function useSetArchived(customerId: string): (isArchived: boolean) => Promise<void> {
+  const { t } = useTranslation('customers');
+  const book = useBook();
+  return useAction(async (isArchived: boolean) => {
+    await setArchived(book, customerId, isArchived);
+    showSuccessToast(t(isArchived ? 'removal.archived' : 'removal.restored'));
+  }).run;
+}
+
+/** Archive and delete. Deleting a `visited` customer is refused, and Archive offered. */
 export function useRemoval(
   { id, name, archived }: Customer,
   visited: boolean,
   onDeleted: () => void,
-): Record<'archive' | 'restore' | 'remove', () => void> {
+): Record<'archive' | 'remove', () => void> {
   const { t } = useTranslation('customers');
   const book = useBook();
   const confirm = useConfirm();
-
-  const shelve = useAction(async (away: boolean) => {
-    await setArchived(book, id, away);
-    showSuccessToast(t(away ? 'removal.archived' : 'removal.restored'));
-  });
+  const setIsArchived = useSetArchived(id);
 
   const offerArchive = useAction(async () => {
     const agreed = await confirm({
@@ -30,7 +36,7 @@ export function useRemoval(
       confirm: t(archived ? 'removal.keepArchived' : 'removal.archive'),
       icon: Archive,
     });
-    if (agreed) await shelve.run(true);
+    if (agreed) await setIsArchived(true);
   });
 
   const remove = useAction(async () => {
@@ -48,8 +54,7 @@ export function useRemoval(
   });
 
   return {
-    archive: () => void shelve.run(true),
-    restore: () => void shelve.run(false),
+    archive: () => void setIsArchived(true),
     remove: visited ? offerArchive.run : remove.run,
   };
 }

@@ -22,7 +22,7 @@ interface SelectionProps {
 
 export function CustomerSelectionBar({ search, selection }: SelectionProps): ReactNode {
   const { t } = useTranslation('plan');
-  const matchCount = search.found?.count ?? 0;
+  const matchCount = search.matchCount ?? 0;
   return (
     <>
       <CustomerFilterBar search={search} />
@@ -61,12 +61,12 @@ export function CustomerSelectionList({
   isOwnerShown,
 }: CustomerSelectionListProps): ReactNode {
   const format = useFormats();
-  const { found, labels, position } = search;
+  const { customers, labels, position } = search;
   return (
     <CustomerResultList
       search={search}
       renderItem={({ item: customer, index }) => (
-        <RowSlice first={index === 0} last={customer === found?.customers.at(-1)}>
+        <RowSlice first={index === 0} last={customer === customers?.at(-1)}>
           <CustomerOption
             customer={customer}
             grade={labels?.grades.get(customer.gradeId)}

@@ -35,10 +35,9 @@ type SortKey = { by: 'name' | 'lastVisit' } | { by: 'distance'; from: Point };
 /** With `dueFirstOn`, the customers that are due on that day precede the others. */
 export type CustomerOrder = SortKey & { dueFirstOn?: ZonedDay };
 
-export interface CustomerPage {
-  customers: Customer[];
-  /** How many match in all. */
-  count: number;
+interface CustomerCounts {
+  matchCount: number;
+  dueCount: number;
 }
 
 interface Clause {
@@ -115,13 +114,20 @@ async function buildOrderClause(sql: Reader, order: CustomerOrder): Promise<Clau
   return joinClauses([{ text: `${text} DESC`, params }, sortKeyClause], ', ');
 }
 
-export async function countCustomers(sql: Reader, filter: CustomerFilter): Promise<number> {
+/** Counts the matches, and those of them that are due on `dueDay`, in one scan. */
+export async function countCustomers(
+  sql: Reader,
+  filter: CustomerFilter,
+  dueDay: ZonedDay,
+): Promise<CustomerCounts> {
   const where = await buildWhereClause(sql, filter);
-  const [row] = await sql.all<{ count: number }>(
-    `SELECT count(*) AS count FROM customers WHERE ${where.text}`,
-    where.params,
+  const due = await buildDueClause(sql, dueDay);
+  const [counts] = await sql.all<CustomerCounts>(
+    `SELECT count(*) AS matchCount, count(*) FILTER (WHERE ${due.text}) AS dueCount
+     FROM customers WHERE ${where.text}`,
+    [...due.params, ...where.params],
   );
-  return row?.count ?? 0;
+  return counts ?? { matchCount: 0, dueCount: 0 };
 }
 
 /** Returns the first `limit` matches. The subquery sorts row ids, so `data` is read for those rows only. */
@@ -130,18 +136,16 @@ export async function searchCustomers(
   filter: CustomerFilter,
   order: CustomerOrder,
   limit: number,
-): Promise<CustomerPage> {
+): Promise<Customer[]> {
   const where = await buildWhereClause(sql, filter);
   const orderBy = await buildOrderClause(sql, order);
   const matching = `FROM customers WHERE ${where.text}`;
-  const customers = await findRecords(
+  return findRecords(
     sql,
     'customers',
     `WHERE rowid IN (SELECT rowid ${matching} ORDER BY ${orderBy.text} LIMIT ?) ORDER BY ${orderBy.text}`,
     [...where.params, ...orderBy.params, limit, ...orderBy.params],
   );
-  if (customers.length < limit) return { customers, count: customers.length };
-  return { customers, count: await countCustomers(sql, filter) };
 }
 
 /** Returns the ids of the first `limit` matches. */

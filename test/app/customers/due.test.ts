@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { instantAt } from '../../../src/domain/days';
 import { isCustomerDue } from '../../../src/domain/dueVisits';
-import { NO_FILTER, searchCustomers } from '../../../src/services/customers/search';
+import { countCustomers, NO_FILTER, searchCustomers } from '../../../src/services/customers/search';
 import { storeChanges } from '../../../src/services/store/serverCopies';
 import { at, northOfShop, SHOP, TODAY, ZONE } from '../../support/samples';
 import { searchNames, storeCustomers, test } from './fixtures';
@@ -70,6 +70,19 @@ test('dueFirstOn lists due customers first, each group by the sort key', async (
     { by: 'distance', from: SHOP, dueFirstOn: ZONED_TODAY },
   );
   expect(names).toEqual(['Due, near', 'Due, far', 'No grade', 'Visited']);
+});
+
+test('the counts cover the matches and the due customers among them', async ({ phone }) => {
+  await storeGrades(phone);
+  await storeCustomers(phone, [
+    { name: 'Kiosk, visited', gradeId: 'weekly', lastVisitAt: at('07:00') },
+    { name: 'Kiosk, due', gradeId: 'weekly' },
+    { name: 'Pharmacy, due', gradeId: 'weekly' },
+  ]);
+  const counts = await phone.book.db.read((sql) =>
+    countCustomers(sql, { ...NO_FILTER, search: 'kiosk' }, ZONED_TODAY),
+  );
+  expect(counts).toEqual({ matchCount: 2, dueCount: 1 });
 });
 
 test('the due filter and order are evaluated from the covering index', async ({ phone }) => {

@@ -61,11 +61,11 @@ export async function readServerRecord(person, collection, id) {
   return book.db.read((sql) => getRecord(sql, collection, id));
 }
 
-export function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
+function searchPage({ book }, filter = {}, order = { by: 'name' }, limit = 60) {
   return book.db.read((sql) => searchCustomers(sql, { ...NO_FILTER, ...filter }, order, limit));
 }
 
 export async function searchNames(...args) {
-  const { customers } = await searchPage(...args);
+  const customers = await searchPage(...args);
   return customers.map(({ name }) => name);
 }
