@@ -61,5 +61,7 @@ export function useRequestForm<Values extends FieldValues, Output = Values>({
       });
     },
   );
-  return { ...form, submit: () => void run(), busy, requestError };
+  // `form` keeps its identity when `formState` changes, so a memoized spread alone would go stale.
+  const { formState } = form;
+  return { ...form, formState, submit: () => void run(), busy, requestError };
 }
