@@ -95,6 +95,8 @@ export default defineConfig(
     ignores: ['test/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // Reports syntax that makes the React Compiler skip a component or a hook.
+      'react-hooks/todo': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },

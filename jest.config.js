@@ -25,6 +25,13 @@ module.exports = {
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    // The app's own code runs through the React Compiler, as it does in a build.
+    transform: {
+      '^(?!.*/node_modules/).*/src/.+\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   })),
 };
