@@ -18,6 +18,7 @@ export const home = {
     stop: { overline: 'Next stop', action: 'Start visit' },
     anyCustomer: {
       noPlan: 'No stops planned',
+      planPending: 'Your plan is on its way',
       planDone: 'No stops left',
       title: 'Who’s next?',
       body: 'Visit any customer, or end your day.',

@@ -71,6 +71,7 @@ const TodayContent = memo(function TodayContent(): ReactNode {
       <NextActionCard
         nextAction={overview.nextAction}
         stops={overview.stops}
+        isFirstSyncComplete={overview.isFirstSyncComplete}
         clockActions={clockActions}
       />
       <DayTiles attendance={overview.attendance} counts={overview.counts} />

@@ -10,7 +10,10 @@ import { useScreens } from '../navigation';
 import { useStartVisit } from '../visit/useStartVisit';
 import type { TodayOverview } from './useTodayOverview';
 
-export type NextActionProps = Pick<TodayOverview, 'nextAction' | 'stops'> & {
+export type NextActionProps = Pick<
+  TodayOverview,
+  'nextAction' | 'stops' | 'isFirstSyncComplete'
+> & {
   clockActions: ClockActions;
 };
 
@@ -32,6 +35,7 @@ interface NextActionContent {
 export function useNextActionContent({
   nextAction,
   stops,
+  isFirstSyncComplete,
   clockActions,
 }: NextActionProps): NextActionContent {
   const { t } = useTranslation(['home', 'attendance']);
@@ -73,9 +77,10 @@ export function useNextActionContent({
         primaryButton: { label: t('next.stop.action'), onPress: () => startVisit(customer.id) },
       };
     }
-    case 'anyCustomer':
+    case 'anyCustomer': {
+      const planState = stops.length > 0 ? 'planDone' : 'noPlan';
       return {
-        overline: t(stops.length > 0 ? 'next.anyCustomer.planDone' : 'next.anyCustomer.noPlan'),
+        overline: t(`next.anyCustomer.${isFirstSyncComplete ? planState : 'planPending'}`),
         title: t('next.anyCustomer.title'),
         body: t('next.anyCustomer.body'),
         primaryButton: {
@@ -87,6 +92,7 @@ export function useNextActionContent({
           onPress: clockActions.openClockOutSheet,
         },
       };
+    }
     case 'report':
       return {
         ...t('next.report', { returnObjects: true }),
