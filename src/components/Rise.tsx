@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useMotionValue } from './motion';
@@ -22,9 +22,19 @@ interface RiseProps extends ViewProps {
 /** Content that fades in and rises as it appears. */
 export function Rise({ entrance = 'content', ...viewProps }: Partial<RiseProps>): ReactNode {
   if (useReducedMotion()) return <View {...viewProps} />;
-  if (Platform.OS !== 'web') return <PhoneRise entrance={entrance} {...viewProps} />;
-  // In a browser, `Animated` would re-render on every frame.
-  return <View {...viewProps} style={[viewProps.style, keyframeStyles[entrance]]} />;
+  const AnimatedRise = Platform.OS === 'web' ? BrowserRise : PhoneRise;
+  return <AnimatedRise entrance={entrance} {...viewProps} />;
+}
+
+/** Uses a CSS animation, because `Animated` re-renders on every frame in a browser. */
+function BrowserRise({ entrance, style, ...viewProps }: RiseProps): ReactNode {
+  // The style is removed, since the animation would restart whenever a covered screen is shown again.
+  const [hasEnded, setHasEnded] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasEnded(true), ENTRANCES[entrance].durationMs);
+    return () => clearTimeout(timer);
+  }, [entrance]);
+  return <View style={[style, !hasEnded && keyframeStyles[entrance]]} {...viewProps} />;
 }
 
 function PhoneRise({ entrance, style, ...viewProps }: RiseProps): ReactNode {

@@ -2,7 +2,6 @@ import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
-import { MemoizedIcon } from './MemoizedIcon';
 import { Touch } from './Touch';
 
 const LOOKS = {
@@ -24,7 +23,7 @@ interface RoundButtonProps {
 }
 
 export function RoundButton({
-  icon,
+  icon: Glyph,
   label,
   look = 'card',
   disabled,
@@ -37,7 +36,7 @@ export function RoundButton({
       onPress={onPress}
       style={[styles.button, { backgroundColor: LOOKS[look].ground }, disabled && styles.disabled]}
     >
-      <MemoizedIcon icon={icon} size={21} color={LOOKS[look].glyph} />
+      <Glyph size={21} color={LOOKS[look].glyph} />
     </Touch>
   );
 }

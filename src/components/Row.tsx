@@ -2,7 +2,6 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space, type ColorName } from '../theme/tokens';
-import { MemoizedIcon } from './MemoizedIcon';
 import { Touch, type TouchProps } from './Touch';
 import { Words } from './Words';
 
@@ -60,7 +59,7 @@ export function Row({
         {children}
       </View>
       {trailing}
-      {chevron && <MemoizedIcon icon={ArrowRight2} size={16} color={colors.secondary} />}
+      {chevron && <ArrowRight2 size={16} color={colors.secondary} />}
     </>
   );
   return onPress ? (

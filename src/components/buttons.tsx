@@ -3,7 +3,6 @@ import ArrowRight from 'iconsax-react-nativejs/dist/esm/ArrowRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
-import { MemoizedIcon } from './MemoizedIcon';
 import { Spinner } from './Spinner';
 import { Touch } from './Touch';
 import { Words } from './Words';
@@ -24,7 +23,7 @@ interface BlockProps extends ButtonProps {
 /** The one main action of a screen or a sheet. */
 export function MainButton({
   label,
-  icon = ArrowRight,
+  icon: Glyph = ArrowRight,
   busy,
   disabled,
   destructive,
@@ -52,7 +51,7 @@ export function MainButton({
         {busy ? (
           <Spinner size={18} color={colors.onAction} />
         ) : (
-          <MemoizedIcon icon={icon} size={20} color={colors.onAction} />
+          <Glyph size={20} color={colors.onAction} />
         )}
       </View>
     </Touch>
@@ -62,7 +61,7 @@ export function MainButton({
 /** The main button's quiet neighbour: white on the page, filled on a card or a sheet. */
 export function SideButton({
   label,
-  icon,
+  icon: Glyph,
   iconOnly,
   onCard,
   disabled,
@@ -84,7 +83,7 @@ export function SideButton({
         disabled && styles.disabled,
       ]}
     >
-      {icon && <MemoizedIcon icon={icon} size={22} color={colors[color]} />}
+      {Glyph && <Glyph size={22} color={colors[color]} />}
       {!iconOnly && (
         <Words type="strong" color={color} centered style={styles.shrink}>
           {label}

@@ -20,19 +20,24 @@ export function useAction<Args extends unknown[]>(
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
+  function setRunning(isRunning: boolean): void {
+    running.current = isRunning;
+    setBusy(isRunning);
+  }
+
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
-    running.current = true;
-    setBusy(true);
+    setRunning(true);
     const callbacks = callbacksRef.current;
     try {
       await callbacks.work(...args);
+      setRunning(false);
     } catch (error) {
+      // Repeated here because the React Compiler does not support `finally`.
+      setRunning(false);
       haptic('warning');
       callbacks.onFailure(getErrorMessage(error), error);
     }
-    running.current = false;
-    setBusy(false);
   }
 
   return { run, busy };

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CountBadge } from '../components/CountBadge';
-import { MemoizedIcon } from '../components/MemoizedIcon';
 import { springTo, useMotionValue } from '../components/motion';
 import { Touch } from '../components/Touch';
 import { Words } from '../components/Words';
@@ -46,7 +45,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
             { width: tabWidth, transform: [{ translateX: Animated.multiply(place, tabWidth) }] },
           ]}
         />
-        {TABS.map(({ screen, name, icon }, index) => (
+        {TABS.map(({ screen, name, icon: Glyph }, index) => (
           <Touch
             key={screen}
             role="tab"
@@ -56,8 +55,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
             style={styles.tab}
           >
             <View>
-              <MemoizedIcon
-                icon={icon}
+              <Glyph
                 size={22}
                 color={colors.onAction}
                 variant={index === current ? 'Bold' : 'Linear'}
@@ -75,7 +73,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
         onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         style={styles.menu}
       >
-        <MemoizedIcon icon={HamburgerMenu} size={24} color={colors.onAction} />
+        <HamburgerMenu size={24} color={colors.onAction} />
         {badges.Sync?.urgent && <CountBadge {...badges.Sync} style={styles.menuBadge} />}
       </Touch>
     </View>

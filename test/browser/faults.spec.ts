@@ -10,7 +10,13 @@ function corruptParsedDrafts() {
   JSON.parse = (...args) => {
     const value = parseJson(...args);
     const isDraft = value?.isScreenOpen !== undefined;
-    return isDraft && window.isDraftCorrupt ? { ...value, outcome: 'unknown' } : value;
+    if (!isDraft) return value;
+    return {
+      ...value,
+      get outcome() {
+        return window.isDraftCorrupt ? 'unknown' : value.outcome;
+      },
+    };
   };
 }
 

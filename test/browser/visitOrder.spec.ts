@@ -23,10 +23,10 @@ test('a search by SKU keeps the lines that it hides', async ({ openVisit }) => {
   const page = await openVisit();
   await goToStep(page, 'Order');
   await addOrderLine(page, 'Jasmine tea', 3);
-  await page.getByPlaceholder('Product or SKU').fill('rc-200');
+  await page.getByRole('searchbox').fill('rc-200');
   await expect(getAddButtons(page)).toHaveAccessibleName('Add one Rice crackers');
 
-  await page.getByPlaceholder('Product or SKU').clear();
+  await page.getByRole('searchbox').clear();
 
   await expect(getQuantityField(page, 'Jasmine tea')).toHaveValue('3');
 });

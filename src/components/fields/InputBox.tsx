@@ -9,8 +9,6 @@ export interface InputBoxProps extends Omit<ComponentProps<typeof TextInput>, 'l
   /** A round button at the box's end. */
   trailing?: ReactNode;
   failed?: boolean;
-  /** White, for a box that stands on the page instead of on a card. */
-  onPage?: boolean;
 }
 
 /** Paper's input as a filled box that turns white with an orange border on focus. Give it an `aria-label`. */
@@ -18,7 +16,6 @@ export function InputBox({
   icon: Glyph,
   trailing,
   failed,
-  onPage,
   onFocus,
   onBlur,
   ...input
@@ -44,7 +41,7 @@ export function InputBox({
           onBlur?.(event);
         }}
         style={[
-          { backgroundColor: focused || onPage ? colors.card : colors.field },
+          { backgroundColor: focused ? colors.card : colors.field },
           !input.multiline && styles.oneLine,
         ]}
         contentStyle={[

@@ -29,8 +29,8 @@ export interface ContentMapProps extends MapContent {
   selectedMarkerId?: string | null;
   onMarkerPress?(markerId: string): void;
   /**
-   * Enables clustering, for which `markers` should be memoized. Pressing a cluster zooms in, or
-   * calls this if no zoom level separates its markers.
+   * Enables clustering, which is repeated for each new `markers` array. Pressing a cluster zooms in,
+   * or calls this if no zoom level separates its markers.
    */
   onClusterPress?(markerIds: string[]): void;
 }

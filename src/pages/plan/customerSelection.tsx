@@ -21,15 +21,15 @@ interface SelectionProps {
 }
 
 export function CustomerSelectionBar({ search, selection }: SelectionProps): ReactNode {
-  const { t } = useTranslation('plan');
-  const matchCount = search.matchCount ?? 0;
+  const { t } = useTranslation(['plan', 'common']);
+  const { customers = [], matchCount } = search;
   return (
     <>
       <CustomerFilterBar search={search} />
-      {matchCount > 0 && (
+      {customers.length > 0 && (
         <View style={styles.summary}>
           <Section
-            title={t('add.matchCount', { count: matchCount })}
+            title={matchCount ? t('add.matchCount', { count: matchCount }) : t('common:loading')}
             action={
               <View style={styles.links}>
                 {selection.selectedIds.size > 0 && (

@@ -1,5 +1,6 @@
 import { Activity, type ReactNode } from 'react';
 import { ErrorBoundary } from '../../../components/ErrorBoundary';
+import { InertView } from '../../../components/InertView';
 import type { VisitStep } from '../../../domain/visitDraft';
 import { useProvided } from '../../../hooks/contexts';
 import { OpenVisitContext, type StepProps } from '../useOpenVisit';
@@ -24,11 +25,14 @@ const STEP_SCREENS: Record<VisitStep, (props: StepProps) => ReactNode> = {
 export function StepSlot({ step }: { step: VisitStep }): ReactNode {
   const visit = useProvided(OpenVisitContext);
   const Step = STEP_SCREENS[step];
+  const isCurrent = step === visit.draft.step;
   return (
-    <Activity key={visit.stepKeys[step]} mode={step === visit.draft.step ? 'visible' : 'hidden'}>
-      <ErrorBoundary renderFallback={(reset) => <StepCrashNote onRetry={reset} />}>
-        <Step visit={visit} />
-      </ErrorBoundary>
+    <Activity key={visit.stepKeys[step]} mode={isCurrent ? 'visible' : 'hidden'}>
+      <InertView isInert={!isCurrent}>
+        <ErrorBoundary renderFallback={(reset) => <StepCrashNote onRetry={reset} />}>
+          <Step visit={visit} />
+        </ErrorBoundary>
+      </InertView>
     </Activity>
   );
 }
