@@ -52,3 +52,37 @@ test("a rep's offline reply reaches the manager's Home", async ({ openApp, team,
   await triggerSync(managerPage);
   await expect(button(managerPage, /^Dewi replied on Toko Sari They agreed/)).toBeVisible();
 });
+
+/** Adds 12 comments by the admin to a rep's visit. Returns the rep and the visit's path. */
+async function createLongThread(team) {
+  const { rep, visit } = await createRepWithVisit(team);
+  for (let number = 1; number <= 12; number++) {
+    const text = `Comment ${number}`;
+    await team.admin.post('/guidance', {
+      id: randomUUID(),
+      refType: 'visit',
+      refId: visit.id,
+      text,
+    });
+  }
+  return { rep, visitPath: `/app/visits/${visit.id}` };
+}
+
+test('a long thread shows its earlier comments on request', async ({ openApp, team }) => {
+  const { visitPath } = await createLongThread(team);
+  const page = await openApp(team.admin);
+  await page.goto(visitPath);
+  await expect(shown(page, /^Comment \d+$/)).toHaveCount(10);
+  await button(page, 'Show earlier comments').click();
+  await expect(shown(page, /^Comment \d+$/)).toHaveCount(12);
+});
+
+test('a long thread hides no comment that it marks as read', async ({ openApp, team }) => {
+  const { rep, visitPath } = await createLongThread(team);
+  const page = await openApp(rep);
+  await page.goto(visitPath);
+  await expect
+    .poll(async () => (await rep.get('/sync')).changes.guidance.filter(({ read }) => read))
+    .toHaveLength(12);
+  await expect(shown(page, /^Comment \d+$/)).toHaveCount(12);
+});

@@ -10,6 +10,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   search: 'Search',
+  showAll: 'Show all {{count, number}}',
   loading: 'Loading',
   noMatch: 'Nothing matches.',
   showPassword: 'Show password',

@@ -4,6 +4,7 @@ export const guidance = {
   unknownAuthor: 'Manager',
   read: 'Read',
   notRead: 'Not read yet',
+  showEarlier: 'Show earlier comments',
   unavailable: 'Earlier comments could not be loaded.',
   outdated: 'Comments cannot be updated now. Last updated {{when}}.',
   comment: {

@@ -1,5 +1,5 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
@@ -25,6 +25,7 @@ import type { History } from './useVisitHistory';
 
 /** From this age on, a date box without its year could be misread. */
 const NEEDS_YEAR_DAYS = 300;
+const COLLAPSED_VISIT_COUNT = 10;
 
 interface VisitHistoryProps {
   history: History;
@@ -41,6 +42,9 @@ export function VisitHistory({
   const format = useFormats();
   const today = useToday();
   const { user } = useIdentity();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleVisits = isExpanded ? visits : visits.slice(0, COLLAPSED_VISIT_COUNT);
+  const hasHiddenVisits = visibleVisits.length < visits.length;
 
   const nothingToShow = lastVisitAt
     ? {
@@ -55,7 +59,7 @@ export function VisitHistory({
         {visits.length === 0 && (
           <Row leading={<IconWell icon={Calendar} tone="neutral" />} {...nothingToShow} />
         )}
-        {visits.map((visit) => (
+        {visibleVisits.map((visit) => (
           <VisitRow
             key={visit.id}
             visit={visit}
@@ -69,7 +73,11 @@ export function VisitHistory({
           {failure.code ? failure.message : t('history.offline')}
         </Words>
       )}
-      {showOlder && <LinkButton label={t('history.older')} disabled={asking} onPress={showOlder} />}
+      {hasHiddenVisits ? (
+        <LinkButton label={t('history.older')} onPress={() => setIsExpanded(true)} />
+      ) : (
+        showOlder && <LinkButton label={t('history.older')} disabled={asking} onPress={showOlder} />
+      )}
     </Section>
   );
 }

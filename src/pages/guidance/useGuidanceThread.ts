@@ -22,6 +22,7 @@ export interface ThreadSource extends ThreadKey {
 interface ThreadState {
   target: CommentTarget;
   comments: ThreadComment[];
+  unreadIds: readonly string[];
   /** Whether the thread is read from the server and cannot be refreshed. */
   isStale: boolean;
   /** The request time of the server's latest response. */
@@ -62,6 +63,7 @@ export function useGuidanceThread({ record, ...key }: ThreadSource): ThreadState
   return {
     target: { ...key, ownerId },
     comments: thread.comments,
+    unreadIds: thread.unreadIds,
     isStale: !isLocal && (error !== undefined || isOffline),
     updatedAt: snapshot?.requestedAt,
     refetch,

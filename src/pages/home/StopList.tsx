@@ -2,7 +2,7 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons';
-import { RowGroup } from '../../components/Card';
+import { ExpandableRowGroup } from '../../components/ExpandableRows';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -25,7 +25,7 @@ export function StopList({ stops }: { stops: readonly StopView[] }): ReactNode {
       title={t('plan.title')}
       action={stops.length > 0 && <LinkButton label={t('plan.route')} onPress={openRoute} />}
     >
-      <RowGroup>
+      <ExpandableRowGroup>
         {stops.length === 0 && (
           <Row
             leading={<IconWell icon={Routing} />}
@@ -43,7 +43,7 @@ export function StopList({ stops }: { stops: readonly StopView[] }): ReactNode {
             onSelect={openStop}
           />
         ))}
-      </RowGroup>
+      </ExpandableRowGroup>
       {selectedStop && (
         <StopSheet
           isReorderable

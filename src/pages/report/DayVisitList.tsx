@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/Card';
+import { ExpandableRowGroup } from '../../components/ExpandableRows';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SyncChip } from '../../components/SyncChip';
@@ -20,7 +20,7 @@ export function DayVisitList({ date }: { date: Day }): ReactNode {
   if (visits.length === 0) return null;
   return (
     <Section title={t('visits')}>
-      <RowGroup>
+      <ExpandableRowGroup>
         {visits.map((visit) => (
           <Row
             key={visit.id}
@@ -31,7 +31,7 @@ export function DayVisitList({ date }: { date: Day }): ReactNode {
             onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
           />
         ))}
-      </RowGroup>
+      </ExpandableRowGroup>
     </Section>
   );
 }

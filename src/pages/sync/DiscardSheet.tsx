@@ -2,6 +2,7 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton, SideButton } from '../../components/buttons';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
@@ -35,9 +36,11 @@ export function DiscardSheet({
       <Words color="secondary">{t('discard.body')}</Words>
       {GROUPS.filter(({ name }) => dependents[name].length > 0).map(({ name, tone }) => (
         <Section key={name} title={t(`discard.${name}`)}>
-          {dependents[name].map((dependent, index) => (
-            <ChangeRow key={index} summary={dependent} tone={tone} />
-          ))}
+          <ExpandableRows>
+            {dependents[name].map((dependent, index) => (
+              <ChangeRow key={index} summary={dependent} tone={tone} />
+            ))}
+          </ExpandableRows>
         </Section>
       ))}
       <MainButton destructive icon={Trash} label={t('common:discard')} onPress={onConfirm} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/Card';
+import { ExpandableRowGroup } from '../../components/ExpandableRows';
 import { StateChip } from '../../components/chips';
 import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
@@ -62,10 +62,10 @@ export function DayPlan({ stops, timeZone, hasEnded, action }: DayPlanProps): Re
       )}
       action={action}
     >
-      <RowGroup>
+      <ExpandableRowGroup>
         {stops.map(renderStop)}
         {stopCount === 0 && <Row title={t('day.noStops')} titleColor="secondary" />}
-      </RowGroup>
+      </ExpandableRowGroup>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/Card';
+import { ExpandableRowGroup } from '../../components/ExpandableRows';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -38,7 +38,7 @@ export function DayTimeline({ day, onOpenAttendance }: DayTimelineProps): ReactN
 
   return (
     <Section title={t('day.timeline')}>
-      <RowGroup>
+      <ExpandableRowGroup>
         {events.map(renderEvent)}
         {events.length === 0 && (
           <Row
@@ -46,7 +46,7 @@ export function DayTimeline({ day, onOpenAttendance }: DayTimelineProps): ReactN
             {...t('day.noActivity', { returnObjects: true })}
           />
         )}
-      </RowGroup>
+      </ExpandableRowGroup>
     </Section>
   );
 }
