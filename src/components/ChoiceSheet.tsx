@@ -23,6 +23,12 @@ export interface Choices<Value> {
   onChange(value: Value): void;
 }
 
+interface ChoiceSheetProps<Value> extends Choices<Value> {
+  title: string;
+  onClose(): void;
+  onOptionPressIn?(value: Value): void;
+}
+
 /** More options than this get a search field. */
 const SHORT_LIST = 9;
 
@@ -33,7 +39,8 @@ export function ChoiceSheet<Value>({
   options,
   value,
   onChange,
-}: Choices<Value> & { title: string; onClose(): void }): ReactNode {
+  onOptionPressIn,
+}: ChoiceSheetProps<Value>): ReactNode {
   const drawOption = (option: Choice<Value>, index: number): ReactElement => (
     <View key={String(option.value)}>
       {index > 0 && <Divider />}
@@ -47,6 +54,7 @@ export function ChoiceSheet<Value>({
           option.value === value && <TickCircle variant="Bold" size={22} color={colors.accent} />
         }
         chevron={false}
+        onPressIn={() => onOptionPressIn?.(option.value)}
         onPress={() => {
           onClose();
           onChange(option.value);

@@ -24,6 +24,12 @@ export function useLocal<Args extends unknown[], T>(
   const argsRef = useLatestRef(args);
   const argsKey = JSON.stringify(args);
 
+  const [previousArgsKey, setPreviousArgsKey] = useState(argsKey);
+  if (argsKey !== previousArgsKey) {
+    setPreviousArgsKey(argsKey);
+    setResult(queryCache.peek(query, args) ?? result);
+  }
+
   useEffect(() => {
     let isActive = true;
     let isStale = false;

@@ -18,7 +18,7 @@ const SORTS: readonly Sort[] = ['distance', 'name', 'lastVisit'];
 /** The search field, and the chips that sort and filter. */
 export function CustomerFilterBar({ search }: { search: CustomerSearch }): ReactNode {
   const { t } = useTranslation('customers');
-  const { filter, updateFilter, dueCount } = search;
+  const { filter, updateFilter, prefetchFilter, dueCount } = search;
   const choices = useLabelChoices(search.labels);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -26,6 +26,7 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
     (text: string) => updateFilter({ search: text }),
     [updateFilter],
   );
+  const dueToggle = { dueOn: filter.dueOn ? null : search.dueDay };
   const sortLabel = t(`list.sorts.${search.sort}`);
   const grades = [...(search.labels?.grades.values() ?? [])];
   const hasVisitIntervals = grades.some(({ visitIntervalDays }) => visitIntervalDays !== null);
@@ -66,7 +67,8 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
             role="checkbox"
             label={dueCount === undefined ? t('due') : t('list.dueCount', { count: dueCount })}
             selected={filter.dueOn !== null}
-            onPress={search.toggleDueFilter}
+            onPressIn={() => prefetchFilter(dueToggle)}
+            onPress={() => updateFilter(dueToggle)}
           />
         )}
         {renderLabelChip('ownerId')}
@@ -83,6 +85,7 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
           title={t('list.sortBy')}
           options={SORTS.map((sort) => ({ value: sort, label: t(`list.sorts.${sort}`) }))}
           value={search.sort}
+          onOptionPressIn={search.prefetchSort}
           onChange={search.sortBy}
           onClose={closeSheet}
         />
@@ -92,6 +95,7 @@ export function CustomerFilterBar({ search }: { search: CustomerSearch }): React
           title={t(`fields.${openSheet}`)}
           options={[{ value: null, label: t(`list.any.${openSheet}`) }, ...choices[openSheet]]}
           value={filter[openSheet]}
+          onOptionPressIn={(value) => prefetchFilter({ [openSheet]: value })}
           onChange={(value) => updateFilter({ [openSheet]: value })}
           onClose={closeSheet}
         />

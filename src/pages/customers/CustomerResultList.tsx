@@ -7,8 +7,8 @@ import { useScreens } from '../navigation';
 import { NoCustomers } from './NoCustomers';
 import type { CustomerSearch } from './useCustomerSearch';
 
-/** The rows that fill a phone's screen. */
-const VISIBLE_ROW_COUNT = 8;
+/** The rows that fit between the filters and the tab bar of a tall phone. */
+const VISIBLE_ROW_COUNT = 7;
 
 const getIndexKey = (_customer: Customer, index: number): string => String(index);
 

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
+import type { ZonedDay } from '../../domain/dueVisits';
 import type { Point } from '../../domain/geo';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
 import { usePosition } from '../../hooks/usePosition';
+import { usePrefetch } from '../../hooks/usePrefetch';
 import { readLabels, type Labels } from '../../services/customers/labels';
 import {
   countCustomers,
@@ -39,8 +41,12 @@ export interface CustomerSearch {
   matchCount: number | undefined;
   /** The number of due customers that match the other filters. */
   dueCount: number | undefined;
-  toggleDueFilter(): void;
+  /** The value of `filter.dueOn` while the due filter is on. */
+  dueDay: ZonedDay;
   loadNextPage(): void;
+  /** These start the query of `updateFilter` or `sortBy` while its control is still pressed. */
+  prefetchFilter(change: Partial<CustomerFilter>): void;
+  prefetchSort(sort: Sort): void;
 }
 
 export interface CustomerSearchOptions {
@@ -49,6 +55,11 @@ export interface CustomerSearchOptions {
   initialOwnerId?: string;
   /** Limits the results to the customers of these members. The user cannot clear this filter. */
   ownerIds?: readonly string[];
+}
+
+function createOrder(sort: Sort, position: Point | null, dueFirstOn?: ZonedDay): CustomerOrder {
+  if (sort !== 'distance') return { by: sort, dueFirstOn };
+  return position ? { by: 'distance', from: position, dueFirstOn } : { by: 'name', dueFirstOn };
 }
 
 /** The state and the results of any screen that looks through the customers. */
@@ -60,6 +71,7 @@ export function useCustomerSearch({
   const today = useToday();
   const { zone } = useIdentity();
   const position = usePosition();
+  const prefetch = usePrefetch();
   const [chosenFilter, setChosenFilter] = useState({
     ...NO_FILTER,
     ownerId: initialOwnerId ?? null,
@@ -68,12 +80,11 @@ export function useCustomerSearch({
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   const sort = chosenSort ?? (position ? 'distance' : 'name');
-  const nearest: CustomerOrder = position ? { by: 'distance', from: position } : { by: 'name' };
-  const order = sort === 'distance' ? nearest : { by: sort };
   const dueDay = { day: dueFirstOn ?? today, zone };
   // Derived on each render, so that an active due filter follows the date past midnight.
   const filter = { ...chosenFilter, ownerIds, dueOn: chosenFilter.dueOn && dueDay };
-  const queryOrder = dueFirstOn ? { ...order, dueFirstOn: dueDay } : order;
+  const dueFirstDay = dueFirstOn ? dueDay : undefined;
+  const queryOrder = createOrder(sort, position, dueFirstDay);
   // Queries run in hook order, so the rows first render with their labels and before their counts.
   const labels = useLocal(readLabels);
   const customers = useLocal(searchCustomers, filter, queryOrder, limit);
@@ -96,15 +107,19 @@ export function useCustomerSearch({
       setChosenSort(next);
       setLimit(PAGE_SIZE);
     },
-    order: order.by,
+    order: queryOrder.by,
     queryOrder,
-    queryKey: JSON.stringify([filter, order.by]),
+    queryKey: JSON.stringify([filter, queryOrder.by]),
     position,
     labels,
     customers,
     matchCount: filter.dueOn ? counts?.dueCount : counts?.matchCount,
     dueCount: counts?.dueCount,
-    toggleDueFilter: () => updateFilter({ dueOn: filter.dueOn ? null : dueDay }),
+    dueDay,
     loadNextPage,
+    prefetchFilter: (change) =>
+      prefetch(searchCustomers, { ...filter, ...change }, queryOrder, PAGE_SIZE),
+    prefetchSort: (next) =>
+      prefetch(searchCustomers, filter, createOrder(next, position, dueFirstDay), PAGE_SIZE),
   };
 }
