@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createGroupCommitter } from '../../server/src/ledger/groupCommit';
+import { CHUNK_BYTES, createGroupCommitter } from '../../server/src/ledger/groupCommit';
+import { readHead } from '../../server/src/ledger/ledger';
 import { pushBacklog } from '../../server/src/sync/push';
 import { LIMITS } from '../../src/domain/limits';
 import { aCustomer, at } from '../support/samples';
-import { buildOperation } from './support/builders';
+import { buildOperation, buildOrderLines, buildVisit } from './support/builders';
 import { createServerFixture } from './support/fixture';
 
 const fixture = createServerFixture();
@@ -14,17 +16,18 @@ async function createPair() {
   return { admin, rep: { ...(await fixture.addMember(admin)), teamId: admin.teamId } };
 }
 
-/** Queues one push of a customer per entry in the same tick. Returns each answer or problem code. */
+/** Queues one push per entry in the same tick, by default of a customer. Returns each answer or problem code. */
 function pushTogether(...pushes) {
   const { db } = fixture.server;
   const commitGrouped = createGroupCommitter(db);
-  const answers = pushes.map(({ sender, customer = aCustomer(), mark, byteCount = 1_000 }) =>
-    pushBacklog(db, commitGrouped, {
-      delivery: { teamId: sender.teamId, userId: sender.id, now: at('12:00') },
-      push: { operations: [buildOperation('customers', customer)], mark },
-      byteCount,
-      log: { error() {} },
-    }).catch(({ code }) => code),
+  const answers = pushes.map(
+    ({ sender, customer = aCustomer(), operation, mark, byteCount = 1_000 }) =>
+      pushBacklog(db, commitGrouped, {
+        delivery: { teamId: sender.teamId, userId: sender.id, now: at('12:00') },
+        push: { operations: [operation ?? buildOperation('customers', customer)], mark },
+        byteCount,
+        log: { error() {} },
+      }).catch(({ code }) => code),
   );
   return Promise.all(answers);
 }
@@ -61,6 +64,51 @@ describe('concurrent pushes to one team', () => {
   });
 });
 
+describe.each([
+  ['one statement', 1_000],
+  ['several statements', CHUNK_BYTES],
+])('a group that is saved in %s', (_, byteCount) => {
+  test("applies each correction to the order that the group's earlier pushes left", async () => {
+    const { admin, manager, rep, customer } = await fixture.createTeam();
+    const visit = buildVisit(customer, { orderLines: buildOrderLines() });
+    const [firstLine, secondLine] = visit.orderLines;
+    const buildPush = ({ id }, kind, record) => ({
+      sender: { id, teamId: admin.teamId },
+      operation: buildOperation(kind, record),
+      byteCount,
+    });
+    const correction = { visitId: visit.id, reason: 'Wrong quantity' };
+    const buildCorrection = (...orderLines) => ({ ...correction, id: randomUUID(), orderLines });
+    await pushTogether(
+      buildPush(rep, 'visits', visit),
+      buildPush(manager, 'orderCorrections', buildCorrection(firstLine)),
+      buildPush(admin, 'orderCorrections', buildCorrection(firstLine, { ...secondLine, qty: 5 })),
+    );
+    expect(await rep.get(`/visits/${visit.id}`)).toMatchObject({
+      orderLines: [{ qty: 3 }, { qty: 5 }],
+      orderCorrections: [
+        { previousLines: [{ qty: 3 }, { qty: 2 }] },
+        { previousLines: [{ qty: 3 }] },
+      ],
+    });
+  });
+
+  test('gives each change its own version', async () => {
+    const { admin, rep } = await createPair();
+    await pushTogether({ sender: admin, byteCount }, { sender: rep, byteCount });
+    const query = sql`select distinct version from customers where team_id = ${admin.teamId}`;
+    expect((await query.execute(fixture.server.db)).rows).toHaveLength(2);
+  });
+
+  test('counts a customer once although two pushes wrote it', async () => {
+    const { admin, rep } = await createPair();
+    const customer = aCustomer();
+    const edit = { sender: rep, customer: { id: customer.id, name: 'Second' }, byteCount };
+    await pushTogether({ sender: admin, customer, byteCount }, edit);
+    expect(await readHead(fixture.server.db, admin.teamId, false)).toMatchObject({ customers: 1 });
+  });
+});
+
 describe('a push is stored although another in its group', () => {
   beforeAll(() =>
     sql`alter table customers add check (name <> 'Fails')`.execute(fixture.server.db),
@@ -81,10 +129,13 @@ describe('a push is stored although another in its group', () => {
     expect((await admin.pullChanges()).customers).toMatchObject([{ ownerId: admin.id }]);
   });
 
-  test('causes a database error', async () => {
+  test.each([
+    ['the same', 1_000],
+    ['an earlier', CHUNK_BYTES],
+  ])('causes a database error in %s statement', async (_, byteCount) => {
     const { admin, rep } = await createPair();
     const customer = aCustomer({ name: 'Fails' });
-    const answers = await pushTogether({ sender: rep, customer }, { sender: admin });
+    const answers = await pushTogether({ sender: rep, customer, byteCount }, { sender: admin });
     expect(getOutcomes(answers)).toEqual([500, 200]);
     expect((await admin.pullChanges()).customers).toMatchObject([{ ownerId: admin.id }]);
   });

@@ -2,10 +2,20 @@
 import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { inTeamsTurn, openLedger, saveLedger, type Ledger, type Mark } from './ledger';
+import {
+  inTeamsTurn,
+  openLedger,
+  runSaveStatement,
+  takeSaveStatement,
+  type Ledger,
+  type Mark,
+  type SaveStatement,
+} from './ledger';
 
 /** Bounds a transaction's memory and its time under the lock. A larger request runs alone. */
-const MAX_GROUP_BYTES = 256 * 1024;
+const MAX_GROUP_BYTES = 1024 * 1024;
+/** A group is saved in chunks, one statement for about this many bytes of requests. */
+export const CHUNK_BYTES = 128 * 1024;
 
 export interface LedgerWrite<T> {
   /** Runs concurrently with the other preloads of the group. It must not throw a `Problem`. */
@@ -27,46 +37,81 @@ interface WriteRequest<T> extends TeamCaller {
  */
 export type CommitGrouped = <T>(request: WriteRequest<T>) => Promise<{ result: T; mark: Mark }>;
 
+type SizedWrite = LedgerWrite<unknown> & { byteCount: number };
+
+function createSizedWrite(request: WriteRequest<unknown>): SizedWrite {
+  return { ...request.createWrite(), byteCount: request.byteCount };
+}
+
+function sumBytes(items: readonly { byteCount: number }[]): number {
+  return items.reduce((sum, { byteCount }) => sum + byteCount, 0);
+}
+
 class WriteGroup {
   /** `outcomes` has each write's result or `Problem`, in the order of `add`. */
   readonly committed: Promise<{ outcomes: unknown[]; mark: Mark }>;
   private readonly requests: WriteRequest<unknown>[] = [];
-  private writes: LedgerWrite<unknown>[] | undefined;
+  private writes: SizedWrite[] | undefined;
 
   /** `onClose` is called when the group has the lock or has failed. `add` must not be called after it. */
   constructor(db: Database, teamId: string, onClose: () => void) {
     this.committed = inTeamsTurn(db, teamId, async (tx) => {
-      this.writes = this.requests.map((request) => request.createWrite());
+      this.writes = this.requests.map(createSizedWrite);
       const ledger = await openLedger(tx, teamId);
       onClose();
-      return { outcomes: await applyWrites(ledger, this.writes), mark: await saveLedger(ledger) };
+      const outcomes = await runWrites(ledger, this.writes);
+      return { outcomes, mark: ledger.head };
     }).finally(onClose);
   }
 
   canAdd({ userId, byteCount }: WriteRequest<unknown>): boolean {
-    const totalBytes = this.requests.reduce((sum, other) => sum + other.byteCount, byteCount);
+    const totalBytes = sumBytes(this.requests) + byteCount;
     // A write may query its member's records through `ledger.tx`, which sees no unsaved change.
     return totalBytes <= MAX_GROUP_BYTES && this.requests.every((other) => other.userId !== userId);
   }
 
   /** Returns the index of the request's outcome. */
   add(request: WriteRequest<unknown>): number {
-    this.writes?.push(request.createWrite());
+    this.writes?.push(createSizedWrite(request));
     return this.requests.push(request) - 1;
   }
 }
 
-async function applyWrites(ledger: Ledger, writes: LedgerWrite<unknown>[]): Promise<unknown[]> {
-  await Promise.all(writes.map((write) => write.preload(ledger)));
-  const outcomes: unknown[] = [];
+/** Splits `writes` into consecutive chunks. Each but the last has at least `CHUNK_BYTES`. */
+function* splitIntoChunks(writes: readonly SizedWrite[]): Generator<SizedWrite[]> {
+  let chunk: SizedWrite[] = [];
   for (const write of writes) {
-    try {
-      outcomes.push(await ledger.attempt(() => write.apply(ledger)));
-    } catch (error) {
-      if (!(error instanceof Problem)) throw error;
-      outcomes.push(error);
-    }
+    chunk.push(write);
+    if (sumBytes(chunk) < CHUNK_BYTES) continue;
+    yield chunk;
+    chunk = [];
   }
+  if (chunk.length > 0) yield chunk;
+}
+
+/** Applies and saves `writes`. Returns each one's result or `Problem`. */
+async function runWrites(ledger: Ledger, writes: readonly SizedWrite[]): Promise<unknown[]> {
+  const outcomes: unknown[] = [];
+
+  async function applyChunk(chunk: readonly SizedWrite[]): Promise<SaveStatement> {
+    for (const write of chunk) {
+      try {
+        outcomes.push(await ledger.attempt(() => write.apply(ledger)));
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        outcomes.push(error);
+      }
+    }
+    return takeSaveStatement(ledger);
+  }
+
+  await Promise.all(writes.map((write) => write.preload(ledger)));
+  // PostgreSQL saves one chunk while Node.js applies the next. The connection runs its statements in
+  // order, so a read by the next chunk sees the saved rows.
+  let statement: SaveStatement = null;
+  for (const chunk of splitIntoChunks(writes))
+    [, statement] = await Promise.all([runSaveStatement(ledger, statement), applyChunk(chunk)]);
+  await runSaveStatement(ledger, statement);
   return outcomes;
 }
 

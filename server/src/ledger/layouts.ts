@@ -108,6 +108,7 @@ export function teamColumn(name: TableName): string {
 
 /** In each statement `$1` is the team, and `rows` is the placeholder of what `encode` made. */
 interface Statements {
+  insert(rows: string): string;
   upsert(rows: string): string;
   remove(rows: string): string;
   encode(row: object, version: number): object;
@@ -128,11 +129,12 @@ function statementsOf(name: TableName): Statements {
     updates.push(`version = greatest(excluded.version, ${tableName}.version)`);
   }
   const decoded = (rows: string): string => `json_populate_recordset(null::${tableName}, ${rows})`;
+  const insertClause = `insert into ${tableName} (${team}, ${columns}) select $1::uuid, ${columns}`;
+  const conflictClause = `on conflict (${[...new Set([team, ...key])]}) do update set ${updates}`;
 
   return {
-    upsert: (rows) =>
-      `insert into ${tableName} (${team}, ${columns}) select $1::uuid, ${columns} from ${decoded(rows)}
-       on conflict (${[...new Set([team, ...key])]}) do update set ${updates}`,
+    insert: (rows) => `${insertClause} from ${decoded(rows)}`,
+    upsert: (rows) => `${insertClause} from ${decoded(rows)} ${conflictClause}`,
     remove: (rows) =>
       `delete from ${tableName} where ${team} = $1 and (${key}) in (select ${key} from ${decoded(rows)})`,
     encode(row, version) {

@@ -9,7 +9,7 @@ import { runPrepared } from '../database/prepared';
 import type { Database, Rows, TeamHead } from '../database/tables';
 import { updateFlagIndex } from '../flags/flagIndex';
 import { createKeyedLimit } from '../keyedLimit';
-import { STATEMENTS, TABLE_NAMES } from './layouts';
+import { LINE_TABLES, STATEMENTS, TABLE_NAMES, type TableName } from './layouts';
 import { openSheets, type Journal, type Sheets } from './sheet';
 
 /** A point in a team's history. The tag is random, so a history that was rewritten shows. */
@@ -19,7 +19,7 @@ export interface Ledger extends Sheets {
   /** For statements of one's own. They do not see the sheets' unsaved changes. */
   tx: Database;
   teamId: string;
-  /** As it was when the ledger was opened. */
+  /** Without the unsaved changes. */
   head: TeamHead;
   /** Runs one step, and takes its changes to the sheets back if it throws. */
   attempt<T>(step: () => Promise<T>): Promise<T>;
@@ -89,8 +89,20 @@ function numberChanges(ledger: Ledger): { head: TeamHead; versions: Map<object, 
   return { head, versions };
 }
 
-/** Writes the ledger's changes. It is the last thing done with a ledger. */
-export async function saveLedger(ledger: Ledger): Promise<Mark> {
+/**
+ * The tables that have most of a push's rows. Their new rows are inserted without `on conflict`, which
+ * costs an index lookup per row, so overwriting a row that was not read first is an error.
+ */
+const BULK_TABLES: readonly TableName[] = [...LINE_TABLES, 'pings', 'operations'];
+
+/** The statement that writes a ledger's changes, or null if it has none. */
+export type SaveStatement = { text: string; values: unknown[] } | null;
+
+/**
+ * Moves the ledger's unsaved changes into a statement. Call it outside `attempt`, and pass the result
+ * to `runSaveStatement` before the ledger is used again.
+ */
+export async function takeSaveStatement(ledger: Ledger): Promise<SaveStatement> {
   await updateFlagIndex(ledger);
   const { head, versions } = numberChanges(ledger);
   const values: unknown[] = [ledger.teamId];
@@ -98,12 +110,14 @@ export async function saveLedger(ledger: Ledger): Promise<Mark> {
 
   const steps: string[] = [];
   for (const name of TABLE_NAMES) {
-    const { encode, upsert, remove } = STATEMENTS[name];
+    const { encode, insert, upsert, remove } = STATEMENTS[name];
+    const write = BULK_TABLES.includes(name) && ledger[name].hasOnlyNewRows() ? insert : upsert;
     const [written, removed]: [object[], object[]] = [[], []];
     for (const { action, row } of ledger[name].changes())
       (action === 'remove' ? removed : written).push(encode(row, versions.get(row) ?? 0));
-    if (written.length > 0) steps.push(upsert(bind(JSON.stringify(written))));
+    if (written.length > 0) steps.push(write(bind(JSON.stringify(written))));
     if (removed.length > 0) steps.push(remove(bind(JSON.stringify(removed))));
+    ledger[name].markSaved();
   }
   if (versions.size > 0) {
     const { version, tag, sharedVersion, customers, products } = head;
@@ -113,11 +127,20 @@ export async function saveLedger(ledger: Ledger): Promise<Mark> {
     );
   }
 
-  if (steps.length > 0) {
-    const text = `with ${steps.map((step, index) => `step${index} as (${step})`)} select`;
-    await runPrepared(ledger.tx, text, values);
-  }
-  return head;
+  ledger.head = head;
+  if (steps.length === 0) return null;
+  const namedSteps = steps.map((step, index) => `step${index} as (${step})`);
+  return { text: `with ${namedSteps} select`, values };
+}
+
+export async function runSaveStatement({ tx }: Ledger, statement: SaveStatement): Promise<void> {
+  if (statement) await runPrepared(tx, statement.text, statement.values);
+}
+
+/** Writes the ledger's unsaved changes. */
+export async function saveLedger(ledger: Ledger): Promise<Mark> {
+  await runSaveStatement(ledger, await takeSaveStatement(ledger));
+  return ledger.head;
 }
 
 /**

@@ -96,6 +96,21 @@ export class TableSheet<T extends TableName> {
     return [...this.pending.values()];
   }
 
+  /** Whether no pending change concerns a stored row. */
+  hasOnlyNewRows(): boolean {
+    return [...this.pending.keys()].every((key) => !this.stored.has(key));
+  }
+
+  /** Turns the pending changes into stored rows, and empties the journal that all sheets share. */
+  markSaved(): void {
+    for (const [key, { action, row }] of this.pending) {
+      if (action === 'remove') this.stored.delete(key);
+      else this.stored.set(key, row);
+    }
+    this.pending.clear();
+    this.journal.length = 0;
+  }
+
   /** By how many the unsaved changes raise the number of rows, not counting tombstones. */
   growth(): number {
     const counts = (row?: object): number => (!row || ('deleted' in row && row.deleted) ? 0 : 1);
