@@ -13,9 +13,9 @@ import {
 } from './ledger';
 
 /** Bounds a transaction's memory and its time under the lock. A larger request runs alone. */
-const MAX_GROUP_BYTES = 1024 * 1024;
+const MAX_GROUP_BYTES = 512 * 1024;
 /** A group is saved in chunks, one statement for about this many bytes of requests. */
-export const CHUNK_BYTES = 128 * 1024;
+export const CHUNK_BYTES = 64 * 1024;
 
 export interface LedgerWrite<T> {
   /** Runs concurrently with the other preloads of the group. It must not throw a `Problem`. */
