@@ -9,7 +9,7 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 import { del, get, set, update } from 'idb-keyval';
-import type { SqlConnection, SqlValue } from '../../services/platform';
+import type { SqlConnection } from '../../services/platform';
 import { createQueue } from '../common/queue';
 import { sqlConnection } from '../common/sqlConnection';
 import { durableStore } from './storage';
@@ -77,24 +77,6 @@ function untilFilesAreFree(): Promise<void> {
   });
 }
 
-/**
- * Like `runAsync`, but rejects with the statement's own error. In a browser, `runAsync` replaces
- * it with "Error finalizing statement", which hides an exceeded storage quota.
- */
-async function runStatement(
-  database: SQLiteDatabase,
-  sql: string,
-  params: SqlValue[],
-): Promise<void> {
-  const statement = await database.prepareAsync(sql);
-  try {
-    await statement.executeAsync(params);
-  } finally {
-    // Finalizing always frees the statement, and fails only by repeating the error of its last step.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
-}
-
 let filesFree: Promise<void> | undefined;
 
 export async function openDatabase(name: string): Promise<SqlConnection> {
@@ -104,8 +86,5 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
   const file = `${name}.db`;
   const withDatabase = <T>(work: (database: SQLiteDatabase) => Promise<T>): Promise<T> =>
     inTurn(async () => work(opened.get(file) ?? (await makeRoomAndOpen(file))));
-  return {
-    ...sqlConnection(withDatabase),
-    run: (sql, params = []) => withDatabase((database) => runStatement(database, sql, params)),
-  };
+  return sqlConnection(withDatabase);
 }

@@ -5,7 +5,8 @@ import { createPendingPromise, phone } from '../fakePhone';
 export async function openDatabaseAsync(name: string) {
   const { databasesByName, process } = phone;
   if (!databasesByName.has(name)) databasesByName.set(name, new Database(':memory:'));
-  const { exec, run, all } = sqlConnection(databasesByName.get(name));
+  const database = databasesByName.get(name);
+  const { exec, run, all } = sqlConnection(database);
 
   /** After the process is killed, calls to `method` neither execute nor settle. */
   function bindToProcess<Args extends unknown[]>(method: (...args: Args) => Promise<unknown>) {
@@ -15,12 +16,12 @@ export async function openDatabaseAsync(name: string) {
 
   return {
     execAsync: bindToProcess(exec),
-    runAsync: bindToProcess(run),
     prepareAsync: bindToProcess(async (sql: string) => ({
       executeAsync: bindToProcess(async (params) => {
-        const rows = await all(sql, params);
+        const rows = await (database.prepare(sql).reader ? all : run)(sql, params);
         return { getAllAsync: async () => rows };
       }),
+      finalizeAsync: bindToProcess(async () => undefined),
     })),
   };
 }
