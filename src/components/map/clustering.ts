@@ -36,6 +36,8 @@ export function createClusterIndex(markers: readonly MapMarker[]): ClusterIndex 
     radius: CLUSTER_RADIUS_POINTS,
     extent: 256,
     maxZoom: MAX_ZOOM,
+    // Builds the index faster than the default of 64.
+    nodeSize: 16,
   });
   return index.load(
     markers.map((marker) => ({
