@@ -40,6 +40,7 @@ export const OrderRow = memo(function OrderRow({
 }: OrderRowProps): ReactNode {
   const { t } = useTranslation('visit');
   const format = useFormats();
+  const hasLine = line !== undefined;
   const parsed = line && parseOrderLine(line);
   const [isEditingPrice, setIsEditingPrice] = useState(false);
   const { name } = product;
@@ -79,33 +80,33 @@ export const OrderRow = memo(function OrderRow({
             </Words>
           </View>
         )}
+        {hasLine && (
+          <RoundButton
+            look="field"
+            icon={Minus}
+            label={t('order.fewer', { name })}
+            onPress={() => actions.adjustQuantity(product, -1)}
+          />
+        )}
         {line && (
-          <>
-            <RoundButton
-              look="field"
-              icon={Minus}
-              label={t('order.fewer', { name })}
-              onPress={() => actions.adjustQuantity(product, -1)}
-            />
-            <QuantityInput
-              aria-label={t('order.quantity', { name })}
-              value={line.qty}
-              isInvalid={Boolean(parsed?.qtyError)}
-              enterKeyHint="done"
-              onChangeText={(qty) => actions.updateLine(product, { qty })}
-              onBlur={() => {
-                if (!parsed?.isOrdered) actions.removeLine(product);
-              }}
-              style={styles.quantity}
-            />
-          </>
+          <QuantityInput
+            aria-label={t('order.quantity', { name })}
+            value={line.qty}
+            isInvalid={Boolean(parsed?.qtyError)}
+            enterKeyHint="done"
+            onChangeText={(qty) => actions.updateLine(product, { qty })}
+            onBlur={() => {
+              if (!parsed?.isOrdered) actions.removeLine(product);
+            }}
+            style={styles.quantity}
+          />
         )}
         <RoundButton
           look="wash"
           icon={Add}
           label={t('order.more', { name })}
           onPress={() => {
-            if (!line) setIsEditingPrice(false);
+            if (!hasLine) setIsEditingPrice(false);
             actions.adjustQuantity(product, 1);
           }}
         />
