@@ -6,6 +6,8 @@ import { z } from 'zod';
 import { ruleMessage, type Wording } from '../domain/problems';
 import { brokenRule } from '../domain/rules';
 import { en } from './en';
+import { es } from './es';
+import { zh } from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +19,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en },
+  resources: { en, es, zh },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -1,0 +1,58 @@
+export const attendance = {
+  clockIn: 'Marcar entrada',
+  clockOut: 'Marcar salida',
+  notIn: 'Sin entrada',
+  inAt: 'Entrada {{time}}',
+  outAt: 'Salida {{time}}',
+  closedAt: 'Cierre {{time}}',
+  noClockOut: 'Sin salida',
+  notShared: 'No se comparte tu ubicación',
+  locating: 'Buscando tu ubicación…',
+  noPosition: 'Tu ubicación se toma al marcar entrada o salida',
+  weakFix: 'Ubicación imprecisa',
+  near: 'Cerca de {{shop}}',
+  accuracy: '±{{distance}}',
+  today: 'Hoy',
+  selfie: {
+    take: 'Agregar selfie',
+    retake: 'Repetir selfie',
+    ready: 'Esta selfie se guarda al marcar entrada o salida.',
+  },
+  trackingStopped: {
+    own: 'El rastreo se detuvo parte del día, así que puede faltar distancia. En los ajustes del teléfono, quita el ahorro de batería para Roundbook y permite la ubicación todo el tiempo.',
+    other: 'El rastreo se detuvo parte del día, así que puede faltar distancia.',
+  },
+  background: {
+    title: 'Sigue contando tu distancia',
+    body: 'Desde tu entrada hasta tu salida, Roundbook registra tu ubicación y la comparte con tus supervisores, incluso con la app cerrada. Nunca lo hace fuera de ese horario. En la siguiente pantalla, permite la ubicación todo el tiempo. Si no lo haces, puedes trabajar igual.',
+    agree: 'Continuar',
+    decline: 'Ahora no',
+  },
+  clockOutSheet: {
+    title: '¿Terminar tu día?',
+    body: 'Después no podrás marcar entrada ni iniciar visitas hasta mañana.',
+    slide: 'Desliza para salir',
+    waiting_one:
+      'Falta enviar {{count}} registro. Está a salvo aquí y se enviará cuando haya conexión.',
+    waiting_many:
+      'Falta enviar {{count, number}} registros. Están a salvo aquí y se enviarán cuando haya conexión.',
+    waiting_other:
+      'Falta enviar {{count, number}} registros. Están a salvo aquí y se enviarán cuando haya conexión.',
+    failed_one: 'El servidor rechazó {{count}} registro.',
+    failed_many: 'El servidor rechazó {{count, number}} registros.',
+    failed_other: 'El servidor rechazó {{count, number}} registros.',
+    review: 'Revisar',
+    openVisit: 'Tu visita a {{shop}} sigue abierta. Termínala o descártala primero.',
+    finishVisit: 'Terminar la visita',
+    discardVisit: 'Descartar la visita',
+    discardTitle: '¿Descartar la visita a {{shop}}?',
+    discardBody: 'Se perderá todo lo que ingresaste desde que la abriste, incluido el pedido.',
+  },
+  calendar: {
+    previous: 'Mes anterior',
+    next: 'Mes siguiente',
+    worked: 'Trabajado',
+    unconfirmed: 'Horas sin confirmar',
+  },
+  report: { open: 'Abrir el reporte', write: 'Escribir el reporte' },
+} as const;

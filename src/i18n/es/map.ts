@@ -1,0 +1,28 @@
+export const map = {
+  name: 'Mapa',
+  position: 'Tu ubicación',
+  cluster: 'Grupo de {{count, number}}',
+  expand: 'Ampliar el mapa',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  picker: { confirm: 'Usar este lugar', zoomFirst: 'Acerca para poner el pin' },
+  directions: {
+    action: 'Cómo llegar',
+    copied: 'Coordenadas copiadas. Pégalas en una app de mapas.',
+    failed: 'No se pudo abrir una app de mapas.',
+  },
+  nearby: {
+    title: 'Cerca',
+    status_one: '{{count}} cliente a menos de {{radius}}',
+    status_many: '{{count, number}} clientes a menos de {{radius}}',
+    status_other: '{{count, number}} clientes a menos de {{radius}}',
+    sameSpot: '{{count, number}} clientes en este lugar',
+    radius: 'Radio',
+    showList: 'Ver como lista',
+    recenter: 'Centrar en mi ubicación',
+    empty: 'No hay clientes a menos de {{radius}}',
+    widen: 'Buscar más lejos',
+    noPositionTitle: 'Se necesita tu ubicación',
+    noPositionBody: 'Este mapa muestra los clientes a tu alrededor.',
+  },
+} as const;

@@ -1,0 +1,26 @@
+export const map = {
+  name: '地图',
+  position: '你的位置',
+  cluster: '{{count, number}} 个地点',
+  expand: '展开地图',
+  zoomIn: '放大',
+  zoomOut: '缩小',
+  picker: { confirm: '使用此位置', zoomFirst: '请放大后选点' },
+  directions: {
+    action: '导航',
+    copied: '坐标已复制，请粘贴到地图应用。',
+    failed: '无法打开地图应用。',
+  },
+  nearby: {
+    title: '附近',
+    status_other: '{{radius}}内有 {{count, number}} 个客户',
+    sameSpot: '此处有 {{count, number}} 个客户',
+    radius: '范围',
+    showList: '以列表显示',
+    recenter: '回到我的位置',
+    empty: '{{radius}}内没有客户',
+    widen: '扩大范围',
+    noPositionTitle: '需要你的位置',
+    noPositionBody: '此地图显示你周边的客户。',
+  },
+} as const;

@@ -1,0 +1,30 @@
+export const report = {
+  draft: '输入时自动保存',
+  submitted: '已提交',
+  locked: '已无法修改。',
+  countedAt: '统计于 {{day}} {{time}}',
+  visits: '当天的拜访',
+  fields: { summary: '工作总结', problems: '遇到的问题', tomorrow: '明日计划' },
+  prompts: {
+    summary: '今天工作如何？',
+    problems: '遇到了什么困难？',
+    tomorrow: '准备拜访谁，为什么？',
+  },
+  blank: '未填写',
+  submit: '提交',
+  done: '日报已提交',
+  confirm: {
+    title: '提交这份日报？',
+    locks: '提交后文字和数据都无法修改。',
+    action: '提交并锁定',
+  },
+  visitOpen: '对{{shop}}的拜访尚未结束，签退后才会计入。',
+  stillIn: '你还未下班打卡。提交后的工作不会计入这份日报。',
+  refused: '服务器拒绝了这份日报。{{reason}}',
+  neverSubmitted: '此草稿未提交。日报只能在当天或次日填写。',
+  none: {
+    title: '这一天没有日报',
+    body: '日报只能在当天或次日填写。',
+  },
+  unavailable: '无法打开日报',
+} as const;

@@ -1,0 +1,38 @@
+export const targets = {
+  status: '已设置 {{targetCount, number}} / {{memberCount, number}} 人',
+  updated: '{{when}}更新',
+  outdated: '无法连接服务器。修改已保存在本机，稍后发送。',
+  search: '搜索人员',
+  previousMonth: '上个月',
+  nextMonth: '下个月',
+  paceLegend: '进度条上的标记表示今天应达到的位置。',
+  edit: '编辑{{name}}的目标',
+  saved_other: '已保存 {{count, number}} 人的目标',
+  saved_zero: '没有需要修改的内容',
+  empty: {
+    title: '你还没有下属',
+    body: '管理员可在“设置”中指定汇报关系。',
+  },
+  noMatch: { title: '没有匹配的人员', body: '请输入部分姓名试试。' },
+  unavailable: '无法加载目标',
+  form: {
+    lastMonth: '上月目标：{{value}}',
+    noTarget: '未设目标',
+    unchanged: '保持不变',
+  },
+  apply: {
+    action: '批量设置',
+    actionFiltered: '应用于所列 {{count, number}} 人',
+    title_other: '{{count, number}} 人的目标',
+    body: '填写的数值会替换每个人的目标。留空则不变，填 0 则清除。',
+  },
+  copy: {
+    action: '复制上月',
+    title: '将{{from}}复制到{{to}}',
+    nothing: '没有可复制的内容：{{from}}没有不同的目标。',
+    body_other: '{{count, number}} 人将沿用{{from}}的目标。',
+    conflicts_other: '{{count, number}} 人在{{to}}已有其他目标。',
+    fill: '仅复制给未设目标的 {{count, number}} 人',
+    replace: '复制并替换',
+  },
+} as const;
