@@ -13,7 +13,7 @@ export interface SeedState {
 }
 
 /** `realData` is a Roundbook database that was not seeded; `foreignData` is another application's. */
-export type DatabaseContent = 'empty' | 'realData' | 'foreignData';
+type DatabaseContent = 'empty' | 'realData' | 'foreignData';
 
 async function hasTable(db: Database, tableName: string): Promise<boolean> {
   const { rows } = await sql`SELECT 1 WHERE to_regclass(${tableName}) IS NOT NULL`.execute(db);

@@ -4,7 +4,7 @@ import { migrate } from './database/migrate';
 import { startSchedule } from './schedule';
 import { requestReplayIfRestored } from './sync/restore';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Finishes open requests and scheduled work. The database stays open: it is the caller's. */
   close(): Promise<void>;

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/tokens';
 import { MAX_FONT_SCALE, typeScale, type TypeName } from '../theme/typography';
 
-export interface WordsProps extends TextProps {
+interface WordsProps extends TextProps {
   type?: TypeName;
   color?: ColorName;
   /** Digits of equal width, for amounts and counts. */

@@ -84,7 +84,7 @@ export const attendanceInputSchema = z
     if (violation)
       issues.push({ code: 'custom', input: value, path: ['outAt'], params: violation });
   });
-export type AttendanceInput = z.infer<typeof attendanceInputSchema>;
+type AttendanceInput = z.infer<typeof attendanceInputSchema>;
 
 type ClockIn = Pick<Attendance, Extract<keyof Attendance, `in${string}`>>;
 type ClockOut = Pick<Attendance, Extract<keyof Attendance, `out${string}`>>;

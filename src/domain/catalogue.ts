@@ -63,7 +63,7 @@ export const productFields = {
 
 /** The id and the fields to set. */
 export const productInputSchema = z.object(productFields).partial().extend({ id: field.id });
-export type ProductInput = z.infer<typeof productInputSchema>;
+type ProductInput = z.infer<typeof productInputSchema>;
 
 export function applyProduct(stored: Product | null, input: ProductInput, teamId: string): Product {
   if (stored) return { ...stored, ...input };

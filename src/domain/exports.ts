@@ -27,7 +27,7 @@ export const exportQuerySchema = z
   })
   .partial()
   .refine(({ from, to }) => !from || !to || from <= to, { ...breaks('beforeStart'), path: ['to'] });
-export type ExportQuery = z.infer<typeof exportQuerySchema>;
+type ExportQuery = z.infer<typeof exportQuerySchema>;
 
 export interface ExportRequest extends ExportQuery {
   kind: ExportKind;

@@ -17,14 +17,14 @@ interface RouteStart {
   point: Point;
 }
 
-export interface RouteEstimate {
+interface RouteEstimate {
   /** `remaining` if only the open stops are measured and other stops are already visited. */
   scope: 'remaining' | 'total';
   startType: RouteStart['type'];
   lengthM: number;
 }
 
-export interface OptimizedOrders<Stop> {
+interface OptimizedOrders<Stop> {
   nearestNeighbour: Stop[];
   /** Null unless it is at least `MIN_SAVING_M` shorter than `nearestNeighbour`. */
   shorter: { stops: Stop[]; savingM: number } | null;

@@ -136,7 +136,7 @@ export function applyPlanWrites(
   return result.sort((a, b) => a.seq - b.seq || (a.customerId < b.customerId ? -1 : 1));
 }
 
-export interface Recurrence {
+interface Recurrence {
   intervalWeeks: 1 | 2;
   /** The length of the period after the source date. */
   weekCount: number;

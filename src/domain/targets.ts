@@ -11,7 +11,6 @@ export const targetSchema = z.object({
   orderAmount: z.string(),
   newCustomers: z.number(),
 });
-export type Target = z.infer<typeof targetSchema>;
 
 /** A month's three figures, as a target or as what was done. */
 export const monthFiguresSchema = targetSchema.pick({

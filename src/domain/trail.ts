@@ -76,7 +76,7 @@ export function trailOf(
 const SILENCE_MS = 20 * MINUTE;
 const SILENT_MOVE_M = 5 * PING_EVERY_M;
 
-export type Travel = Pick<Attendance, 'distanceKm' | 'trackingStopped'>;
+type Travel = Pick<Attendance, 'distanceKm' | 'trackingStopped'>;
 
 /**
  * The length of a trail. A move from the last counted point counts once it exceeds the two fixes'

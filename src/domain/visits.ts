@@ -9,7 +9,7 @@ import { breaks } from './rules';
 /** A check-in further than this from the pin is out of range, and needs a reason. */
 export const CHECK_IN_RANGE_M = 300;
 
-export const visitStatusSchema = z.enum(['draft', 'in_progress', 'submitted']);
+const visitStatusSchema = z.enum(['draft', 'in_progress', 'submitted']);
 
 export const outcomeSchema = z.enum(['visited', 'shop_closed', 'phone_order']);
 export type Outcome = z.infer<typeof outcomeSchema>;

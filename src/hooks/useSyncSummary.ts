@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStoreState } from '../redux/storeHooks';
 import { countUnsent } from '../redux/syncSlice';
 
-export interface SyncSummary {
+interface SyncSummary {
   /** Records that wait, and records that the server refused. */
   waiting: number;
   failed: number;

@@ -4,7 +4,7 @@ import { BackendError, type Failure } from '../../src/api/backendError';
 type CallName = keyof Backend;
 
 /** With `answer_lost` the server does the work, and the caller times out. */
-export type Fault = Failure | 'answer_lost' | BackendError;
+type Fault = Failure | 'answer_lost' | BackendError;
 
 export interface Call {
   name: CallName;

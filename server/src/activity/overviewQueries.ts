@@ -85,7 +85,7 @@ export interface ProgressRow extends Pick<
 }
 
 /** Each map is keyed by user id. Only `progress` has an entry for every member. */
-export interface OverviewRows {
+interface OverviewRows {
   attendance: Map<string, Attendance>;
   progress: Map<string, ProgressRow>;
   openVisits: Map<string, Pick<VisitRow, 'customerName' | 'checkInAt'>>;

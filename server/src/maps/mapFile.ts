@@ -5,7 +5,7 @@ import { bytesToHeader, Compression, PMTiles, ResolvedValueCache, TileType } fro
 import { z } from 'zod';
 import type { TileSource } from './tileSource';
 
-export interface MapFile extends TileSource {
+interface MapFile extends TileSource {
   close(): Promise<void>;
 }
 

@@ -17,7 +17,7 @@ const CENTER_TOLERANCE_POINTS = 4;
 const ZOOM_TOLERANCE = 0.1;
 
 /** `west` is less than `east`, so either may be beyond ±180 near the antimeridian. */
-export interface MapBounds {
+interface MapBounds {
   west: number;
   south: number;
   east: number;

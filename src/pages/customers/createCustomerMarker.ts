@@ -5,7 +5,7 @@ import type { Customer } from '../../domain/customers';
 import type { Point } from '../../domain/geo';
 import { colors } from '../../theme/tokens';
 
-export interface GradeAppearance {
+interface GradeAppearance {
   label: string;
   color: string;
   /** Follows the customer's name in the marker's accessible name. */

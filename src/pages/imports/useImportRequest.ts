@@ -11,7 +11,7 @@ export interface ImportProgress {
   run?: ImportRun;
 }
 
-export interface ImportFailure {
+interface ImportFailure {
   message: string;
   /** Whether the server refused the request, so that repeating it unchanged is pointless. */
   isRefused: boolean;

@@ -11,7 +11,7 @@ import { hasVisits, readCustomerDetails, readRefusal } from './details';
 import { findCodeHolder } from './lookalikes';
 
 export const customerFormSchema = z.object(customerFields);
-export type CustomerValues = z.infer<typeof customerFormSchema>;
+type CustomerValues = z.infer<typeof customerFormSchema>;
 
 /**
  * Adds a customer, or sends what differs from `opened`, the customer as the form first showed it.

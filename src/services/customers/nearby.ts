@@ -4,7 +4,7 @@ import { IN_LIST, type Reader } from '../store/database';
 import { findRecords } from '../store/records';
 
 /** The fields of a customer that a map marker needs. */
-export type NearbyCustomer = Point & Pick<Customer, 'id' | 'name' | 'gradeId'>;
+type NearbyCustomer = Point & Pick<Customer, 'id' | 'name' | 'gradeId'>;
 
 type NearbyRow = [id: string, name: string, gradeId: string | null, lat: number, lng: number];
 

@@ -9,7 +9,7 @@ type Comment = Pick<Guidance, 'id' | 'authorId' | 'text' | 'read' | 'createdAt'>
 /** `authorName` is null until the author's member record has been pulled. */
 export type ThreadComment = Comment & { authorName: string | null };
 
-export interface MergedThread {
+interface MergedThread {
   /** Oldest first. */
   comments: ThreadComment[];
   /** The comments for which the user has yet to queue a read receipt. */

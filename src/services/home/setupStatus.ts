@@ -3,7 +3,7 @@ import { readNote } from '../store/notes';
 
 export type SetupSteps = Record<'product' | 'customer' | 'member' | 'clockIn', boolean>;
 
-export interface SetupStatus {
+interface SetupStatus {
   /** Until the first pull completes, an empty table does not imply an empty team. */
   isFirstSyncComplete: boolean;
   /** Completion of each step; null before the first sync and after setup is complete. */

@@ -3,7 +3,7 @@ import type { LocalDatabase, Reader } from './database';
 /** A read of the local database. Its result must depend only on the tables and on `args`. */
 export type Query<Args extends unknown[], T> = (sql: Reader, ...args: Args) => Promise<T>;
 
-export interface QueryResult<T> {
+interface QueryResult<T> {
   /** Shared between callers, which must not mutate it. */
   value: T;
   argsKey: string;

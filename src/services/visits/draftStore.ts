@@ -2,13 +2,13 @@ import type { DraftUpdater, VisitDraft } from '../../domain/visitDraft';
 import type { LocalDatabase } from '../store/database';
 import { takingTurns } from '../sync/turns';
 
-export interface DraftSnapshot {
+interface DraftSnapshot {
   draft: VisitDraft;
   /** The error from the last save, or null if it succeeded. */
   saveError: unknown;
 }
 
-export interface DraftStore {
+interface DraftStore {
   getSnapshot(): DraftSnapshot;
   /** Applies `updater` synchronously, schedules a save and returns the new draft. */
   updateDraft(updater: DraftUpdater): VisitDraft;

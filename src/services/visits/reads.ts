@@ -52,7 +52,7 @@ export async function readShopHistory(
 export const readVisit = (sql: Reader, id: string): Promise<Visit | null> =>
   getRecord(sql, 'visits', id);
 
-export interface VisitNames {
+interface VisitNames {
   repName?: string;
   products: ReadonlyMap<string, Product>;
 }

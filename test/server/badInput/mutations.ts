@@ -70,7 +70,7 @@ function listTypedValues({ path, schema }: Field, storedIds: string[]): unknown[
   return /price|amount|total/i.test(name) ? AMOUNTS : TEXTS;
 }
 
-export interface Mutation {
+interface Mutation {
   path: Field['path'];
   value: unknown;
 }

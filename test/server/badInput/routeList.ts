@@ -6,7 +6,7 @@ export interface Field {
   schema: Record<string, any>;
 }
 
-export interface Route {
+interface Route {
   /** The method and the path, such as "GET /visits/{id}". */
   name: string;
   fields: Field[];

@@ -17,7 +17,7 @@ import { answerTo, checked } from './refusals';
 import { MemberSync, type Veto } from './sync';
 import { membershipOf, Teams } from './teams';
 
-export interface MemoryBackend extends TestBackend {
+interface MemoryBackend extends TestBackend {
   mails: Mail[];
   /** Times out, is unreachable or loses answers for every device: `line.fail('timed_out')`. */
   line: Line;
