@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { usePlatform } from '../hooks/contexts';
 import { colors, radii, shadows, type Tone } from '../theme/tokens';
 import { IconWell } from './IconWell';
 import { Words } from './Words';
@@ -39,16 +40,19 @@ const CARDS: ToastConfig = {
 const HEADER_CLEARANCE = 76;
 
 export function ToastHost(): ReactNode {
-  return (
-    <Toast
-      config={CARDS}
-      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
-      swipeable={false}
-    />
+  const { renderAboveSheets } = usePlatform();
+  const { top } = useSafeAreaInsets();
+  const layer = (
+    <View style={styles.layer}>
+      <Toast config={CARDS} topOffset={top + HEADER_CLEARANCE} swipeable={false} />
+    </View>
   );
+  return renderAboveSheets ? renderAboveSheets(layer) : layer;
 }
 
 const styles = StyleSheet.create({
+  // The z-index of react-native-web's Modal is 9999.
+  layer: { position: 'absolute', inset: 0, zIndex: 10_000, pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

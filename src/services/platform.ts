@@ -1,5 +1,5 @@
 // What the app needs from a device. Each entry builds its real adapters and hands them in.
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { Connect } from '../api/backend';
 import type { FileContent, UploadFile } from '../api/fileCalls';
 import type { Clock } from '../domain/clock';
@@ -170,5 +170,7 @@ export interface AppPlatform extends Device {
   haptic(kind: Haptic): void;
   /** Browser only: requires confirmation to unload the page, until the returned function is called. */
   preventUnload?(): () => void;
+  /** Renders `children` above open sheets, which a browser renders outside the app's root. */
+  renderAboveSheets?(children: ReactNode): ReactNode;
   locale(): DeviceLocale;
 }

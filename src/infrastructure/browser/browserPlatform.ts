@@ -1,3 +1,4 @@
+import { createPortal } from 'react-dom';
 import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { AppPlatform } from '../../services/platform';
@@ -50,6 +51,7 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     handoff,
     files,
     haptic: () => undefined,
+    renderAboveSheets: (children) => createPortal(children, document.body),
     preventUnload,
     ...parts,
   };
