@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     zIndex: 1,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   // The action keeps its full touch height without making the title row taller.
   action: { flexDirection: 'row', marginVertical: -13 },
 });

@@ -43,7 +43,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
               aria-level={2}
               type="sheetTitle"
               color="heading"
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </Words>
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.gutter,
     paddingRight: space.gutter - 10,
   },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 12, paddingHorizontal: space.gutter },
   fill: { flex: 1 },
 });

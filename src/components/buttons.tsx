@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     minHeight: sizes.button,
+    paddingVertical: 4,
     borderRadius: radii.card,
   },
   main: { backgroundColor: colors.action, paddingLeft: 20, paddingRight: 9 },

@@ -41,7 +41,12 @@ export function SearchField({
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, onCard && styles.onCard, isFocused && styles.focused]}
+        style={[
+          styles.input,
+          value === '' && styles.empty,
+          onCard && styles.onCard,
+          isFocused && styles.focused,
+        ]}
       />
       <View style={styles.icon}>
         <SearchNormal1 size={20} color={isFocused ? colors.accent : colors.secondary} />
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
     fontFamily: typeScale.input.fontFamily,
     fontSize: typeScale.input.fontSize,
   },
+  empty: { paddingRight: 8 },
   onCard: { backgroundColor: colors.field },
   focused: { borderColor: colors.accent, backgroundColor: colors.card },
   icon: { position: 'absolute', left: 15, pointerEvents: 'none' },
