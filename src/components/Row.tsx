@@ -5,6 +5,9 @@ import { colors, radii, shadows, space, type ColorName } from '../theme/tokens';
 import { Touch, type TouchProps } from './Touch';
 import { Words } from './Words';
 
+/** Unless `lines` is 1, `trailing` moves below the text instead of leaving it less than this width. */
+const MIN_TEXT_WIDTH = 110;
+
 interface RowProps extends Pick<
   TouchProps,
   'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'onPressIn'
@@ -44,9 +47,8 @@ export function Row({
   ...touch
 }: RowProps): ReactNode {
   const style = [styles.row, card && styles.card, isSelected && styles.selected];
-  const content = (
+  const main = (
     <>
-      {leading}
       <View style={styles.words}>
         <Words type="strong" color={titleColor} numberOfLines={lines}>
           {title}
@@ -59,6 +61,12 @@ export function Row({
         {children}
       </View>
       {trailing}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      {lines === 1 ? main : <View style={styles.wrappingMain}>{main}</View>}
       {chevron && <ArrowRight2 size={16} color={colors.secondary} />}
     </>
   );
@@ -89,5 +97,13 @@ const styles = StyleSheet.create({
   selected: { boxShadow: shadows.selected },
   hoveredCard: { backgroundColor: colors.hover },
   hoveredRow: { backgroundColor: colors.hover, borderRadius: radii.well, boxShadow: shadows.hover },
-  words: { flex: 1, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 1 },
+  wrappingMain: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 2,
+  },
 });

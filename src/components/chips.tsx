@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
     minWidth: sizes.touch,
-    maxWidth: 220,
+    maxWidth: 280,
     alignItems: 'center',
   },
   onCard: { backgroundColor: colors.field },
