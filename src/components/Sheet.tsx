@@ -43,6 +43,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
               aria-level={2}
               type="sheetTitle"
               color="heading"
+              numberOfLines={3}
               style={styles.title}
             >
               {title}

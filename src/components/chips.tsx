@@ -69,7 +69,12 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   state: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: 4 },
-  target: { minHeight: sizes.touch, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   choice: {
     backgroundColor: colors.card,
     borderRadius: radii.pill,
