@@ -23,7 +23,7 @@ function pushTogether(...pushes) {
   const answers = pushes.map(
     ({ sender, customer = aCustomer(), operation, mark, byteCount = 1_000 }) =>
       pushBacklog(db, commitGrouped, {
-        delivery: { teamId: sender.teamId, userId: sender.id, now: at('12:00') },
+        delivery: { teamId: sender.teamId, userId: sender.id, now: at('12:00'), language: 'en' },
         push: { operations: [operation ?? buildOperation('customers', customer)], mark },
         byteCount,
         log: { error() {} },

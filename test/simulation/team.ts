@@ -33,7 +33,7 @@ export async function createTeam(db: Database, now: string) {
 
   const [adminAccount, managerAccount, ...repAccounts] = accounts;
   const details = { name: 'Nusantara Snacks', timeZone: ZONE, currency: 'USD' };
-  const { team, user: admin } = await foundTeam(db, adminAccount.id, details, now);
+  const { team, user: admin } = await foundTeam(db, adminAccount.id, details, now, 'en');
   const manager: Member = { ...admin, ...managerAccount, role: 'manager' };
   const reps = repAccounts.map((account): Member => ({
     ...admin,

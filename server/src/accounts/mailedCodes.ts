@@ -6,9 +6,10 @@ import { toInstant, type Instant } from '../../../src/domain/days';
 import { Problem } from '../../../src/domain/problems';
 import type { Database, Tables } from '../database/tables';
 import { logFault } from '../http/refusals';
+import { getRequestLanguage } from '../http/requestLanguage';
 import { MailTimeoutError } from '../mail/mailer';
 import type { Parts } from '../parts';
-import { say } from '../wording';
+import { getTranslator } from '../wording';
 import { hashSecret, verifySecret } from './secrets';
 import { countAttempt, listMailThrottles, refundAttempt } from './throttles';
 
@@ -24,8 +25,9 @@ type MailedCode = Tables['mailedCodes'];
 export async function mailCode(
   { db, mailer }: Parts,
   { email, purpose, name }: Pick<MailedCode, 'email' | 'purpose' | 'name'>,
-  { now, log }: Pick<FastifyRequest, 'now' | 'log'>,
+  request: Pick<FastifyRequest, 'now' | 'log' | 'raw'>,
 ): Promise<void> {
+  const { now, log } = request;
   const throttles = listMailThrottles(email);
   await countAttempt(db, throttles, now);
 
@@ -40,11 +42,12 @@ export async function mailCode(
     .execute();
   const hasAccount = accounts.length > 0;
   const template = hasAccount === (purpose === 'reset') ? purpose : `${purpose}Notice`;
+  const t = getTranslator(getRequestLanguage(request));
   try {
     await mailer.send({
       to: email,
-      subject: say(`mails:${template}.subject`),
-      text: say(`mails:${template}.text`, { code, minutes: CODE_MINUTES }),
+      subject: t(`mails:${template}.subject`),
+      text: t(`mails:${template}.text`, { code, minutes: CODE_MINUTES }),
     });
   } catch (error) {
     // An SMTP rejection can quote the mail.

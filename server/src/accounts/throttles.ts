@@ -37,11 +37,10 @@ export function listMailThrottles(email: string): Throttle[] {
   ];
 }
 
-/** Rounds `durationMs` up to text such as "15 minutes" or "23 hours". */
-function formatDuration(durationMs: number): string {
-  const [unit, unitMs] = durationMs > HOUR ? ['hour', HOUR] : ['minute', MINUTE];
-  const unitCount = Math.ceil(durationMs / unitMs);
-  return unitCount.toLocaleString('en', { style: 'unit', unit, unitDisplay: 'long' });
+/** Rounds `durationMs` up to whole minutes, or to whole hours above one hour. */
+function roundDuration(durationMs: number): { unit: string; unitCount: number } {
+  const [unit, unitMs] = durationMs > HOUR ? ['hours', HOUR] : ['minutes', MINUTE];
+  return { unit, unitCount: Math.ceil(durationMs / unitMs) };
 }
 
 async function incrementThrottle(tx: Database, throttle: Throttle, now: Instant): Promise<void> {
@@ -59,8 +58,8 @@ async function incrementThrottle(tx: Database, throttle: Throttle, now: Instant)
     .returning(['tries', 'expiresAt'])
     .executeTakeFirstOrThrow();
   if (tries > maxAttempts) {
-    const duration = formatDuration(Date.parse(expiresAt) - Date.parse(now));
-    throw new Problem('too_many_tries', { duration });
+    const duration = roundDuration(Date.parse(expiresAt) - Date.parse(now));
+    throw new Problem('too_many_tries', duration);
   }
 }
 

@@ -58,7 +58,7 @@ async function editCustomer(
   } else row = recordPinMove(stored, row, work);
 
   await authorizeOwnerChange(work.sight, ownerBefore, edit.ownerId);
-  ledger.customers.put(row.deleted ? row : await withCodeClaimed(ledger, row, stored?.code));
+  ledger.customers.put(row.deleted ? row : await withCodeClaimed(work, row, stored?.code));
 }
 
 export const customerHandler: Handler<'customers'> = {

@@ -1,8 +1,7 @@
 import type { Customer } from '../../../src/domain/customers';
 import type { Rows } from '../database/tables';
-import type { Ledger } from '../ledger/ledger';
-import { uniqueKey } from '../sync/work';
-import { say } from '../wording';
+import { uniqueKey, type Batch } from '../sync/work';
+import { appendRemark } from './appendRemark';
 
 export type CustomerRow = Rows['customers'];
 
@@ -22,7 +21,7 @@ export function createCustomerRow(customer: Customer): CustomerRow {
  * is then kept with the code that it had, and the clash goes into its notes.
  */
 export async function withCodeClaimed(
-  ledger: Ledger,
+  { ledger, language }: Batch,
   row: CustomerRow,
   codeBefore = '',
 ): Promise<CustomerRow> {
@@ -30,7 +29,6 @@ export async function withCodeClaimed(
   if (codeKey === null || codeKey === keyBefore || !(await ledger.customers.one({ codeKey })))
     return { ...row, codeKey };
 
-  const remark = say('remarks:codeTaken', { code: row.code });
-  const notes = row.notes.includes(remark) ? row.notes : `${row.notes}\n${remark}`.trimStart();
+  const notes = appendRemark(row.notes, { key: 'codeTaken', values: { code: row.code } }, language);
   return { ...row, code: codeBefore, codeKey: keyBefore, notes };
 }

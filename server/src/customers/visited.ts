@@ -10,8 +10,9 @@ import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
  */
 export async function visitedCustomer(
   { id, name, pin }: { id: string; name?: string; pin: Point | null },
-  { ledger, sender, now }: Work,
+  work: Work,
 ): Promise<CustomerRow> {
+  const { ledger, sender, now } = work;
   const stored = await ledger.customers.one({ id });
   if (!stored) {
     if (name === undefined || !pin) throw new Problem('not_found', { field: 'customerId' });
@@ -22,5 +23,5 @@ export async function visitedCustomer(
 
   const pinned = pin && !pinOf(stored) ? { ...stored, ...pin, updatedAt: now } : stored;
   if (!stored.deleted) return pinned;
-  return withCodeClaimed(ledger, { ...pinned, deleted: false, archived: true, updatedAt: now });
+  return withCodeClaimed(work, { ...pinned, deleted: false, archived: true, updatedAt: now });
 }

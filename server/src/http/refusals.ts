@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+import { DEFAULT_LANGUAGE, type Language } from '../../../src/domain/languages';
 import {
   Problem,
   PROBLEM_STATUS,
@@ -8,13 +9,18 @@ import {
   type ErrorBody,
 } from '../../../src/domain/problems';
 import { DatabaseUnavailable } from '../database/connect';
-import { say } from '../wording';
+import { getTranslator } from '../wording';
+import { getRequestLanguage } from './requestLanguage';
 
 export const OWN_HEADERS = { [SERVER_HEADER]: '1', 'x-content-type-options': 'nosniff' };
 
-export function refusalOf(problem: Problem): { status: number; error: ErrorBody } {
+export function refusalOf(
+  problem: Problem,
+  language: Language,
+): { status: number; error: ErrorBody } {
   const { code } = problem;
-  return { status: PROBLEM_STATUS[code], error: { code, message: problemMessage(problem, say) } };
+  const message = problemMessage(problem, getTranslator(language));
+  return { status: PROBLEM_STATUS[code], error: { code, message } };
 }
 
 /** Logs `error` under the key `err`, whose serializer omits request data. */
@@ -36,7 +42,7 @@ function problemOf(error: Error & { statusCode?: number }, request: FastifyReque
 }
 
 export function sendError(thrown: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, error } = refusalOf(problemOf(thrown, request));
+  const { status, error } = refusalOf(problemOf(thrown, request), getRequestLanguage(request));
   // Fastify closes the connection after a 413, so a client that is still sending would get a network
   // error and retry. On an open connection, Node discards the rest of the body within `requestTimeout`.
   if (status === 413) reply.header('connection', 'keep-alive');
@@ -46,7 +52,7 @@ export function sendError(thrown: Error, request: FastifyRequest, reply: Fastify
 /** Answers what is not HTTP at all, or has headers too large to read. */
 export function refuseConnection(error: NodeJS.ErrnoException, socket: Socket): void {
   if (socket.writable && error.code?.startsWith('HPE_')) {
-    const body = JSON.stringify(refusalOf(new Problem('malformed')).error);
+    const body = JSON.stringify(refusalOf(new Problem('malformed'), DEFAULT_LANGUAGE).error);
     socket.write(
       `HTTP/1.1 400 Bad Request\r\n${SERVER_HEADER}: 1\r\nconnection: close\r\n` +
         `content-type: application/json\r\ncontent-length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,

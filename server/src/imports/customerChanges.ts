@@ -4,11 +4,12 @@ import { createCustomerDefaults, type Customer } from '../../../src/domain/custo
 import { pinOf } from '../../../src/domain/geo';
 import type { ImportPreviewRow } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
+import { appendRemark } from '../customers/appendRemark';
 import { appendEarlierPin } from '../customers/pins';
 import { createCustomerRow, type CustomerRow } from '../customers/rows';
 import type { Ledger } from '../ledger/ledger';
 import { uniqueKey } from '../sync/work';
-import { say } from '../wording';
+import type { Translator } from '../wording';
 import { getDifferingPin, getNextImportState, shouldKeepStoredPin } from './customerPins';
 import type { CustomerReferences, ReferenceIds } from './customerReferences';
 import {
@@ -22,6 +23,7 @@ import {
 interface ChangeContext extends ImportEditor {
   ledger: Ledger;
   references: CustomerReferences;
+  t: Translator;
 }
 
 /** The import field of each customer field that has a different name. */
@@ -43,16 +45,16 @@ function createPreview(
 function mergeNotes(
   { values }: MatchedRow,
   storedNotes: string,
+  { language, t }: ChangeContext,
 ): { notes: string; notices: string[] } {
   const notes = values.notes || storedNotes;
   const phone = values.invalidPhone;
   if (phone === undefined) return { notes, notices: [] };
 
-  const remark = say('remarks:importedPhone', { phone });
-  const mergedNotes = notes.includes(remark) ? notes : `${notes}\n${remark}`.trimStart();
+  const mergedNotes = appendRemark(notes, { key: 'importedPhone', values: { phone } }, language);
   return mergedNotes.length > LIMITS.freeText
-    ? { notes, notices: [say('imports:phoneOmitted', { phone })] }
-    : { notes: mergedNotes, notices: [say('imports:phoneInNotes', { phone })] };
+    ? { notes, notices: [t('imports:phoneOmitted', { phone })] }
+    : { notes: mergedNotes, notices: [t('imports:phoneInNotes', { phone })] };
 }
 
 export function createCustomer(
@@ -61,7 +63,7 @@ export function createCustomer(
   context: ChangeContext,
 ): RowOutcome {
   const { code = '', contact = '', phone = '', address = '', archived = false } = row.values;
-  const { notes, notices } = mergeNotes(row, '');
+  const { notes, notices } = mergeNotes(row, '', context);
   // In Node 20, a leading spread gives each object its own hidden class, which is slow and fills the
   // old heap generation. `Object.assign` does not.
   const customer: Customer = Object.assign(createCustomerDefaults(context), {
@@ -87,12 +89,13 @@ export function updateCustomer(
   stored: CustomerRow,
   row: MatchedRow,
   ids: ReferenceIds,
-  { ledger, references, now }: ChangeContext,
+  context: ChangeContext,
 ): RowOutcome {
-  const { notes, notices } = mergeNotes(row, stored.notes);
+  const { ledger, references, now, t } = context;
+  const { notes, notices } = mergeNotes(row, stored.notes, context);
   let pin = getDifferingPin(stored, row);
   if (pin && shouldKeepStoredPin(stored, row, pin)) {
-    notices.push(say('imports:pinKept'));
+    notices.push(t('imports:pinKept'));
     pin = null;
   }
 

@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
-import { say } from '../wording';
+import { getTranslator } from '../wording';
 import { createCustomer, updateCustomer } from './customerChanges';
 import { loadReferences } from './customerReferences';
 import {
@@ -15,8 +15,9 @@ export async function applyCustomerRows(
   rows: MatchedRow[],
   editor: ImportEditor,
 ): Promise<RowOutcome[]> {
-  const references = await loadReferences(ledger, rows);
-  const context = { ...editor, ledger, references };
+  const t = getTranslator(editor.language);
+  const references = await loadReferences(ledger, rows, t);
+  const context = { ...editor, ledger, references, t };
   const codeKeys = rows.flatMap(({ codeKey }) => (codeKey ? [{ codeKey }] : []));
   const customers = [
     ...(await ledger.customers.findAny(codeKeys)),
@@ -31,7 +32,7 @@ export async function applyCustomerRows(
     const stored = findCustomer(row);
     const name = row.values.name ?? stored?.name;
     if (name === undefined)
-      return { status: 'problem', row: row.rowNumber, message: say('imports:missingName') };
+      return { status: 'problem', row: row.rowNumber, message: t('imports:missingName') };
     const ids = await references.resolveIds(row.values, stored?.ownerId);
     if ('errorMessage' in ids)
       return { status: 'problem', row: row.rowNumber, message: ids.errorMessage };

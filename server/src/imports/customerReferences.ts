@@ -6,7 +6,7 @@ import { Problem } from '../../../src/domain/problems';
 import { foldText } from '../../../src/domain/text';
 import { saveCategory } from '../labels/saveLabels';
 import type { Ledger } from '../ledger/ledger';
-import { say } from '../wording';
+import type { Translator } from '../wording';
 import type { ParsedRow } from './parser/parseFile';
 import type { RowValues } from './parser/parseValues';
 
@@ -25,6 +25,7 @@ export interface CustomerReferences {
 export async function loadReferences(
   ledger: Ledger,
   rows: readonly ParsedRow[],
+  t: Translator,
 ): Promise<CustomerReferences> {
   const categories = await ledger.categories.find({ deleted: false });
   const grades = await ledger.grades.find({ deleted: false });
@@ -52,13 +53,13 @@ export async function loadReferences(
       const ids: ReferenceIds = {};
       if (grade) {
         ids.gradeId = grades.find(({ code }) => code === grade)?.id;
-        if (!ids.gradeId) return { errorMessage: say('imports:unknownGrade', { grade }) };
+        if (!ids.gradeId) return { errorMessage: t('imports:unknownGrade', { grade }) };
       }
       if (owner) {
         const member = membersByEmail.get(owner);
-        if (!member) return { errorMessage: say('imports:unknownOwner', { owner }) };
+        if (!member) return { errorMessage: t('imports:unknownOwner', { owner }) };
         if (!member.active && member.id !== currentOwnerId)
-          return { errorMessage: say('imports:inactiveOwner', { owner }) };
+          return { errorMessage: t('imports:inactiveOwner', { owner }) };
         ids.ownerId = member.id;
       }
       if (category) ids.categoryId = await findOrCreateCategory(category);

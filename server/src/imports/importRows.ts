@@ -6,6 +6,7 @@ import {
   type ImportKind,
   type ImportResult,
 } from '../../../src/domain/imports';
+import type { Language } from '../../../src/domain/languages';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { foldText } from '../../../src/domain/text';
@@ -13,7 +14,7 @@ import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
 import { currentMember, requireAdmin } from '../teams/access';
-import { say } from '../wording';
+import { getTranslator } from '../wording';
 import { decodeChunk } from './chunks';
 import { applyCustomerRows } from './customerImporter';
 import { checkCategoryLimit } from './customerReferences';
@@ -31,6 +32,7 @@ const IMPORTERS: Record<ImportKind, Importer> = {
 
 interface ImportJob extends TeamCaller {
   kind: ImportKind;
+  language: Language;
   isDryRun: boolean;
   clock: Clock;
   parser: ParserPool;
@@ -71,11 +73,11 @@ interface ChunkResult {
 async function importChunk(
   db: Database,
   rows: MatchedRow[],
-  { kind, teamId, userId, isDryRun, clock }: ImportJob,
+  { kind, teamId, userId, language, isDryRun, clock }: ImportJob,
 ): Promise<ChunkResult> {
   async function applyChunk(ledger: Ledger): Promise<ChunkResult> {
     requireAdmin(await currentMember(ledger, userId));
-    const editor = { teamId, userId, now: toInstant(clock.now()) };
+    const editor = { teamId, userId, language, now: toInstant(clock.now()) };
     const outcomes = await IMPORTERS[kind](ledger, rows, editor);
     checkRecordLimit(ledger, kind, ledger[kind].growth());
     return { outcomes, newCategories: ledger.categories.changes().map(({ row }) => row.name) };
@@ -98,6 +100,7 @@ function addOutcome(result: ImportResult, outcome: RowOutcome): void {
 }
 
 async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Promise<ImportResult> {
+  const t = getTranslator(job.language);
   const plan = await createPlan(db, file, job);
   const result: ImportResult = {
     created: 0,
@@ -115,10 +118,10 @@ async function importChunks(db: Database, file: ParsedFile, job: ImportJob): Pro
     for (const { rowNumber, codeKey, values } of decodeChunk(chunk)) {
       const otherRowNumber = plan.repeatedRows.get(rowNumber);
       if (otherRowNumber !== undefined) {
-        const message = say('imports:repeatedRow', { row: otherRowNumber });
+        const message = t('imports:repeatedRow', { row: otherRowNumber });
         result.problems.push({ row: rowNumber, message });
       } else if (plan.ambiguousRowNumbers.has(rowNumber)) {
-        const message = say(`imports:ambiguousMatch.${job.kind}`);
+        const message = t(`imports:ambiguousMatch.${job.kind}`);
         result.problems.push({ row: rowNumber, message });
       } else {
         rows.push({ rowNumber, codeKey, values, identityMatchId: plan.recordIds.get(rowNumber) });

@@ -1,6 +1,7 @@
 // What the customer import and the product import have in common.
 import type { Instant } from '../../../src/domain/days';
 import type { ImportField, ImportPreviewRow } from '../../../src/domain/imports';
+import type { Language } from '../../../src/domain/languages';
 import type { TeamCaller } from '../accounts/callers';
 import type { EditTimes } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
@@ -17,6 +18,7 @@ export type RowOutcome =
 
 /** The admin who imports, and the time of the chunk. */
 export interface ImportEditor extends TeamCaller {
+  language: Language;
   now: Instant;
 }
 

@@ -6,7 +6,7 @@ import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
 import { uniqueKey } from '../sync/work';
-import { say } from '../wording';
+import { getTranslator, type Translator } from '../wording';
 import {
   applyEdit,
   createRecordFinder,
@@ -24,11 +24,15 @@ function createPreview(
   return { row, name, code: sku, detail: unit, unitPrice, changes };
 }
 
-function createProduct(ledger: Ledger, { rowNumber, codeKey, values }: MatchedRow): RowOutcome {
+function createProduct(
+  ledger: Ledger,
+  { rowNumber, codeKey, values }: MatchedRow,
+  t: Translator,
+): RowOutcome {
   if (values.name === undefined)
-    return { status: 'problem', row: rowNumber, message: say('imports:missingName') };
+    return { status: 'problem', row: rowNumber, message: t('imports:missingName') };
   if (values.unitPrice === undefined) {
-    const message = say('imports:missingPrice', { name: values.name });
+    const message = t('imports:missingPrice', { name: values.name });
     return { status: 'problem', row: rowNumber, message };
   }
   const product = applyProduct(null, { ...values, id: randomUUID() }, ledger.teamId);
@@ -55,8 +59,9 @@ function updateProduct(
 export async function applyProductRows(
   ledger: Ledger,
   rows: MatchedRow[],
-  { now }: ImportEditor,
+  { now, language }: ImportEditor,
 ): Promise<RowOutcome[]> {
+  const t = getTranslator(language);
   const skuKeys = rows.flatMap(({ codeKey }) => (codeKey ? [{ skuKey: codeKey }] : []));
   const findProduct = createRecordFinder(
     [
@@ -67,6 +72,6 @@ export async function applyProductRows(
   );
   return rows.map((row) => {
     const stored = findProduct(row);
-    return stored ? updateProduct(ledger, stored, row, now) : createProduct(ledger, row);
+    return stored ? updateProduct(ledger, stored, row, now) : createProduct(ledger, row, t);
   });
 }

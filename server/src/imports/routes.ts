@@ -14,6 +14,7 @@ import { inTeam } from '../accounts/callers';
 import { sendAttachment } from '../exports/sendAttachment';
 import { createImportColumns } from '../exports/tables/listTables';
 import { logFault } from '../http/refusals';
+import { getRequestLanguage } from '../http/requestLanguage';
 import { idParamsSchema } from '../http/validation';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
@@ -70,7 +71,12 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
           response: { 200: importInspectionSchema },
         },
       },
-      ({ body }) => parser.inspectFile({ kind, file: body.file }),
+      (request) =>
+        parser.inspectFile({
+          kind,
+          file: request.body.file,
+          language: getRequestLanguage(request),
+        }),
     );
 
     app.post(
@@ -84,9 +90,11 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
           response: { 200: importResultSchema },
         },
       },
-      ({ caller, body: { runId, dryRun: isDryRun = false, ...upload } }) => {
-        const admin = inTeam(caller);
-        const source = { ...upload, kind };
+      (request) => {
+        const { runId, dryRun: isDryRun = false, ...upload } = request.body;
+        const admin = inTeam(request.caller);
+        const language = getRequestLanguage(request);
+        const source = { ...upload, kind, language };
         const runImport = (saveProgress?: ProgressReporter): Promise<ImportResult> =>
           limitConcurrency(async () => {
             const file = await parser.parseFile(source);
@@ -96,6 +104,7 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
             return importRows(db, file, {
               ...admin,
               kind,
+              language,
               isDryRun,
               clock,
               parser,
@@ -138,9 +147,11 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
     app.get(
       `/imports/runs/:id/problems.${format}`,
       { schema: { summary: "Download an import's problem rows (admins)", params: idParamsSchema } },
-      async ({ caller, params: { id } }, reply) => {
-        const source = await getRunProblems(db, { teamId: inTeam(caller).teamId, id });
-        const file = await parser.createProblemFile({ ...source, format });
+      async (request, reply) => {
+        const { teamId } = inTeam(request.caller);
+        const source = await getRunProblems(db, { teamId, id: request.params.id });
+        const language = getRequestLanguage(request);
+        const file = await parser.createProblemFile({ ...source, format, language });
         return sendAttachment(reply, file, {
           format,
           fileName: `${source.kind}_problems.${format}`,

@@ -83,7 +83,7 @@ export async function getRun(db: Database, key: RunKey, now: Instant): Promise<I
 export async function getRunProblems(
   db: Database,
   key: RunKey,
-): Promise<TableSource & Pick<ImportResult, 'problems'>> {
+): Promise<Omit<TableSource, 'language'> & Pick<ImportResult, 'problems'>> {
   const run = await db
     .selectFrom('importRuns')
     .select(['kind', 'columns', 'file', 'result'])

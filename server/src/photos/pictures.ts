@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS, PHOTO_LONG_SIDE } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
+import type { Translator } from '../wording';
 
 /** The first bytes of each accepted format, in hexadecimal. */
 const SIGNATURES = {
@@ -24,7 +25,7 @@ function rejectImage(): never {
 }
 
 /** Re-encodes `bytes` as an upright JPEG of the stored size, without metadata. */
-export async function convertToJpeg(bytes: Buffer): Promise<Buffer> {
+export async function convertToJpeg(bytes: Buffer, t: Translator): Promise<Buffer> {
   // Checked before sharp sees the file: it inflates and parses a whole SVG to report its format.
   if (!hasImageSignature(bytes)) rejectImage();
 
@@ -34,7 +35,9 @@ export async function convertToJpeg(bytes: Buffer): Promise<Buffer> {
     const { format, width, height } = await image.metadata().catch(rejectImage);
     if (!(format in SIGNATURES)) rejectImage();
     if (width * height > LIMITS.photoPixels)
-      throw new Problem('too_large', { limit: `${LIMITS.photoPixels / 1e6} megapixels` });
+      throw new Problem('too_large', {
+        limit: t('terms:megapixels', { value: LIMITS.photoPixels / 1e6 }),
+      });
 
     return image
       .autoOrient()

@@ -1,10 +1,12 @@
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
+import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
 import { Sight } from '../teams/access';
+import { getTranslator } from '../wording';
 import { photoPath, readPhotoFile, writePhotoFile } from './files';
 import { convertToJpeg } from './pictures';
 
@@ -24,13 +26,13 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
         response: { 200: emptyAnswerSchema },
       },
     },
-    async ({ caller, params: { id }, body, log }) => {
+    async ({ caller, params: { id }, body, log, raw }) => {
       const { teamId, userId } = inTeam(caller);
       if (!(await openSheets(db, teamId).photos.one({ id, userId })))
         throw new Problem('not_found', { field: 'id' });
       if (!Buffer.isBuffer(body)) throw new Problem('not_an_image');
 
-      const jpeg = await convertToJpeg(body);
+      const jpeg = await convertToJpeg(body, getTranslator(getRequestLanguage({ raw })));
       const path = photoPath(photoDir, teamId, id);
       // A photo is evidence, so the first one stays.
       if (!(await readPhotoFile(path))) await writePhotoFile(path, jpeg, log);

@@ -1,5 +1,6 @@
 import type { Instant } from '../../../src/domain/days';
 import { clockFlags } from '../../../src/domain/flags';
+import type { Language } from '../../../src/domain/languages';
 import type { CheckedRecords, Operation, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
@@ -9,10 +10,11 @@ import { currentMember, Sight } from '../teams/access';
 import { getWrittenCollection, HANDLERS } from './handlers';
 import { loadSenderZone, notAfter, type Batch, type PreloadScope } from './work';
 
-/** Who sent a push, and when by both clocks. */
+/** Who sent a push, in which language, and when by both clocks. */
 export interface Delivery extends TeamCaller {
   now: Instant;
   deviceTime?: Instant;
+  language: Language;
 }
 
 export interface CheckedOperation<K extends OperationKind = OperationKind> extends Partial<
@@ -60,7 +62,8 @@ export async function openBatch(ledger: Ledger, delivery: Delivery): Promise<Bat
   const zone = await loadSenderZone({ ledger, sender });
   if (zone === null) throw new Problem('no_team');
   const sight = new Sight(ledger.tx, delivery);
-  return { ledger, sender, zone, sight, now: delivery.now, movedDays: new Set() };
+  const { now, language } = delivery;
+  return { ledger, sender, zone, sight, now, language, movedDays: new Set() };
 }
 
 /** Applies one operation and notes its id, or throws and changes nothing. */

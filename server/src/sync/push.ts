@@ -62,12 +62,12 @@ async function applyStep(
   if (await batch.ledger.operations.one({ userId: delivery.userId, id }))
     return { id, status: 200 };
   if (after?.some((earlierId) => failedIds.has(earlierId))) return { id, status: HELD_STATUS };
-  if (checked instanceof Problem) return { id, ...refusalOf(checked) };
+  if (checked instanceof Problem) return { id, ...refusalOf(checked, delivery.language) };
   try {
     await applyOperation(batch, delivery, checked);
     return { id, status: 200 };
   } catch (error) {
-    if (error instanceof Problem) return { id, ...refusalOf(error) };
+    if (error instanceof Problem) return { id, ...refusalOf(error, delivery.language) };
     throw error;
   }
 }

@@ -17,6 +17,7 @@ import {
 import { receiptResultSchema } from '../../../src/domain/orderBatches';
 import { pingsKeptSchema } from '../../../src/domain/trail';
 import { inTeam } from '../accounts/callers';
+import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema } from '../http/validation';
 import { createGroupCommitter } from '../ledger/groupCommit';
 import type { SubjectRoutes } from '../parts';
@@ -34,12 +35,14 @@ const recordHeaders = pushHeaders.extend({
   'idempotency-key': field.id.optional().describe("The operation's id."),
 });
 
-function deliveryOf({
-  caller,
-  now,
-  headers,
-}: Pick<FastifyRequest, 'caller' | 'now'> & { headers: z.infer<typeof pushHeaders> }): Delivery {
-  return { ...inTeam(caller), now, deviceTime: headers['device-time'] };
+function deliveryOf(
+  request: Pick<FastifyRequest, 'caller' | 'now' | 'raw'> & {
+    headers: z.infer<typeof pushHeaders>;
+  },
+): Delivery {
+  const { caller, now, headers } = request;
+  const language = getRequestLanguage(request);
+  return { ...inTeam(caller), now, deviceTime: headers['device-time'], language };
 }
 
 function getResponseSchema(kind: OperationKind): z.ZodType {

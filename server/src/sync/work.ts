@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Day, Instant } from '../../../src/domain/days';
 import type { Flag } from '../../../src/domain/flags';
+import type { Language } from '../../../src/domain/languages';
 import type { CheckedRecords, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
 import { zoneOf, type Member } from '../../../src/domain/teams';
@@ -20,6 +21,7 @@ export interface Batch extends PreloadScope {
   sender: Member;
   /** The sender's time zone. */
   zone: string;
+  language: Language;
   sight: Sight;
   now: Instant;
   /** The sender's days whose distance must be worked out again before saving. */

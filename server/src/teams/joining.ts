@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { STARTING_CATEGORIES, STARTING_GRADES } from '../../../src/domain/catalogue';
 import { DAY } from '../../../src/domain/clock';
 import { toInstant, type Instant } from '../../../src/domain/days';
+import type { Language } from '../../../src/domain/languages';
 import { Problem } from '../../../src/domain/problems';
 import {
   INVITE_ALPHABET,
@@ -17,6 +18,7 @@ import { lockAccount, type AccountRow } from '../accounts/profiles';
 import { countAttempt } from '../accounts/throttles';
 import type { Database } from '../database/tables';
 import { inTeamsTurn, openLedger, saveLedger, type Ledger } from '../ledger/ledger';
+import { getTranslator } from '../wording';
 import { readRoster } from './access';
 import { findManagerProblem, requireSeat } from './members';
 
@@ -40,6 +42,7 @@ export function foundTeam(
   userId: string,
   details: NewTeam,
   now: Instant,
+  language: Language,
 ): Promise<Membership> {
   return db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, userId);
@@ -55,8 +58,11 @@ export function foundTeam(
 
     const ledger = await openLedger(tx, teamId);
     ledger.teams.put(team);
-    for (const name of STARTING_CATEGORIES)
+    const t = getTranslator(language);
+    for (const category of STARTING_CATEGORIES) {
+      const name = t(`startingCategories:${category}`);
       ledger.categories.put({ id: randomUUID(), teamId, name, deleted: false });
+    }
     for (const grade of STARTING_GRADES)
       ledger.grades.put({ id: randomUUID(), teamId, ...grade, deleted: false });
     return { team, user: await enrol(ledger, account, { role: 'admin', managerId: null }) };

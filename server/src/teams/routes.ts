@@ -12,6 +12,7 @@ import {
   teamSchema,
 } from '../../../src/domain/teams';
 import { inTeam } from '../accounts/callers';
+import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
 import { openLedger } from '../ledger/ledger';
 import { openSheets } from '../ledger/sheet';
@@ -34,7 +35,10 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
         response: { 200: membershipSchema },
       },
     },
-    ({ caller, body, now }) => foundTeam(db, caller.userId, body, now),
+    (request) => {
+      const { caller, body, now } = request;
+      return foundTeam(db, caller.userId, body, now, getRequestLanguage(request));
+    },
   );
 
   app.get(

@@ -1,3 +1,5 @@
+import { IMPORT_HEADERS } from '../imports';
+
 /** What is wrong with one field. Shown under a form's field, and after the field's name in a refusal. */
 export const rules = {
   required: 'This is required.',
@@ -45,7 +47,7 @@ export const problems = {
   wrong_password: 'The current password is wrong.',
   wrong_code: 'That code is wrong or has expired.',
   wrong_invite: 'That invite code is wrong, used or expired.',
-  too_many_tries: 'Too many tries. Try again in {{duration}}.',
+  too_many_tries: 'Too many tries. Try again in $t(terms:{{unit}}, {"count": {{unitCount}} }).',
   mail_unavailable: 'The server could not send the email. Try again in a few minutes.',
   deactivated: 'This account has been deactivated. Ask your admin.',
   no_team: 'Join or create a team first.',
@@ -54,7 +56,7 @@ export const problems = {
   managers_only: 'Only a manager of this person can do that.',
   not_found: '{{field}}: no such record.',
   no_such_route: 'There is nothing at this address.',
-  team_full: 'A team can have at most {{limit, number}} {{field}}.',
+  team_full: 'A team can have at most {{limit, number}} $t(terms:{{field}}).',
   reporting_loop: 'managerId: reporting lines cannot form a loop.',
   not_a_manager: '{{field}}: only managers and admins can have people reporting to them.',
   last_admin: 'The team needs at least one active admin.',
@@ -101,11 +103,6 @@ export const problems = {
     'The server was restored from a backup. Send recent work again, then pull afresh.',
   unavailable: 'The server cannot reach its database. Try again shortly.',
   server_error: 'Something went wrong on the server. Try again shortly.',
-} as const;
-
-/** Text that the server writes into exported files. */
-export const exportNotes = {
-  orderMissing: 'This order has not come back since the server was restored from a backup.',
 } as const;
 
 /** What the server mails. Nothing that a stranger typed goes into a mail. */
@@ -167,4 +164,29 @@ export const imports = {
   phoneInNotes: '“{{phone}}” is not a valid phone number, so it goes in the notes.',
   phoneOmitted: '“{{phone}}” is not a valid phone number, and the notes have no room for it.',
   pinKept: 'The file has a different pin. The pin that was set in the app stays.',
+} as const;
+
+/** The name of each import field. */
+export const importFields = { ...IMPORT_HEADERS.customers, ...IMPORT_HEADERS.products } as const;
+
+/** Words that `problems` nest with `$t()`. */
+export const terms = {
+  megapixels: '{{value}} megapixels',
+  members: 'members',
+  customers: 'customers',
+  products: 'products',
+  categories: 'categories',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+} as const;
+
+/** The name of each of `STARTING_CATEGORIES`. */
+export const startingCategories = {
+  Grocery: 'Grocery',
+  Kiosk: 'Kiosk',
+  Minimarket: 'Minimarket',
+  Pharmacy: 'Pharmacy',
+  Wholesale: 'Wholesale',
 } as const;

@@ -43,7 +43,8 @@ export const problems = {
   wrong_password: 'La contraseña actual es incorrecta.',
   wrong_code: 'El código es incorrecto o ya venció.',
   wrong_invite: 'El código de invitación es incorrecto, ya se usó o venció.',
-  too_many_tries: 'Demasiados intentos. Vuelve a intentarlo en {{duration}}.',
+  too_many_tries:
+    'Demasiados intentos. Vuelve a intentarlo en $t(terms:{{unit}}, {"count": {{unitCount}} }).',
   mail_unavailable: 'El servidor no pudo enviar el correo. Inténtalo en unos minutos.',
   deactivated: 'Esta cuenta está desactivada. Consulta a tu administrador.',
   no_team: 'Primero únete a un equipo o crea uno.',
@@ -52,7 +53,7 @@ export const problems = {
   managers_only: 'Solo un supervisor de esta persona puede hacer eso.',
   not_found: '{{field}}: el registro no existe.',
   no_such_route: 'No hay nada en esta dirección.',
-  team_full: 'Un equipo puede tener hasta {{limit, number}} {{field}}.',
+  team_full: 'Un equipo puede tener hasta {{limit, number}} $t(terms:{{field}}).',
   reporting_loop: 'managerId: la cadena de supervisión no puede formar un ciclo.',
   not_a_manager:
     '{{field}}: solo los supervisores y administradores pueden tener personas a cargo.',
@@ -103,10 +104,6 @@ export const problems = {
     'El servidor se restauró desde un respaldo. Reenvía el trabajo reciente y vuelve a descargar los datos.',
   unavailable: 'El servidor no puede conectarse a su base de datos. Inténtalo en un momento.',
   server_error: 'Algo falló en el servidor. Inténtalo en un momento.',
-} as const;
-
-export const exportNotes = {
-  orderMissing: 'Este pedido no se ha recuperado desde que el servidor se restauró de un respaldo.',
 } as const;
 
 export const mails = {
@@ -164,4 +161,45 @@ export const imports = {
   phoneInNotes: '“{{phone}}” no es un teléfono válido, así que pasa a las notas.',
   phoneOmitted: '“{{phone}}” no es un teléfono válido y no cabe en las notas.',
   pinKept: 'El archivo tiene otro pin. Se conserva el que se fijó en la app.',
+} as const;
+
+export const importFields = {
+  code: 'Código',
+  name: 'Nombre',
+  contact: 'Contacto',
+  phone: 'Teléfono',
+  address: 'Dirección',
+  lat: 'Latitud',
+  lng: 'Longitud',
+  category: 'Categoría',
+  grade: 'Clase',
+  owner: 'Correo del responsable',
+  notes: 'Notas',
+  archived: 'Archivado',
+  sku: 'SKU',
+  unit: 'Unidad',
+  unitPrice: 'Precio unitario',
+  active: 'Activo',
+} as const;
+
+export const terms = {
+  megapixels: '{{value}} megapíxeles',
+  members: 'miembros',
+  customers: 'clientes',
+  products: 'productos',
+  categories: 'categorías',
+  minutes_one: '{{count}} minuto',
+  minutes_many: '{{count}} minutos',
+  minutes_other: '{{count}} minutos',
+  hours_one: '{{count}} hora',
+  hours_many: '{{count}} horas',
+  hours_other: '{{count}} horas',
+} as const;
+
+export const startingCategories = {
+  Grocery: 'Abarrotes',
+  Kiosk: 'Quiosco',
+  Minimarket: 'Minimercado',
+  Pharmacy: 'Farmacia',
+  Wholesale: 'Mayorista',
 } as const;

@@ -43,7 +43,7 @@ export const problems = {
   wrong_password: '当前密码错误。',
   wrong_code: '验证码错误或已过期。',
   wrong_invite: '邀请码错误、已使用或已过期。',
-  too_many_tries: '尝试次数过多，请在{{duration}}后重试。',
+  too_many_tries: '尝试次数过多，请在 $t(terms:{{unit}}, {"count": {{unitCount}} })后重试。',
   mail_unavailable: '服务器未能发送邮件，请几分钟后重试。',
   deactivated: '此账号已停用，请联系管理员。',
   no_team: '请先加入或创建团队。',
@@ -52,7 +52,7 @@ export const problems = {
   managers_only: '仅该成员的主管可执行此操作。',
   not_found: '{{field}}：记录不存在。',
   no_such_route: '此地址没有内容。',
-  team_full: '一个团队最多可有 {{limit, number}} 个{{field}}。',
+  team_full: '一个团队最多可有 {{limit, number}} 个$t(terms:{{field}})。',
   reporting_loop: 'managerId：汇报关系不能形成循环。',
   not_a_manager: '{{field}}：只有主管和管理员可以有下属。',
   last_admin: '团队至少需要一名在职管理员。',
@@ -80,8 +80,8 @@ export const problems = {
   import_empty: '文件为空。',
   import_expired: '问题行只保留一小时。请重新选择同一文件，在预览中下载。',
   import_quotes: '从第 {{row}} 行起，多行的引号（"）不成对。请用表格软件重新保存文件。',
-  import_column_missing: '未找到 {{field}} 对应的列。请从文件的列中选择：{{headers}}。',
-  import_column_ambiguous: '有多列可能是 {{field}}：{{headers}}。请选择要使用的列。',
+  import_column_missing: '未找到“{{field}}”对应的列。请从文件的列中选择：{{headers}}。',
+  import_column_ambiguous: '有多列可能是“{{field}}”：{{headers}}。请选择要使用的列。',
   import_column_unknown: '文件中没有“{{header}}”列。现有的列：{{headers}}。',
   import_too_many_rows: '单次最多导入 {{limit, number}} 行，请拆分文件。',
   import_too_many_columns: '单次最多导入 {{limit, number}} 列。',
@@ -92,10 +92,6 @@ export const problems = {
   history_changed: '服务器已从备份恢复。请重新发送近期数据，再重新拉取。',
   unavailable: '服务器无法连接数据库，请稍后重试。',
   server_error: '服务器出错，请稍后重试。',
-} as const;
-
-export const exportNotes = {
-  orderMissing: '服务器从备份恢复后，此订单尚未重新上传。',
 } as const;
 
 export const mails = {
@@ -150,4 +146,41 @@ export const imports = {
   phoneInNotes: '“{{phone}}”不是有效的电话号码，将写入备注。',
   phoneOmitted: '“{{phone}}”不是有效的电话号码，备注也已写满。',
   pinKept: '文件中的定位不同，保留在应用中设置的定位。',
+} as const;
+
+export const importFields = {
+  code: '编码',
+  name: '名称',
+  contact: '联系人',
+  phone: '电话',
+  address: '地址',
+  lat: '纬度',
+  lng: '经度',
+  category: '类别',
+  grade: '等级',
+  owner: '负责人邮箱',
+  notes: '备注',
+  archived: '已归档',
+  sku: 'SKU',
+  unit: '单位',
+  unitPrice: '单价',
+  active: '在售',
+} as const;
+
+export const terms = {
+  megapixels: '{{value}} 兆像素',
+  members: '成员',
+  customers: '客户',
+  products: '产品',
+  categories: '类别',
+  minutes_other: '{{count}} 分钟',
+  hours_other: '{{count}} 小时',
+} as const;
+
+export const startingCategories = {
+  Grocery: '食杂店',
+  Kiosk: '售货亭',
+  Minimarket: '便利店',
+  Pharmacy: '药店',
+  Wholesale: '批发商',
 } as const;

@@ -1,4 +1,4 @@
-import { IMPORT_HEADERS } from '../../domain/imports';
+import { importFields } from '../../domain/wording/en';
 
 export const imports = {
   title: 'Import',
@@ -47,7 +47,7 @@ export const imports = {
   },
   stepNumber: 'Step {{number}} of {{total}}',
   steps: { file: 'File', columns: 'Columns', preview: 'Preview', import: 'Import' },
-  fields: { ...IMPORT_HEADERS.customers, ...IMPORT_HEADERS.products },
+  fields: importFields,
   file: {
     body: 'Choose a CSV or Excel (.xlsx) file of up to {{rows, number}} rows and {{megabytes}} MB. You see a preview before anything is saved.',
     choose: 'Choose a file',

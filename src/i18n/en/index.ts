@@ -1,4 +1,4 @@
-import { problems, rules } from '../../domain/wording/en';
+import { problems, rules, terms } from '../../domain/wording/en';
 import { attendance } from './attendance';
 import { auth } from './auth';
 import { common } from './common';
@@ -51,5 +51,6 @@ export const en = {
   sync,
   team,
   targets,
+  terms,
   visit,
 };

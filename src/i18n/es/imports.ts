@@ -1,3 +1,5 @@
+import { importFields } from '../../domain/wording/es';
+
 export const imports = {
   title: 'Importar',
   description: 'Desde un archivo CSV o Excel',
@@ -52,24 +54,7 @@ export const imports = {
   },
   stepNumber: 'Paso {{number}} de {{total}}',
   steps: { file: 'Archivo', columns: 'Columnas', preview: 'Revisión', import: 'Importar' },
-  fields: {
-    code: 'Código',
-    name: 'Nombre',
-    contact: 'Contacto',
-    phone: 'Teléfono',
-    address: 'Dirección',
-    lat: 'Latitud',
-    lng: 'Longitud',
-    category: 'Categoría',
-    grade: 'Clase',
-    owner: 'Correo del responsable',
-    notes: 'Notas',
-    archived: 'Archivado',
-    sku: 'SKU',
-    unit: 'Unidad',
-    unitPrice: 'Precio unitario',
-    active: 'Activo',
-  },
+  fields: importFields,
   file: {
     body: 'Elige un archivo CSV o Excel (.xlsx) de hasta {{rows, number}} filas y {{megabytes}} MB. Verás una vista previa antes de guardar.',
     choose: 'Elegir archivo',

@@ -1,3 +1,5 @@
+import { importFields } from '../../domain/wording/zh';
+
 export const imports = {
   title: '导入',
   description: '从 CSV 或 Excel 文件导入',
@@ -41,24 +43,7 @@ export const imports = {
   },
   stepNumber: '第 {{number}} 步，共 {{total}} 步',
   steps: { file: '文件', columns: '对应列', preview: '预览', import: '导入' },
-  fields: {
-    code: '编码',
-    name: '名称',
-    contact: '联系人',
-    phone: '电话',
-    address: '地址',
-    lat: '纬度',
-    lng: '经度',
-    category: '类别',
-    grade: '等级',
-    owner: '负责人邮箱',
-    notes: '备注',
-    archived: '已归档',
-    sku: 'SKU',
-    unit: '单位',
-    unitPrice: '单价',
-    active: '在售',
-  },
+  fields: importFields,
   file: {
     body: '请选择 CSV 或 Excel（.xlsx）文件，最多 {{rows, number}} 行、{{megabytes}} MB。保存前可先预览。',
     choose: '选择文件',

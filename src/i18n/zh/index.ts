@@ -1,4 +1,4 @@
-import { problems, rules } from '../../domain/wording/zh';
+import { problems, rules, terms } from '../../domain/wording/zh';
 import { attendance } from './attendance';
 import { auth } from './auth';
 import { common } from './common';
@@ -50,5 +50,6 @@ export const zh = {
   sync,
   team,
   targets,
+  terms,
   visit,
 };

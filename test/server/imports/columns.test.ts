@@ -70,7 +70,7 @@ test('a requested header that the file lacks is rejected', async () => {
 
 test('an inspection lists unique headers, samples and candidates for an ambiguous file', async () => {
   const file = Buffer.from('Shops\nPhone,Phone,\n1,2,Sari\n1,3,Maju');
-  expect(await inspectFile({ kind: 'customers', file })).toMatchObject({
+  expect(await inspectFile({ kind: 'customers', file, language: 'en' })).toMatchObject({
     headerRow: 2,
     rowCount: 2,
     headers: [

@@ -2,12 +2,17 @@ import { expect } from 'vitest';
 import { decodeChunk } from '../../../server/src/imports/chunks';
 import { parseFile } from '../../../server/src/imports/parser/parseFile';
 import { problemMessage } from '../../../src/domain/problems';
-import { say } from '../../../server/src/wording';
+import { getTranslator } from '../../../server/src/wording';
 import { sendImportRequest } from '../../support/importRequests';
 
 /** Runs the parser in the calling process. Returns the values of the valid rows, and the problems. */
 export async function parseRows(kind, content: string | Uint8Array, options = {}) {
-  const { chunks, ...file } = await parseFile({ kind, file: Buffer.from(content), ...options });
+  const { chunks, ...file } = await parseFile({
+    kind,
+    file: Buffer.from(content),
+    language: 'en',
+    ...options,
+  });
   return { ...file, rows: chunks.flatMap(decodeChunk).map(({ values }) => values) };
 }
 
@@ -15,7 +20,7 @@ export async function parseRows(kind, content: string | Uint8Array, options = {}
 export function getRejectionMessage(kind, content: string | Uint8Array, options = {}) {
   return parseRows(kind, content, options).then(
     () => expect.fail('The file was accepted'),
-    (problem) => problemMessage(problem, say),
+    (problem) => problemMessage(problem, getTranslator(options.language ?? 'en')),
   );
 }
 

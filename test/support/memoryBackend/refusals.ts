@@ -7,12 +7,12 @@ import {
   problemMessage,
 } from '../../../src/domain/problems';
 import { brokenRule } from '../../../src/domain/rules';
-import { problems, rules } from '../../../src/domain/wording/en';
+import { problems, rules, terms } from '../../../src/domain/wording/en';
 
 const wording = createInstance();
 void wording.init({
   lng: 'en',
-  resources: { en: { problems, rules } },
+  resources: { en: { problems, rules, terms } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { BatchEntry, OrderBatch } from '../../../../src/domain/orderBatches';
-import { exportNotes } from '../../../../src/domain/wording/en';
 import type { Database } from '../../database/tables';
 import { getCellValues, type Column, type ExportTable } from '../exportTable';
 import { formatEnumValue } from '../tables/cellText';
@@ -39,7 +38,12 @@ const MISSING_ORDER: OrderSnapshot = {
   customerAddress: '',
   outcome: '',
   correctionReason: null,
-  lines: [{ ...EMPTY_LINE, productName: exportNotes.orderMissing }],
+  lines: [
+    {
+      ...EMPTY_LINE,
+      productName: 'This order has not come back since the server was restored from a backup.',
+    },
+  ],
 };
 
 /** Returns a row per order line, or one row without a line for a cancellation. */

@@ -1,6 +1,6 @@
 import type { ExportFormat } from '../../../../src/domain/exports';
 import type { ImportRowMessage } from '../../../../src/domain/imports';
-import { say } from '../../wording';
+import { getTranslator } from '../../wording';
 import { writeSpreadsheet } from '../writeSpreadsheet';
 import { readTable, type TableSource } from './readTable';
 
@@ -14,7 +14,8 @@ export async function createProblemFile(
     const message = messages.get(rowNumber);
     return message === undefined ? [] : [[rowNumber, message, ...cells]];
   });
-  const problemHeaders = [say('imports:rowHeader'), say('imports:problemHeader'), ...headers];
+  const t = getTranslator(source.language);
+  const problemHeaders = [t('imports:rowHeader'), t('imports:problemHeader'), ...headers];
   const columns = problemHeaders.map((header) => ({ header, type: 'text' as const }));
   return writeSpreadsheet(source.format, columns, problemRows);
 }

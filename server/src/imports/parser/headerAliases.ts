@@ -40,7 +40,7 @@ export const ALIASES: Record<ImportKind, Aliases> = {
     lat: splitWords('latitude lat latitud 纬度'),
     lng: splitWords('longitude lng lon long longitud 经度'),
     category: splitWords('category categoria 类别 分类 type tipo 类型 channel canal rubro 渠道'),
-    grade: splitWords('grade grado nivel 等级 级别'),
+    grade: splitWords('grade grado nivel clase 等级 级别'),
     owner: splitWords(
       'owneremail repemail salesrepemail owner salesrep rep salesperson',
       'correoresponsable emailresponsable correopropietario correovendedor emailvendedor',

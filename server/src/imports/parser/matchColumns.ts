@@ -1,6 +1,5 @@
 import {
   hasCodeColumn,
-  IMPORT_HEADERS,
   listImportFields,
   REQUIRED_IMPORT_FIELDS,
   type ImportColumns,
@@ -10,6 +9,7 @@ import {
 } from '../../../../src/domain/imports';
 import { Problem } from '../../../../src/domain/problems';
 import { foldText } from '../../../../src/domain/text';
+import type { Translator } from '../../wording';
 import {
   ALIASES,
   ENTITY_ALIASES,
@@ -131,18 +131,17 @@ export function matchColumns(
   return { columns, candidates };
 }
 
-const FIELD_LABELS = { ...IMPORT_HEADERS.customers, ...IMPORT_HEADERS.products };
-
 /** Like `matchColumns`, but throws if a field is ambiguous or a required field has no column. */
 export function requireColumns(
   kind: ImportKind,
   headers: readonly string[],
-  requestedColumns?: ImportColumns,
+  requestedColumns: ImportColumns | undefined,
+  t: Translator,
 ): ImportColumns {
   const { columns, candidates } = matchColumns(kind, headers, requestedColumns);
   for (const field of listImportFields(kind)) {
     if (!candidates[field]) continue;
-    const values = { field: FIELD_LABELS[field], headers: quoteHeaders(candidates[field]) };
+    const values = { field: t(`importFields:${field}`), headers: quoteHeaders(candidates[field]) };
     throw new Problem('import_column_ambiguous', values);
   }
 
@@ -156,6 +155,6 @@ export function requireColumns(
     (field) => !columns[field]?.length && !isOptional(field),
   );
   if (!missingField) return columns;
-  const values = { field: FIELD_LABELS[missingField], headers: quoteHeaders(headers) };
+  const values = { field: t(`importFields:${missingField}`), headers: quoteHeaders(headers) };
   throw new Problem('import_column_missing', values);
 }

@@ -5,7 +5,7 @@ import {
   type ImportRowMessage,
 } from '../../../../src/domain/imports';
 import { uniqueKey } from '../../sync/work';
-import { say } from '../../wording';
+import { getTranslator, type Translator } from '../../wording';
 import { CHUNK_SIZE, encodeChunk, type EncodedChunk } from '../chunks';
 import { createCellSelector, type FieldCells } from './fieldCells';
 import { requireColumns } from './matchColumns';
@@ -42,15 +42,19 @@ function isTotalRow({ cells }: SourceRow, fieldCells: FieldCells): boolean {
 }
 
 /** Returns why `row` is not a record of `table`, or null if it is one. */
-function findStructureError(row: SourceRow, { headerRow, rows }: Table): string | null {
-  if (row.hasQuoteError) return say('imports:unbalancedQuotes');
+function findStructureError(
+  row: SourceRow,
+  { headerRow, rows }: Table,
+  t: Translator,
+): string | null {
+  if (row.hasQuoteError) return t('imports:unbalancedQuotes');
   // Some programs end every data row with a delimiter, but not the header row.
   const dataCellCount = Math.min(rows[0]?.cellCount ?? 0, rows.at(-1)?.cellCount ?? 0);
   const maxCellCount = Math.max(headerRow.cellCount, dataCellCount);
   if (row.cells.length > headerRow.cellCount || row.cellCount > maxCellCount)
-    return say('imports:extraCells');
+    return t('imports:extraCells');
   if (headerRow.cells.every((cell, index) => cell === row.cells[index]))
-    return say('imports:repeatedHeader');
+    return t('imports:repeatedHeader');
   return null;
 }
 
@@ -58,17 +62,19 @@ function formatCellError(
   { field, reason }: CellError,
   cells: FieldCells,
   columns: ImportColumns,
+  t: Translator,
 ): string {
   const header = columns[field]?.join(' + ');
-  return say('imports:invalidCell', { header, value: abbreviateCell(cells[field] ?? ''), reason });
+  return t('imports:invalidCell', { header, value: abbreviateCell(cells[field] ?? ''), reason });
 }
 
 /** Validates every row of the file. Each one ends up in `chunks` or in `problems`. */
 export async function parseFile(
   source: TableSource & { decimalMark?: DecimalMark },
 ): Promise<ParsedFile> {
+  const t = getTranslator(source.language);
   const table = await readTable(source);
-  const columns = requireColumns(source.kind, table.headers, source.columns);
+  const columns = requireColumns(source.kind, table.headers, source.columns, t);
   const selectCells = createCellSelector(table.headers, columns);
   const prices = columns.unitPrice ? table.rows.map((row) => selectCells(row).unitPrice ?? '') : [];
   const decimalMark = source.decimalMark ?? detectDecimalMark(prices);
@@ -77,25 +83,25 @@ export async function parseFile(
 
   /** Returns the parsed row, or the message of its problem. */
   function parseRow(row: SourceRow): ParsedRow | string {
-    const structureError = findStructureError(row, table);
+    const structureError = findStructureError(row, table, t);
     if (structureError) return structureError;
     const cells = selectCells(row);
-    if (isTotalRow(row, cells)) return say('imports:totalRow');
+    if (isTotalRow(row, cells)) return t('imports:totalRow');
 
-    const parsed = parseValues(source.kind, cells, decimalMark);
+    const parsed = parseValues(source.kind, cells, decimalMark, t);
     if ('reason' in parsed) {
       if (parsed.isAmbiguousNumber) ambiguousNumber ??= String(cells[parsed.field]);
-      return formatCellError(parsed, cells, columns);
+      return formatCellError(parsed, cells, columns, t);
     }
 
     const { values } = parsed;
     const code = values.code ?? values.sku ?? '';
-    if (code === '' && values.name === undefined) return say('imports:missingName');
+    if (code === '' && values.name === undefined) return t('imports:missingName');
     const codeKey = uniqueKey(code);
     if (codeKey !== null) {
       const firstRowNumber = rowNumbersByCode.get(codeKey);
       if (firstRowNumber !== undefined)
-        return say('imports:repeatedCode', { code, row: firstRowNumber });
+        return t('imports:repeatedCode', { code, row: firstRowNumber });
       rowNumbersByCode.set(codeKey, row.rowNumber);
     }
     return { rowNumber: row.rowNumber, codeKey, values };

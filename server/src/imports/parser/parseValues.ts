@@ -6,7 +6,7 @@ import type { DecimalMark, ImportField, ImportKind } from '../../../../src/domai
 import { ruleMessage } from '../../../../src/domain/problems';
 import { brokenRule } from '../../../../src/domain/rules';
 import { foldText } from '../../../../src/domain/text';
-import { say } from '../../wording';
+import type { Translator } from '../../wording';
 import type { FieldCells } from './fieldCells';
 import { parseCoordinate, parsePrice } from './numbers';
 import type { Cell } from './sourceRows';
@@ -50,19 +50,20 @@ function convertCell(
   field: ImportField,
   cell: Cell,
   decimalMark: DecimalMark | undefined,
+  t: Translator,
 ): { value: unknown } | CellError {
   switch (field) {
     case 'lat':
     case 'lng': {
       const value = parseCoordinate(cell, field);
-      return value === null ? { field, reason: say('imports:coordinate') } : { value };
+      return value === null ? { field, reason: t('imports:coordinate') } : { value };
     }
     case 'unitPrice': {
       const price = parsePrice(cell, decimalMark);
       if ('value' in price) return price;
       return price.error === 'ambiguous'
-        ? { field, reason: say('imports:ambiguousNumber'), isAmbiguousNumber: true }
-        : { field, reason: say('rules:amount') };
+        ? { field, reason: t('imports:ambiguousNumber'), isAmbiguousNumber: true }
+        : { field, reason: t('rules:amount') };
     }
     case 'active':
     case 'archived': {
@@ -70,12 +71,12 @@ function convertCell(
       if (TRUE_WORDS.includes(word)) return { value: true };
       return FALSE_WORDS.includes(word)
         ? { value: false }
-        : { field, reason: say('imports:boolean') };
+        : { field, reason: t('imports:boolean') };
     }
     case 'code':
     case 'sku':
       return SCIENTIFIC_NOTATION.test(String(cell))
-        ? { field, reason: say('imports:scientificNotation') }
+        ? { field, reason: t('imports:scientificNotation') }
         : { value: String(cell) };
     default:
       return { value: String(cell) };
@@ -87,22 +88,23 @@ export function parseValues(
   kind: ImportKind,
   cells: FieldCells,
   decimalMark: DecimalMark | undefined,
+  t: Translator,
 ): { values: RowValues } | CellError {
   const input: Record<string, unknown> = {};
   for (const [field, cell] of Object.entries(cells) as [ImportField, Cell][]) {
-    const converted = convertCell(field, cell, decimalMark);
+    const converted = convertCell(field, cell, decimalMark, t);
     if ('reason' in converted) return converted;
     input[field] = converted.value;
   }
   // Programs write 0, 0 for a position that they do not know.
   if (input.lat === 0 && input.lng === 0) input.lat = input.lng = undefined;
   if ((input.lat === undefined) !== (input.lng === undefined))
-    return { field: input.lat === undefined ? 'lng' : 'lat', reason: say('imports:incompletePin') };
+    return { field: input.lat === undefined ? 'lng' : 'lat', reason: t('imports:incompletePin') };
 
   const parsed = VALUE_SCHEMAS[kind].safeParse(input);
   if (!parsed.success) {
     const [issue] = parsed.error.issues as [z.core.$ZodIssue];
-    return { field: issue.path[0] as ImportField, reason: ruleMessage(brokenRule(issue), say) };
+    return { field: issue.path[0] as ImportField, reason: ruleMessage(brokenRule(issue), t) };
   }
 
   const values: RowValues = parsed.data;

@@ -1,8 +1,9 @@
 import type { ImportColumns, ImportKind } from '../../../../src/domain/imports';
+import type { Language } from '../../../../src/domain/languages';
 import { LIMITS } from '../../../../src/domain/limits';
 import { Problem } from '../../../../src/domain/problems';
 import { formatColumnLetters } from '../../exports/worksheetXml';
-import { say } from '../../wording';
+import { getTranslator } from '../../wording';
 import { findHeaderRow, type HeaderRow, type HeaderScorer } from './headerRow';
 import { createHeaderScorer } from './matchColumns';
 import { readCsv } from './readCsv';
@@ -18,6 +19,8 @@ export interface TableSource {
   kind: ImportKind;
   file: Uint8Array;
   columns?: ImportColumns;
+  /** The language of messages, and of the names of columns without a header. */
+  language: Language;
 }
 
 export interface Table {
@@ -30,13 +33,18 @@ export interface Table {
   rows: SourceRow[];
 }
 
-function createUniqueHeaders(headerRow: SourceRow, rows: readonly SourceRow[]): string[] {
+function createUniqueHeaders(
+  headerRow: SourceRow,
+  rows: readonly SourceRow[],
+  language: Language,
+): string[] {
+  const t = getTranslator(language);
   const dataWidth = rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
   const columnCount = Math.max(headerRow.cells.length, Math.min(dataWidth, headerRow.cellCount));
   const headers: string[] = [];
   for (let index = 0; index < columnCount; index++) {
     const letters = formatColumnLetters(index);
-    let header = abbreviateCell(headerRow.cells[index] ?? '') || say('imports:column', { letters });
+    let header = abbreviateCell(headerRow.cells[index] ?? '') || t('imports:column', { letters });
     while (headers.includes(header)) header += ` (${letters})`;
     headers.push(header);
   }
@@ -51,7 +59,12 @@ async function listWorksheets(file: Buffer, scoreHeaders: HeaderScorer): Promise
 }
 
 /** Reads a CSV file, or the first worksheet with the most known headers. */
-export async function readTable({ kind, file, columns = {} }: TableSource): Promise<Table> {
+export async function readTable({
+  kind,
+  file,
+  columns = {},
+  language,
+}: TableSource): Promise<Table> {
   const buffer = Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   const scoreHeaders = createHeaderScorer(kind, columns);
   const candidates: { worksheet: Worksheet; header: HeaderRow }[] = [];
@@ -70,7 +83,7 @@ export async function readTable({ kind, file, columns = {} }: TableSource): Prom
   return {
     sheetName: candidates.length > 1 ? worksheet.name : null,
     headerRow: header.row,
-    headers: createUniqueHeaders(header.row, rows),
+    headers: createUniqueHeaders(header.row, rows, language),
     rows,
   };
 }
