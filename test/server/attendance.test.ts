@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { writeTeam } from '../../server/src/ledger/ledger';
 import { MINUTE } from '../../src/domain/clock';
-import { toInstant } from '../../src/domain/days';
+import { addDays, toInstant } from '../../src/domain/days';
 import { aClockIn, aPing, at, SHOP, TODAY } from '../support/samples';
+import { countBlockedSessions } from './support/blockedSessions';
 import { buildArray, buildOperation, buildVisit } from './support/builders';
 import { createServerFixture } from './support/fixture';
 
@@ -123,6 +124,24 @@ describe('pings', () => {
       rep.post('/pings', { pings: [aPing(at('08:05'), 400)] }),
     );
     expect(result).toEqual({ kept: 1 });
+  });
+
+  test("a ping does not deadlock with a write that locks two of the rep's days one at a time", async () => {
+    const { db } = fixture.server;
+    const { rep } = await fixture.createSoloTeam();
+    const yesterday = addDays(TODAY, -1);
+    await rep.post('/attendance', aClockIn({ inAt: at('08:00', yesterday) }));
+    const { attendance } = await rep.pullChanges();
+    const [firstId, secondId] = attendance.map(({ id }) => id).sort();
+
+    const { result } = await writeTeam(db, rep.teamId, async (ledger) => {
+      await ledger.attendance.one({ id: secondId });
+      const pendingStatus = rep.fetchStatus('POST', '/pings', { pings: [aPing(at('08:05'))] });
+      await expect.poll(() => countBlockedSessions(db), { timeout: 20_000 }).toBe(1);
+      await ledger.attendance.one({ id: firstId });
+      return { pendingStatus };
+    });
+    expect(await result.pendingStatus).toBe('200');
   });
 
   test('pings of an open day update travel without advancing the cursor', async () => {

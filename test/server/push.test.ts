@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { PARSED_BODIES_PER_TEAM } from '../../server/src/sync/bodyQueue';
 import { openLedger } from '../../server/src/ledger/ledger';
 import { aClockIn, aCustomer, aLine, aProduct, at } from '../support/samples';
+import { BLOCKED_SESSIONS, countBlockedSessions } from './support/blockedSessions';
 import { buildArray, buildOperation, buildOrderLines, buildVisit } from './support/builders';
 import { createServerFixture } from './support/fixture';
 
@@ -136,18 +137,14 @@ test('a push of 100 visits runs as many queries as a push of 2', async () => {
 });
 
 describe("with 20 writes waiting for one team's lock", () => {
-  const BLOCKED_SESSIONS = sql`pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-
   /** Runs `callback` while the writes are blocked, then releases the lock and returns their statuses. */
   async function runWhileBlocked(callback: (admin) => Promise<unknown>) {
     const { db } = fixture.server;
     const admin = await fixture.createAdmin();
-    const countBlockedSessions = async () =>
-      (await sql`select pid from ${BLOCKED_SESSIONS}`.execute(db)).rows.length;
     const pendingStatuses = await db.transaction().execute(async (transaction) => {
       await openLedger(transaction, admin.teamId);
       const requests = buildArray(20, () => admin.fetchStatus('POST', '/customers', aCustomer()));
-      await expect.poll(countBlockedSessions, { timeout: 20_000 }).toBe(2);
+      await expect.poll(() => countBlockedSessions(db), { timeout: 20_000 }).toBe(2);
       await callback(admin);
       return requests;
     });

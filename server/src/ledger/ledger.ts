@@ -2,6 +2,7 @@
 // changes in memory, numbers them from the team's counter and saves them in one statement. Because
 // the lock lasts until the commit, readers see versions appear in order and never miss one.
 import { randomBytes } from 'node:crypto';
+import pg from 'pg';
 import { COLLECTIONS } from '../../../src/domain/feed';
 import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
@@ -46,7 +47,7 @@ export async function openLedger(tx: Database, teamId: string, lock = true): Pro
   const head = await readHead(tx, teamId, lock);
   const journal: Journal = [];
   return {
-    ...openSheets(tx, teamId, journal),
+    ...openSheets(tx, teamId, journal, lock),
     tx,
     teamId,
     head,
@@ -176,9 +177,12 @@ export function inTeamsTurn<T>(
   return limitPerTeam(teamId, () => db.transaction().execute(transaction));
 }
 
+/** The SQLSTATE of a `nowait` lock on a row that another transaction holds. */
+const LOCK_NOT_AVAILABLE = '55P03';
+
 /**
  * Runs `write` and saves what it changed, in one transaction under the team's lock. Without `lock`,
- * a write that leaves the feed alone never takes it, and any other is run again with it.
+ * it is run again with the lock only if it changes the feed or needs a row that is locked.
  */
 export async function writeTeam<T>(
   db: Database,
@@ -191,6 +195,10 @@ export async function writeTeam<T>(
     const result = await write(ledger);
     if (!lock && feedRows(ledger).length > 0) return null;
     return { result, mark: await saveLedger(ledger) };
+  }).catch((error: unknown) => {
+    if (!lock && error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE)
+      return null;
+    throw error;
   });
   return written ?? writeTeam(db, teamId, write);
 }

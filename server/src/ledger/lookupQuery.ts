@@ -9,6 +9,7 @@ export interface LookupShape {
   fields: readonly string[];
   /** The distinct values of `status`, if that is one of `fields`. */
   statuses: readonly string[];
+  hasTeamLock: boolean;
 }
 
 /** Hides the value from the planner, which would otherwise plan each execution for a small team. */
@@ -30,7 +31,7 @@ function buildLateralJoin(source: string, shape: LookupShape, select: string, lo
 }
 
 function buildSubquery(shape: LookupShape, placeholder: string): string {
-  const { table } = shape;
+  const { table, hasTeamLock } = shape;
   const matches = `json_populate_recordset(null::${sqlName(table)}, ${placeholder})`;
   const select = LAYOUTS[table].columns
     .map((field) => `${buildColumnValue(sqlName(table), field)} as "${field}"`)
@@ -38,15 +39,10 @@ function buildSubquery(shape: LookupShape, placeholder: string): string {
   if (table !== 'attendance')
     return `(select json_agg(found) from ${buildLateralJoin(matches, shape, select)})`;
 
-  // Pings change an open day without the team's lock, so attendance rows are locked, in id order.
-  const ids = `(select found.id from ${buildLateralJoin(matches, shape, 'id')} order by found.id)`;
-  const lockedRows = buildLateralJoin(
-    ids,
-    { ...shape, fields: ['id'] },
-    select,
-    'for no key update',
-  );
-  return `(select json_agg(found) from ${lockedRows})`;
+  // Pings change an open day without the team's lock, so attendance rows are locked. Only the holder
+  // of the team's lock waits for one, so two transactions never wait for each other.
+  const rowLock = hasTeamLock ? 'for no key update' : 'for no key update nowait';
+  return `(select json_agg(found) from ${buildLateralJoin(matches, shape, select, rowLock)})`;
 }
 
 /**

@@ -34,11 +34,11 @@ function mergeLookups(lookups: readonly Lookup[]): Lookup[] {
   return [...mergedLookups].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, lookup]) => lookup);
 }
 
-function getShape({ table, fields, matches }: Lookup): LookupShape {
+function getShape({ table, fields, matches }: Lookup, hasTeamLock: boolean): LookupShape {
   const statuses = fields.includes('status')
     ? [...matches.values()].map(({ status }) => String(status))
     : [];
-  return { table, fields, statuses: [...new Set(statuses)] };
+  return { table, fields, statuses: [...new Set(statuses)], hasTeamLock };
 }
 
 function serializeMatches({ fields, matches }: Lookup): string {
@@ -52,10 +52,10 @@ function serializeMatches({ fields, matches }: Lookup): string {
 }
 
 /** Returns a loader that runs the concurrent lookups in the tables of `teamId` as one statement. */
-export function createRowLoader(db: Database, teamId: string): RowLoader {
+export function createRowLoader(db: Database, teamId: string, hasTeamLock: boolean): RowLoader {
   async function runBatch(batch: readonly Lookup[]): Promise<void[]> {
     const lookups = mergeLookups(batch);
-    const shapes = lookups.map(getShape);
+    const shapes = lookups.map((lookup) => getShape(lookup, hasTeamLock));
     const query = queryCache.memo(JSON.stringify(shapes), { context: shapes });
     const parameters = [teamId, ...lookups.map(serializeMatches)];
     const [row] = await runPrepared<{ results: (object[] | null)[] }>(db, query, parameters);

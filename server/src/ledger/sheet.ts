@@ -208,8 +208,13 @@ function valuesOf<T extends TableName>(row: Match<T>, columns: readonly Column<T
 
 export type Sheets = { [T in TableName]: TableSheet<T> };
 
-export function openSheets(db: Database, teamId: string, journal: Journal = []): Sheets {
-  const loader = createRowLoader(db, teamId);
+export function openSheets(
+  db: Database,
+  teamId: string,
+  journal: Journal = [],
+  hasTeamLock = false,
+): Sheets {
+  const loader = createRowLoader(db, teamId, hasTeamLock);
   return Object.fromEntries(
     TABLE_NAMES.map((name) => [name, new TableSheet(loader, name, journal)]),
   ) as Sheets;
