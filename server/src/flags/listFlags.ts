@@ -11,7 +11,7 @@ import {
 import type { Flag } from '../../../src/domain/flags';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { formatPageCursor, parsePageCursor } from '../http/pageCursor';
+import { buildCursorFilter, buildPage } from '../http/pageCursor';
 import { Sight } from '../teams/access';
 
 const PAGE_SIZE = 50;
@@ -59,7 +59,7 @@ function readItems(
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (category) page = page.where('kind', 'in', listKinds(category));
-  if (after) page = page.where(sql<boolean>`(at, id) < (${sql.join(parsePageCursor(after))})`);
+  if (after) page = page.where(buildCursorFilter('at', after));
 
   const { teamId } = scope;
   return db
@@ -112,10 +112,5 @@ export async function listFlags(
     readItems(db, scope, query),
     query.after ? null : countByCategory(db, scope),
   ]);
-  const lastItem = items.length > PAGE_SIZE ? items[PAGE_SIZE - 1] : undefined;
-  return {
-    items: items.slice(0, PAGE_SIZE),
-    next: lastItem ? formatPageCursor(lastItem.at, lastItem.id) : null,
-    counts,
-  };
+  return { ...buildPage(items, PAGE_SIZE, ({ at }) => at), counts };
 }

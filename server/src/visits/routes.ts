@@ -8,12 +8,13 @@ import {
 import { visitSchema, type Visit } from '../../../src/domain/visits';
 import { inTeam, type TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { formatPageCursor, parsePageCursor } from '../http/pageCursor';
+import { buildCursorFilter, buildPage } from '../http/pageCursor';
 import { idParamsSchema } from '../http/validation';
 import { withLines } from '../ledger/records';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
 import { Sight } from '../teams/access';
+import { buildLowerCheckInBound, buildUpperCheckInBound } from './checkInBounds';
 
 const PAGE_SIZE = 50;
 
@@ -37,26 +38,12 @@ async function listVisits(
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (customerId) query = query.where('customerId', '=', customerId);
-  // The bounds on `checkInAt` hold in every time zone, and limit the index scan to the date range.
-  if (from) {
-    query = query.where('date', '>=', from);
-    query = query.where(sql<boolean>`check_in_at >= ${from}::date - 2`);
-  }
-  if (to) {
-    query = query.where('date', '<=', to);
-    query = query.where(sql<boolean>`check_in_at < ${to}::date + 3`);
-  }
-  if (after) {
-    const cursor = parsePageCursor(after);
-    query = query.where(sql<boolean>`(check_in_at, id) < (${sql.join(cursor)})`);
-  }
+  if (from) query = query.where('date', '>=', from).where(buildLowerCheckInBound(from));
+  if (to) query = query.where('date', '<=', to).where(buildUpperCheckInBound(to));
+  if (after) query = query.where(buildCursorFilter('checkInAt', after));
 
-  const rows = await query.execute();
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: await withLines(openSheets(db, viewer.teamId), rows.slice(0, PAGE_SIZE)),
-    next: last ? formatPageCursor(last.checkInAt, last.id) : null,
-  };
+  const { items, next } = buildPage(await query.execute(), PAGE_SIZE, ({ checkInAt }) => checkInAt);
+  return { items: await withLines(openSheets(db, viewer.teamId), items), next };
 }
 
 export const visitRoutes: SubjectRoutes = async (app, { db }) => {

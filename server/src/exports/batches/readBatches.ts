@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { LIMITS } from '../../../../src/domain/limits';
 import {
   batchEntrySchema,
@@ -10,7 +9,7 @@ import {
 } from '../../../../src/domain/orderBatches';
 import { Problem } from '../../../../src/domain/problems';
 import type { Database } from '../../database/tables';
-import { formatPageCursor, parsePageCursor } from '../../http/pageCursor';
+import { buildCursorFilter, buildPage } from '../../http/pageCursor';
 import { readWaitingTotals } from './waitingOrders';
 
 const PAGE_SIZE = 50;
@@ -45,18 +44,12 @@ export async function listBatches(
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (after)
-    query = query.where(sql<boolean>`(created_at, id) < (${sql.join(parsePageCursor(after))})`);
+  if (after) query = query.where(buildCursorFilter('createdAt', after));
 
   // The totals are read first, so that a concurrent batch cannot be missing from both results.
   const waiting = after ? null : await readWaitingTotals(db, teamId);
   const batches = await query.execute();
-  const lastBatch = batches.length > PAGE_SIZE ? batches[PAGE_SIZE - 1] : undefined;
-  return {
-    items: batches.slice(0, PAGE_SIZE),
-    next: lastBatch ? formatPageCursor(lastBatch.createdAt, lastBatch.id) : null,
-    waiting,
-  };
+  return { ...buildPage(batches, PAGE_SIZE, ({ createdAt }) => createdAt), waiting };
 }
 
 /** Returns as many entries after `afterSeq` as one receipt holds. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
+import { buildLowerCheckInBound, buildUpperCheckInBound } from '../../visits/checkInBounds';
 import type { Condition, ExportScope } from './queryTable';
 
 const KEYS_PER_QUERY = 5_000;
@@ -9,9 +10,8 @@ const MAX_PAGE_LINES_LENGTH = 200_000;
 
 /** Matches the submitted visits of `scope`, and those of the days next to its date range. */
 function buildCheckInFilter({ userIds, from, to }: ExportScope): Condition {
-  // The bounds on `check_in_at` hold in every time zone, and limit the index scan to the date range.
   return sql`visits.status = 'submitted' and visits.user_id = any(${userIds})
-    and visits.check_in_at >= ${from}::date - 2 and visits.check_in_at < ${to}::date + 3`;
+    and ${buildLowerCheckInBound(from)} and ${buildUpperCheckInBound(to)}`;
 }
 
 function buildDateFilter({ from, to }: ExportScope): Condition {
