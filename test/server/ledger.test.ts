@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { openLedger, saveLedger } from '../../server/src/ledger/ledger';
+import { openLedger } from '../../server/src/ledger/ledger';
+import { saveLedger } from '../../server/src/ledger/save';
 import { aPing, at, TODAY } from '../support/samples';
 import { createServerFixture } from './support/fixture';
 

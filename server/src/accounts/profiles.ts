@@ -1,6 +1,7 @@
 import type { Account, SignedIn } from '../../../src/domain/accounts';
 import type { Database, Tables } from '../database/tables';
-import { inTeamsTurn, openLedger, saveLedger } from '../ledger/ledger';
+import { inTeamsTurn, openLedger } from '../ledger/ledger';
+import { saveLedger } from '../ledger/save';
 import { openSheets } from '../ledger/sheet';
 
 export type AccountRow = Tables['accounts'];

@@ -2,15 +2,8 @@
 import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import {
-  inTeamsTurn,
-  openLedger,
-  runSaveStatement,
-  takeSaveStatement,
-  type Ledger,
-  type Mark,
-  type SaveStatement,
-} from './ledger';
+import { inTeamsTurn, openLedger, type Ledger, type Mark } from './ledger';
+import { runSaveStatement, takeSaveStatement, type SaveStatement } from './save';
 
 /** Bounds a transaction's memory and its time under the lock. A larger request runs alone. */
 const MAX_GROUP_BYTES = 512 * 1024;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { Problem } from '../../../src/domain/problems';
 import type { Database } from '../database/tables';
-import { advanceMark } from '../ledger/ledger';
+import { advanceMark } from '../ledger/save';
 
 /** Identifies the cluster and a table's OID in it. pg_restore changes at least one of the two. */
 const DATABASE_IDENTITY = sql<string>`(

@@ -17,7 +17,8 @@ import {
 import { lockAccount, type AccountRow } from '../accounts/profiles';
 import { countAttempt } from '../accounts/throttles';
 import type { Database } from '../database/tables';
-import { inTeamsTurn, openLedger, saveLedger, type Ledger } from '../ledger/ledger';
+import { inTeamsTurn, openLedger, type Ledger } from '../ledger/ledger';
+import { saveLedger } from '../ledger/save';
 import { getTranslator } from '../wording';
 import { readRoster } from './access';
 import { findManagerProblem, requireSeat } from './members';
