@@ -4,6 +4,7 @@ import type { Verification } from '../../../src/domain/accounts';
 import { MINUTE } from '../../../src/domain/clock';
 import { toInstant, type Instant } from '../../../src/domain/days';
 import { Problem } from '../../../src/domain/problems';
+import type { mails } from '../../../src/domain/wording/en';
 import type { Database, Tables } from '../database/tables';
 import { logFault } from '../http/refusals';
 import { getRequestLanguage } from '../http/requestLanguage';
@@ -17,6 +18,11 @@ const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 
 type MailedCode = Tables['mailedCodes'];
+
+function selectTemplate(purpose: MailedCode['purpose'], hasAccount: boolean): keyof typeof mails {
+  if (purpose === 'reset') return hasAccount ? 'reset' : 'resetNotice';
+  return hasAccount ? 'signupNotice' : 'signup';
+}
 
 /**
  * Mails a code, or a notice for a sign-up of a registered `email` or a reset of an unknown one.
@@ -41,7 +47,7 @@ export async function mailCode(
     .where('email', '=', email)
     .execute();
   const hasAccount = accounts.length > 0;
-  const template = hasAccount === (purpose === 'reset') ? purpose : `${purpose}Notice`;
+  const template = selectTemplate(purpose, hasAccount);
   const t = getTranslator(getRequestLanguage(request));
   try {
     await mailer.send({
