@@ -22,10 +22,15 @@ export function visibleMemberIds(viewer: Person, members: readonly Person[]): Se
   return visible;
 }
 
-/** Returns the members whose targets and corrections `viewer` writes. Only an admin is among their own. */
+/** Only an admin, who has nobody above them, sets their own targets and corrects their own records. */
+export function canManageOwnRecords({ role }: Pick<Member, 'role'>): boolean {
+  return role === 'admin';
+}
+
+/** Returns the members whose targets and corrections `viewer` writes. */
 export function getManagedMemberIds(viewer: Person, members: readonly Person[]): Set<string> {
   const memberIds = visibleMemberIds(viewer, members);
-  if (viewer.role !== 'admin') memberIds.delete(viewer.id);
+  if (!canManageOwnRecords(viewer)) memberIds.delete(viewer.id);
   return memberIds;
 }
 

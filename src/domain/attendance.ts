@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { HOUR } from './clock';
 import { correctionSchema } from './corrections';
-import { dayOf, instantAt, type Day, type Instant } from './days';
+import { dayOf, getLaterInstant, instantAt, type Day, type Instant } from './days';
 import * as field from './fields';
 import { carriedClockFlags, distinctFlags, fixFlags, flagSchema, type Flag } from './flags';
 import type { BrokenRule } from './rules';
@@ -153,7 +153,7 @@ export function applyCorrectedTimes(day: Attendance): Attendance {
     state: outAt === null ? 'in' : 'out',
     inAt,
     // The member's own clock-out may precede the corrected clock-in.
-    outAt: outAt !== null && outAt < inAt ? inAt : outAt,
+    outAt: outAt && getLaterInstant(outAt, inAt),
     autoClosed: false,
     flags: day.flags.filter(({ kind }) => kind !== 'no_clock_out'),
     recordedTimes: recorded && { inAt: recorded.inAt, outAt: recorded.outAt },
@@ -219,8 +219,7 @@ export function closingTime({
   timeZone,
   inAt,
 }: Pick<Attendance, 'date' | 'timeZone' | 'inAt'>): Instant {
-  const lastMinute = instantAt(date, '23:59', timeZone);
-  return lastMinute > inAt ? lastMinute : inAt;
+  return getLaterInstant(instantAt(date, '23:59', timeZone), inAt);
 }
 
 /** The day as it stands at `now`. The phone applies this as it reads; the server stores it. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Instant } from './days';
+import { getEarlierInstant, getLaterInstant, type Instant } from './days';
 import * as field from './fields';
 import { metresBetween, pinOf } from './geo';
 import { LIMITS } from './limits';
@@ -100,15 +100,15 @@ export function applyCustomer(
 
   const base = stored ?? {
     ...createCustomerDefaults(editor),
-    createdAt: createdAt < now ? createdAt : now,
+    createdAt: getEarlierInstant(createdAt, now),
   };
   return { ...base, ...fields, name, updatedAt: now };
 }
 
 /** `lastVisitAt` never moves back and never lies in the future. */
 export function lastVisitAfter(current: Instant | null, visitedAt: Instant, now: Instant): Instant {
-  const capped = visitedAt < now ? visitedAt : now;
-  return current !== null && current > capped ? current : capped;
+  const capped = getEarlierInstant(visitedAt, now);
+  return getLaterInstant(current ?? capped, capped);
 }
 
 /** A pin that was moved far enough to show to the mover's manager. */

@@ -14,6 +14,14 @@ export function toInstant(ms: number): Instant {
   return new Date(ms).toISOString();
 }
 
+export function getEarlierInstant(first: Instant, second: Instant): Instant {
+  return first < second ? first : second;
+}
+
+export function getLaterInstant(first: Instant, second: Instant): Instant {
+  return first > second ? first : second;
+}
+
 export function zoneNames(): string[] {
   return moment.tz.names();
 }

@@ -73,3 +73,8 @@ function removeAccents(lowerCaseText: string): string {
 export function foldText(text: string): string {
   return removeAccents(plainDigits(text).toLowerCase()).replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
+
+/** What makes a customer's code or a product's SKU unique. An empty one clashes with nothing. */
+export function uniqueKey(code: string): string | null {
+  return code === '' ? null : code.toLowerCase();
+}

@@ -3,7 +3,7 @@
 import { withinHours, type Attendance } from './attendance';
 import type { Product } from './catalogue';
 import type { Customer } from './customers';
-import { dayOf, type Day, type Instant } from './days';
+import { dayOf, getLaterInstant, type Day, type Instant } from './days';
 import { carriedClockFlags, fixFlags, type Flag } from './flags';
 import { metresBetween, pinOf } from './geo';
 import { calculateOrderTotal, lineTotal } from './money';
@@ -52,9 +52,7 @@ export function workOutVisit(input: VisitInput, setting: VisitSetting): Visit {
     checkInPhoto: input.checkInPhoto,
     outOfRange: distanceM > CHECK_IN_RANGE_M,
     outOfRangeReason: input.outOfRangeReason,
-    checkOutAt: submitted
-      ? (input.checkOutAt ?? (now > input.checkInAt ? now : input.checkInAt))
-      : null,
+    checkOutAt: submitted ? (input.checkOutAt ?? getLaterInstant(now, input.checkInAt)) : null,
     displayPhotos: input.displayPhotos,
     displayScore: input.displayScore,
     summary: input.summary,

@@ -1,5 +1,5 @@
 // Parses and validates a draft's text inputs, and converts the draft to a submitted visit.
-import type { Instant } from './days';
+import { getLaterInstant, type Instant } from './days';
 import * as field from './fields';
 import { lineTotal, NO_MONEY, sumMoney, type Money } from './money';
 import { FieldProblem } from './problems';
@@ -164,7 +164,7 @@ export function buildSubmittedVisit(draft: VisitDraft, now: Instant): VisitPaylo
     status: 'submitted',
     outOfRangeReason: isOutOfRange(draft) ? visit.outOfRangeReason : '',
     // The clock may have been set back since the check-in.
-    checkOutAt: visit.checkOutAt ?? (now > visit.checkInAt ? now : visit.checkInAt),
+    checkOutAt: visit.checkOutAt ?? getLaterInstant(now, visit.checkInAt),
     orderLines: parseOrderLines(visit.orderLines),
     expenseLines: visit.expenseLines.flatMap((line) => {
       const { amount } = parseExpenseLine(line);

@@ -5,20 +5,12 @@ import {
 } from '../../../src/domain/attendanceCorrections';
 import { assertCorrectionLimit } from '../../../src/domain/corrections';
 import { Problem } from '../../../src/domain/problems';
-import { zoneOf } from '../../../src/domain/teams';
 import { travelAlong } from '../../../src/domain/trail';
 import { applyNewHours } from '../attendance/clocking';
 import { readTrail } from '../attendance/travel';
-import type { Ledger } from '../ledger/ledger';
 import { requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { loadMemberZone } from '../teams/details';
 import { isRedundantCorrection } from './isRedundantCorrection';
-
-async function readMemberTimeZone(ledger: Ledger, userId: string): Promise<string> {
-  const member = await ledger.members.one({ id: userId });
-  const team = await ledger.teams.one({ id: ledger.teamId });
-  if (!member || !team) throw new Problem('not_found', { field: 'userId' });
-  return zoneOf(member, team);
-}
 
 export const attendanceCorrectionHandler: Handler<'attendanceCorrections'> = {
   summary: 'Correct the times of someone below you, or add a missing day',
@@ -30,8 +22,8 @@ export const attendanceCorrectionHandler: Handler<'attendanceCorrections'> = {
     if (stored && isRedundantCorrection(stored.corrections, record.id, work)) return stored;
     assertCorrectionLimit(stored?.corrections ?? []);
 
-    const timeZone =
-      record.timeZone ?? stored?.timeZone ?? (await readMemberTimeZone(ledger, userId));
+    const timeZone = record.timeZone ?? stored?.timeZone ?? (await loadMemberZone(ledger, userId));
+    if (timeZone === null) throw new Problem('not_found', { field: 'userId' });
     const input = { ...record, timeZone };
     assertCorrectedTimes(stored, input, now);
 

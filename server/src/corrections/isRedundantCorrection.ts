@@ -1,5 +1,6 @@
 import { hasCorrection, type Correction } from '../../../src/domain/corrections';
-import { isOutdated, type Work } from '../sync/work';
+import type { Work } from '../sync/work';
+import { isOutdated } from '../sync/replays';
 
 /** Whether the correction `id` is already in `corrections`, or is a replay older than the last one. */
 export function isRedundantCorrection(

@@ -2,11 +2,14 @@ import { applyCustomer, type CustomerInput } from '../../../src/domain/customers
 import { pinOf } from '../../../src/domain/geo';
 import { LABEL_COLLECTIONS, LABEL_FIELDS } from '../../../src/domain/labels';
 import { Problem } from '../../../src/domain/problems';
+import { uniqueKey } from '../../../src/domain/text';
 import { authorizeOwnerChange } from '../handover/customers';
 import { resolveLabelId } from '../labels/removeLabel';
-import { requireRoom, type Ledger } from '../ledger/ledger';
+import type { Ledger } from '../ledger/ledger';
 import { isDeletedWithoutRow, preloadDeletions } from '../sync/deletions';
-import { currentEdit, isOutdated, uniqueKey, type Handler, type Work } from '../sync/work';
+import type { Handler, Work } from '../sync/work';
+import { currentEdit, isOutdated } from '../sync/replays';
+import { requireRoom } from '../teams/limits';
 import { recordPinMove } from './pins';
 import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 

@@ -1,6 +1,7 @@
 import type { Customer } from '../../../src/domain/customers';
+import { uniqueKey } from '../../../src/domain/text';
 import type { Rows } from '../database/tables';
-import { uniqueKey, type Batch } from '../sync/work';
+import type { Batch } from '../sync/work';
 import { appendRemark } from './appendRemark';
 
 export type CustomerRow = Rows['customers'];

@@ -1,4 +1,5 @@
-import { isOutdated, type Handler } from '../sync/work';
+import type { Handler } from '../sync/work';
+import { isOutdated } from '../sync/replays';
 
 export const flagReviewHandler: Handler<'flags'> = {
   summary: 'Mark a flag of someone below you as seen or unseen',

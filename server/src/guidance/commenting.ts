@@ -1,9 +1,9 @@
 import { visibleMemberIds } from '../../../src/domain/access';
-import { toInstant, type Instant } from '../../../src/domain/days';
+import { getEarlierInstant, toInstant, type Instant } from '../../../src/domain/days';
 import { isReply, type GuidanceInput } from '../../../src/domain/guidance';
 import { LIMITS } from '../../../src/domain/limits';
 import { FieldProblem, Problem } from '../../../src/domain/problems';
-import { notAfter, type Handler, type Work } from '../sync/work';
+import type { Handler, Work } from '../sync/work';
 import { readRoster } from '../teams/access';
 import { loadThread, type GuidanceRow } from './threads';
 
@@ -35,7 +35,7 @@ function getCreationTime(
   comments: readonly GuidanceRow[],
   { now, at, replay }: Work,
 ): Instant {
-  const statedTime = notAfter(now, input.createdAt ?? at);
+  const statedTime = getEarlierInstant(input.createdAt ?? at, now);
   if (replay) return statedTime;
   const lowerBounds = comments.map(({ createdAt }) => Date.parse(createdAt) + 1);
   return toInstant(Math.max(Date.parse(statedTime), ...lowerBounds));

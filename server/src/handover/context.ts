@@ -7,7 +7,8 @@ import { inTeam } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { writeTeam, type Ledger } from '../ledger/ledger';
 import type { Sheets } from '../ledger/sheet';
-import { currentMember, Sight } from '../teams/access';
+import { Sight } from '../teams/access';
+import { currentMember } from '../teams/roles';
 import { loadTeam } from '../teams/details';
 
 export interface HandoverContext {

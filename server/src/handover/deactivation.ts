@@ -1,6 +1,6 @@
 import type { Deactivation, HandoverResult } from '../../../src/domain/handover';
 import { LIMITS } from '../../../src/domain/limits';
-import { requireAdmin } from '../teams/access';
+import { requireAdmin } from '../teams/roles';
 import { changeMember } from '../teams/members';
 import { requireRecipient, type HandoverContext } from './context';
 import { assignOwner } from './customers';

@@ -4,11 +4,11 @@ import { createCustomerDefaults, type Customer } from '../../../src/domain/custo
 import { pinOf } from '../../../src/domain/geo';
 import type { ImportPreviewRow } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
+import { uniqueKey } from '../../../src/domain/text';
 import { appendRemark } from '../customers/appendRemark';
 import { appendEarlierPin } from '../customers/pins';
 import { createCustomerRow, type CustomerRow } from '../customers/rows';
 import type { Ledger } from '../ledger/ledger';
-import { uniqueKey } from '../sync/work';
 import type { Translator } from '../wording';
 import { getDifferingPin, getNextImportState, shouldKeepStoredPin } from './customerPins';
 import type { CustomerReferences, ReferenceIds } from './customerReferences';

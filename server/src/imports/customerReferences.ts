@@ -1,11 +1,10 @@
 // The categories, grades and owners that customer rows name.
 import { randomUUID } from 'node:crypto';
 import type { Customer } from '../../../src/domain/customers';
-import { LIMITS } from '../../../src/domain/limits';
-import { Problem } from '../../../src/domain/problems';
 import { foldText } from '../../../src/domain/text';
 import { saveCategory } from '../labels/saveLabels';
 import type { Ledger } from '../ledger/ledger';
+import { assertTeamLimit } from '../teams/limits';
 import type { Translator } from '../wording';
 import type { ParsedRow } from './parser/parseFile';
 import type { RowValues } from './parser/parseValues';
@@ -81,6 +80,5 @@ export async function checkCategoryLimit(
 ): Promise<void> {
   const categories = await ledger.categories.find({ deleted: false });
   const keys = new Set([...categories.map(({ name }) => foldText(name)), ...categoryKeys]);
-  if (keys.size > LIMITS.categories)
-    throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
+  assertTeamLimit('categories', keys.size);
 }

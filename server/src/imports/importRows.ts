@@ -7,13 +7,12 @@ import {
   type ImportResult,
 } from '../../../src/domain/imports';
 import type { Language } from '../../../src/domain/languages';
-import { LIMITS } from '../../../src/domain/limits';
-import { Problem } from '../../../src/domain/problems';
 import { foldText } from '../../../src/domain/text';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
-import { currentMember, requireAdmin } from '../teams/access';
+import { currentMember, requireAdmin } from '../teams/roles';
+import { assertTeamLimit } from '../teams/limits';
 import { getTranslator } from '../wording';
 import { decodeChunk } from './chunks';
 import { applyCustomerRows } from './customerImporter';
@@ -40,8 +39,7 @@ interface ImportJob extends TeamCaller {
 }
 
 function checkRecordLimit(ledger: Ledger, kind: ImportKind, newRecordCount: number): void {
-  if (newRecordCount > 0 && ledger.head[kind] + newRecordCount > LIMITS[kind])
-    throw new Problem('team_full', { field: kind, limit: LIMITS[kind] });
+  if (newRecordCount > 0) assertTeamLimit(kind, ledger.head[kind] + newRecordCount);
 }
 
 /** Matches the rows of `file`, and throws if importing them would exceed a limit. */

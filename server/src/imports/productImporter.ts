@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { applyProduct, type Product } from '../../../src/domain/catalogue';
 import type { Instant } from '../../../src/domain/days';
 import type { ImportPreviewRow } from '../../../src/domain/imports';
+import { uniqueKey } from '../../../src/domain/text';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
-import { uniqueKey } from '../sync/work';
 import { getTranslator, type Translator } from '../wording';
 import {
   applyEdit,

@@ -9,15 +9,14 @@ import {
   type ImportResult,
 } from '../../../src/domain/imports';
 import { LIMITS } from '../../../src/domain/limits';
-import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
 import { sendAttachment } from '../exports/sendAttachment';
 import { createImportColumns } from '../exports/tables/listTables';
 import { logFault } from '../http/refusals';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { idParamsSchema } from '../http/validation';
-import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
+import { authorizeAdmin } from '../teams/roles';
 import { importRows } from './importRows';
 import { createParserPool } from './parserPool';
 import { createImportBodySchema, fileBodySchema, readMultipartBody } from './requestBody';
@@ -39,9 +38,7 @@ export const importRoutes: SubjectRoutes = async (app, { db, clock, importWorker
 
   // Both checks come before the upload is read into memory.
   app.addHook('onRequest', async ({ caller, headers }) => {
-    const { teamId, userId } = inTeam(caller);
-    const member = await openSheets(db, teamId).members.one({ id: userId });
-    if (member?.role !== 'admin') throw new Problem('admins_only');
+    await authorizeAdmin(db, caller);
     if (Number(headers['content-length']) > MAX_REQUEST_BYTES)
       throw new app.multipartErrors.RequestFileTooLargeError();
   });

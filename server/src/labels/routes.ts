@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/labels';
 import { idParamsSchema } from '../http/validation';
 import type { SubjectRoutes } from '../parts';
-import { writeAsAdmin } from '../teams/writeAsAdmin';
+import { writeAsAdmin } from '../teams/roles';
 import { removeLabel } from './removeLabel';
 import { saveCategory, saveGrade } from './saveLabels';
 

@@ -1,9 +1,9 @@
 import type { Category, Grade } from '../../../src/domain/catalogue';
 import type { CategoryInput, GradeInput } from '../../../src/domain/labels';
-import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
+import { uniqueKey } from '../../../src/domain/text';
 import type { Ledger } from '../ledger/ledger';
-import { uniqueKey } from '../sync/work';
+import { assertTeamLimit } from '../teams/limits';
 
 export async function saveCategory(ledger: Ledger, input: CategoryInput): Promise<Category> {
   const stored = await ledger.categories.one({ id: input.id });
@@ -14,8 +14,7 @@ export async function saveCategory(ledger: Ledger, input: CategoryInput): Promis
     categories.some(({ id, name }) => id !== input.id && uniqueKey(name) === uniqueKey(input.name))
   )
     throw new Problem('label_taken', { value: input.name });
-  if (!stored && categories.length >= LIMITS.categories)
-    throw new Problem('team_full', { field: 'categories', limit: LIMITS.categories });
+  if (!stored) assertTeamLimit('categories', categories.length + 1);
 
   const category = { ...input, teamId: ledger.teamId };
   ledger.categories.put({ ...category, deleted: false, replacementId: null });

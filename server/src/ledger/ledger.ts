@@ -2,7 +2,6 @@
 // changes in memory, numbers them from the team's counter and saves them in one statement. Because
 // the lock lasts until the commit, readers see versions appear in order and never miss one.
 import pg from 'pg';
-import { LIMITS } from '../../../src/domain/limits';
 import { Problem } from '../../../src/domain/problems';
 import { runPrepared } from '../database/prepared';
 import type { Database, Rows, TeamHead } from '../database/tables';
@@ -58,12 +57,6 @@ export async function openLedger(tx: Database, teamId: string, lock = true): Pro
       }
     },
   };
-}
-
-/** Refuses one more of these in a team that has reached its limit. */
-export function requireRoom(ledger: Ledger, field: 'customers' | 'products'): void {
-  if (ledger.head[field] + ledger[field].growth() >= LIMITS[field])
-    throw new Problem('team_full', { field, limit: LIMITS[field] });
 }
 
 /** One holds the lock and one stands ready. More would only keep connections from other teams. */

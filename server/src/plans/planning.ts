@@ -8,7 +8,8 @@ import {
 import { Problem } from '../../../src/domain/problems';
 import { byIds } from '../ledger/sheet';
 import { isDeletedWithoutRow } from '../sync/deletions';
-import { isOutdated, unusedId, type Handler, type Receipt, type Work } from '../sync/work';
+import { unusedId, type Handler, type Receipt, type Work } from '../sync/work';
+import { isOutdated } from '../sync/replays';
 import { visitsOn } from '../visits/rows';
 
 type StopRemoval = Extract<CheckedRecords['plans'], { deleted: true }>;

@@ -1,8 +1,10 @@
 import { applyProduct } from '../../../src/domain/catalogue';
 import { Problem } from '../../../src/domain/problems';
-import { requireRoom } from '../ledger/ledger';
-import { currentEdit, uniqueKey, type Handler } from '../sync/work';
-import { requireAdmin } from '../teams/access';
+import { uniqueKey } from '../../../src/domain/text';
+import type { Handler } from '../sync/work';
+import { currentEdit } from '../sync/replays';
+import { requireRoom } from '../teams/limits';
+import { requireAdmin } from '../teams/roles';
 
 export const productHandler: Handler<'products'> = {
   summary: 'Add or change a product (admins)',

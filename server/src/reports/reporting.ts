@@ -1,10 +1,10 @@
 import type { Attendance } from '../../../src/domain/attendance';
 import { countDay, type DayCounts } from '../../../src/domain/counts';
-import type { Instant } from '../../../src/domain/days';
+import { getEarlierInstant, type Instant } from '../../../src/domain/days';
 import { applyReport, type ReportInput } from '../../../src/domain/reports';
 import { travelAlong } from '../../../src/domain/trail';
 import { readTrail } from '../attendance/travel';
-import { notAfter, requireOwn, unusedId, type Handler, type Work } from '../sync/work';
+import { requireOwn, unusedId, type Handler, type Work } from '../sync/work';
 import { asCounted, visitsOn } from '../visits/rows';
 
 /** The day's counts as they stood when the report was written, even if later work got here first. */
@@ -24,7 +24,7 @@ async function countsFor(
     if (day.outAt !== null && !hadHappened(day.outAt))
       day = { ...day, state: 'in', outAt: null, autoClosed: false };
   }
-  return countDay(day, visits.map(asCounted), notAfter(now, countedAt));
+  return countDay(day, visits.map(asCounted), getEarlierInstant(countedAt ?? now, now));
 }
 
 export const reportHandler: Handler<'reports'> = {
@@ -42,7 +42,7 @@ export const reportHandler: Handler<'reports'> = {
         newId: id,
         userId: sender.id,
         counts: await countsFor(input, work),
-        countedAt: notAfter(now, input.countedAt),
+        countedAt: getEarlierInstant(input.countedAt ?? now, now),
         clockFlags: work.clockFlags(input.countedAt),
       },
     );

@@ -1,4 +1,4 @@
-import type { Instant } from '../../../src/domain/days';
+import { getEarlierInstant, type Instant } from '../../../src/domain/days';
 import { clockFlags } from '../../../src/domain/flags';
 import type { Language } from '../../../src/domain/languages';
 import type { CheckedRecords, Operation, OperationKind } from '../../../src/domain/operations';
@@ -6,9 +6,11 @@ import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
-import { currentMember, Sight } from '../teams/access';
+import { Sight } from '../teams/access';
+import { loadMemberZone } from '../teams/details';
+import { currentMember } from '../teams/roles';
 import { getWrittenCollection, HANDLERS } from './handlers';
-import { loadSenderZone, notAfter, type Batch, type PreloadScope } from './work';
+import type { Batch, PreloadScope } from './work';
 
 /** Who sent a push, in which language, and when by both clocks. */
 export interface Delivery extends TeamCaller {
@@ -52,14 +54,14 @@ export async function preloadOperations(
   const scope = { ledger, sender: { id: userId } };
   const kinds = new Set(operations.map(({ kind }) => kind));
   await Promise.all([
-    loadSenderZone(scope),
+    loadMemberZone(ledger, userId),
     ...[...kinds].map((kind) => preloadKind(kind, operations, scope)),
   ]);
 }
 
 export async function openBatch(ledger: Ledger, delivery: Delivery): Promise<Batch> {
   const sender = await currentMember(ledger, delivery.userId);
-  const zone = await loadSenderZone({ ledger, sender });
+  const zone = await loadMemberZone(ledger, sender.id);
   if (zone === null) throw new Problem('no_team');
   const sight = new Sight(ledger.tx, delivery);
   const { now, language } = delivery;
@@ -76,7 +78,7 @@ export function applyOperation<K extends OperationKind>(
   const clocks = { serverNow: Date.parse(now), deviceNow: Date.parse(deviceTime), ranBackMs };
   return ledger.attempt(async () => {
     const receipt = await HANDLERS[kind].apply(record, {
-      at: notAfter(now, at),
+      at: getEarlierInstant(at ?? now, now),
       replay,
       clockFlags: (recordedAt) => clockFlags({ recordedAt, ...clocks }),
       ...batch,

@@ -1,12 +1,12 @@
 // What the handler of an operation is given, and the rules that all handlers share.
 import { randomUUID } from 'node:crypto';
+import { canManageOwnRecords } from '../../../src/domain/access';
 import type { Day, Instant } from '../../../src/domain/days';
 import type { Flag } from '../../../src/domain/flags';
 import type { Language } from '../../../src/domain/languages';
 import type { CheckedRecords, OperationKind } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
-import { zoneOf, type Member } from '../../../src/domain/teams';
-import type { EditTimes } from '../database/tables';
+import type { Member } from '../../../src/domain/teams';
 import type { Ledger } from '../ledger/ledger';
 import type { Sight } from '../teams/access';
 
@@ -47,20 +47,6 @@ export interface Handler<K extends OperationKind> {
   apply(record: CheckedRecords[K], work: Work): Promise<Receipt>;
 }
 
-/** Returns the sender's time zone, or null if the sender is not a member of the ledger's team. */
-export async function loadSenderZone({ ledger, sender }: PreloadScope): Promise<string | null> {
-  const [member, team] = await Promise.all([
-    ledger.members.one({ id: sender.id }),
-    ledger.teams.one({ id: ledger.teamId }),
-  ]);
-  return member && team && zoneOf(member, team);
-}
-
-/** A time that a phone stated, unless it lies in the future. */
-export function notAfter(now: Instant, stated: Instant = now): Instant {
-  return stated < now ? stated : now;
-}
-
 /** Nobody clocks in, visits or reports in another's name. */
 export function requireOwn({ userId }: { userId?: string }, { sender }: Batch): void {
   if (userId !== undefined && userId !== sender.id)
@@ -74,7 +60,7 @@ export async function requireManagedRecord<T extends { userId: string }>(
   { sender, sight }: Batch,
 ): Promise<T> {
   const visibleRecord = await sight.require(record, field);
-  if (visibleRecord.userId === sender.id && sender.role !== 'admin')
+  if (visibleRecord.userId === sender.id && !canManageOwnRecords(sender))
     throw new Problem('managers_only');
   return visibleRecord;
 }
@@ -85,27 +71,4 @@ export async function unusedId(
   id?: string,
 ): Promise<string> {
   return id !== undefined && !(await sheet.one({ id })) ? id : randomUUID();
-}
-
-/** Whether this is a replay of something older than the edit that the server has. */
-export function isOutdated({ replay, at }: Work, editedAt?: Instant): boolean {
-  return replay && editedAt !== undefined && editedAt > at;
-}
-
-/** The part of an edit that still counts, and the record's edit times once it is applied. */
-export function currentEdit<Input extends { id: string }>(
-  { id, ...fields }: Input,
-  editTimes: EditTimes | undefined,
-  work: Work,
-): { edit: Input; editTimes: EditTimes } {
-  const current = Object.entries(fields).filter(([name]) => !isOutdated(work, editTimes?.[name]));
-  return {
-    edit: { id, ...Object.fromEntries(current) } as Input,
-    editTimes: { ...editTimes, ...Object.fromEntries(current.map(([name]) => [name, work.at])) },
-  };
-}
-
-/** What makes a customer's code or a product's SKU unique. An empty one clashes with nothing. */
-export function uniqueKey(code: string): string | null {
-  return code === '' ? null : code.toLowerCase();
 }

@@ -1,5 +1,6 @@
 import { byIds } from '../ledger/sheet';
-import { isOutdated, requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { isOutdated } from '../sync/replays';
 
 export const targetHandler: Handler<'targets'> = {
   summary: "Set a month's target for someone below you",

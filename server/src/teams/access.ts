@@ -3,7 +3,6 @@ import { Problem } from '../../../src/domain/problems';
 import type { Member } from '../../../src/domain/teams';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import type { Ledger } from '../ledger/ledger';
 
 export type Roster = Pick<Member, 'id' | 'role' | 'managerId' | 'active'>[];
 
@@ -44,15 +43,4 @@ export class Sight {
     if (record && (await this.memberIds()).has(record.userId)) return record;
     throw new Problem('not_found', { field });
   }
-}
-
-/** The caller as they are now that the team's lock is held. */
-export async function currentMember(ledger: Ledger, id: string): Promise<Member> {
-  const member = await ledger.members.one({ id });
-  if (!member?.active) throw new Problem('unauthorized');
-  return member;
-}
-
-export function requireAdmin({ role }: Member): void {
-  if (role !== 'admin') throw new Problem('admins_only');
 }

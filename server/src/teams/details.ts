@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { Problem } from '../../../src/domain/problems';
-import type { Team, TeamChange } from '../../../src/domain/teams';
+import { zoneOf, type Team, type TeamChange } from '../../../src/domain/teams';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
 import type { Sheets } from '../ledger/sheet';
@@ -9,6 +9,15 @@ export async function loadTeam(tables: Sheets, teamId: string): Promise<Team> {
   const team = await tables.teams.one({ id: teamId });
   if (!team) throw new Problem('no_team');
   return team;
+}
+
+/** Returns the time zone of `userId`, or null if that is not a member of the ledger's team. */
+export async function loadMemberZone(ledger: Ledger, userId: string): Promise<string | null> {
+  const [member, team] = await Promise.all([
+    ledger.members.one({ id: userId }),
+    ledger.teams.one({ id: ledger.teamId }),
+  ]);
+  return member && team && zoneOf(member, team);
 }
 
 /** Whether the team has a submitted order. A cancelled one counts, because its amounts are kept. */

@@ -1,5 +1,4 @@
 import { leadsPeople } from '../../../src/domain/access';
-import { LIMITS } from '../../../src/domain/limits';
 import { FieldProblem, Problem } from '../../../src/domain/problems';
 import {
   getSubtreeIds,
@@ -12,10 +11,10 @@ import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
 import { readRoster, type Roster } from './access';
 import { reassignInvites, withdrawOpenInvites } from './invites';
+import { assertTeamLimit } from './limits';
 
 export function requireSeat(roster: Roster): void {
-  if (roster.filter(({ active }) => active).length >= LIMITS.members)
-    throw new Problem('team_full', { field: 'members', limit: LIMITS.members });
+  assertTeamLimit('members', roster.filter(({ active }) => active).length + 1);
 }
 
 /** Returns the error for `field` if `managerId` cannot have subordinates, and null otherwise. */

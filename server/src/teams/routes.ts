@@ -14,15 +14,13 @@ import {
 import { inTeam } from '../accounts/callers';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
-import { openLedger } from '../ledger/ledger';
 import { openSheets } from '../ledger/sheet';
 import type { SubjectRoutes } from '../parts';
-import { currentMember, requireAdmin } from './access';
 import { changeTeam, hasOrders, loadTeam } from './details';
 import { listOpenInvites, withdrawInvite } from './invites';
 import { createInvite, foundTeam, redeemInvite } from './joining';
 import { changeMember } from './members';
-import { writeAsAdmin } from './writeAsAdmin';
+import { authorizeAdmin, writeAsAdmin } from './roles';
 
 export const teamRoutes: SubjectRoutes = async (app, { db }) => {
   app.post(
@@ -67,8 +65,7 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
     '/invites',
     { schema: { summary: 'List the open invites (admins)', response: { 200: inviteListSchema } } },
     async ({ caller, now }) => {
-      const { teamId, userId } = inTeam(caller);
-      requireAdmin(await currentMember(await openLedger(db, teamId, false), userId));
+      const { teamId } = await authorizeAdmin(db, caller);
       return { items: await listOpenInvites(db, teamId, now) };
     },
   );

@@ -15,7 +15,8 @@ import { withLines } from '../ledger/records';
 import { byIds } from '../ledger/sheet';
 import { claimPhotos } from '../photos/claims';
 import { isDeletedWithoutRow } from '../sync/deletions';
-import { loadSenderZone, requireOwn, type Handler, type Work } from '../sync/work';
+import { requireOwn, type Handler, type Work } from '../sync/work';
+import { loadMemberZone } from '../teams/details';
 import { storeVisit, visitsOn, type VisitRow } from './rows';
 
 const photosOf = (input: VisitInput): (string | null)[] => [
@@ -143,7 +144,7 @@ export const visitHandler: Handler<'visits'> = {
     const inputs = records.filter((record): record is VisitInput => !isRemoval(record));
     const checkInTimes = inputs.map(({ checkInAt }) => checkInAt);
     const [zone] = await Promise.all([
-      loadSenderZone(scope),
+      loadMemberZone(ledger, sender.id),
       daysAround(scope, checkInTimes),
       ledger.visits.preload(records.map(({ id }) => ({ id }))),
       ledger.visits.preload([{ userId: sender.id, status: 'in_progress' }]),

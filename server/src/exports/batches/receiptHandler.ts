@@ -1,5 +1,5 @@
 import type { Handler } from '../../sync/work';
-import { requireAdmin } from '../../teams/access';
+import { requireAdmin } from '../../teams/roles';
 
 export const batchReceiptHandler: Handler<'orderBatchReceipts'> = {
   summary: 'Confirm the download of an order batch, and recreate it if a restore lost it',

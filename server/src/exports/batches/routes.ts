@@ -1,4 +1,3 @@
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { exportFormatSchema } from '../../../../src/domain/exports';
 import * as field from '../../../../src/domain/fields';
@@ -10,26 +9,16 @@ import {
   orderBatchQuerySchema,
   orderBatchSchema,
 } from '../../../../src/domain/orderBatches';
-import { Problem } from '../../../../src/domain/problems';
-import type { Member } from '../../../../src/domain/teams';
-import { inTeam } from '../../accounts/callers';
 import { idParamsSchema } from '../../http/validation';
-import { openSheets } from '../../ledger/sheet';
 import type { SubjectRoutes } from '../../parts';
+import { authorizeAdmin } from '../../teams/roles';
 import { sendTable } from '../sendTable';
 import { createBatchTable } from './batchTable';
 import { createBatch } from './createBatch';
 import { listBatchEntries, listBatches, requireBatch } from './readBatches';
 
+/** A batch has the orders of the whole team, which the access rule allows only an admin to read. */
 export const orderBatchRoutes: SubjectRoutes = async (app, { db }) => {
-  /** A batch has the orders of the whole team, which the access rule allows only an admin to read. */
-  async function authorizeAdmin(caller: FastifyRequest['caller']): Promise<Member> {
-    const { teamId, userId } = inTeam(caller);
-    const member = await openSheets(db, teamId).members.one({ id: userId });
-    if (member?.role !== 'admin') throw new Problem('admins_only');
-    return member;
-  }
-
   app.get(
     '/order-batches',
     {
@@ -40,7 +29,7 @@ export const orderBatchRoutes: SubjectRoutes = async (app, { db }) => {
       },
     },
     async ({ caller, query }) => {
-      const { teamId } = await authorizeAdmin(caller);
+      const { teamId } = await authorizeAdmin(db, caller);
       return listBatches(db, teamId, query);
     },
   );
@@ -55,7 +44,7 @@ export const orderBatchRoutes: SubjectRoutes = async (app, { db }) => {
       },
     },
     async ({ caller, body, now }) =>
-      createBatch(db, { id: body.id, author: await authorizeAdmin(caller), now }),
+      createBatch(db, { id: body.id, author: await authorizeAdmin(db, caller), now }),
   );
 
   app.get(
@@ -69,7 +58,7 @@ export const orderBatchRoutes: SubjectRoutes = async (app, { db }) => {
       },
     },
     async ({ caller, params, query }) => {
-      const { teamId } = await authorizeAdmin(caller);
+      const { teamId } = await authorizeAdmin(db, caller);
       const batch = await requireBatch(db, teamId, params.id);
       return listBatchEntries(db, teamId, batch.id, query.after);
     },
@@ -85,7 +74,7 @@ export const orderBatchRoutes: SubjectRoutes = async (app, { db }) => {
       },
     },
     async ({ caller, params: { id, format } }, reply) => {
-      const { teamId } = await authorizeAdmin(caller);
+      const { teamId } = await authorizeAdmin(db, caller);
       const batch = await requireBatch(db, teamId, id);
       return sendTable(reply, createBatchTable(db, teamId, batch), {
         format,

@@ -4,7 +4,7 @@ import {
   type ImportColumns,
   type ImportRowMessage,
 } from '../../../../src/domain/imports';
-import { uniqueKey } from '../../sync/work';
+import { uniqueKey } from '../../../../src/domain/text';
 import { getTranslator, type Translator } from '../../wording';
 import { CHUNK_SIZE, encodeChunk, type EncodedChunk } from '../chunks';
 import { createCellSelector, type FieldCells } from './fieldCells';
