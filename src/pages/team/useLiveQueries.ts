@@ -7,12 +7,7 @@ import type { MemberDay } from '../../domain/memberDay';
 import type { TeamOverview } from '../../domain/teamOverview';
 import { useBook } from '../../hooks/contexts';
 import { useInFront } from '../../hooks/useInFront';
-import {
-  activityQueries,
-  useGetMemberDayQuery,
-  useGetTeamOverviewQuery,
-} from '../../redux/activityQueries';
-import { useStoreDispatch } from '../../redux/storeHooks';
+import { useGetMemberDayQuery, useGetTeamOverviewQuery } from '../../redux/activityQueries';
 
 const POLLING_INTERVAL_MS = 5 * SECOND;
 
@@ -77,16 +72,8 @@ export function useMemberDay(key: MemberDayKey): LiveQuery<MemberDay | null> {
   const pollingInterval = usePollingInterval();
   const result = useGetMemberDayQuery(key, { pollingInterval });
   const isNotFound = result.currentData === null;
-  const dispatch = useStoreDispatch();
   useEffect(() => {
-    if (!isNotFound) return;
-    // The pull purges nothing if this device never pulled the former reporting line.
-    dispatch(
-      activityQueries.util.updateQueryData('getTeamOverview', undefined, (overview) => {
-        overview.items = overview.items.filter(({ userId }) => userId !== key.userId);
-      }),
-    );
-    void sync.run();
-  }, [isNotFound, key.userId, dispatch, sync]);
+    if (isNotFound) void sync.run();
+  }, [isNotFound, sync]);
   return useLiveQuery<MemberDay | null>(result, pollingInterval);
 }

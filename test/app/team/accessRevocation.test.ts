@@ -35,7 +35,7 @@ beforeEach(async ({ team, admin, rep, phone, shop }) => {
   };
 });
 
-const runPurge = ({ book } = managerPhone) => purgeRevokedData(book, store.dispatch);
+const runPurge = ({ book } = managerPhone) => purgeRevokedData(book, store);
 const getCachedVisit = () => endpoints.visit.select(visitId)(store.getState()).data;
 
 test("a former subordinate's visit is removed from the cache", async () => {
@@ -63,6 +63,18 @@ test('the cache is kept when the access scope only grows', async ({ team }) => {
   await managerPhone.book.sync.run();
   await runPurge();
   expect(getCachedVisit()).toMatchObject({ id: visitId });
+});
+
+test('a member who entered and left the scope between two pulls is removed from the cache', async ({
+  team,
+  admin,
+}) => {
+  const member = await team.join({ managerId: managerPhone.book.userId });
+  await store.dispatch(endpoints.getTeamOverview.initiate()).unwrap();
+  await admin.api.changeMember(member.id, { managerId: admin.id });
+  await managerPhone.book.sync.run();
+  await runPurge();
+  expect(endpoints.getTeamOverview.select()(store.getState()).data).toBeUndefined();
 });
 
 test('a network error after a 404 does not restore the cached day', async ({ rep }) => {
