@@ -35,7 +35,10 @@ export type MemberTargets = z.infer<typeof memberTargetsSchema>;
 
 export const targetListSchema = z.object({
   month: z.string(),
-  items: z.array(memberTargetsSchema),
+  items: z.array(memberTargetsSchema).describe('The active members.'),
+  deactivatedItems: z
+    .array(memberTargetsSchema)
+    .describe('The deactivated members who have a result or a target in `month`.'),
 });
 export type TargetList = z.infer<typeof targetListSchema>;
 

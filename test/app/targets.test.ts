@@ -57,3 +57,12 @@ test('an offline copy includes an unsent edit of the previous month', async ({ a
   const [, repRow] = await loadRows(admin, '2027-02');
   expect(repRow.target).toEqual({ ...JANUARY_FIGURES, visits: 120 });
 });
+
+test('a deactivated member keeps a row in a month with figures', async ({ admin, rep }) => {
+  await admin.api.changeMember(rep.id, { active: false });
+  await adminPhone.book.sync.run();
+  expect(await loadRows(admin, '2027-01')).toMatchObject([
+    { userId: admin.id },
+    { userId: rep.id, active: false, target: JANUARY_FIGURES },
+  ]);
+});

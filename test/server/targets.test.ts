@@ -52,3 +52,19 @@ test("a new customer counts for the month in the member's time zone", async () =
   await rep.post('/customers', aCustomer({ createdAt: '2026-12-31T23:30:00Z' }));
   expect((await fetchItem(admin, rep, '2026-12')).actual.newCustomers).toBe(1);
 });
+
+test('a deactivated member with results is listed apart from the active members', async () => {
+  const { admin, manager, rep, customer } = await fixture.createTeam();
+  await rep.post('/visits', buildVisit(customer, { orderLines: buildOrderLines() }));
+  await admin.patch(`/members/${rep.id}`, { active: false });
+  expect(await manager.get('/targets?month=2027-01')).toMatchObject({
+    items: [{ userId: manager.id }],
+    deactivatedItems: [{ userId: rep.id, actual: { orderAmount: '45.50' } }],
+  });
+});
+
+test('a deactivated member is omitted from a month without figures', async () => {
+  const { admin, manager, rep } = await fixture.createTeam();
+  await admin.patch(`/members/${rep.id}`, { active: false });
+  expect((await manager.get('/targets?month=2027-02')).deactivatedItems).toEqual([]);
+});

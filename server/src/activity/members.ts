@@ -44,15 +44,10 @@ export async function listAccessibleMembers(
   return filterVisibleMembers(members, viewer.userId);
 }
 
-/** Returns `viewer` and the active members below, at any depth. */
-export async function listVisibleMembers(db: Database, viewer: TeamCaller): Promise<ZonedMember[]> {
-  return (await listAccessibleMembers(db, viewer)).filter(({ active }) => active);
-}
-
 /** Returns the active members below `viewer` at any depth, sorted by name. */
 export async function listSubordinates(db: Database, viewer: TeamCaller): Promise<ZonedMember[]> {
-  return (await listVisibleMembers(db, viewer))
-    .filter(({ id }) => id !== viewer.userId)
+  return (await listAccessibleMembers(db, viewer))
+    .filter(({ id, active }) => active && id !== viewer.userId)
     .sort((a, b) => nameCollator.compare(a.name, b.name));
 }
 

@@ -1,7 +1,13 @@
 import { shiftMonth } from '../../../src/domain/days';
-import { targetListSchema, targetQuerySchema, ZERO_FIGURES } from '../../../src/domain/targets';
+import {
+  hasAnyFigure,
+  type MemberTargets,
+  targetListSchema,
+  targetQuerySchema,
+  ZERO_FIGURES,
+} from '../../../src/domain/targets';
 import { inTeam } from '../accounts/callers';
-import { listVisibleMembers } from '../activity/members';
+import { listAccessibleMembers, type ZonedMember } from '../activity/members';
 import type { SubjectRoutes } from '../parts';
 import { readActualFigures, readTargets } from './monthFigures';
 
@@ -10,7 +16,7 @@ export const targetRoutes: SubjectRoutes = async (app, { db }) => {
     '/targets',
     {
       schema: {
-        summary: "List a month's targets and results, for you and the active members below you",
+        summary: "List a month's targets and results, for you and the members below you",
         querystring: targetQuerySchema,
         response: { 200: targetListSchema },
       },
@@ -18,20 +24,25 @@ export const targetRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, query: { month } }) => {
       const viewer = inTeam(caller);
       const { teamId } = viewer;
-      const members = await listVisibleMembers(db, viewer);
+      const members = await listAccessibleMembers(db, viewer);
       const [actualFigures, targets, previousTargets] = await Promise.all([
         readActualFigures(db, { teamId, month, members }),
         readTargets(db, { teamId, month, members }),
         readTargets(db, { teamId, month: shiftMonth(month, -1), members }),
       ]);
+      const buildItem = ({ id }: ZonedMember): MemberTargets => ({
+        userId: id,
+        actual: actualFigures.get(id) ?? ZERO_FIGURES,
+        target: targets.get(id) ?? ZERO_FIGURES,
+        previousTarget: previousTargets.get(id) ?? ZERO_FIGURES,
+      });
       return {
         month,
-        items: members.map(({ id }) => ({
-          userId: id,
-          actual: actualFigures.get(id) ?? ZERO_FIGURES,
-          target: targets.get(id) ?? ZERO_FIGURES,
-          previousTarget: previousTargets.get(id) ?? ZERO_FIGURES,
-        })),
+        items: members.filter(({ active }) => active).map(buildItem),
+        deactivatedItems: members
+          .filter(({ active }) => !active)
+          .map(buildItem)
+          .filter(({ actual, target }) => hasAnyFigure(actual) || hasAnyFigure(target)),
       };
     },
   );

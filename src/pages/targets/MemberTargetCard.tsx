@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { RoundButton } from '../../components/RoundButton';
 import { SyncChip } from '../../components/SyncChip';
@@ -27,7 +28,7 @@ export const MemberTargetCard = memo(function MemberTargetCard({
   month,
   onEdit,
 }: MemberTargetCardProps): ReactNode {
-  const { t } = useTranslation('targets');
+  const { t } = useTranslation(['targets', 'insights']);
   const { team } = useIdentity();
   const { userId, name, actual, target } = row;
   return (
@@ -38,6 +39,7 @@ export const MemberTargetCard = memo(function MemberTargetCard({
           <Words type="strong" numberOfLines={2}>
             {name}
           </Words>
+          {!row.active && <StateChip tone="neutral" label={t('insights:scope.leaver')} />}
           <SyncChip subject={subjectOf('targets', periodKey(userId, month))} />
         </View>
         <RoundButton

@@ -41,8 +41,9 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
   );
   const [editedRow, setEditedRow] = useState<TargetRow | null>(null);
   const [bulkAction, setBulkAction] = useState<'copy' | 'apply' | null>(null);
-  const memberCount = rows?.length ?? 0;
-  const targetCount = rows?.filter(({ target }) => hasAnyFigure(target)).length ?? 0;
+  const activeRows = rows?.filter(({ active }) => active) ?? [];
+  const memberCount = activeRows.length;
+  const targetCount = activeRows.filter(({ target }) => hasAnyFigure(target)).length;
   const BulkSheet = bulkAction === 'copy' ? CopyTargetsSheet : TargetFormSheet;
 
   function renderEmptyState(): ReactNode {
@@ -114,8 +115,8 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
       {editedRow && (
         <TargetFormSheet month={month} rows={[editedRow]} onClose={() => setEditedRow(null)} />
       )}
-      {bulkAction && rows && (
-        <BulkSheet month={month} rows={rows} onClose={() => setBulkAction(null)} />
+      {bulkAction && (
+        <BulkSheet month={month} rows={activeRows} onClose={() => setBulkAction(null)} />
       )}
     </Page>
   );

@@ -7,13 +7,13 @@ import { readWritesSince } from '../outbox/snapshots';
 import type { Reader } from '../store/database';
 import { periodKey } from '../store/tables';
 
-export type TargetRow = MemberTargets & Pick<Member, 'name' | 'timeZone'>;
+export type TargetRow = MemberTargets & Pick<Member, 'name' | 'timeZone' | 'active'>;
 
-/** Returns the active members whose targets `manager` sets, sorted by name. */
+/** Returns the members whose targets `manager` sets, sorted by name. */
 export async function readManagedMembers(sql: Reader, manager: Member): Promise<Member[]> {
   const members = await readMembers(sql);
   const managedIds = getManagedMemberIds(manager, members);
-  return members.filter(({ id, active }) => active && managedIds.has(id));
+  return members.filter(({ id }) => managedIds.has(id));
 }
 
 /** Reads the latest targets that are unsent or were sent since `requestedAt`, by `periodKey`. */
@@ -27,23 +27,28 @@ export async function readLocalTargets(
   );
 }
 
-/** Returns a row for each of `members` that `targetList` includes, with `localTargets` applied. */
+/**
+ * Returns a row for each of `members` that the target list includes, with `localTargets` applied.
+ * Deactivated members come last.
+ */
 export function buildTargetRows(
   members: readonly Member[],
-  { month, items }: TargetList,
+  { month, items, deactivatedItems }: TargetList,
   localTargets: ReadonlyMap<string, MonthFigures>,
 ): TargetRow[] {
-  const itemsByUserId = new Map(items.map((item) => [item.userId, item]));
+  const itemsByUserId = new Map([...items, ...deactivatedItems].map((item) => [item.userId, item]));
   const previousMonth = shiftMonth(month, -1);
-  return members.flatMap(({ id, name, timeZone }) => {
+  const rows = members.flatMap(({ id, name, timeZone, active }) => {
     const item = itemsByUserId.get(id);
     if (!item) return [];
     return {
       ...item,
       name,
       timeZone,
+      active,
       target: localTargets.get(periodKey(id, month)) ?? item.target,
       previousTarget: localTargets.get(periodKey(id, previousMonth)) ?? item.previousTarget,
     };
   });
+  return rows.sort((a, b) => Number(b.active) - Number(a.active));
 }
