@@ -43,7 +43,7 @@ export type ScreenParams = {
   InsightMembers: Partial<InsightQuery> | undefined;
   InsightRecords: Partial<InsightRecordFilter> & Pick<InsightRecordFilter, 'kind'>;
   /** `month` defaults to the current month. */
-  Targets: { month?: Month } | undefined;
+  Targets: { month?: Month; userId?: string } | undefined;
   /** The user's report for `date` (default: today), or the report `reportId` from the server. */
   DailyReport: { date?: Day; reportId?: string } | undefined;
   /** The parameters select a member's day in the split view. */

@@ -4,6 +4,7 @@ export const targets = {
   outdated: 'The server cannot be reached. Your changes are saved here and sent later.',
   search: 'Search people',
   previousMonth: 'Previous month',
+  currentMonth: 'This month',
   nextMonth: 'Next month',
   paceLegend: 'The mark on each bar shows where it should be by today.',
   edit: 'Edit the targets of {{name}}',
@@ -31,7 +32,6 @@ export const targets = {
   copy: {
     action: 'Copy last month',
     title: 'Copy {{from}} to {{to}}',
-    nothing: 'There is nothing to copy: {{from}} has no targets that differ.',
     body_one: '{{count}} person gets the targets of {{from}}.',
     body_other: '{{count, number}} people get the targets of {{from}}.',
     conflicts_one: '{{count}} person already has other targets for {{to}}.',

@@ -71,6 +71,7 @@ export const team = {
     visitMarker: 'Visit {{number}}: {{name}}',
     plan: 'Plan',
     editPlan: 'Edit plan',
+    editTargets: 'Edit targets',
     notVisited: 'Not visited',
     noStops: 'No stops planned for this day',
   },

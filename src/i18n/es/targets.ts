@@ -4,6 +4,7 @@ export const targets = {
   outdated: 'No hay conexión con el servidor. Tus cambios se guardan aquí y se envían después.',
   search: 'Buscar personas',
   previousMonth: 'Mes anterior',
+  currentMonth: 'Este mes',
   nextMonth: 'Mes siguiente',
   paceLegend: 'La marca de cada barra indica dónde debería ir hoy.',
   edit: 'Editar las metas de {{name}}',
@@ -33,7 +34,6 @@ export const targets = {
   copy: {
     action: 'Copiar mes pasado',
     title: 'Copiar {{from}} a {{to}}',
-    nothing: 'No hay nada que copiar: {{from}} no tiene metas distintas.',
     body_one: '{{count}} persona recibe las metas de {{from}}.',
     body_many: '{{count, number}} personas reciben las metas de {{from}}.',
     body_other: '{{count, number}} personas reciben las metas de {{from}}.',

@@ -76,6 +76,7 @@ export const team = {
     visitMarker: 'Visita {{number}}: {{name}}',
     plan: 'Plan',
     editPlan: 'Editar plan',
+    editTargets: 'Editar metas',
     notVisited: 'Sin visitar',
     noStops: 'No hay paradas planeadas este día',
   },

@@ -4,6 +4,7 @@ export const targets = {
   outdated: '无法连接服务器。修改已保存在本机，稍后发送。',
   search: '搜索人员',
   previousMonth: '上个月',
+  currentMonth: '本月',
   nextMonth: '下个月',
   paceLegend: '进度条上的标记表示今天应达到的位置。',
   edit: '编辑{{name}}的目标',
@@ -29,7 +30,6 @@ export const targets = {
   copy: {
     action: '复制上月',
     title: '将{{from}}复制到{{to}}',
-    nothing: '没有可复制的内容：{{from}}没有不同的目标。',
     body_other: '{{count, number}} 人将沿用{{from}}的目标。',
     conflicts_other: '{{count, number}} 人在{{to}}已有其他目标。',
     fill: '仅复制给未设目标的 {{count, number}} 人',

@@ -69,6 +69,7 @@ export const team = {
     visitMarker: '第 {{number}} 次拜访：{{name}}',
     plan: '计划',
     editPlan: '编辑计划',
+    editTargets: '编辑目标',
     notVisited: '未拜访',
     noStops: '这一天没有计划拜访点',
   },

@@ -49,7 +49,9 @@ export function useOrderCorrection(visit: Visit): OrderCorrectionView {
 
   const draftLines = draft.orderLines;
   const orderLines = parseOrderLines(draftLines);
-  const allowLeaving = useLeaveGuard(!hasSameOrderLines(orderLines, initialLines));
+  const allowLeaving = useLeaveGuard(
+    draftLines.some(isInvalidOrderLine) || !hasSameOrderLines(orderLines, initialLines),
+  );
 
   function findErrorMessage(): string | undefined {
     const invalidLine = draftLines.find(isInvalidOrderLine);

@@ -72,10 +72,10 @@ export function FlagRow({
       onPress={openRecord}
     >
       <Words type="detail" color="secondary" numberOfLines={2}>
-        {dotted(item.userName, item.customerName ?? t(`recordTypes.${recordType}`))}
+        {item.customerName ?? t(`recordTypes.${recordType}`)}
       </Words>
-      <Words type="detail" color="secondary">
-        {dotted(format.day(date, 'short'), time)}
+      <Words type="detail" color="secondary" numberOfLines={2}>
+        {dotted(format.day(date, 'short'), time, item.userName)}
       </Words>
       {children}
     </Row>

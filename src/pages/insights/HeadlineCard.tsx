@@ -13,18 +13,11 @@ import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
-import { colors, type Tone } from '../../theme/tokens';
+import { colors } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { DayListSheet } from './DayListSheet';
 import { MAX_FULL_SIZE_LENGTH } from './MetricButton';
 import { OrderChart } from './OrderChart';
-
-const TONE_BY_STATUS: Record<PaceResult['status'], Tone> = {
-  reached: 'good',
-  ahead: 'good',
-  behind: 'warning',
-  missed: 'warning',
-};
 
 /** The month's order value against its target, with the chart. */
 export function HeadlineCard({
@@ -67,7 +60,7 @@ export function HeadlineCard({
           </Words>
           <ArrowRight2 size={16} color={colors.secondary} />
         </View>
-        <Words type={totalText.length > MAX_FULL_SIZE_LENGTH ? 'sheetTitle' : 'figure'} figures>
+        <Words type={totalText.length > MAX_FULL_SIZE_LENGTH ? 'button' : 'figure'} figures>
           {totalText}
         </Words>
         <View style={styles.wrappingRow}>
@@ -79,14 +72,7 @@ export function HeadlineCard({
               t('records.counts.orders', { count: orderCount }),
             )}
           </Words>
-          {pace && (
-            <StateChip
-              tone={TONE_BY_STATUS[pace.status]}
-              label={t(`headline.pace.${pace.status}`, {
-                difference: format.money(pace.difference),
-              })}
-            />
-          )}
+          {pace && <PaceStatus {...pace} />}
         </View>
       </Touch>
       <Touch
@@ -118,6 +104,19 @@ export function HeadlineCard({
   );
 }
 
+/** A shortfall is plain text, because a chip cannot wrap and would truncate a long amount. */
+function PaceStatus({ status, difference }: PaceResult): ReactNode {
+  const { t } = useTranslation('insights');
+  const format = useFormats();
+  const label = t(`headline.pace.${status}`, { difference: format.money(difference) });
+  if (status === 'reached' || status === 'ahead') return <StateChip tone="good" label={label} />;
+  return (
+    <Words type="link" color="warning" style={styles.shortfall}>
+      {label}
+    </Words>
+  );
+}
+
 function LegendItem({ label, swatchStyle }: { label: string; swatchStyle: ViewStyle }): ReactNode {
   return (
     <View style={styles.legendItem}>
@@ -139,6 +138,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
+  shortfall: { flexShrink: 1 },
   chart: { gap: 8 },
   chartLink: { marginStart: 'auto' },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { PeriodSection } from '../../components/PeriodSection';
-import { shiftMonth } from '../../domain/days';
-import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { sizes } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
+import { MonthStepper } from '../targets/MonthStepper';
 import { StaleDataBanner, useUpdatedText } from '../team/queryStatus';
 import { Dashboard } from './Dashboard';
 import { InsightFallback } from './InsightFallback';
@@ -15,14 +13,9 @@ import { useInsights } from './useInsights';
 import { useScopeLabel } from './useScopeLabel';
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>): ReactNode {
-  const { t } = useTranslation(['common', 'targets']);
-  const format = useFormats();
+  const { t } = useTranslation();
   const { filter, query } = useInsights(route.params);
   const status = dotted(useScopeLabel(filter), useUpdatedText(query));
-
-  function changeMonth(offset: number): void {
-    navigation.setParams({ month: shiftMonth(filter.month, offset) });
-  }
 
   return (
     <Page
@@ -31,11 +24,7 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>): 
       maxWidth={sizes.dashboard}
       actions={<ScopePicker scope={filter} onChange={(scope) => navigation.setParams(scope)} />}
       pinned={
-        <PeriodSection
-          title={format.day(filter.month, 'monthAndYear')}
-          previous={{ label: t('targets:previousMonth'), onPress: () => changeMonth(-1) }}
-          next={{ label: t('targets:nextMonth'), onPress: () => changeMonth(1) }}
-        />
+        <MonthStepper month={filter.month} onChange={(month) => navigation.setParams({ month })} />
       }
     >
       <StaleDataBanner query={query} />

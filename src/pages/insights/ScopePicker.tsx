@@ -30,12 +30,15 @@ export function ScopePicker({
   onChange(scope: Scope): void;
 }): ReactNode {
   const { t } = useTranslation('insights');
-  const members = useLocal(readVisibleMembers, useIdentity().user) ?? [];
+  const { user } = useIdentity();
+  const members = useLocal(readVisibleMembers, user) ?? [];
   const [isOpen, setIsOpen] = useState(false);
   if (members.length < 2) return null;
 
   function buildOptions(): Choice<string>[] {
     const managerIds = new Set(members.map(({ managerId }) => managerId));
+    // A manager's own team is the same scope as everyone.
+    if (user.role !== 'admin') managerIds.delete(user.id);
     const teamOptions = members
       .filter(({ id }) => managerIds.has(id))
       .map(({ id, name }) => ({

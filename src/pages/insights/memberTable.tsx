@@ -110,9 +110,9 @@ export function MemberTableRow({
   }
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrapping]}>
         {nameCell}
-        <MetricButton metric="orderTotal" {...cellProps} style={styles.orderCell} />
+        <MetricButton metric="orderTotal" {...cellProps} />
       </View>
       <View style={styles.captionedCells}>
         {MEMBER_METRICS.filter((metric) => metric !== 'orderTotal').map((metric) => (
@@ -132,14 +132,14 @@ export function MemberTableRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   header: { paddingHorizontal: space.inset, marginBottom: -space.cards },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   cell: { minHeight: sizes.touch, justifyContent: 'center', alignItems: 'flex-end', paddingEnd: 6 },
-  orderCell: { paddingStart: space.cards },
+  wrapping: { flexWrap: 'wrap', columnGap: space.cards },
   captionedCells: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 8,
+    gap: 8,
     marginTop: -6,
     paddingBottom: 8,
   },

@@ -36,9 +36,6 @@ export function CopyTargetsSheet({ month, rows, onClose }: CopyTargetsSheetProps
 
   return (
     <Sheet title={t('copy.title', monthNames)} onClose={onClose}>
-      {unset.length + conflicting.length === 0 && (
-        <Words color="secondary">{t('copy.nothing', monthNames)}</Words>
-      )}
       {unset.length > 0 && (
         <>
           <Words color="secondary">{t('copy.body', { ...monthNames, count: unset.length })}</Words>

@@ -20,7 +20,7 @@ import { TargetBars } from './TargetBars';
 interface MemberTargetCardProps {
   row: TargetRow;
   month: Month;
-  onEdit(row: TargetRow): void;
+  onEdit(userId: string): void;
 }
 
 export const MemberTargetCard = memo(function MemberTargetCard({
@@ -46,7 +46,7 @@ export const MemberTargetCard = memo(function MemberTargetCard({
           look="field"
           icon={Edit2}
           label={t('edit', { name })}
-          onPress={() => onEdit(row)}
+          onPress={() => onEdit(userId)}
         />
       </View>
       <TargetBars month={month} actual={actual} target={target} timeZone={zoneOf(row, team)} />

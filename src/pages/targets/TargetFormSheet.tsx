@@ -34,6 +34,7 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
   const book = useBook();
   const format = useFormats();
   const singleRow = rows.length === 1 ? rows[0] : undefined;
+  const monthText = format.day(month, 'monthAndYear');
   const form = useForm({
     resolver: zodResolver(singleRow ? singleMemberSchema : multipleMembersSchema),
     defaultValues: getTargetFormValues(singleRow?.target ?? ZERO_FIGURES),
@@ -49,13 +50,19 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
 
   return (
     <FormSheet
-      title={singleRow?.name ?? t('apply.title', { count: rows.length })}
+      title={
+        singleRow
+          ? t('home:targets.title', { month: monthText })
+          : t('apply.title', { count: rows.length })
+      }
       isDirty={isDirty}
       onClose={onClose}
     >
-      <Words color="secondary">
-        {dotted(format.day(month, 'monthAndYear'), !singleRow && t('apply.body'))}
-      </Words>
+      {singleRow ? (
+        <Words type="strong">{singleRow.name}</Words>
+      ) : (
+        <Words color="secondary">{dotted(monthText, t('apply.body'))}</Words>
+      )}
       {TARGET_METRICS.map((metric, index) => {
         const previousValue = singleRow?.previousTarget[metric] ?? 0;
         const nextMetric = TARGET_METRICS[index + 1];

@@ -8,30 +8,36 @@ import { MainButton, SideButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
-import { PeriodSection } from '../../components/PeriodSection';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Words } from '../../components/Words';
-import { monthOf, shiftMonth, type Month } from '../../domain/days';
-import { hasAnyFigure } from '../../domain/targets';
+import { monthOf, type Month } from '../../domain/days';
+import { groupCopyableTargets, hasAnyFigure } from '../../domain/targets';
 import type { Member } from '../../domain/teams';
 import { useFormats } from '../../hooks/contexts';
 import { useNow, useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
-import type { TargetRow } from '../../services/targets/reads';
 import { space } from '../../theme/tokens';
 import { CopyTargetsSheet } from './CopyTargetsSheet';
 import { MemberTargetCard } from './MemberTargetCard';
+import { MonthStepper } from './MonthStepper';
 import { TargetFormSheet } from './TargetFormSheet';
 import { useTargets } from './useTargets';
 
 interface TargetListPageProps {
   members: readonly Member[];
   month: Month;
+  /** The member whose form is open at first. */
+  initialEditedUserId: string | undefined;
   onMonthChange(month: Month): void;
 }
 
-export function TargetListPage({ members, month, onMonthChange }: TargetListPageProps): ReactNode {
-  const { t } = useTranslation(['targets', 'common']);
+export function TargetListPage({
+  members,
+  month,
+  initialEditedUserId,
+  onMonthChange,
+}: TargetListPageProps): ReactNode {
+  const { t } = useTranslation(['targets', 'team', 'common']);
   const format = useFormats();
   const now = useNow();
   const isCurrentMonth = monthOf(useToday()) === month;
@@ -39,15 +45,25 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
     members,
     month,
   );
-  const [editedRow, setEditedRow] = useState<TargetRow | null>(null);
+  const [editedUserId, setEditedUserId] = useState(initialEditedUserId);
   const [bulkAction, setBulkAction] = useState<'copy' | 'apply' | null>(null);
+  const editedRow = rows?.find(({ userId }) => userId === editedUserId);
   const activeRows = rows?.filter(({ active }) => active) ?? [];
   const memberCount = activeRows.length;
   const targetCount = activeRows.filter(({ target }) => hasAnyFigure(target)).length;
+  const { unset, conflicting } = groupCopyableTargets(activeRows);
+  const canCopy = unset.length + conflicting.length > 0;
   const BulkSheet = bulkAction === 'copy' ? CopyTargetsSheet : TargetFormSheet;
 
   function renderEmptyState(): ReactNode {
-    if (rows) return <EmptyNote icon={SearchNormal1} {...t('noMatch', { returnObjects: true })} />;
+    if (rows)
+      return (
+        <EmptyNote
+          icon={SearchNormal1}
+          {...t('noMatch', { returnObjects: true })}
+          action={{ label: t('team:noMatch.action'), onPress: () => setSearch('') }}
+        />
+      );
     return (
       <QueryFallback errorTitle={t('unavailable')} errorMessage={errorMessage} onRetry={refetch} />
     );
@@ -63,23 +79,18 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
       )}
       pinned={
         <>
-          <PeriodSection
-            title={format.day(month, 'monthAndYear')}
-            previous={{
-              label: t('previousMonth'),
-              onPress: () => onMonthChange(shiftMonth(month, -1)),
-            }}
-            next={{ label: t('nextMonth'), onPress: () => onMonthChange(shiftMonth(month, 1)) }}
-          />
+          <MonthStepper month={month} onChange={onMonthChange} />
           <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
         </>
       }
       dock={
         memberCount > 0 && (
           <>
-            <View style={styles.copyButton}>
-              <SideButton label={t('copy.action')} onPress={() => setBulkAction('copy')} />
-            </View>
+            {canCopy && (
+              <View style={styles.copyButton}>
+                <SideButton label={t('copy.action')} onPress={() => setBulkAction('copy')} />
+              </View>
+            )}
             <MainButton
               fill
               label={
@@ -99,7 +110,7 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
         keyExtractor={({ userId }) => userId}
         initialNumToRender={4}
         renderItem={({ item }) => (
-          <MemberTargetCard row={item} month={month} onEdit={setEditedRow} />
+          <MemberTargetCard row={item} month={month} onEdit={setEditedUserId} />
         )}
         ListHeaderComponent={isStale ? <Banner tone="warning" message={t('outdated')} /> : null}
         ListHeaderComponentStyle={styles.listHeader}
@@ -113,7 +124,11 @@ export function TargetListPage({ members, month, onMonthChange }: TargetListPage
         ListEmptyComponent={<View style={styles.emptyState}>{renderEmptyState()}</View>}
       />
       {editedRow && (
-        <TargetFormSheet month={month} rows={[editedRow]} onClose={() => setEditedRow(null)} />
+        <TargetFormSheet
+          month={month}
+          rows={[editedRow]}
+          onClose={() => setEditedUserId(undefined)}
+        />
       )}
       {bulkAction && (
         <BulkSheet month={month} rows={activeRows} onClose={() => setBulkAction(null)} />

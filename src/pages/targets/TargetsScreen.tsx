@@ -24,6 +24,7 @@ export function TargetsScreen({ route, navigation }: ScreenProps<'Targets'>): Re
       <TargetListPage
         members={members}
         month={field.month.safeParse(route.params?.month).data ?? currentMonth}
+        initialEditedUserId={route.params?.userId}
         onMonthChange={(month) => navigation.setParams({ month })}
       />
     );
@@ -32,7 +33,7 @@ export function TargetsScreen({ route, navigation }: ScreenProps<'Targets'>): Re
   const title = t('common:sections.targets');
   return (
     <ManagerGuard title={title}>
-      <Page title={title} status="">
+      <Page title={title}>
         {members ? (
           <EmptyNote icon={People} {...t('empty', { returnObjects: true })} />
         ) : (

@@ -50,7 +50,7 @@ export const MemberCard = memo(function MemberCard({
         <Initials name={name} />
         <View style={styles.fill}>
           <View style={styles.nameRow}>
-            <View style={styles.fill}>
+            <View style={styles.name}>
               <Words type="strong" numberOfLines={2}>
                 {name}
               </Words>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   card: { gap: 8, padding: space.inset, borderRadius: radii.card, backgroundColor: colors.card },
   selected: { boxShadow: shadows.selected },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   fill: { flex: 1 },
 });

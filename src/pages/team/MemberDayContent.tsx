@@ -11,11 +11,11 @@ import { space } from '../../theme/tokens';
 import { AttendanceDaySheet } from '../attendance/AttendanceDaySheet';
 import { AttendanceNotices } from '../attendance/AttendanceNotices';
 import { AttendanceCorrectionSection } from '../corrections/AttendanceCorrectionSection';
-import { TargetCard } from '../home/TargetCard';
 import { DayMapCard } from './DayMapCard';
 import { DayPlan } from './DayPlan';
 import { DayTimeline } from './DayTimeline';
 import { MemberCalendar } from './MemberCalendar';
+import { MemberTargetSection } from './MemberTargetSection';
 
 interface MemberDayContentProps {
   day: MemberDay;
@@ -50,7 +50,7 @@ export function MemberDayContent({
       <DayTimeline day={day} onOpenAttendance={() => setIsAttendanceOpen(true)} />
       <AttendanceCorrectionSection day={day} />
       <DayPlan stops={stops} timeZone={timeZone} hasEnded={hasEnded} action={planAction} />
-      <TargetCard progress={day.monthProgress} timeZone={timeZone} />
+      <MemberTargetSection day={day} />
       <MemberCalendar day={day} today={today} onSelectDate={onSelectDate} />
       {attendance && isAttendanceOpen && (
         <AttendanceDaySheet

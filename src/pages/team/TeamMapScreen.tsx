@@ -1,5 +1,5 @@
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyNote } from '../../components/EmptyNote';
@@ -9,17 +9,18 @@ import { MapCard } from '../../components/map/MapCard';
 import type { MapMarker } from '../../components/map/mapContent';
 import { Page, PageBody } from '../../components/Page';
 import { QueryFallback } from '../../components/QueryFallback';
-import type { MemberSummary } from '../../domain/teamOverview';
+import { filterMembers, type MemberStatus, type MemberSummary } from '../../domain/teamOverview';
 import { i18n } from '../../i18n';
 import { dotted } from '../../i18n/formats';
 import { tones } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
 import { MemberCard } from './MemberCard';
 import { StaleDataBanner, useUpdatedText } from './queryStatus';
+import { StatusFilter } from './StatusFilter';
 import { MEMBER_STATUS_TONES } from './statusStyles';
 import { useTeamOverview } from './useLiveQueries';
 
-function createMarkers(members: readonly MemberSummary[] = []): MapMarker[] {
+function createMarkers(members: readonly MemberSummary[]): MapMarker[] {
   return members.flatMap(({ userId, name, status, lastPosition }) => {
     if (!lastPosition) return [];
     return {
@@ -48,8 +49,12 @@ function TeamMapPage({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
   const updatedText = useUpdatedText(query);
   const [pressedId, setPressedId] = useState<string>();
   const [clusterUserIds, setClusterUserIds] = useState<string[]>();
+  const [status, setStatus] = useState<MemberStatus | null>(null);
   const members = query.data?.items;
-  const markers = useMemo(() => createMarkers(members), [members]);
+  const positionedMembers = members?.filter(({ lastPosition }) => lastPosition) ?? [];
+  const markers = createMarkers(filterMembers(positionedMembers, { searchText: '', status }));
+  // A poll can change the status of the last member who matches.
+  if (status !== null && markers.length === 0) setStatus(null);
   const selectedMarker = markers.find(({ id }) => id === pressedId) ?? markers[0];
   const selectedMember = members?.find(({ userId }) => userId === selectedMarker?.id);
 
@@ -74,7 +79,12 @@ function TeamMapPage({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
       list
       title={t('map.title')}
       status={dotted(t('map.positioned', counts), updatedText)}
-      pinned={<StaleDataBanner query={query} />}
+      pinned={
+        <>
+          <StaleDataBanner query={query} />
+          <StatusFilter members={positionedMembers} value={status} onChange={setStatus} />
+        </>
+      }
     >
       <PageBody>
         <MapCard
