@@ -71,7 +71,7 @@ export function FlagRow({
       chevron={chevron}
       onPress={openRecord}
     >
-      <Words type="detail" color="secondary" numberOfLines={2}>
+      <Words type="detail" color="secondary" numberOfLines={1}>
         {item.customerName ?? t(`recordTypes.${recordType}`)}
       </Words>
       <Words type="detail" color="secondary" numberOfLines={2}>

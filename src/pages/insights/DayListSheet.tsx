@@ -35,7 +35,7 @@ export function DayListSheet({ points, onSelect, onClose }: DayListSheetProps): 
                 expectedTotal !== NO_MONEY &&
                   t('chart.dayPace', { amount: format.money(expectedTotal) }),
               )}
-              onPress={() => onSelect(date)}
+              onPress={orderTotal === NO_MONEY ? undefined : () => onSelect(date)}
             />
           ))}
         </DividedRows>

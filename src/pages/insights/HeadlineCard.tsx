@@ -11,6 +11,7 @@ import { buildOrderSeries, getPaceResult, type PaceResult } from '../../domain/i
 import type { InsightQuery, Insights } from '../../domain/insights';
 import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
 import { colors } from '../../theme/tokens';
@@ -35,6 +36,7 @@ export function HeadlineCard({
 
   const { orderTotal, orderTarget, orderCount } = insights.totals;
   const totalText = format.money(orderTotal);
+  const isFullSize = useIsWideLayout() || totalText.length <= MAX_FULL_SIZE_LENGTH;
   const hasTarget = orderTarget !== NO_MONEY;
   const series = buildOrderSeries(insights, orderTarget, today);
   const pace = getPaceResult(series, orderTarget, today);
@@ -60,7 +62,7 @@ export function HeadlineCard({
           </Words>
           <ArrowRight2 size={16} color={colors.secondary} />
         </View>
-        <Words type={totalText.length > MAX_FULL_SIZE_LENGTH ? 'button' : 'figure'} figures>
+        <Words type={isFullSize ? 'figure' : 'button'} figures>
           {totalText}
         </Words>
         <View style={styles.wrappingRow}>

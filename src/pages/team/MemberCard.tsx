@@ -57,7 +57,7 @@ export const MemberCard = memo(function MemberCard({
             </View>
             <StateChip tone={MEMBER_STATUS_TONES[status]} label={statusText} />
           </View>
-          <Words type="detail" color="secondary" numberOfLines={3}>
+          <Words type="detail" color="secondary">
             {locationText}
           </Words>
         </View>
