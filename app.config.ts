@@ -1,4 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import englishTexts from './assets/locales/en.json';
 import { version } from './package.json';
 
 const APP_ID = process.env.ROUNDBOOK_APP_ID ?? 'app.roundbook';
@@ -6,15 +8,12 @@ const ANDROID_MAPS_API_KEY = process.env.ROUNDBOOK_GOOGLE_MAPS_KEY;
 const ACCENT = '#EA7600';
 const PAGE = '#F2F2F7';
 
-const WHY = {
-  location:
-    'Roundbook records where you clock in and check in, shows the customers near you, and measures your route while you are clocked in.',
-  locationAlways:
-    'Roundbook records your route for you and your managers between clock-in and clock-out, also when the app is closed. It records nothing outside those hours.',
-  camera:
-    'Roundbook uses the camera for shelf photos, and for a photo when you clock in or check in.',
-  photos: 'Roundbook adds the shelf photos that you choose to your visit.',
-};
+/** expo-task-manager adds the `fetch` background mode, which the app does not use. */
+const withLocationBackgroundModeOnly: ConfigPlugin = (expoConfig) =>
+  withInfoPlist(expoConfig, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Roundbook',
@@ -23,7 +22,13 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  backgroundColor: PAGE,
   icon: './assets/icon.png',
+  locales: {
+    en: './assets/locales/en.json',
+    es: './assets/locales/es.json',
+    'zh-Hans': './assets/locales/zh-Hans.json',
+  },
   updates: { enabled: false },
   experiments: { baseUrl: '/app', reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
@@ -31,6 +36,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Motion access is never requested, but expo-location links CoreMotion, and App Store Connect
+      // rejects such a binary without `NSMotionUsageDescription` (ITMS-90683).
+      ...englishTexts.ios,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -43,12 +51,13 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
     permissions: [
-      // For the notice that tracking is on.
+      // For the foreground service's notification.
       'android.permission.POST_NOTIFICATIONS',
       // Positions reach the background task as persisted jobs, which crash the app without this.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -65,10 +74,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: WHY.location,
-        locationAlwaysAndWhenInUsePermission: WHY.locationAlways,
-        locationAlwaysPermission: WHY.locationAlways,
-        motionUsagePermission: false,
+        // Only iOS 10 and earlier read this text.
+        locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -77,21 +84,15 @@ const config: ExpoConfig = {
     ],
     [
       'expo-camera',
-      {
-        cameraPermission: WHY.camera,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
-      },
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
     ],
-    [
-      'expo-image-picker',
-      { photosPermission: WHY.photos, cameraPermission: WHY.camera, microphonePermission: false },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    // No supported language is right-to-left, so such a system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
+    'expo-system-ui',
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
   ],
 };
 
-export default config;
+export default withLocationBackgroundModeOnly(config);
