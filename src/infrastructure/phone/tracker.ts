@@ -9,9 +9,9 @@ import { isValid } from './locator';
 import { permissionOf } from './permissions';
 
 /** The system remembers this name across restarts and updates, so it must never change. */
-const TASK = 'roundbook.trail';
+const TASK_NAME = 'roundbook.trail';
 
-const UPDATES: Location.LocationTaskOptions = {
+const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: 10 * SECOND,
   // With a distance filter or automatic pauses, a phone at rest would never report.
@@ -22,60 +22,63 @@ const UPDATES: Location.LocationTaskOptions = {
 };
 
 /** iOS ignores `timeInterval`, and reports every second. */
-const SHORTEST_GAP_MS = 3 * SECOND;
-
-/** From Android 13 the notice that tracking is on stays hidden without this. Tracking works either way. */
-async function askToShowNotice(): Promise<void> {
-  if (Platform.OS === 'android' && Platform.Version >= 33)
-    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
-}
+const MIN_INTERVAL_MS = 3 * SECOND;
 
 /**
  * Must be called while the entry loads: the system also starts the app with no screen, only to
- * run the task. Updates that start with the app in front go on behind it with the foreground
+ * run the task. Updates that start in the foreground continue in the background with the foreground
  * permission alone. The background permission lets the system resume them after ending the app.
  */
-export function createTracker(receive: SightingReceiver): Tracker {
-  let heardAt = 0;
-  function isNews({ timestamp }: Location.LocationObject): boolean {
-    if (Math.abs(timestamp - heardAt) < SHORTEST_GAP_MS) return false;
-    heardAt = timestamp;
+export function createTracker(onSightings: SightingReceiver): Tracker {
+  let lastAcceptedTimestamp = 0;
+  function throttlePosition({ timestamp }: Location.LocationObject): boolean {
+    if (Math.abs(timestamp - lastAcceptedTimestamp) < MIN_INTERVAL_MS) return false;
+    lastAcceptedTimestamp = timestamp;
     return true;
   }
 
-  defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
-    const positions = error ? [] : data.locations.filter(isValid).filter(isNews);
-    // An error brings no position, but is still a chance to notice that the day is over.
-    if (error || positions.length > 0) await receive(positions.map(sightingOf));
+  defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+    const positions = error ? [] : data.locations.filter(isValid).filter(throttlePosition);
+    // An error has no position, but still lets the receiver stop tracking after the workday.
+    if (error || positions.length > 0) await onSightings(positions.map(sightingOf));
   });
 
-  const inTurn = createQueue();
-  const change = (work: () => Promise<void>): Promise<void> =>
-    inTurn(work).catch((error) => console.warn('The system refused a change to tracking', error));
+  // Requested once per process: a request pauses the activity, and resuming calls `start` again.
+  let shouldRequestNotifications = Platform.OS === 'android' && Platform.Version >= 33;
+  /** Android 13 hides the service's notification without this permission. Tracking runs either way. */
+  async function requestNotificationPermission(): Promise<void> {
+    if (!shouldRequestNotifications) return;
+    shouldRequestNotifications = false;
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+  }
+
+  const enqueue = createQueue();
+  const enqueueChange = (change: () => Promise<void>): Promise<void> =>
+    enqueue(change).catch((error) => console.warn('Failed to start or stop tracking', error));
 
   return {
     background: {
       permission: async () => permissionOf(await Location.getBackgroundPermissionsAsync()),
-      async requestPermission() {
-        await askToShowNotice();
-        return permissionOf(await Location.requestBackgroundPermissionsAsync());
-      },
+      requestPermission: async () =>
+        permissionOf(await Location.requestBackgroundPermissionsAsync()),
     },
 
-    // The task stays registered when battery saving kills its service, so it is always started anew.
+    // The task stays registered when battery saving kills its service, so it is always restarted.
     start: ({ title, body }) =>
-      change(async () => {
+      enqueueChange(async () => {
         if (!(await Location.getForegroundPermissionsAsync()).granted) return;
-        await Location.startLocationUpdatesAsync(TASK, {
-          ...UPDATES,
+        await Location.startLocationUpdatesAsync(TASK_NAME, {
+          ...UPDATE_OPTIONS,
           foregroundService: { notificationTitle: title, notificationBody: body },
         });
+        // Not awaited, because an unanswered prompt must not block `stop`.
+        requestNotificationPermission().catch(console.warn);
       }),
 
     stop: () =>
-      change(async () => {
-        if (await Location.hasStartedLocationUpdatesAsync(TASK))
-          await Location.stopLocationUpdatesAsync(TASK);
+      enqueueChange(async () => {
+        if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+          await Location.stopLocationUpdatesAsync(TASK_NAME);
       }),
   };
 }
