@@ -1,11 +1,13 @@
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DAY } from '../../src/domain/clock';
 import { toInstant } from '../../src/domain/days';
 import { phone } from './support/fakePhone';
 import { createBackend, createClockedInRep } from './support/fixtures';
 import { setAppState } from './support/native/appState';
 import { renderApp } from './support/renderApp';
+import { enterText, pressAndroidBack, pressButton, pressElement } from './support/userActions';
 
 const waitForTracking = () => waitFor(() => expect(phone.locationTask?.isRunning).toBe(true));
 
@@ -53,3 +55,29 @@ test('tracking that the system stopped restarts when the app enters the foregrou
   await act(async () => setAppState('active'));
   await waitForTracking();
 });
+
+if (Platform.OS === 'android') {
+  describe('the back button on a changed form', () => {
+    async function pressBackOnChangedForm() {
+      const { backend, session } = await createClockedInRep();
+      await renderApp(backend, session);
+      await pressElement('tab', /Customers/);
+      await pressButton('Add customer');
+      await enterText('Name', 'Toko Sari');
+      await pressAndroidBack();
+    }
+
+    test('leaves the form after the user confirms', async () => {
+      await pressBackOnChangedForm();
+      await pressButton('Discard');
+      expect(screen.queryByDisplayValue('Toko Sari', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('keeps the input when a second press closes the confirmation', async () => {
+      await pressBackOnChangedForm();
+      await screen.findByText('Discard your changes?');
+      await pressAndroidBack();
+      expect(await screen.findByDisplayValue('Toko Sari')).toBeTruthy();
+    });
+  });
+}

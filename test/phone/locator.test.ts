@@ -43,6 +43,12 @@ describe('location permission', () => {
     expect(await locator.permission()).toBe('granted');
   });
 
+  test('is requested again after a one-time grant expires', async () => {
+    await requestFix();
+    phone.permissions.location.expireOneTimeGrant();
+    expect(await requestFix()).toMatchObject(START_POSITION);
+  });
+
   test('is upgraded from approximate to precise by a second prompt on Android only', async () => {
     phone.permissions.preciseLocation.promptResponse = 'deny';
     await requestFix();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from '@jest/globals';
-import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { Backend } from '../../src/api/backend';
 import { SECOND } from '../../src/domain/clock';
@@ -12,6 +12,7 @@ import { phone, resetPhone, START_POSITION } from './support/fakePhone';
 import { createBackend, createClockedInRep } from './support/fixtures';
 import { setConnectivity } from './support/native/netInfo';
 import { advanceClock, renderApp } from './support/renderApp';
+import { enterText, pressAndroidBack, pressButton, pressElement } from './support/userActions';
 
 const PRODUCT_NAMES = ['Biscuits', 'Chips', 'Coffee', 'Noodles', 'Peanuts', 'Soda', 'Tea'];
 
@@ -25,19 +26,6 @@ async function seedTeam({ admin }: TestTeam) {
       ...products.map((record) => ({ id: randomUUID(), kind: 'products' as const, at, record })),
     ],
   });
-}
-
-/** Presses an element and advances the clock by 1 s, which exceeds the app's repeated-tap guards. */
-async function pressElement(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-  await advanceClock(SECOND);
-}
-
-const pressButton = (name: string | RegExp) => pressElement('button', name);
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceClock(0);
 }
 
 async function startVisit() {
@@ -131,6 +119,18 @@ test('tracking starts when a clocked-in rep grants location permission at check-
   await renderOpenVisit();
   expect(phone.locationTask?.isRunning).toBe(true);
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the camera and stays on the Display step', async () => {
+    await renderOpenVisit();
+    await pressButton('Display');
+    await pressButton('Add photo');
+    await screen.findByRole('button', { name: 'Take photo' });
+
+    await pressAndroidBack();
+    expect(await screen.findByRole('button', { name: 'Add photo' })).toBeTruthy();
+  });
+}
 
 describe('after the system kills the app in the photo picker', () => {
   /** Starts on the Display step. The app offers the picker when the camera is unavailable. */

@@ -18,6 +18,12 @@ export class FakePermission {
     };
   }
 
+  /** "Allow once" ends with the app's session, after which the system prompts again. */
+  expireOneTimeGrant() {
+    this.isGranted = false;
+    this.promptCount = 0;
+  }
+
   requestAccess() {
     if (!this.isGranted && this.promptCount < MAX_PROMPT_COUNT) {
       this.promptCount += 1;
