@@ -13,8 +13,8 @@ import {
 import { trailOf, type CheckIn } from '../../../src/domain/trail';
 import type { Database } from '../database/tables';
 import { recordOf } from '../ledger/records';
+import type { ZonedMember } from '../teams/roster';
 import { asCounted } from '../visits/rows';
-import type { ZonedMember } from './members';
 import { readMonthProgress } from './monthProgress';
 
 interface DayKey {

@@ -1,13 +1,14 @@
 import { dayOf } from '../../../src/domain/days';
 import { memberDayQuerySchema, memberDaySchema } from '../../../src/domain/memberDay';
+import { Problem } from '../../../src/domain/problems';
 import { teamOverviewSchema } from '../../../src/domain/teamOverview';
 import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
 import { createAddressCache } from '../maps/addressCache';
 import { createStreetIndex } from '../maps/streetIndex';
 import type { SubjectRoutes } from '../parts';
+import { Sight } from '../teams/access';
 import { readMemberDay } from './memberDay';
-import { getVisibleMember } from './members';
 import { readTeamOverview } from './teamOverview';
 
 export const activityRoutes: SubjectRoutes = async (app, { db, tileSource }) => {
@@ -36,7 +37,8 @@ export const activityRoutes: SubjectRoutes = async (app, { db, tileSource }) => 
     },
     async ({ caller, params, query, now }) => {
       const viewer = inTeam(caller);
-      const member = await getVisibleMember(db, viewer, params.id);
+      const member = await new Sight(db, viewer).findMember(params.id);
+      if (!member) throw new Problem('not_found', { field: 'id' });
       const date = query.date ?? dayOf(now, member.timeZone);
       return readMemberDay(db, { teamId: viewer.teamId, member, date }, now);
     },

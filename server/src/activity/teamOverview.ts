@@ -10,17 +10,22 @@ import {
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import type { AddressCache } from '../maps/addressCache';
+import { Sight } from '../teams/access';
 import { asCounted } from '../visits/rows';
-import { listSubordinates } from './members';
 import { readOverviewRows, type ProgressRow } from './overviewQueries';
+
+const nameCollator = new Intl.Collator('en');
 
 export async function readTeamOverview(
   { db, addressCache }: { db: Database; addressCache: AddressCache },
   viewer: TeamCaller,
   now: Instant,
 ): Promise<TeamOverview> {
-  const subordinates = await listSubordinates(db, viewer);
-  const members = subordinates.map((member) => ({ ...member, date: dayOf(now, member.timeZone) }));
+  const subordinates = await new Sight(db, viewer).listSubordinates();
+  const members = subordinates
+    .filter(({ active }) => active)
+    .sort((a, b) => nameCollator.compare(a.name, b.name))
+    .map((member) => ({ ...member, date: dayOf(now, member.timeZone) }));
   const rows = await readOverviewRows(db, viewer.teamId, members);
   await addressCache.prefetchAddresses([...rows.lastPositions.values()]);
 

@@ -48,9 +48,7 @@ export const exportRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, params, query, now }, reply) => {
       const viewer = inTeam(caller);
       const { userId, from = '-infinity', to = 'infinity' } = query;
-      const access = new Sight(db, viewer);
-      if (userId) await access.require({ userId }, 'userId');
-      const userIds = userId ? [userId] : [...(await access.memberIds())];
+      const userIds = await new Sight(db, viewer).resolveUserFilter(userId);
 
       const scope = { teamId: viewer.teamId, userIds, userId, from, to, now };
       return sendTable(reply, TABLE_FACTORIES[params.kind](db, scope), {

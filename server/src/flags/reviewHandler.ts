@@ -13,7 +13,8 @@ export const flagReviewHandler: Handler<'flags'> = {
     const stored = await ledger.flags.one({ id });
     // A flag can be cleared while its review waits in the outbox, for example by a late clock-out.
     // An unknown id is therefore a no-op, and so is an inaccessible one.
-    if (!stored || !(await sight.listSubordinateIds()).includes(stored.userId)) return { id };
+    if (!stored || stored.userId === sender.id || !(await sight.hasMember(stored.userId)))
+      return { id };
 
     if (!isOutdated(work, stored.reviewedAt ?? undefined))
       ledger.flags.put({ ...stored, status, reviewedBy: sender.id, reviewedAt: at });

@@ -4,7 +4,7 @@ import { isReply, type GuidanceInput } from '../../../src/domain/guidance';
 import { LIMITS } from '../../../src/domain/limits';
 import { FieldProblem, Problem } from '../../../src/domain/problems';
 import type { Handler, Work } from '../sync/work';
-import { readRoster } from '../teams/access';
+import { readRoster } from '../teams/roster';
 import { loadThread, type GuidanceRow } from './threads';
 
 function requireField<T>(value: T | undefined, fieldName: string): T {
@@ -105,7 +105,7 @@ export const guidanceHandler: Handler<'guidance'> = {
   async apply(input, work) {
     const { ledger, sight } = work;
     const stored = await ledger.guidance.one({ id: input.id });
-    if (stored && (await sight.memberIds()).has(stored.userId)) {
+    if (stored && (await sight.hasMember(stored.userId))) {
       ledger.guidance.put(await updateComment(stored, input, work));
       return input;
     }

@@ -45,7 +45,7 @@ export async function loadVisibleMember(
   id: string,
   field: string,
 ): Promise<Member> {
-  const member = (await sight.memberIds()).has(id) ? await tables.members.one({ id }) : null;
+  const member = (await sight.hasMember(id)) ? await tables.members.one({ id }) : null;
   if (!member) throw new Problem('not_found', { field });
   return member;
 }

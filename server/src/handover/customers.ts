@@ -15,7 +15,7 @@ export async function authorizeOwnerChange(
 ): Promise<void> {
   if (ownerId === undefined || ownerId === previousOwnerId) return;
   await sight.require({ userId: ownerId }, 'ownerId');
-  if (previousOwnerId !== undefined && !(await sight.memberIds()).has(previousOwnerId))
+  if (previousOwnerId !== undefined && !(await sight.hasMember(previousOwnerId)))
     throw new Problem('managers_only');
 }
 

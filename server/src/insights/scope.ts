@@ -5,8 +5,9 @@ import type { InsightQuery } from '../../../src/domain/insights';
 import { Problem } from '../../../src/domain/problems';
 import { getSubtreeIds } from '../../../src/domain/reportingLines';
 import type { TeamCaller } from '../accounts/callers';
-import { listAccessibleMembers, type ZonedMember } from '../activity/members';
 import type { Database } from '../database/tables';
+import { Sight } from '../teams/access';
+import type { ZonedMember } from '../teams/roster';
 
 /** The members and the inclusive date range that a request covers. */
 export interface InsightScope {
@@ -43,7 +44,7 @@ export async function resolveScope(
 ): Promise<InsightScope> {
   const { teamId } = viewer;
   const [members, grades] = await Promise.all([
-    listAccessibleMembers(db, viewer),
+    new Sight(db, viewer).listMembers(),
     db
       .selectFrom('grades')
       .select(['id', 'visitIntervalDays'])

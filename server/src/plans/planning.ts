@@ -22,8 +22,7 @@ async function removeStop(
   const { ledger, sight, at } = work;
   const stop = await ledger.plans.one(date && customerId ? { userId, date, customerId } : { id });
   // Someone else's stop gets the same answer as one that does not exist.
-  if (!stop || (stop.userId !== userId && !(await sight.memberIds()).has(stop.userId)))
-    return { id };
+  if (!stop || (stop.userId !== userId && !(await sight.hasMember(stop.userId)))) return { id };
   if (stop.status !== 'visited' && !isOutdated(work, stop.editedAt))
     ledger.plans.put({ ...stop, deleted: true, editedAt: at });
   return stop;

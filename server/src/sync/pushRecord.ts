@@ -25,7 +25,7 @@ async function loadVisibleRecord<C extends Collection>(
   const tables: Sheets = ledger;
   const row = await tables[collection].one({ id } as object);
   const ownerId = row && 'userId' in row ? row.userId : sender.id;
-  if (ownerId !== sender.id && !(await sight.memberIds()).has(ownerId)) return null;
+  if (ownerId !== sender.id && !(await sight.hasMember(ownerId))) return null;
   const [record] = await changesOf(ledger, collection, row ? [row] : []);
   return record ?? { id, deleted: true };
 }

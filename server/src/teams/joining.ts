@@ -20,7 +20,7 @@ import type { Database } from '../database/tables';
 import { inTeamsTurn, openLedger, type Ledger } from '../ledger/ledger';
 import { saveLedger } from '../ledger/save';
 import { getTranslator } from '../wording';
-import { readRoster } from './access';
+import { readRoster } from './roster';
 import { findManagerProblem, requireSeat } from './members';
 
 const INVITE_LIFE_MS = 7 * DAY;

@@ -9,9 +9,11 @@ import type { Member, MemberChange } from '../../../src/domain/teams';
 import { endAllTokens } from '../accounts/tokens';
 import type { Ledger } from '../ledger/ledger';
 import { byIds } from '../ledger/sheet';
-import { readRoster, type Roster } from './access';
 import { reassignInvites, withdrawOpenInvites } from './invites';
 import { assertTeamLimit } from './limits';
+import { readRoster } from './roster';
+
+type Roster = Pick<Member, 'id' | 'role' | 'managerId' | 'active'>[];
 
 export function requireSeat(roster: Roster): void {
   assertTeamLimit('members', roster.filter(({ active }) => active).length + 1);
@@ -64,7 +66,7 @@ export async function changeMember(
   const stored = await ledger.members.one({ id });
   if (!stored) throw new Problem('not_found', { field: 'id' });
   const member = { ...stored, ...change };
-  let roster = await readRoster(ledger.tx, ledger.teamId);
+  let roster: Roster = await readRoster(ledger.tx, ledger.teamId);
   if (subordinatesTo !== undefined)
     roster = await reassignSubordinates(ledger, roster, stored, subordinatesTo);
 

@@ -166,7 +166,7 @@ export const visitHandler: Handler<'visits'> = {
     const stored = await ledger.visits.one({ id: record.id });
     if (stored && stored.userId !== sender.id) {
       // Discarding an inaccessible id is a no-op, like discarding an unknown id.
-      const isVisible = (await sight.memberIds()).has(stored.userId);
+      const isVisible = await sight.hasMember(stored.userId);
       if (isRemoval(record) && !isVisible) return record;
       throw new Problem('not_found', { field: 'id' });
     }

@@ -23,9 +23,7 @@ async function listVisits(
   viewer: TeamCaller,
   { userId, customerId, from, to, after }: VisitQuery,
 ): Promise<VisitPage> {
-  const sight = new Sight(db, viewer);
-  if (userId) await sight.require({ userId }, 'userId');
-  const userIds = userId ? [userId] : [...(await sight.memberIds())];
+  const userIds = await new Sight(db, viewer).resolveUserFilter(userId);
 
   let query = db
     .selectFrom('visits')
