@@ -27,6 +27,8 @@ function within<T>(clock: Clock, ms: number, work: Promise<T>): Promise<T | null
  */
 export async function takeFix(locator: Locator, clock: Clock): Promise<Fix | NoFix> {
   const permission = await locator.requestPermission();
+  // iOS reports the permission as blocked while Location Services is off for the whole device.
+  if (permission === 'blocked' && !(await locator.isEnabled())) return 'switched_off';
   if (permission !== 'granted') return permission === 'blocked' ? 'blocked' : 'denied';
 
   const isStale = ({ at }: Sighting): boolean => clock.now() - Date.parse(at) > STALE_MS;

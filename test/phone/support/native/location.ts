@@ -40,6 +40,8 @@ function assertPermissionGranted() {
 export async function getForegroundPermissionsAsync() {
   const { location, preciseLocation } = phone.permissions;
   const status = location.getStatus();
+  if (Platform.OS === 'ios' && !phone.isLocationEnabled)
+    return { ...status, status: 'denied', granted: false, canAskAgain: false };
   if (Platform.OS === 'ios')
     return { ...status, ios: { accuracy: preciseLocation.isGranted ? 'full' : 'reduced' } };
   const accuracy = preciseLocation.isGranted ? 'fine' : 'coarse';
