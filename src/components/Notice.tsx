@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { EmptyNote, type EmptyNoteProps } from './EmptyNote';
@@ -6,6 +7,8 @@ import { Ground } from './Ground';
 
 /** A whole page that says why the app cannot go on, and what to do. */
 export function Notice(props: EmptyNoteProps): ReactNode {
+  // After a failed start, this page is shown instead of a navigator.
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <Ground>
       <ScrollView contentContainerStyle={styles.content}>

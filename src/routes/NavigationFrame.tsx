@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmHost } from '../components/ConfirmHost';
@@ -27,6 +28,7 @@ export function NavigationFrame<Params extends object>({
     <NavigationContainer
       theme={isWide ? TRANSPARENT_THEME : OPAQUE_THEME}
       documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
+      onReady={SplashScreen.hide}
       {...containerProps}
     >
       <WindowBackground>

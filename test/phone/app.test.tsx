@@ -6,6 +6,7 @@ import { toInstant } from '../../src/domain/days';
 import { phone } from './support/fakePhone';
 import { createBackend, createClockedInRep } from './support/fixtures';
 import { setAppState } from './support/native/appState';
+import * as fakeSqlite from './support/native/sqlite';
 import { renderApp } from './support/renderApp';
 import { enterText, pressAndroidBack, pressButton, pressElement } from './support/userActions';
 
@@ -20,6 +21,22 @@ test('a fresh install reaches Sign in without a permission prompt', async () => 
   await renderApp(createBackend());
   await screen.findByRole('button', { name: 'Sign in' });
   expect(Object.values(phone.permissions).filter(({ promptCount }) => promptCount > 0)).toEqual([]);
+});
+
+describe('the splash screen', () => {
+  test('is hidden when Sign in appears', async () => {
+    await renderApp(createBackend());
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(phone.process.isSplashScreenVisible).toBe(false);
+  });
+
+  test('is hidden when the database fails to open', async () => {
+    const { backend, session } = await createClockedInRep();
+    jest.spyOn(fakeSqlite, 'openDatabaseAsync').mockRejectedValueOnce(new Error('Disk I/O error'));
+    await renderApp(backend, session);
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(phone.process.isSplashScreenVisible).toBe(false);
+  });
 });
 
 test('a signed-in member reaches Home after an offline restart', async () => {

@@ -19,7 +19,10 @@ export type Connectivity = 'online' | 'offline' | 'captive_portal';
 export const START_POSITION = { lat: -6.2, lng: 106.8 };
 
 /** State that is lost when the system kills the app. */
-const createProcess = () => ({ tasksByName: new Map<string, TaskManagerTaskExecutor>() });
+const createProcess = () => ({
+  tasksByName: new Map<string, TaskManagerTaskExecutor>(),
+  isSplashScreenVisible: true,
+});
 
 const createPhone = () => ({
   /** 08:00 in Asia/Jakarta. */

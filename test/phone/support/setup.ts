@@ -23,6 +23,7 @@ jest.mock('expo-localization', () => jest.requireActual('./native/localization')
 jest.mock('expo-location', () => jest.requireActual('./native/location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./native/secureStore'));
 jest.mock('expo-sharing', () => jest.requireActual('./native/sharing'));
+jest.mock('expo-splash-screen', () => jest.requireActual('./native/splashScreen'));
 jest.mock('expo-sqlite', () => jest.requireActual('./native/sqlite'));
 jest.mock('expo-task-manager', () => jest.requireActual('./native/taskManager'));
 jest.mock('react-native-maps', () => jest.requireActual('./native/maps'));
