@@ -14,7 +14,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactNode {
     <GestureHandlerRootView>
       <PlatformContext value={platform}>
         <Provider store={appStore}>
-          <Appearance>
+          <Appearance vault={platform.vault}>
             <RootRoutes />
             <ToastHost />
           </Appearance>

@@ -20,7 +20,11 @@ export interface FileCalls {
 }
 
 /** Uses `fetch`, because axios buffers the whole response on a phone. */
-export function createFileCalls({ serverUrl, token }: Connection, clock: Clock): FileCalls {
+export function createFileCalls(
+  { serverUrl, token }: Connection,
+  clock: Clock,
+  getLocale: () => string,
+): FileCalls {
   return {
     async downloadFile(path) {
       const abortController = new AbortController();
@@ -37,7 +41,7 @@ export function createFileCalls({ serverUrl, token }: Connection, clock: Clock):
         }
       }
 
-      const headers = { Authorization: `Bearer ${token}` };
+      const headers = { Authorization: `Bearer ${token}`, 'Accept-Language': getLocale() };
       const response = await awaitNetwork(fetch(`${serverUrl}${path}`, { headers, signal }));
       if (!response.headers.has(SERVER_HEADER)) throw new BackendError(failureOf(response.status));
       if (!response.ok || !response.body) {

@@ -1,6 +1,7 @@
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { SECOND, type Clock } from '../domain/clock';
 import { toInstant } from '../domain/days';
+import { DEFAULT_LANGUAGE } from '../domain/languages';
 import { errorBodySchema, SERVER_HEADER, type ErrorBody } from '../domain/problems';
 import { createActivityCalls } from './activityCalls';
 import { createAdminCalls } from './adminCalls';
@@ -49,8 +50,11 @@ function unanswered(error: unknown, waitedMs: number): never {
   throw new BackendError(timedOut ? 'timed_out' : 'unreachable');
 }
 
-/** Reaches a Roundbook server over HTTP. */
-export function httpConnector(clock: Clock): Connect {
+/** Reaches a Roundbook server over HTTP. `getLocale` supplies the `Accept-Language` of each request. */
+export function httpConnector(
+  clock: Clock,
+  getLocale: () => string = () => DEFAULT_LANGUAGE,
+): Connect {
   return ({ serverUrl, token }): Backend => {
     const client = create({
       baseURL: serverUrl,
@@ -62,7 +66,7 @@ export function httpConnector(clock: Clock): Connect {
     const call = <T>(request: AxiosRequestConfig): Promise<T> => {
       const startedAt = clock.now();
       return client
-        .request(request)
+        .request({ ...request, headers: { ...request.headers, 'Accept-Language': getLocale() } })
         .then(bodyOf, (error) => unanswered(error, clock.now() - startedAt)) as Promise<T>;
     };
     const get = <T>(url: string, params?: object): Promise<T> => call({ url, params });
@@ -84,7 +88,7 @@ export function httpConnector(clock: Clock): Connect {
       createInvite: (invite) => post('/invites', invite),
       redeemInvite: (code) => post('/invites/redeem', { code }),
       ...createAdminCalls(call),
-      ...createFileCalls({ serverUrl, token }, clock),
+      ...createFileCalls({ serverUrl, token }, clock, getLocale),
       ...createFlagCalls(get),
       ...createGuidanceCalls(get),
       ...createImportCalls(call),

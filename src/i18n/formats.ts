@@ -20,6 +20,7 @@ const DAY_STYLES = {
 /** Figures and dates in the reader's locale, the team's currency and the member's zone. */
 export interface Formats {
   number(value: number): string;
+  list(items: readonly string[]): string;
   money(amount: Money): string;
   /** Without cents, for targets and headlines. */
   roundMoney(amount: Money): string;
@@ -70,6 +71,8 @@ export function createFormats({ locale, currency, zone }: Reader, t: TFunction):
 
   return {
     number: (value) => whole.format(value),
+    // Hermes has no Intl.ListFormat.
+    list: (items) => items.join(t('listSeparator')),
     money: (amount) => exactMoney.format(amount as `${number}`),
     roundMoney: (amount) => roundMoney.format(amount as `${number}`),
     distance: (metres) =>

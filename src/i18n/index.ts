@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE } from '../domain/languages';
 import { ruleMessage, type Wording } from '../domain/problems';
 import { brokenRule } from '../domain/rules';
 import { en } from './en';
@@ -20,8 +21,10 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en, es, zh },
-  lng: 'en',
-  fallbackLng: 'en',
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  // `i18n.language` is a whole locale, such as es-MX, so that interpolated numbers follow its region.
+  load: 'languageOnly',
   defaultNS: 'common',
   initAsync: false,
   // React draws text as text.

@@ -60,8 +60,8 @@ export function MemberScope({ session, children }: ScopeProps): ReactNode {
 }
 
 function IdentityScope({ session, children }: ScopeProps): ReactNode {
-  const { t } = useTranslation();
-  const locale = usePlatform().locale().languageTag;
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language;
   const identity = useLocal(readIdentity, session.user.id);
   const [currency, zone] = [identity?.team.currency, identity?.zone];
   const formats = useMemo(

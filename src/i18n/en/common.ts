@@ -47,6 +47,7 @@ export const common = {
   },
   rail: { label: 'Steps', invalid: '{{name}}, unfinished' },
   pace: { onTrack: '{{value}}, on pace', behind: '{{value}}, behind today’s pace' },
+  listSeparator: ', ',
   units: {
     metres: '{{value}} m',
     kilometres: '{{value}} km',

@@ -13,6 +13,7 @@ import { home } from './home';
 import { imports } from './imports';
 import { insights } from './insights';
 import { labels } from './labels';
+import { language } from './language';
 import { map } from './map';
 import { members } from './members';
 import { plan } from './plan';
@@ -40,6 +41,7 @@ export const en = {
   imports,
   insights,
   labels,
+  language,
   map,
   members,
   plan,

@@ -47,6 +47,7 @@ export const common = {
   },
   rail: { label: 'Pasos', invalid: '{{name}}, sin terminar' },
   pace: { onTrack: '{{value}}, a buen ritmo', behind: '{{value}}, por debajo del ritmo de hoy' },
+  listSeparator: ', ',
   units: {
     metres: '{{value}} m',
     kilometres: '{{value}} km',

@@ -47,6 +47,7 @@ export const common = {
   },
   rail: { label: '步骤', invalid: '{{name}}，未完成' },
   pace: { onTrack: '{{value}}，进度正常', behind: '{{value}}，落后于今日进度' },
+  listSeparator: '、',
   units: {
     metres: '{{value}} 米',
     kilometres: '{{value}} 公里',

@@ -1,10 +1,11 @@
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Unlock from 'iconsax-react-nativejs/dist/esm/Unlock';
 import type { ReactNode } from 'react';
+import { Translation } from 'react-i18next';
 import { Appearance } from '../../components/Appearance';
 import { Notice } from '../../components/Notice';
-import { i18n } from '../../i18n';
 import { useOnlyTab } from './useOnlyTab';
+import { vault } from './vault';
 
 const ICONS = { insecure: Unlock, otherTab: Copy };
 
@@ -21,12 +22,10 @@ function OnlyTab({ children }: { children: ReactNode }): ReactNode {
 
 function Obstacle({ kind }: { kind: keyof typeof ICONS }): ReactNode {
   return (
-    <Appearance>
-      <Notice
-        icon={ICONS[kind]}
-        title={i18n.t(`device:${kind}.title`)}
-        body={i18n.t(`device:${kind}.body`)}
-      />
+    <Appearance vault={vault}>
+      <Translation ns="device">
+        {(t) => <Notice icon={ICONS[kind]} title={t(`${kind}.title`)} body={t(`${kind}.body`)} />}
+      </Translation>
     </Appearance>
   );
 }

@@ -1,6 +1,7 @@
 import { createPortal } from 'react-dom';
 import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { i18n } from '../../i18n';
 import type { AppPlatform } from '../../services/platform';
 import { processPositions } from '../../services/tracking';
 import { createBasics } from '../common/basics';
@@ -23,6 +24,9 @@ enableScreens();
 // withhold that indefinitely after a scroll, which truncates the list. With one, it uses a timer.
 const TASK_DEADLINE_MS = 16;
 InteractionManager.setDeadline(TASK_DEADLINE_MS);
+
+// Screen readers select their voice by this attribute, and browsers their Chinese font.
+i18n.on('languageChanged', (locale) => document.documentElement.setAttribute('lang', locale));
 
 function preventUnload(): () => void {
   const cancelEvent = (event: Event): void => event.preventDefault();

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { httpConnector } from '../../api/httpBackend';
 import { systemClock, type Clock } from '../../domain/clock';
+import { i18n } from '../../i18n';
 import type { AppPlatform, DeviceLocale } from '../../services/platform';
 
 function locale(): DeviceLocale {
@@ -14,5 +15,5 @@ function locale(): DeviceLocale {
 export function createBasics(
   clock: Clock = systemClock,
 ): Pick<AppPlatform, 'clock' | 'connect' | 'newId' | 'locale'> {
-  return { clock, connect: httpConnector(clock), newId: randomUUID, locale };
+  return { clock, connect: httpConnector(clock, () => i18n.language), newId: randomUUID, locale };
 }

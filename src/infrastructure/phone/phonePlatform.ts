@@ -1,3 +1,5 @@
+import { getLocales } from 'expo-localization';
+import { applyLanguageChoice, loadLanguageChoice } from '../../services/language';
 import type { AppPlatform } from '../../services/platform';
 import { processPositions } from '../../services/tracking';
 import { createBasics } from '../common/basics';
@@ -23,7 +25,11 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     openPhotoFolder,
     vault,
     locator,
-    tracker: createTracker((sightings) => processPositions(platform, sightings)),
+    tracker: createTracker(async (sightings) => {
+      // The headless task mounts no LanguageProvider, and its sync stores the server's error messages.
+      applyLanguageChoice(await loadLanguageChoice(platform.vault), getLocales());
+      await processPositions(platform, sightings);
+    }),
     DateTimePicker,
     pictures,
     MapView: selectMapView(),

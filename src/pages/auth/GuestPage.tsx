@@ -9,6 +9,7 @@ import { BackButton } from '../../components/PageHeader';
 import { Rise } from '../../components/Rise';
 import { Words } from '../../components/Words';
 import { sizes, space } from '../../theme/tokens';
+import { LanguageButton } from '../language/LanguageButton';
 
 interface GuestPageProps {
   title: string;
@@ -53,12 +54,14 @@ export function GuestPage({
   );
 }
 
-/** Logo and app name, between spacers that collapse on short screens. */
+/** Language button, logo and app name, with spacers that collapse on short screens. */
 function Brand(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.topSpacer} />
+      <View style={styles.topSpacer}>
+        <LanguageButton />
+      </View>
       <View style={styles.brand}>
         <Mark size={76} />
         <Words type="brand" color="heading" maxFontSizeMultiplier={1}>
@@ -93,7 +96,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.sections },
   column: { flexGrow: 1, width: '100%', maxWidth: sizes.form, alignSelf: 'center' },
-  topSpacer: { flexGrow: 1, maxHeight: 82 },
+  topSpacer: { flexGrow: 1, maxHeight: 82, alignItems: 'flex-end' },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   bottomSpacer: { flexGrow: 1, maxHeight: 22 },
   heading: { gap: 4, paddingTop: 22, paddingBottom: space.sections },

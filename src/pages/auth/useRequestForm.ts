@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import { BackendError } from '../../api/backendError';
 import type { ProblemCode } from '../../domain/problems';
 import { useAction } from '../../hooks/useAction';
+import { i18n } from '../../i18n';
 
 export interface RequestState {
   submit(): void;
@@ -42,6 +43,17 @@ export function useRequestForm<Values extends FieldValues, Output = Values>({
 }: RequestFormOptions<Values, Output>): RequestForm<Values, Output> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [requestError, setRequestError] = useState<RequestState['requestError']>(null);
+
+  // Errors are stored as translated text, so a language change removes them.
+  const { clearErrors } = form;
+  useEffect(() => {
+    function clearMessages(): void {
+      clearErrors();
+      setRequestError(null);
+    }
+    i18n.on('languageChanged', clearMessages);
+    return () => void i18n.off('languageChanged', clearMessages);
+  }, [clearErrors]);
 
   const { run, busy } = useAction(
     () => {

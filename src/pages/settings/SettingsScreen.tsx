@@ -23,6 +23,7 @@ import { useStoreState } from '../../redux/storeHooks';
 import { readTeamSummary, type TeamSummary } from '../../services/membership';
 import { InviteForm } from '../auth/InviteForm';
 import { formatZoneName } from '../auth/teamChoices';
+import { LanguageRow } from '../language/LanguageRow';
 import { useScreens } from '../navigation';
 import { NameSheet, PasswordSheet } from './accountSheets';
 import { CatalogueGroup, PeopleGroup } from './managementGroups';
@@ -126,6 +127,7 @@ function DeviceGroup(): ReactNode {
   return (
     <Section title={t('app.title')}>
       <RowGroup>
+        <LanguageRow />
         <SettingRow
           icon={Refresh2}
           tone={sync.failed > 0 ? 'error' : 'accent'}

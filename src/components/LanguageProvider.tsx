@@ -1,0 +1,48 @@
+import { useLocales } from 'expo-localization';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import type { LanguageChoice } from '../domain/languages';
+import { i18n } from '../i18n';
+import { applyLanguageChoice, loadLanguageChoice, saveLanguageChoice } from '../services/language';
+import type { Vault } from '../services/platform';
+
+interface LanguageSetting {
+  choice: LanguageChoice;
+  changeChoice(choice: LanguageChoice): Promise<void>;
+}
+
+const LanguageContext = createContext<LanguageSetting | null>(null);
+
+export function useLanguageSetting(): LanguageSetting {
+  const setting = use(LanguageContext);
+  if (!setting) throw new Error('useLanguageSetting requires a LanguageProvider');
+  return setting;
+}
+
+interface LanguageProviderProps {
+  vault: Vault;
+  children: ReactNode;
+}
+
+/** Renders `children` once the stored choice is loaded, and follows changes of the device's locales. */
+export function LanguageProvider({ vault, children }: LanguageProviderProps): ReactNode {
+  const preferredLocales = useLocales();
+  const [choice, setChoice] = useState<LanguageChoice>();
+
+  useEffect(() => void loadLanguageChoice(vault).then(setChoice), [vault]);
+  useLayoutEffect(() => {
+    if (choice) applyLanguageChoice(choice, preferredLocales);
+  }, [choice, preferredLocales]);
+
+  async function changeChoice(newChoice: LanguageChoice): Promise<void> {
+    await saveLanguageChoice(vault, newChoice);
+    setChoice(newChoice);
+  }
+
+  if (!choice) return null;
+  return (
+    <LanguageContext value={{ choice, changeChoice }}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
+}

@@ -1,0 +1,53 @@
+import { button, expect, field, openSection, shown } from '../browser/support/fixtures';
+import { auditScreen } from './support/auditScreen';
+import { test } from './support/sampleFixtures';
+
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const selectOption = (page, name) => page.getByRole('radio', { name }).click();
+
+test('the language follows the browser while the app runs', async ({ openApp }) => {
+  const page = await openApp();
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'languages', { value: ['ca-ES', 'es', 'en'] });
+    dispatchEvent(new Event('languagechange'));
+  });
+  await expect(button(page, 'Iniciar sesión')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es-ES');
+});
+
+test('a choice on Sign in keeps typed text, reaches the server and survives a reload', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/401/);
+  const page = await openApp();
+  await field(page, 'Email').fill('nobody@example.com');
+  await field(page, 'Password').fill('a wrong password');
+  await button(page, 'Language').click();
+  await selectOption(page, '简体中文');
+
+  await button(page, '登录').click();
+  await expect(shown(page, '邮箱或密码错误。')).toBeVisible();
+  await page.reload();
+  await expect(button(page, '登录')).toBeVisible();
+});
+
+test('dense screens pass the audit after a switch to Spanish in Settings', async ({
+  openSampleApp,
+}) => {
+  const page = await openSampleApp('maya');
+  await openSection(page, 'Settings');
+  await button(page, /^Language/).click();
+  await selectOption(page, 'Español');
+  await expect(button(page, /^Idioma/)).toBeVisible();
+  await auditScreen(page, 'es-settings');
+
+  await button(page, 'Atrás').click();
+  await openTab(page, 'Equipo');
+  await expect(shown(page, 'Visitas hoy')).toBeVisible();
+  await auditScreen(page, 'es-team');
+
+  await openTab(page, 'Análisis');
+  await expect(shown(page, 'Más vendidos')).toBeVisible();
+  await auditScreen(page, 'es-insights');
+});
