@@ -1,7 +1,8 @@
 import { useLocales } from 'expo-localization';
-import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import type { LanguageChoice } from '../domain/languages';
+import { useProvided } from '../hooks/contexts';
 import { i18n } from '../i18n';
 import { applyLanguageChoice, loadLanguageChoice, saveLanguageChoice } from '../services/language';
 import type { Vault } from '../services/platform';
@@ -13,11 +14,7 @@ interface LanguageSetting {
 
 const LanguageContext = createContext<LanguageSetting | null>(null);
 
-export function useLanguageSetting(): LanguageSetting {
-  const setting = use(LanguageContext);
-  if (!setting) throw new Error('useLanguageSetting requires a LanguageProvider');
-  return setting;
-}
+export const useLanguageSetting = (): LanguageSetting => useProvided(LanguageContext);
 
 interface LanguageProviderProps {
   vault: Vault;

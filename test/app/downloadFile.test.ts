@@ -16,7 +16,10 @@ async function startDownload(handleRequest) {
   await once(server, 'listening');
   const clock = fakeClock('2026-02-02T01:00:00.000Z');
   const connection = { serverUrl: `http://127.0.0.1:${server.address().port}`, token: 'secret' };
-  return { clock, download: createFileCalls(connection, clock).downloadFile('/file.csv') };
+  return {
+    clock,
+    download: createFileCalls(connection, clock, () => 'en').downloadFile('/file.csv'),
+  };
 }
 
 test('streams the response to a request that carries the token', async () => {

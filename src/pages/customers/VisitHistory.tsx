@@ -83,7 +83,7 @@ export function VisitHistory({
 }
 
 function VisitRow({ visit, today, rep }: { visit: Visit; today: Day; rep?: string }): ReactNode {
-  const { t } = useTranslation('customers');
+  const { t, i18n } = useTranslation('customers');
   const format = useFormats();
   const screens = useScreens();
   const line = visitLine(visit, format);
@@ -102,7 +102,7 @@ function VisitRow({ visit, today, rep }: { visit: Visit; today: Day; rep?: strin
       body={dotted(
         longAgo && format.day(visit.date, 'dated'),
         rep,
-        formatCorrectionStatus(visit),
+        formatCorrectionStatus(visit, i18n),
         body,
       )}
       onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
 import { Words } from '../../components/Words';
 import type { ImportKind, ImportResult } from '../../domain/imports';
+import { useFormats } from '../../hooks/contexts';
 
 const STAGE_ICONS = {
   preview: { icon: Eye, tone: 'accent' },
@@ -22,6 +23,7 @@ interface RunHeadlineProps {
 /** States how many records the run writes, how many rows it leaves out, and the categories it creates. */
 export function RunHeadline({ kind, result, stage }: RunHeadlineProps): ReactNode {
   const { t } = useTranslation('imports');
+  const format = useFormats();
   const { created, updated, problems, newCategories } = result;
   return (
     <Card headline style={styles.card}>
@@ -36,7 +38,7 @@ export function RunHeadline({ kind, result, stage }: RunHeadlineProps): ReactNod
           <Words type="detail" color="secondary" numberOfLines={3}>
             {t('report.newCategories', {
               count: newCategories.length,
-              names: newCategories.join(', '),
+              names: format.list(newCategories),
             })}
           </Words>
         )}

@@ -10,7 +10,6 @@ import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../i18n/formats';
 import { useScreens } from '../navigation';
-import { formatOutcome } from '../visit/visitLine';
 
 /** One record behind a figure. Opens the visit, the member's day or the customer. */
 export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
@@ -23,19 +22,19 @@ export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
     switch (record.type) {
       case 'visit':
         return dotted(
-          record.outcome !== 'visited' && formatOutcome(record.outcome),
+          record.outcome !== 'visited' && t(`visit:outcomes.${record.outcome}`),
           record.correctionType
             ? t(`corrections:order.${record.correctionType}`)
             : !record.hasOrder && t('customers:history.noOrder'),
         );
       case 'expense':
-        return record.expenseTypes.map((type) => t(`visit:expenses.types.${type}`)).join(', ');
+        return format.list(record.expenseTypes.map((type) => t(`visit:expenses.types.${type}`)));
       case 'productSale':
         return t('products.qty', { count: record.qty });
       case 'stop':
         return record.skipReason;
       case 'soldOut':
-        return record.productNames.join(', ');
+        return format.list(record.productNames);
       case 'overdue':
         return record.lastVisitAt
           ? t('customers:visited', { when: format.daysAgo(record.lastVisitAt, today) })

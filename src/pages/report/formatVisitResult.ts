@@ -1,4 +1,5 @@
 import { isOrder, type Visit } from '../../domain/visits';
+import { i18n } from '../../i18n';
 import { dotted, type Formats } from '../../i18n/formats';
 import { formatCorrectionStatus, visitLine } from '../visit/visitLine';
 
@@ -8,7 +9,7 @@ export function formatVisitResult(visit: Visit, format: Formats, timeZone?: stri
   return dotted(
     format.time(visit.checkInAt, timeZone),
     hasOrder && format.money(visit.orderTotal),
-    formatCorrectionStatus(visit),
+    formatCorrectionStatus(visit, i18n),
     (!hasOrder || visit.outcome !== 'visited') && visitLine(visit, format),
   );
 }

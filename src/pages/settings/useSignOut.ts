@@ -1,7 +1,7 @@
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
 import { useTranslation } from 'react-i18next';
 import type { OperationKind } from '../../domain/operations';
-import { useBook } from '../../hooks/contexts';
+import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { signOut } from '../../redux/sessionThunks';
@@ -20,15 +20,16 @@ function countByKind(subjects: Iterable<Subject>): [OperationKind, number][] {
 /** Signs out after a confirmation that lists the unsent records by kind. */
 export function useSignOut(): Task {
   const { t } = useTranslation('settings');
+  const format = useFormats();
   const { db } = useBook();
   const confirm = useConfirm();
   const dispatch = useStoreDispatch();
 
   return useAction(async () => {
     const unsent = await db.read(readUnsentSubjects);
-    const list = countByKind(unsent.keys())
-      .map(([kind, count]) => t(`unsent.${kind}`, { count }))
-      .join(', ');
+    const list = format.list(
+      countByKind(unsent.keys()).map(([kind, count]) => t(`unsent.${kind}`, { count })),
+    );
     const isConfirmed = await confirm({
       title: t('signOut.title'),
       body: list ? t('signOut.unsent', { list }) : t('signOut.allSent'),

@@ -11,6 +11,7 @@ import ReceiptEdit from 'iconsax-react-nativejs/dist/esm/ReceiptEdit';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Words } from '../../components/Words';
@@ -56,9 +57,10 @@ interface ChangeRowProps {
 
 /** One unsent change. The title is the record's name, or the change type if it has no name. */
 export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNode {
+  const { i18n } = useTranslation();
   const format = useFormats();
   const { type, name, date, month, at, orderTotal, text } = summary;
-  const typeText = formatChangeType(summary);
+  const typeText = formatChangeType(summary, i18n);
   return (
     <Row
       leading={<IconWell icon={ICONS[type]} tone={tone} />}

@@ -15,7 +15,7 @@ import { useFailedItem } from './useFailedItem';
 
 /** An item that the server rejected, with its error message and the actions that resolve it. */
 export function FailedCard({ item }: { item: QueueItem }): ReactNode {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t, i18n } = useTranslation(['sync', 'common']);
   const format = useFormats();
   const { edit, archive, retry, isBeingEdited, discard } = useFailedItem(item);
   const change = formatChangeLabel(item.summary, format);
@@ -27,7 +27,7 @@ export function FailedCard({ item }: { item: QueueItem }): ReactNode {
   return (
     <Card style={styles.card}>
       <ChangeRow summary={item.summary} tone="error" />
-      <Banner tone="error" message={formatQueueError(item.error)} />
+      <Banner tone="error" message={formatQueueError(item.error, i18n)} />
       {isBeingEdited && (
         <Words type="detail" color="secondary">
           {t('beingEdited')}

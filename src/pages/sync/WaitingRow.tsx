@@ -14,11 +14,11 @@ export function WaitingRow({
 }: {
   item: QueueItem;
 }): ReactNode {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t, i18n } = useTranslation(['sync', 'common']);
   const format = useFormats();
   const delayReason = blockedBy
     ? t('blockedBy', { change: formatChangeLabel(blockedBy, format) })
-    : error && formatQueueError(error);
+    : error && formatQueueError(error, i18n);
   return (
     <ChangeRow summary={summary}>
       <View style={styles.state}>

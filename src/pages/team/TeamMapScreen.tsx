@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import type { MapMarker } from '../../components/map/mapContent';
 import { Page, PageBody } from '../../components/Page';
 import { QueryFallback } from '../../components/QueryFallback';
 import { filterMembers, type MemberStatus, type MemberSummary } from '../../domain/teamOverview';
-import { i18n } from '../../i18n';
 import { dotted } from '../../i18n/formats';
 import { tones } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
@@ -20,7 +20,7 @@ import { StatusFilter } from './StatusFilter';
 import { MEMBER_STATUS_TONES } from './statusStyles';
 import { useTeamOverview } from './useLiveQueries';
 
-function createMarkers(members: readonly MemberSummary[]): MapMarker[] {
+function createMarkers(members: readonly MemberSummary[], t: TFunction<'team'>): MapMarker[] {
   return members.flatMap(({ userId, name, status, lastPosition }) => {
     if (!lastPosition) return [];
     return {
@@ -28,7 +28,7 @@ function createMarkers(members: readonly MemberSummary[]): MapMarker[] {
       point: lastPosition,
       label: getInitials(name),
       color: tones[MEMBER_STATUS_TONES[status]].text,
-      accessibleName: dotted(name, i18n.t(`team:status.${status}`)),
+      accessibleName: dotted(name, t(`status.${status}`)),
     };
   });
 }
@@ -52,7 +52,7 @@ function TeamMapPage({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
   const [status, setStatus] = useState<MemberStatus | null>(null);
   const members = query.data?.items;
   const positionedMembers = members?.filter(({ lastPosition }) => lastPosition) ?? [];
-  const markers = createMarkers(filterMembers(positionedMembers, { searchText: '', status }));
+  const markers = createMarkers(filterMembers(positionedMembers, { searchText: '', status }), t);
   // A poll can change the status of the last member who matches.
   if (status !== null && markers.length === 0) setStatus(null);
   const selectedMarker = markers.find(({ id }) => id === pressedId) ?? markers[0];

@@ -20,7 +20,7 @@ import { dotted, type Formats } from '../../i18n/formats';
 import { getOrderCorrectionKey } from '../../services/corrections/actions';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
-import { formatCorrectionStatus, formatOutcome } from '../visit/visitLine';
+import { formatCorrectionStatus } from '../visit/visitLine';
 import { VISIT_STATUS_COLORS } from './statusStyles';
 
 const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00A0');
@@ -36,9 +36,9 @@ function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats):
   const photoCount = visit.displayPhotos.length + (visit.checkInPhoto ? 1 : 0);
   return dotted(
     to ? i18n.t('team:day.timeRange', { from, to }) : from,
-    outcome !== 'visited' && formatOutcome(outcome),
+    outcome !== 'visited' && i18n.t(`visit:outcomes.${outcome}`),
     visit.orderLineCount > 0 && format.money(visit.orderTotal),
-    formatCorrectionStatus(visit),
+    formatCorrectionStatus(visit, i18n),
     score !== null && preventLineBreaks(i18n.t('team:day.displayScore', { score })),
     photoCount > 0 && preventLineBreaks(i18n.t('visit:summary.photos', { count: photoCount })),
   );

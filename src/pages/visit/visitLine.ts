@@ -1,10 +1,9 @@
+import type { i18n as I18n } from 'i18next';
 import { MINUTE } from '../../domain/clock';
 import type { DayVisit } from '../../domain/memberDay';
-import type { Outcome, Visit } from '../../domain/visits';
+import type { Visit } from '../../domain/visits';
 import { i18n } from '../../i18n';
 import { dotted, type Formats } from '../../i18n/formats';
-
-export const formatOutcome = (outcome: Outcome): string => i18n.t(`visit:outcomes.${outcome}`);
 
 /** Formats the time from check-in to check-out, at least 1 minute. Null without `checkOutAt`. */
 export function formatVisitDuration(
@@ -17,17 +16,18 @@ export function formatVisitDuration(
 }
 
 /** Returns "Order corrected" or "Order cancelled", or null if the order has no correction. */
-export function formatCorrectionStatus({
-  orderCorrections,
-}: Pick<DayVisit, 'orderCorrections'>): string | null {
+export function formatCorrectionStatus(
+  { orderCorrections }: Pick<DayVisit, 'orderCorrections'>,
+  { t }: I18n,
+): string | null {
   const correction = orderCorrections.at(-1);
-  return correction ? i18n.t(`corrections:order.${correction.type}`) : null;
+  return correction ? t(`corrections:order.${correction.type}`) : null;
 }
 
 /** A stored visit in one line: "Display 4/5 · 22 min", "Shop closed". */
 export function visitLine(visit: Visit, format: Formats): string {
   if (visit.status !== 'submitted') return i18n.t(`visit:status.${visit.status}`);
-  if (visit.outcome !== 'visited') return formatOutcome(visit.outcome);
+  if (visit.outcome !== 'visited') return i18n.t(`visit:outcomes.${visit.outcome}`);
   const score = visit.displayScore;
   return dotted(
     score !== null && i18n.t('visit:display.line', { score }),

@@ -3,6 +3,7 @@ import { syncBuiltinESMExports } from 'node:module';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { photoPath } from '../../../server/src/photos/files';
 import { httpConnector } from '../../../src/api/httpBackend';
+import { i18n } from '../../../src/i18n';
 import { formatQueueError } from '../../../src/pages/sync/queueText';
 import { loadPhoto } from '../../../src/services/photos';
 import { fakeClock } from '../../support/fakeClock';
@@ -87,7 +88,7 @@ describe('a photo whose file is missing on the phone', () => {
 
   test('is the only item left in the queue, with its message', async () => {
     const items = await syncAndReadQueue(phone);
-    expect(items.map(({ error }) => formatQueueError(error))).toEqual([
+    expect(items.map(({ error }) => formatQueueError(error, i18n))).toEqual([
       'The picture is no longer on this device.',
     ]);
   });

@@ -22,16 +22,11 @@ import { space } from '../../../theme/tokens';
 import { GuidanceThread } from '../../guidance/GuidanceThread';
 import { OrderCorrectionButtons } from '../../corrections/OrderCorrectionButtons';
 import { OrderCorrectionHistory } from '../../corrections/OrderCorrectionHistory';
-import {
-  formatAccuracy,
-  formatCorrectionStatus,
-  formatOutcome,
-  formatVisitDuration,
-} from '../visitLine';
+import { formatAccuracy, formatCorrectionStatus, formatVisitDuration } from '../visitLine';
 
 /** A visit's outcome, flags, time, location, summary and photos. */
 export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
-  const { t } = useTranslation('visit');
+  const { t, i18n } = useTranslation('visit');
   const format = useFormats();
   const { status, displayPhotos, displayScore: score, checkInPhoto } = visit;
   return (
@@ -39,7 +34,7 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
       <Card headline style={styles.headline}>
         <View style={styles.outcome}>
           <Words type="section" color="secondary">
-            {formatOutcome(visit.outcome)}
+            {t(`outcomes.${visit.outcome}`)}
           </Words>
           <SyncChip
             subject={subjectOf('visits', visit.id)}
@@ -54,7 +49,7 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
         <Words type="figure" figures>
           {isOrder(visit)
             ? format.money(visit.orderTotal)
-            : (formatCorrectionStatus(visit) ??
+            : (formatCorrectionStatus(visit, i18n) ??
               t(status === 'submitted' ? 'order.none' : 'record.open'))}
         </Words>
         <OrderCorrectionButtons visit={visit} />

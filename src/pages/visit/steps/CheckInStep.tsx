@@ -16,7 +16,6 @@ import { isOutOfRange, setOutcome } from '../../../domain/visitDraft';
 import { CHECK_IN_RANGE_M, outcomeSchema } from '../../../domain/visits';
 import { colors } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
-import { formatOutcome } from '../visitLine';
 import { CheckInCard } from './CheckInCard';
 import { ChoiceTiles } from './ChoiceTiles';
 import { StepPage } from './StepPage';
@@ -35,7 +34,7 @@ export function CheckInStep({ visit }: StepProps): ReactNode {
         label={t('checkIn.outcome')}
         choices={outcomeSchema.options}
         value={draft.outcome}
-        getCaption={formatOutcome}
+        getCaption={(outcome) => t(`outcomes.${outcome}`)}
         renderIcon={(outcome, color) => {
           const OutcomeIcon = OUTCOME_ICONS[outcome];
           return <OutcomeIcon size={24} color={colors[color]} />;

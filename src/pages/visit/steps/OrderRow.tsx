@@ -50,7 +50,7 @@ export const OrderRow = memo(function OrderRow({
   ];
   const notes = dotted(
     product.unit,
-    historyNotes.filter(Boolean).join(', '),
+    format.list(historyNotes.filter((note) => note !== false)),
     !product.active && t('products.inactive'),
   );
 

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { LinkButton } from '../../../components/buttons';
 import { Section } from '../../../components/Section';
 import { isInvalidOrderLine, sumOrderLines } from '../../../domain/visitValidation';
+import { useFormats } from '../../../hooks/contexts';
 import type { StepProps } from '../useOpenVisit';
 import { OrderRow } from './OrderRow';
 import { ProductStepPage } from './ProductStepPage';
@@ -15,6 +16,7 @@ const MAX_LISTED_NAMES = 4;
 
 export function OrderStep({ visit }: StepProps): ReactNode {
   const { t } = useTranslation(['visit', 'common']);
+  const format = useFormats();
   const { history, shouldShowErrors } = visit;
   const lines = visit.draft.orderLines;
   const { products, actions, repeatLastOrder, omittedNames, clearOmittedNames } = useOrder(visit);
@@ -40,7 +42,7 @@ export function OrderStep({ visit }: StepProps): ReactNode {
             <Banner
               tone="warning"
               message={t(remainingCount > 0 ? 'order.omittedMore' : 'order.omitted', {
-                names: omittedNames.slice(0, MAX_LISTED_NAMES).join(', '),
+                names: format.list(omittedNames.slice(0, MAX_LISTED_NAMES)),
                 remainingCount,
               })}
               action={{ label: t('common:close'), onPress: clearOmittedNames }}

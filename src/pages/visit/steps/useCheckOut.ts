@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { findUnusualQuantities } from '../../../domain/shopHistory';
 import { findFirstInvalidStep, findSkippedStepsWithInput } from '../../../domain/visitValidation';
 import { showSuccessToast } from '../../../feedback/toast';
-import { useBook, usePlatform } from '../../../hooks/contexts';
+import { useBook, usePlatform, useFormats } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { checkOut } from '../../../services/visits/actions';
 import { useScreens } from '../../navigation';
 import type { OpenVisit } from '../useOpenVisit';
-import { formatOutcome } from '../visitLine';
 
 /**
  * The next-step button, Check out and the customer's Start visit share one screen position. This
@@ -26,6 +25,7 @@ export function useCheckOut({
   releaseLeaveGuard,
 }: OpenVisit): Task & { isEnabled: boolean } {
   const { t } = useTranslation('visit');
+  const format = useFormats();
   const book = useBook();
   const { clock, haptic } = usePlatform();
   const screens = useScreens();
@@ -39,8 +39,8 @@ export function useCheckOut({
     return confirm({
       title: t('skippedInput.title'),
       body: t('skippedInput.body', {
-        outcome: formatOutcome(draft.outcome),
-        steps: skippedSteps.map((step) => t(`steps.${step}`)).join(', '),
+        outcome: t(`outcomes.${draft.outcome}`),
+        steps: format.list(skippedSteps.map((step) => t(`steps.${step}`))),
       }),
       confirm: t('skippedInput.confirm'),
       decline: t('skippedInput.decline'),

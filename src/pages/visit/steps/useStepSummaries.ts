@@ -14,7 +14,6 @@ import {
 } from '../../../domain/visitDraft';
 import { useFormats } from '../../../hooks/contexts';
 import { dotted } from '../../../i18n/formats';
-import { formatOutcome } from '../visitLine';
 
 interface StepSummary {
   step: Exclude<VisitStep, 'summary'>;
@@ -33,7 +32,7 @@ export function useStepSummaries(draft: VisitDraft): StepSummary[] {
 
   const bodies: Record<StepSummary['step'], string> = {
     checkIn: dotted(
-      draft.outcome !== 'visited' && formatOutcome(draft.outcome),
+      draft.outcome !== 'visited' && t(`outcomes.${draft.outcome}`),
       format.time(draft.checkInAt),
       t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) }),
     ),
