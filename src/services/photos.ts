@@ -67,13 +67,21 @@ export async function loadPhoto(book: Book, id: string): Promise<PhotoResult> {
   }
 }
 
-/** Deletes every photo in the state `fetched`. `photoUri` downloads them again on demand. */
-export async function deleteDownloadedPhotos({ db, photos }: Book): Promise<void> {
-  const rows = await db.read((sql) =>
-    sql.all<{ id: string }>("SELECT id FROM photos WHERE state = 'fetched'"),
-  );
+/** Deletes each file before its row, so that an interruption leaves no file without a row. */
+export async function deletePhotos(
+  { db, photos }: Pick<Book, 'db' | 'photos'>,
+  rows: readonly { id: string }[],
+): Promise<void> {
   for (const { id } of rows) {
     await photos.remove(id);
     await db.write((tx) => tx.run('DELETE FROM photos WHERE id = ?', [id]));
   }
+}
+
+/** Deletes every photo in the state `fetched`. `photoUri` downloads them again on demand. */
+export async function deleteDownloadedPhotos(book: Book): Promise<void> {
+  const rows = await book.db.read((sql) =>
+    sql.all<{ id: string }>("SELECT id FROM photos WHERE state = 'fetched'"),
+  );
+  await deletePhotos(book, rows);
 }

@@ -2,6 +2,7 @@
 import { addDays, toInstant } from '../../domain/days';
 import { COLLECTIONS } from '../../domain/feed';
 import { LOCAL_HISTORY_DAYS } from '../../domain/limits';
+import { deletePhotos } from '../photos';
 import { IN_LIST, type Transaction } from '../store/database';
 import { readEpoch, writeNote } from '../store/notes';
 import { TABLES } from '../store/tables';
@@ -24,7 +25,7 @@ export async function startOver(tx: Transaction): Promise<void> {
  * Age is measured from `serverNow`, so a fast device clock deletes nothing early.
  */
 export async function deleteExpiredData(link: SyncLink, serverNow: number): Promise<void> {
-  const { db, photos, newPhotoIds } = link;
+  const { db, newPhotoIds } = link;
   const lagMs = await db.read((sql) => readClockLagMs(sql, serverNow));
   const cutoffTime = toInstant(serverNow - lagMs - RETENTION_MS);
   const firstDay = addDays(toInstant(serverNow).slice(0, 10), -LOCAL_HISTORY_DAYS);
@@ -45,8 +46,5 @@ export async function deleteExpiredData(link: SyncLink, serverNow: number): Prom
       [cutoffTime, JSON.stringify([...newPhotoIds])],
     );
   });
-  for (const { id } of expiredPhotos) {
-    await photos.remove(id);
-    await db.write((tx) => tx.run('DELETE FROM photos WHERE id = ?', [id]));
-  }
+  await deletePhotos(link, expiredPhotos);
 }
