@@ -27,7 +27,7 @@ test('every string of the shared wording is used', () => {
 // `PROBLEM_STATUS` has every code as a property name, which `findUnusedKeys` accepts as a use.
 test('every problem code and rule is raised', () => {
   const sourceText = Object.values(sources).join();
-  const codes = Object.keys({ ...sharedWording.problems, ...sharedWording.rules });
+  const codes = Object.keys({ ...en.problems, ...en.rules });
   expect(codes.filter((code) => !sourceText.includes(`'${code}'`))).toEqual([]);
 });
 

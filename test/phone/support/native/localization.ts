@@ -3,5 +3,5 @@ const LOCALES = [
 ];
 
 export const getLocales = () => LOCALES;
-export const useLocales = getLocales;
+export const useLocales = () => getLocales();
 export const getCalendars = () => [{ timeZone: 'Asia/Jakarta' }];
