@@ -106,6 +106,24 @@ test.describe('sign-in', () => {
     await expect(field(page, 'Email')).toHaveValue(team.admin.email);
   });
 
+  test('leaving a typed new password asks first', async ({ openApp }) => {
+    const page = await openApp();
+    await field(page, 'Email').fill('dewi@example.com');
+    await button(page, 'Forgot password?').click();
+    await button(page, 'Send code').click();
+    await field(page, 'New password').fill(NEW_PASSWORD);
+    await button(page, 'Back').click();
+    await expect(button(page, 'Discard')).toBeVisible();
+  });
+
+  test('closing a changed server address asks first', async ({ openApp }) => {
+    const page = await openApp();
+    await button(page, 'Change server').click();
+    await field(page, 'Server address').fill('sales.example.com');
+    await button(page, 'Close').click();
+    await expect(button(page, 'Discard')).toBeVisible();
+  });
+
   test('an invalid server address shows an inline error', async ({ openApp }) => {
     const page = await openApp();
     await button(page, 'Change server').click();

@@ -70,6 +70,15 @@ test('a selfie is attached to the clock-in', async ({ openApp, team }) => {
   await expect.poll(() => fetchAttendance(team)).toMatchObject([{ inPhoto: expect.any(String) }]);
 });
 
+test('leaving with an unsaved selfie asks first', async ({ openApp, team }) => {
+  const page = await openApp(team.admin);
+  await openSection(page, 'Attendance');
+  await button(page, 'Add a selfie').click();
+  await button(page, 'Take photo').click();
+  await button(page, 'Back').click();
+  await expect(button(page.getByRole('dialog'), 'Discard')).toBeVisible();
+});
+
 test('only a full slide clocks out', async ({ openApp, team }) => {
   await team.admin.clockIn();
   const page = await openApp(team.admin);

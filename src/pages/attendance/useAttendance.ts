@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../hooks/useNow';
 import { useWorkday } from '../../hooks/useWorkday';
 import type { ScreenProps } from '../navigation';
@@ -16,13 +17,16 @@ export function useAttendance({ navigation, route }: ScreenProps<'Attendance'>):
   const workday = useWorkday(useToday());
   const [selfieId, setSelfieId] = useState<string | null>(null);
   const shouldReturnAfterClockIn = useRef(false);
+  const releaseLeaveGuard = useLeaveGuard(selfieId !== null);
 
   const clockActions = useClockActions({
     selfieId,
     onClocked({ state }) {
       setSelfieId(null);
-      if (state === 'in' && shouldReturnAfterClockIn.current && navigation.isFocused())
+      if (state === 'in' && shouldReturnAfterClockIn.current && navigation.isFocused()) {
+        releaseLeaveGuard();
         navigation.goBack();
+      }
     },
   });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { forgottenPasswordSchema } from '../../domain/accounts';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { EmailField } from './accountFields';
 import { VerificationStep } from './VerificationStep';
 import { useAuth } from './authContext';
@@ -20,6 +21,7 @@ export function ForgotPasswordScreen({ navigation }: GuestProps<'ForgotPassword'
     defaultValues: { email: defaultEmail },
     send: ({ email }) => server.forgotPassword(email).then(() => setRecipient(email)),
   });
+  useLeaveGuard(form.formState.isDirty && !recipient);
 
   if (recipient) {
     return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Words } from '../../components/Words';
 import { serverAddressSchema } from '../../domain/serverAddress';
 import { usePlatform } from '../../hooks/contexts';
@@ -12,15 +12,18 @@ import { useAuth } from './authContext';
 import { getCleartextMessage } from './getCleartextMessage';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { GuestPage } from './GuestPage';
-import { useRequestForm } from './useRequestForm';
+import { useRequestForm, type RequestForm } from './useRequestForm';
+
+type ServerForm = RequestForm<{ serverUrl: string }>;
 
 /** Precedes Sign in when the build has no default server URL. */
 export function ServerScreen(): ReactNode {
   const { t } = useTranslation('auth');
+  const form = useServerForm();
   return (
     <GuestPage title={t('server.title')} subtitle={t('server.subtitle')}>
       <Card headline>
-        <ServerAddressForm />
+        <ServerAddressForm form={form} />
       </Card>
     </GuestPage>
   );
@@ -29,19 +32,20 @@ export function ServerScreen(): ReactNode {
 export function ServerSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation('auth');
   const { openServer } = usePlatform().handoff;
+  const form = useServerForm(onClose);
   return (
-    <Sheet title={t('server.change')} onClose={onClose}>
+    <FormSheet title={t('server.change')} isDirty={form.formState.isDirty} onClose={onClose}>
       <Words color="secondary">{t(openServer ? 'server.redirectNotice' : 'server.subtitle')}</Words>
-      <ServerAddressForm onDone={onClose} />
-    </Sheet>
+      <ServerAddressForm form={form} />
+    </FormSheet>
   );
 }
 
-function ServerAddressForm({ onDone }: { onDone?: () => void }): ReactNode {
+function useServerForm(onDone?: () => void): ServerForm {
   const { t } = useTranslation('auth');
   const { connect, handoff } = usePlatform();
   const auth = useAuth();
-  const form = useRequestForm({
+  return useRequestForm({
     schema: serverAddressSchema,
     defaultValues: { serverUrl: auth.serverUrl },
     getUnreachableMessage: ({ serverUrl }) =>
@@ -53,6 +57,11 @@ function ServerAddressForm({ onDone }: { onDone?: () => void }): ReactNode {
       onDone?.();
     },
   });
+}
+
+function ServerAddressForm({ form }: { form: ServerForm }): ReactNode {
+  const { t } = useTranslation('auth');
+  const { handoff } = usePlatform();
   return (
     <>
       <RequestErrorBanner request={form} />

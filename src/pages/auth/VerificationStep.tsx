@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { verificationSchema, type SignedIn, type Verification } from '../../domain/accounts';
 import { showSuccessToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { CodeField, PasswordField } from './accountFields';
 import { useAuth } from './authContext';
 import { RequestErrorBanner } from './RequestErrorBanner';
@@ -33,6 +34,7 @@ export function VerificationStep({
 }: VerificationStepProps): ReactNode {
   const { t } = useTranslation('auth');
   const { startSession } = useAuth();
+  const confirmDiscard = useConfirmDiscard();
   const isPasswordReset = password === undefined;
   const form = useRequestForm({
     schema: verificationSchema,
@@ -46,13 +48,18 @@ export function VerificationStep({
     form.setFocus('code');
     showSuccessToast(t('code.resent'));
   });
-  usePreventRemove(true, onBack);
+  const hasNewPassword = form.formState.dirtyFields.password;
+
+  async function requestBack(): Promise<void> {
+    if (!hasNewPassword || (await confirmDiscard())) onBack();
+  }
+  usePreventRemove(true, requestBack);
 
   return (
     <GuestPage
       title={t('code.title')}
       subtitle={t(isPasswordReset ? 'forgot.sent' : 'code.subtitle', { email })}
-      onBack={onBack}
+      onBack={requestBack}
     >
       <Card headline>
         <RequestErrorBanner request={form} />
@@ -77,7 +84,7 @@ export function VerificationStep({
         />
       </Card>
       <View style={styles.links}>
-        <LinkButton label={t('code.changeEmail')} onPress={onBack} />
+        <LinkButton label={t('code.changeEmail')} onPress={requestBack} />
         <LinkButton label={t('code.resend')} disabled={resend.busy} onPress={resend.run} />
       </View>
     </GuestPage>
