@@ -154,7 +154,7 @@ test('without camera permission the display step takes a photo from the library'
   await expect(button(page, 'Photo 1')).toBeEnabled();
 });
 
-test('a repeat order with a photo and a score takes 11 taps from Home', async ({
+test('a repeat order with a photo and a score takes at most 12 taps from Home', async ({
   openApp,
   addEarlierVisit,
   rep,
@@ -176,11 +176,24 @@ test('a repeat order with a photo and a score takes 11 taps from Home', async ({
   ];
   for (const target of tapTargets) await target.click();
 
+  expect(tapTargets.length).toBeLessThanOrEqual(12);
   await expect
     .poll(() => fetchVisits(rep))
     .toContainEqual(
       expect.objectContaining({ status: 'submitted', orderTotal: '45.50', displayScore: 4 }),
     );
+});
+
+test('Start visit before a clock-in checks in after the clock-in', async ({
+  openApp,
+  team,
+  shop,
+}) => {
+  const page = await openApp(team.admin);
+  await openCustomer(page, shop.name);
+  await button(page, 'Start visit').click();
+  await button(page.getByRole('dialog'), 'Clock in').click();
+  await expect(shown(page, 'At the shop')).toBeVisible();
 });
 
 test('a submitted order is shared as text', async ({ openApp, addEarlierVisit, rep, shop }) => {

@@ -21,7 +21,7 @@ export const visit = {
   blocker: {
     not_in: {
       title: 'Clock in first',
-      body: 'A visit belongs to a working day. Clock in, then start it.',
+      body: 'A visit belongs to a working day. It starts as soon as you clock in.',
       action: 'Clock in',
     },
     out: {

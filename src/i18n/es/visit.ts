@@ -23,7 +23,7 @@ export const visit = {
   blocker: {
     not_in: {
       title: 'Primero marca entrada',
-      body: 'Cada visita es parte de una jornada. Marca entrada y luego iníciala.',
+      body: 'Cada visita es parte de una jornada. Empieza en cuanto marques entrada.',
       action: 'Marcar entrada',
     },
     out: {

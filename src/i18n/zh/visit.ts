@@ -19,7 +19,7 @@ export const visit = {
   blocker: {
     not_in: {
       title: '请先上班打卡',
-      body: '拜访须在工作时间内进行，请先打卡再开始。',
+      body: '拜访须在工作时间内进行。上班打卡后即开始拜访。',
       action: '上班打卡',
     },
     out: {

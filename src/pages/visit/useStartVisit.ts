@@ -19,7 +19,10 @@ export function useStartVisit(): (customerId: string) => void {
     );
     if (!blocker) return screens.navigate('Visit', { customerId });
     const { action, ...prompt } = getBlockerPrompt(blocker);
-    if (await confirm({ ...prompt, confirm: action.label })) action.onPress();
+    if (!(await confirm({ ...prompt, confirm: action.label }))) return;
+    // Attendance closes after the clock-in, and the Visit screen beneath it then checks in.
+    if (blocker.kind === 'not_in') screens.navigate('Visit', { customerId });
+    action.onPress();
   });
   return (customerId) => void startTask.run(customerId);
 }
