@@ -5,10 +5,15 @@ import { STEPS_BY_OUTCOME, type VisitStep } from '../../../domain/visitDraft';
 import { isStepValid } from '../../../domain/visitValidation';
 import { useProvided } from '../../../hooks/contexts';
 import { OpenVisitContext } from '../useOpenVisit';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
+/** Hidden while the keyboard is visible, which leaves a small phone little height for the step. */
 export function VisitStepRail(): ReactNode {
   const { draft, goToStep } = useProvided(OpenVisitContext);
   const { t } = useTranslation('visit');
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) return null;
+
   const steps = STEPS_BY_OUTCOME[draft.outcome];
   const getStepState = (step: VisitStep): StepState => {
     if (step === draft.step) return 'current';
