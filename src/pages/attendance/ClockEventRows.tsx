@@ -7,13 +7,13 @@ import { Divider } from 'react-native-paper';
 import { IconWell } from '../../components/IconWell';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { Row } from '../../components/Row';
-import { SyncChip } from '../../components/SyncChip';
 import type { Attendance } from '../../domain/attendance';
 import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
 import { AttendanceCorrectionRows } from '../corrections/AttendanceCorrectionRows';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { formatAttendanceState, getAttendanceTone } from './attendanceLabels';
 import { useLocationLabel } from './useLocationLabel';
 
@@ -30,7 +30,9 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
     attendance.outAccuracyM,
   );
   const syncChip = (
-    <SyncChip subject={subjectOf('attendance', periodKey(attendance.userId, attendance.date))} />
+    <SyncChipLine
+      subject={subjectOf('attendance', periodKey(attendance.userId, attendance.date))}
+    />
   );
   return (
     <View>
@@ -39,8 +41,9 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
         title={t('inAt', { time: format.time(attendance.inAt, attendance.timeZone) })}
         body={inLocation ?? undefined}
         lines={2}
-        trailing={attendance.state === 'in' && syncChip}
-      />
+      >
+        {attendance.state === 'in' && syncChip}
+      </Row>
       <Selfie photoId={attendance.inPhoto} />
       {attendance.state === 'out' && (
         <>
@@ -50,8 +53,9 @@ export function ClockEventRows({ attendance }: { attendance: Attendance }): Reac
             title={formatAttendanceState(attendance, t, format)}
             body={attendance.autoClosed ? t('noClockOut') : (outLocation ?? undefined)}
             lines={2}
-            trailing={syncChip}
-          />
+          >
+            {syncChip}
+          </Row>
           <Selfie photoId={attendance.outPhoto} />
         </>
       )}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ExpandableRowGroup } from '../../components/ExpandableRows';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { SyncChip } from '../../components/SyncChip';
 import type { Day } from '../../domain/days';
 import { useFormats } from '../../hooks/contexts';
 import { useWorkday } from '../../hooks/useWorkday';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { formatVisitResult } from './formatVisitResult';
 
 /** The user's visits on `date`. Renders nothing if there are none. */
@@ -26,10 +26,11 @@ export function DayVisitList({ date }: { date: Day }): ReactNode {
             key={visit.id}
             title={visit.customerName}
             body={formatVisitResult(visit, format)}
-            lines={2}
-            trailing={<SyncChip subject={subjectOf('visits', visit.id)} />}
+
             onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
-          />
+          >
+            <SyncChipLine subject={subjectOf('visits', visit.id)} />
+          </Row>
         ))}
       </ExpandableRowGroup>
     </Section>

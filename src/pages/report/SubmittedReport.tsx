@@ -8,7 +8,6 @@ import { IconWell } from '../../components/IconWell';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { SyncChip } from '../../components/SyncChip';
 import { dayOf } from '../../domain/days';
 import type { DailyReport } from '../../domain/reports';
 import { useFormats, useIdentity } from '../../hooks/contexts';
@@ -18,6 +17,7 @@ import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
 import { useScreens } from '../navigation';
 import { GuidanceThread } from '../guidance/GuidanceThread';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { DayVisitList } from './DayVisitList';
 import { ReportTextCard } from './ReportTextCard';
 
@@ -40,8 +40,9 @@ export function SubmittedReport({ report }: { report: DailyReport }): ReactNode 
           leading={<IconWell icon={Lock1} tone="good" />}
           title={t('submitted')}
           body={t('locked')}
-          trailing={<SyncChip subject={subjectOf('reports', periodKey(userId, date))} />}
-        />
+        >
+          <SyncChipLine subject={subjectOf('reports', periodKey(userId, date))} />
+        </Row>
       </RowGroup>
       <FlagList flags={flags} />
       <GuidanceThread key={id} refType="report" refId={id} record={report} />

@@ -24,11 +24,18 @@ import { OrderCorrectionButtons } from '../../corrections/OrderCorrectionButtons
 import { OrderCorrectionHistory } from '../../corrections/OrderCorrectionHistory';
 import { formatAccuracy, formatCorrectionStatus, formatVisitDuration } from '../visitLine';
 
+/** A longer headline uses a smaller font, so that an amount stays on one line at any text size. */
+const MAX_FULL_SIZE_LENGTH = 12;
+
 /** A visit's outcome, flags, time, location, summary and photos. */
 export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
   const { t, i18n } = useTranslation('visit');
   const format = useFormats();
   const { status, displayPhotos, displayScore: score, checkInPhoto } = visit;
+  const headline = isOrder(visit)
+    ? format.money(visit.orderTotal)
+    : (formatCorrectionStatus(visit, i18n) ??
+      t(status === 'submitted' ? 'order.none' : 'record.open'));
   return (
     <View style={styles.cards}>
       <Card headline style={styles.headline}>
@@ -46,11 +53,8 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
             }
           />
         </View>
-        <Words type="figure" figures>
-          {isOrder(visit)
-            ? format.money(visit.orderTotal)
-            : (formatCorrectionStatus(visit, i18n) ??
-              t(status === 'submitted' ? 'order.none' : 'record.open'))}
+        <Words type={headline.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
+          {headline}
         </Words>
         <OrderCorrectionButtons visit={visit} />
       </Card>
@@ -130,5 +134,10 @@ function Photos({ title, ids }: { title: string; ids: readonly string[] }): Reac
 const styles = StyleSheet.create({
   cards: { gap: space.cards },
   headline: { gap: 2 },
-  outcome: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  outcome: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { MainButton } from '../../../components/buttons';
 import { RowSlice } from '../../../components/Card';
 import { Page, PageList } from '../../../components/Page';
-import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Words } from '../../../components/Words';
 import { isOrder, type Visit } from '../../../domain/visits';
@@ -55,20 +54,35 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
   }
   return (
     <RowSlice first={entry.first} last={entry.last}>
-      <Row
-        title={entry.title}
-        body={entry.body}
-        trailing={
-          <Words type="strong" figures style={styles.value}>
-            {entry.value}
-          </Words>
-        }
-      />
+      <View style={styles.row}>
+        <View style={styles.textColumn}>
+          <Words type="strong">{entry.title}</Words>
+          {entry.body ? (
+            <Words type="detail" color="secondary">
+              {entry.body}
+            </Words>
+          ) : null}
+        </View>
+        <Words type="strong" figures>
+          {entry.value}
+        </Words>
+      </View>
     </RowSlice>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: space.cards },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  // A long value wraps below the text column instead of narrowing it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  textColumn: { flexGrow: 1, flexBasis: '45%', gap: 1 },
 });

@@ -18,6 +18,10 @@ import { colors, sizes } from '../../../theme/tokens';
 import { QuantityInput, QuantityError } from './QuantityInput';
 import type { OrderLineActions } from './useOrderLineActions';
 
+// A longer name or line total does not fit beside the quantity controls, and gets the full width.
+const MAX_INLINE_NAME_LENGTH = 32;
+const MAX_INLINE_TOTAL_LENGTH = 11;
+
 interface OrderRowProps extends ProductRow {
   line?: DraftOrderLine;
   lastQty?: number;
@@ -44,6 +48,10 @@ export const OrderRow = memo(function OrderRow({
   const parsed = line && parseOrderLine(line);
   const [isEditingPrice, setIsEditingPrice] = useState(false);
   const { name } = product;
+  const price = parsed?.unitPrice ? format.money(parsed.unitPrice) : (line?.unitPrice ?? '');
+  const total = parsed?.total ? format.money(parsed.total) : '';
+  const isNameInline = name.length <= MAX_INLINE_NAME_LENGTH;
+  const isTotalInline = total.length <= MAX_INLINE_TOTAL_LENGTH;
   const historyNotes = [
     lastQty !== undefined && t('order.lastTime', { qty: lastQty }),
     lastStockCount !== undefined && t('order.onShelf', { count: lastStockCount }),
@@ -56,16 +64,22 @@ export const OrderRow = memo(function OrderRow({
 
   return (
     <RowSlice first={first} last={last}>
+      {!isNameInline && (
+        <Words type="strong" style={styles.longName}>
+          {name}
+        </Words>
+      )}
       <View style={styles.row}>
         {line ? (
           <Touch
+            aria-label={dotted(name, price, total, notes)}
             aria-expanded={isEditingPrice}
             accessibilityHint={t('order.changePrice')}
             onPress={() => setIsEditingPrice(!isEditingPrice)}
             style={styles.text}
           >
-            <Words type="strong">{name}</Words>
-            <LinePrice line={line} />
+            {isNameInline && <Words type="strong">{name}</Words>}
+            <LinePrice price={price} total={isTotalInline ? total : ''} />
             {notes ? (
               <Words type="caption" color="secondary">
                 {notes}
@@ -74,7 +88,7 @@ export const OrderRow = memo(function OrderRow({
           </Touch>
         ) : (
           <View style={styles.text}>
-            <Words type="strong">{name}</Words>
+            {isNameInline && <Words type="strong">{name}</Words>}
             <Words type="detail" color="secondary">
               {dotted(format.money(product.unitPrice), notes, lastQty === undefined && product.sku)}
             </Words>
@@ -111,6 +125,11 @@ export const OrderRow = memo(function OrderRow({
           }}
         />
       </View>
+      {!isTotalInline && (
+        <Words type="link" figures style={styles.longTotal}>
+          {total}
+        </Words>
+      )}
       <QuantityError message={parsed?.qtyError} />
       {line && (isEditingPrice || parsed?.priceError) ? (
         <View style={styles.price}>
@@ -136,17 +155,15 @@ export const OrderRow = memo(function OrderRow({
   );
 });
 
-function LinePrice({ line }: { line: DraftOrderLine }): ReactNode {
-  const format = useFormats();
-  const { unitPrice, total } = parseOrderLine(line);
+function LinePrice({ price, total }: { price: string; total: string }): ReactNode {
   return (
     <View style={styles.figures}>
       <Words type="section" color="accentText" figures>
-        {unitPrice ? format.money(unitPrice) : line.unitPrice}
+        {price}
       </Words>
       <Edit2 size={12} color={colors.accentText} />
       <Words type="link" figures>
-        {total ? format.money(total) : ' '}
+        {total}
       </Words>
     </View>
   );
@@ -156,6 +173,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 1, paddingVertical: 13 },
   text: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', gap: 1, paddingRight: 4 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
-  quantity: { width: 50 },
+  quantity: { width: 52 },
+  longName: { paddingTop: 13, marginBottom: -10 },
+  longTotal: { textAlign: 'right', marginTop: -10, paddingBottom: 13 },
   price: { paddingBottom: 13 },
 });

@@ -20,21 +20,24 @@ export function ProductStepPage<Line extends DraftProductLine>({
   ...listProps
 }: ProductStepPageProps<Line>): ReactNode {
   const { t } = useTranslation('visit');
-  const { search, setSearch } = listProps.products;
+  const { entries, search, setSearch } = listProps.products;
+  const isCatalogueEmpty = search === '' && entries?.length === 0;
   return (
     <StepPage
       list
       visit={visit}
       dock={dock}
       pinned={
-        <>
-          <SearchField
-            placeholder={t('products.search')}
-            value={search}
-            onChangeText={(text) => setSearch(text)}
-          />
-          {banners}
-        </>
+        !isCatalogueEmpty && (
+          <>
+            <SearchField
+              placeholder={t('products.search')}
+              value={search}
+              onChangeText={(text) => setSearch(text)}
+            />
+            {banners}
+          </>
+        )
       }
     >
       <ProductEntryList {...listProps} />

@@ -4,7 +4,7 @@ import { Words } from '../../../components/Words';
 import { colors, radii, sizes } from '../../../theme/tokens';
 import { fonts } from '../../../theme/typography';
 
-/** Longer values use a smaller font, so that 99999 fits. */
+/** Longer values use a smaller font and a minimum width, so that 99999 fits at any text size. */
 const MAX_FULL_SIZE_DIGITS = 3;
 
 interface QuantityInputProps extends ComponentPropsWithRef<typeof TextInput> {
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
-  long: { fontSize: 14 },
+  long: { fontSize: 16, minWidth: 70 },
   focused: { borderColor: colors.accent, backgroundColor: colors.card },
   invalid: { borderColor: colors.error },
 });

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../../components/buttons';
 import { Card, RowGroup } from '../../../components/Card';
-import { StateChip } from '../../../components/chips';
 import { TextField } from '../../../components/fields/TextField';
 import { IconWell } from '../../../components/IconWell';
 import { Row } from '../../../components/Row';
@@ -66,12 +65,18 @@ export function SummaryStep({ visit }: StepProps): ReactNode {
           {stepSummaries.map(({ step, isValid, body }) => (
             <Row
               key={step}
-              leading={<IconWell icon={STEP_ICONS[step]} />}
+              leading={<IconWell icon={STEP_ICONS[step]} tone={isValid ? 'accent' : 'error'} />}
               title={t(`steps.${step}`)}
               body={body}
-              trailing={!isValid && <StateChip tone="error" label={t('summary.unfinished')} />}
+
               onPress={() => (isValid ? visit.goToStep(step) : visit.showStepErrors(step))}
-            />
+            >
+              {!isValid && (
+                <Words type="section" color="error">
+                  {t('summary.unfinished')}
+                </Words>
+              )}
+            </Row>
           ))}
         </RowGroup>
       </Section>
