@@ -99,7 +99,7 @@ export const common = {
   },
   leave: {
     title: 'Discard your changes?',
-    body: 'What you typed here has not been saved.',
+    body: 'What you entered here has not been saved.',
     stay: 'Keep editing',
   },
   location: {

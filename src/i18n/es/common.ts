@@ -101,7 +101,7 @@ export const common = {
   },
   leave: {
     title: '¿Descartar los cambios?',
-    body: 'Lo que escribiste aquí no se ha guardado.',
+    body: 'Lo que ingresaste aquí no se ha guardado.',
     stay: 'Seguir editando',
   },
   location: {

@@ -30,6 +30,8 @@ export function SyncScreen(): ReactNode {
       }
     >
       <PageList
+        // Waiting rows contain no control, so the list takes the focus for keyboard scrolling.
+        tabIndex={0}
         data={rows}
         keyExtractor={({ item }) => item.key}
         renderItem={({ item: row }) => <QueueListRow {...row} />}

@@ -36,6 +36,8 @@ export function VisitRecord({ visit }: { visit: Visit }): ReactNode {
       }
     >
       <PageList
+        // A record may contain no control, so the list takes the focus for keyboard scrolling.
+        tabIndex={0}
         data={entries}
         ListHeaderComponent={<VisitDetails visit={visit} />}
         renderItem={({ item }) => <Entry entry={item} />}

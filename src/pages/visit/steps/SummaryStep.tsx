@@ -67,7 +67,7 @@ export function SummaryStep({ visit }: StepProps): ReactNode {
               key={step}
               leading={<IconWell icon={STEP_ICONS[step]} tone={isValid ? 'accent' : 'error'} />}
               title={t(`steps.${step}`)}
-              body={body}
+              body={isValid ? body : undefined}
 
               onPress={() => (isValid ? visit.goToStep(step) : visit.showStepErrors(step))}
             >
