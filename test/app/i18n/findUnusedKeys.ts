@@ -39,7 +39,7 @@ function listPatterns(node: ts.Expression, file: ts.SourceFile): string[] {
 /** Returns the prefixes that the `t` functions of `source` add to a key without a namespace. */
 function listKeyPrefixes(source: string): string[] {
   const matches = source.matchAll(
-    /(?:useTranslation\(|TFunction<)\[?\s*'(\w+)'(?:, \{ keyPrefix: '([\w.]+)')?/g,
+    /(?:useTranslation\(|TFunction<|\bns=)\[?\s*['"](\w+)['"](?:, \{ keyPrefix: '([\w.]+)')?/g,
   );
   const prefixes = [...matches].map(([, namespace, keyPrefix]) =>
     keyPrefix ? `${namespace}:${keyPrefix}.` : `${namespace}:`,
