@@ -55,7 +55,7 @@ export const common = {
     hours: '{{value}} h',
   },
   ago: {
-    now: 'justo ahora',
+    now: 'ahora',
     minutes: 'hace {{count}} min',
     hours: 'hace {{count}} h',
     today: 'hoy',

@@ -43,7 +43,7 @@ export const exportTexts = {
       orders: { label: 'Pedidos', detail: 'Una fila por línea de pedido, con correcciones' },
       visits: { label: 'Visitas', detail: 'Horas, lugar, totales y resumen' },
       expenses: { label: 'Gastos', detail: 'Una fila por gasto' },
-      stock: { label: 'Inventarios', detail: 'Una fila por producto contado' },
+      stock: { label: 'Conteos de inventario', detail: 'Una fila por producto contado' },
       attendance: { label: 'Asistencia', detail: 'Horas confirmadas y sin confirmar por día' },
       reports: { label: 'Reportes diarios', detail: 'Reportes enviados con sus cifras' },
       customers: { label: 'Clientes', detail: 'La lista, para editarla e importarla de nuevo' },

@@ -1,7 +1,7 @@
 export const visit = {
   title: 'Visita',
   progress: 'Paso {{number}} de {{total}}',
-  saved: 'guardado en el teléfono',
+  saved: 'guardado',
   notSaved: 'sin guardar',
   addPhoto: 'Agregar foto',
   lines_one: '{{count}} línea',
@@ -15,7 +15,7 @@ export const visit = {
     display: 'Exhibición',
     expenses: 'Gastos',
     order: 'Pedido',
-    inventory: 'Inventario',
+    inventory: 'Conteo',
     summary: 'Resumen',
   },
   outcomes: { visited: 'En tienda', shop_closed: 'Tienda cerrada', phone_order: 'Por teléfono' },

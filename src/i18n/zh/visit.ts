@@ -1,7 +1,7 @@
 export const visit = {
   title: '拜访',
   progress: '第 {{number}} 步，共 {{total}} 步',
-  saved: '已保存到本机',
+  saved: '已保存',
   notSaved: '未保存',
   addPhoto: '添加照片',
   lines_other: '{{count}} 项',
