@@ -31,6 +31,7 @@ export function FileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
   }
   return (
     <PageContent
+      pinned={request.failure && <Banner tone="error" message={request.failure.message} />}
       dock={
         <MainButton
           fill
@@ -40,7 +41,6 @@ export function FileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
         />
       }
     >
-      {request.failure && <Banner tone="error" message={request.failure.message} />}
       {state.draft ? (
         <FileSummary draft={state.draft} onPress={() => wizard.goToStep('columns')} />
       ) : (

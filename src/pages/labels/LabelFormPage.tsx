@@ -51,6 +51,7 @@ export function LabelFormPage({
         isRemovable ? t('customerCount', { count: customerCount }) : t(`${collection}.title`),
         sync.text,
       )}
+      pinned={<RequestErrorBanner request={request} />}
       dock={
         <MainButton
           fill
@@ -61,7 +62,6 @@ export function LabelFormPage({
         />
       }
     >
-      <RequestErrorBanner request={request} />
       <Card>{children}</Card>
       {isRemovable && (
         <SideButton

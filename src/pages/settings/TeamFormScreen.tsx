@@ -54,14 +54,14 @@ function useTeamForm(): RequestForm<NewTeam> {
 
 function TeamForm(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { team } = useIdentity();
   const sync = useSyncSummary();
   const form = useTeamForm();
   const isCurrencyLocked = useGetTeamDetailsQuery().data?.isCurrencyLocked;
   return (
     <Page
       title={t('teamForm.title')}
-      status={dotted(team.name, sync.text)}
+      status={dotted(t('title'), sync.text)}
+      pinned={<RequestErrorBanner request={form} />}
       dock={
         <MainButton
           fill
@@ -72,7 +72,6 @@ function TeamForm(): ReactNode {
         />
       }
     >
-      <RequestErrorBanner request={form} />
       <Card>
         <TeamFields
           control={form.control}
