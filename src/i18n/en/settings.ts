@@ -48,6 +48,35 @@ export const settings = {
     joinDescription: 'You will leave {{team}}, which has no other members and no records.',
   },
   app: { title: 'This device', server: 'Server', version: 'Version' },
+  about: 'About Roundbook',
+  privacy: {
+    title: 'What is recorded',
+    description: 'About you, and who sees it',
+    location: {
+      title: 'Your location',
+      body: 'Where you clock in, check in and clock out, and your route in between, breaks included. You are never tracked before clock-in or after clock-out.',
+    },
+    work: {
+      title: 'Your work',
+      body: 'Hours, visits, orders, expenses, reports, the photos that you add, and when you last synced. A weak or faked position, or a wrong phone clock, is flagged.',
+    },
+    viewers: {
+      title: 'Who sees it',
+      body: 'You, the managers above you and the admins. Other reps see only your profile, which customers are yours, and when each was last visited.',
+    },
+    storage: {
+      title: 'Where it is kept',
+      body: 'On this device and on your team’s server, which keeps it without a time limit, also after you leave.',
+    },
+  },
+  credits: {
+    title: 'Credits',
+    description: 'Map data, town names, font and icons',
+    map: 'Map data',
+    towns: 'Town names',
+    font: 'Font',
+    icons: 'Icons',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

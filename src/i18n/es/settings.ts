@@ -48,6 +48,35 @@ export const settings = {
     joinDescription: 'Saldrás de {{team}}, que no tiene más miembros ni registros.',
   },
   app: { title: 'Este dispositivo', server: 'Servidor', version: 'Versión' },
+  about: 'Acerca de Roundbook',
+  privacy: {
+    title: 'Qué se registra',
+    description: 'Sobre ti, y quién lo ve',
+    location: {
+      title: 'Tu ubicación',
+      body: 'Dónde marcas la entrada, cada llegada y la salida, y tu recorrido entre ellas, incluidos los descansos. Nunca se te rastrea antes de la entrada ni después de la salida.',
+    },
+    work: {
+      title: 'Tu trabajo',
+      body: 'Horas, visitas, pedidos, gastos, reportes, las fotos que agregas y tu última sincronización. Una ubicación imprecisa o simulada, o la hora incorrecta del teléfono, genera una alerta.',
+    },
+    viewers: {
+      title: 'Quién lo ve',
+      body: 'Tú, los supervisores por encima de ti y los administradores. Los demás vendedores solo ven tu perfil, qué clientes son tuyos y cuándo se visitó cada uno por última vez.',
+    },
+    storage: {
+      title: 'Dónde se guarda',
+      body: 'En este dispositivo y en el servidor de tu equipo, que lo conserva sin límite de tiempo, incluso si dejas el equipo.',
+    },
+  },
+  credits: {
+    title: 'Créditos',
+    description: 'Mapas, localidades, tipografía e iconos',
+    map: 'Datos del mapa',
+    towns: 'Nombres de localidades',
+    font: 'Tipografía',
+    icons: 'Iconos',
+  },
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',

@@ -46,6 +46,35 @@ export const settings = {
     joinDescription: '你将离开{{team}}，该团队没有其他成员和记录。',
   },
   app: { title: '本机', server: '服务器', version: '版本' },
+  about: '关于 Roundbook',
+  privacy: {
+    title: '记录哪些信息',
+    description: '与你有关的记录，以及谁能查看',
+    location: {
+      title: '你的位置',
+      body: '上班打卡、签到和下班打卡的位置，以及期间的轨迹（含休息时间）。上班打卡前和下班打卡后绝不记录轨迹。',
+    },
+    work: {
+      title: '你的工作',
+      body: '工时、拜访、订单、费用、日报、你添加的照片和最近同步时间。定位不准、模拟定位或手机时间错误会被标记。',
+    },
+    viewers: {
+      title: '谁能查看',
+      body: '你本人、你的各级主管和管理员。其他业务员只能看到你的个人资料、你负责哪些客户，以及各客户的最近拜访时间。',
+    },
+    storage: {
+      title: '保存在哪里',
+      body: '保存在本机和团队的服务器上。服务器会无限期保留，离职后也是如此。',
+    },
+  },
+  credits: {
+    title: '致谢',
+    description: '地图数据、地名、字体和图标',
+    map: '地图数据',
+    towns: '地名',
+    font: '字体',
+    icons: '图标',
+  },
   signOut: {
     action: '退出登录',
     title: '退出登录？',

@@ -23,7 +23,7 @@ export function ProfileCard({ member, counts }: ProfileCardProps): ReactNode {
       <View style={styles.person}>
         <Initials name={member.name} size={64} />
         <View style={styles.text}>
-          <Words role="heading" aria-level={2} type="stat">
+          <Words role="heading" aria-level={2} type="stat" numberOfLines={4}>
             {member.name}
           </Words>
           <Words type="detail" color="secondary" selectable>

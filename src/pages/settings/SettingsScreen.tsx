@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
@@ -25,6 +24,7 @@ import { InviteForm } from '../auth/InviteForm';
 import { formatZoneName } from '../auth/teamChoices';
 import { LanguageRow } from '../language/LanguageRow';
 import { useScreens } from '../navigation';
+import { AboutGroup } from './AboutGroup';
 import { NameSheet, PasswordSheet } from './accountSheets';
 import { CatalogueGroup, PeopleGroup } from './managementGroups';
 import { ProfileCard } from './ProfileCard';
@@ -51,6 +51,7 @@ export function SettingsScreen(): ReactNode {
       {isAdmin && <CatalogueGroup />}
       <TeamGroup summary={summary} />
       <DeviceGroup />
+      <AboutGroup />
       <SideButton destructive icon={Logout} label={t('signOut.action')} onPress={signOut.run} />
     </Page>
   );
@@ -136,7 +137,6 @@ function DeviceGroup(): ReactNode {
           onPress={() => screens.navigate('Sync')}
         />
         <ValueRow label={t('app.server')} value={formatServerUrl(serverUrl)} />
-        <ValueRow label={t('app.version')} value={Constants.expoConfig?.version ?? ''} />
       </RowGroup>
     </Section>
   );
