@@ -58,7 +58,8 @@ export type ScreenParams = {
   TeamForm: undefined;
   Members: undefined;
   MemberForm: { memberId: string };
-  Invites: undefined;
+  /** With `create`, the screen opens with the sheet for a new invite. */
+  Invites: { create?: boolean } | undefined;
   /** `ownerId` is the initial value of the owner filter. */
   CustomerHandover: { ownerId?: string } | undefined;
   CustomerImport: undefined;

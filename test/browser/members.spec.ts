@@ -38,7 +38,7 @@ test('deactivating a member hands over their customers and stops', async ({ open
   await button(page, /Sales rep/).click();
   await button(page, /^Deactivate/).click();
   await selectOption(page, /^1 customer goes to/, recipient.name);
-  await selectOption(page, /^1 open stop goes to/, recipient.name);
+  await button(page, `1 open stop goes to: ${recipient.name}`).waitFor();
   await button(page, 'Deactivate').click();
   await button(page, /^Reactivate/).waitFor();
 
@@ -63,4 +63,18 @@ test('"Select all" hands over only the customers that the access rule covers', a
   await button(page, 'Hand over').click();
 
   await expect(shown(page, '2 customers handed over')).toBeVisible();
+});
+
+test('the invite sheet keeps its choices when closing is not confirmed', async ({
+  openApp,
+  team,
+}) => {
+  const page = await openApp(team.admin);
+  await openSetting(page, 'Members');
+  await button(page, 'Invite someone').first().click();
+  await selectOption(page, /^Reports to/, team.admin.name);
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+
+  await expect(button(page, `Reports to: ${team.admin.name}`)).toBeVisible();
 });

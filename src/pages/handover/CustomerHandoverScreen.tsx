@@ -14,6 +14,7 @@ import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { dotted } from '../../i18n/formats';
 import { readVisibleMembers } from '../../services/members';
 import { useCustomerSearch, type CustomerSearchOptions } from '../customers/useCustomerSearch';
+import { useInviteAction } from '../members/useInviteAction';
 import type { ScreenProps } from '../navigation';
 import { CustomerSelectionBar, CustomerSelectionList } from '../plan/customerSelection';
 import { useCustomerSelection } from '../plan/useCustomerSelection';
@@ -23,6 +24,7 @@ export function CustomerHandoverScreen({ route }: ScreenProps<'CustomerHandover'
   const { t } = useTranslation('handover');
   const { user } = useIdentity();
   const members = useLocal(readVisibleMembers, user);
+  const inviteAction = useInviteAction();
   if (members && members.length > 1)
     return (
       <CustomerHandoverPage
@@ -33,7 +35,12 @@ export function CustomerHandoverScreen({ route }: ScreenProps<'CustomerHandover'
   return (
     <Page title={t('action')}>
       {members ? (
-        <EmptyNote icon={Profile2User} title={t('alone.title')} body={t('alone.body')} />
+        <EmptyNote
+          icon={Profile2User}
+          title={t('alone.title')}
+          body={t('alone.body')}
+          action={user.role === 'admin' ? inviteAction : undefined}
+        />
       ) : (
         <Spinner />
       )}

@@ -61,6 +61,7 @@ export function CustomerHandoverSheet({
       title={t('customers.confirm', { count: totalCount })}
       request={form}
       action={{ label: t('action'), icon: ArrowSwapHorizontal }}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <FormChoiceField

@@ -59,8 +59,8 @@ export function StopHandoverSheet({
   /** Sets `bound` to `selectedDate` or at least `today`, and keeps `from` at or before `to`. */
   function setBound(bound: RangeBound, selectedDate: Day): void {
     const value = selectedDate < today ? today : selectedDate;
-    if (bound === 'from' || value < from) form.setValue('from', value);
-    if (bound === 'to' || value > to) form.setValue('to', value);
+    if (bound === 'from' || value < from) form.setValue('from', value, { shouldDirty: true });
+    if (bound === 'to' || value > to) form.setValue('to', value, { shouldDirty: true });
   }
 
   return (
@@ -71,6 +71,7 @@ export function StopHandoverSheet({
         icon: ArrowSwapHorizontal,
         label: count ? t('stops.confirm', { count }) : t('stops.title'),
       }}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <View>

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MainButton, SideButton } from '../../components/buttons';
 import { ChoiceField } from '../../components/fields/ChoiceField';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Words } from '../../components/Words';
 import { LABEL_FIELDS, labelRemovalSchema, type LabelCollection } from '../../domain/labels';
 import { showSuccessToast } from '../../feedback/toast';
@@ -57,8 +57,9 @@ export function RemoveLabelSheet({
   const removeText = t(`${collection}.remove`);
 
   return (
-    <Sheet
+    <FormSheet
       title={name ? t('removal.title', { name }) : removeText}
+      isDirty={form.formState.isDirty && !form.busy}
       // The sheet stays open during the requests, because it displays their error.
       onClose={() => {
         if (!form.busy) onClose();
@@ -87,6 +88,6 @@ export function RemoveLabelSheet({
         onPress={form.submit}
       />
       <SideButton onCard label={t('common:cancel')} disabled={form.busy} onPress={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,8 @@ import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizo
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
@@ -56,6 +57,14 @@ export function DeactivationSheet({
     },
   });
 
+  // An empty `stopsTo` takes the value of `customersTo`.
+  const { control, getValues, setValue } = form;
+  const customersTo = useWatch({ control, name: 'customersTo' });
+  useEffect(() => {
+    if (customersTo && getValues('stopsTo') === '')
+      setValue('stopsTo', customersTo, { shouldValidate: true });
+  }, [customersTo, getValues, setValue]);
+
   const recipientChoices = members
     .filter((other) => other.active && other.id !== member.id)
     .map(buildMemberChoice);
@@ -94,6 +103,7 @@ export function DeactivationSheet({
           ? { label: t('deactivation.action'), icon: UserRemove, destructive: true }
           : { label: t('handover:action'), icon: ArrowSwapHorizontal }
       }
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       {active && (
@@ -105,7 +115,7 @@ export function DeactivationSheet({
       {fields.map((field) => (
         <FormChoiceField
           key={field}
-          control={form.control}
+          control={control}
           name={field}
           placeholder={t('handover:choose')}
           {...fieldProps[field]}

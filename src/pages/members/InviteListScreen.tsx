@@ -17,6 +17,7 @@ import type { Invite } from '../../domain/teams';
 import { useLocal } from '../../hooks/useLocal';
 import { useListInvitesQuery } from '../../redux/adminQueries';
 import { readMembers } from '../../services/members';
+import type { ScreenProps } from '../navigation';
 import { InviteSheet } from './InviteSheet';
 import { NewInviteSheet } from './NewInviteSheet';
 import { useFormatPosition } from './useFormatPosition';
@@ -25,27 +26,40 @@ import { useInviteText } from './useInviteText';
 /** Invites are not in the sync feed, so the list polls to drop those that were redeemed. */
 const POLLING_INTERVAL_MS = 20 * SECOND;
 
-export function InviteListScreen(): ReactNode {
+export function InviteListScreen(props: ScreenProps<'Invites'>): ReactNode {
   return (
     <AdminGuard namespace="settings">
-      <InviteList />
+      <InviteList {...props} />
     </AdminGuard>
   );
 }
 
-function InviteList(): ReactNode {
+function InviteList({ route, navigation }: ScreenProps<'Invites'>): ReactNode {
   const { t } = useTranslation('members');
   const members = useLocal(readMembers) ?? [];
   const formatPosition = useFormatPosition(members);
   const { data, error, refetch } = useListInvitesQuery(undefined, {
     pollingInterval: POLLING_INTERVAL_MS,
   });
-  const [openSheet, setOpenSheet] = useState<Invite | 'new' | null>(null);
+  const [selectedInvite, setSelectedInvite] = useState<Invite | null>(null);
+  const [lastManagerId, setLastManagerId] = useState<string | null>(null);
   const invites = data?.items;
-  const addAction = { icon: Add, label: t('invites.new'), onPress: () => setOpenSheet('new') };
+  const addAction = {
+    icon: Add,
+    label: t('invites.new'),
+    onPress: () => navigation.setParams({ create: true }),
+  };
+  const closeNewInviteSheet = (): void => navigation.setParams({ create: undefined });
 
-  function refetchAndShow(invite: Invite | null): void {
-    setOpenSheet(invite);
+  function handleCreated(invite: Invite): void {
+    closeNewInviteSheet();
+    setLastManagerId(invite.managerId);
+    setSelectedInvite(invite);
+    void refetch();
+  }
+
+  function handleWithdrawn(): void {
+    setSelectedInvite(null);
     void refetch();
   }
 
@@ -84,25 +98,26 @@ function InviteList(): ReactNode {
             <InviteRow
               invite={invite}
               position={formatPosition(invite)}
-              onPress={() => setOpenSheet(invite)}
+              onPress={() => setSelectedInvite(invite)}
             />
           </RowSlice>
         )}
         ListEmptyComponent={renderEmptyState()}
       />
-      {openSheet === 'new' && (
+      {route.params?.create === true && (
         <NewInviteSheet
           members={members}
-          onCreated={refetchAndShow}
-          onClose={() => setOpenSheet(null)}
+          defaultManagerId={lastManagerId}
+          onCreated={handleCreated}
+          onClose={closeNewInviteSheet}
         />
       )}
-      {openSheet !== null && openSheet !== 'new' && (
+      {selectedInvite && (
         <InviteSheet
-          invite={openSheet}
-          position={formatPosition(openSheet)}
-          onWithdrawn={() => refetchAndShow(null)}
-          onClose={() => setOpenSheet(null)}
+          invite={selectedInvite}
+          position={formatPosition(selectedInvite)}
+          onWithdrawn={handleWithdrawn}
+          onClose={() => setSelectedInvite(null)}
         />
       )}
     </Page>

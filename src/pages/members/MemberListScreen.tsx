@@ -1,5 +1,4 @@
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminGuard } from '../../components/AdminGuard';
@@ -19,6 +18,7 @@ import { dotted } from '../../i18n/formats';
 import { readMembers } from '../../services/members';
 import type { ScreenProps } from '../navigation';
 import { useFormatPosition } from './useFormatPosition';
+import { useInviteAction } from './useInviteAction';
 import { MEMBER_FILTERS, useMemberSearch } from './useMemberSearch';
 
 export function MemberListScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
@@ -29,11 +29,7 @@ export function MemberListScreen({ navigation }: ScreenProps<'Members'>): ReactN
   const search = useMemberSearch(members);
   const formatPosition = useFormatPosition(members);
   const matches = search.getMatches(search.filter);
-  const inviteAction = {
-    icon: UserAdd,
-    label: t('list.invite'),
-    onPress: () => navigation.navigate('Invites'),
-  };
+  const inviteAction = useInviteAction();
 
   return (
     <AdminGuard namespace="settings">
@@ -64,8 +60,7 @@ export function MemberListScreen({ navigation }: ScreenProps<'Members'>): ReactN
         }
       >
         <PageList
-          // Resets the scroll offset when the query changes.
-          key={`${search.filter}:${search.searchText}`}
+          scrollResetKey={`${search.filter}:${search.searchText}`}
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={({ item: member, index }) => (

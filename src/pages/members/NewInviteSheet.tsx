@@ -11,18 +11,24 @@ import { useManagerFieldProps, useRoleFieldProps } from './memberChoices';
 
 interface NewInviteSheetProps {
   members: readonly Member[];
+  defaultManagerId: string | null;
   onCreated(invite: Invite): void;
   onClose(): void;
 }
 
-export function NewInviteSheet({ members, onCreated, onClose }: NewInviteSheetProps): ReactNode {
+export function NewInviteSheet({
+  members,
+  defaultManagerId,
+  onCreated,
+  onClose,
+}: NewInviteSheetProps): ReactNode {
   const { t } = useTranslation('members');
   const book = useBook();
   const roleFieldProps = useRoleFieldProps();
   const managerFieldProps = useManagerFieldProps(members.filter(isEligibleManager));
   const form = useRequestForm({
     schema: newInviteSchema,
-    defaultValues: { role: 'rep', managerId: null },
+    defaultValues: { role: 'rep', managerId: defaultManagerId },
     send: async (values) => onCreated(await book.backend.createInvite(values)),
   });
   return (
@@ -30,6 +36,7 @@ export function NewInviteSheet({ members, onCreated, onClose }: NewInviteSheetPr
       title={t('invites.new')}
       request={form}
       action={{ label: t('invites.create'), icon: Ticket }}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <FormChoiceField control={form.control} name="role" {...roleFieldProps} />
