@@ -48,6 +48,24 @@ test('a duplicate SKU error names the conflicting product', async ({ openApp, te
   await expect(page.getByRole('alert')).toHaveText('Jasmine tea already has this SKU.');
 });
 
+test('a rejected product syncs after an edit', async ({ openApp, team, setOffline }) => {
+  const page = await openApp(team.admin);
+  await openProductList(page);
+  await shown(page, '0 products · all synced').waitFor();
+  await setOffline(page, true);
+  await team.admin.addProduct(TEA);
+  await button(page, 'Add product').click();
+  await fillProductForm(page, { Name: 'Green tea', SKU: TEA.sku, Price: '9' });
+  await button(page, 'Save').click();
+  await shown(page, 'Pending sync').waitFor();
+  await setOffline(page, false);
+  await shown(page, 'Sync failed').click();
+  await field(page, 'SKU').fill('TEA-500');
+  await button(page, 'Save').click();
+
+  await expect(shown(page, '2 products · all synced')).toBeVisible();
+});
+
 test('the search field filters the list', async ({ openApp, team }) => {
   await team.admin.addProduct(TEA);
   await team.admin.addProduct({ name: 'Rice crackers', sku: 'RC-200' });

@@ -33,38 +33,53 @@ export function OrderBatchRow({ batch, onDownload }: OrderBatchRowProps): ReactN
   );
 
   return (
-    <Row
-      leading={<DateBox date={dayOf(createdAt, zone)} />}
-      title={dotted(t('name', { number }), format.time(createdAt))}
-      body={dotted(...countTexts)}
-      trailing={
-        <View style={styles.action}>
-          {download.busy ? (
-            <Spinner />
-          ) : (
-            <RoundButton
-              look="wash"
-              icon={DocumentDownload}
-              label={t('download', { number })}
-              onPress={download.run}
-            />
-          )}
-        </View>
-      }
-    >
-      <Words type="detail" color="secondary" numberOfLines={2}>
-        {dotted(format.money(batch.orderTotal), batch.authorName)}
-      </Words>
-      {!batch.isDownloaded && (
-        <View style={styles.status}>
-          <StateChip tone="warning" label={t('notDownloaded')} />
-        </View>
-      )}
-    </Row>
+    <>
+      <Row
+        leading={<DateBox date={dayOf(createdAt, zone)} />}
+        title={dotted(t('name', { number }), format.time(createdAt))}
+        body={dotted(...countTexts)}
+        trailing={
+          <View style={styles.action}>
+            {download.busy ? (
+              <Spinner />
+            ) : (
+              <RoundButton
+                look="wash"
+                icon={DocumentDownload}
+                label={t('download', { number })}
+                onPress={download.run}
+              />
+            )}
+          </View>
+        }
+      >
+        {!batch.isDownloaded && (
+          <View style={styles.status}>
+            <StateChip tone="warning" label={t('notDownloaded')} />
+          </View>
+        )}
+      </Row>
+      <View style={styles.footer}>
+        <Words type="detail" color="secondary" numberOfLines={1} style={styles.author}>
+          {batch.authorName}
+        </Words>
+        <Words type="strong" figures>
+          {format.money(batch.orderTotal)}
+        </Words>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   action: { width: sizes.touch },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingBottom: 12,
+  },
+  author: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   status: { alignSelf: 'flex-start', marginTop: 4 },
 });

@@ -43,14 +43,16 @@ export function OrderBatchesPage({
         </>
       }
       dock={
-        <MainButton
-          fill
-          icon={DocumentDownload}
-          label={t(state.isCreating ? 'downloading' : 'batches.take')}
-          busy={state.isCreating}
-          disabled={waitingCount === 0 && !state.isCreating}
-          onPress={state.requestBatch}
-        />
+        waiting && (
+          <MainButton
+            fill
+            icon={DocumentDownload}
+            label={t(state.isCreating ? 'downloading' : 'batches.take')}
+            busy={state.isCreating}
+            disabled={waitingCount === 0 && !state.isCreating}
+            onPress={state.requestBatch}
+          />
+        )
       }
     >
       <PageList

@@ -1,12 +1,11 @@
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { PickerField } from '../../components/fields/PickerField';
 import type { Day } from '../../domain/days';
 import { listPresetPeriods, type Period } from '../../domain/exports';
 import { useFormats, usePlatform } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
-import { space } from '../../theme/tokens';
 import { ChipField } from './ChipField';
 
 interface PeriodFieldsProps {
@@ -28,18 +27,16 @@ export function PeriodFields({ period: { from, to }, onChange }: PeriodFieldsPro
           onPress: () => onChange(preset),
         }))}
       />
-      <View style={styles.dates}>
-        <DateField
-          label={t('records.from')}
-          value={from}
-          onChange={(date) => onChange({ from: date, to: date > to ? date : to })}
-        />
-        <DateField
-          label={t('records.to')}
-          value={to}
-          onChange={(date) => onChange({ from: date < from ? date : from, to: date })}
-        />
-      </View>
+      <DateField
+        label={t('records.from')}
+        value={from}
+        onChange={(date) => onChange({ from: date, to: date > to ? date : to })}
+      />
+      <DateField
+        label={t('records.to')}
+        value={to}
+        onChange={(date) => onChange({ from: date < from ? date : from, to: date })}
+      />
     </>
   );
 }
@@ -55,27 +52,21 @@ function DateField({ label, value, onChange }: DateFieldProps): ReactNode {
   const { DateTimePicker } = usePlatform();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <View style={styles.date}>
-      <PickerField
-        label={label}
-        valueText={format.day(value, 'dated')}
-        onPress={() => setIsPickerOpen(true)}
-      >
-        {isPickerOpen && (
-          <DateTimePicker
-            mode="date"
-            title={label}
-            value={value}
-            onChange={onChange}
-            onClose={() => setIsPickerOpen(false)}
-          />
-        )}
-      </PickerField>
-    </View>
+    <PickerField
+      label={label}
+      icon={Calendar}
+      valueText={format.day(value, 'dated')}
+      onPress={() => setIsPickerOpen(true)}
+    >
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </PickerField>
   );
 }
-
-const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.inset },
-  date: { flexGrow: 1, flexBasis: 160 },
-});

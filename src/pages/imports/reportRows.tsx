@@ -34,18 +34,12 @@ export function RecordRow({
   }
 
   return (
-    <Row
-      lines={2}
-      title={name}
-      body={dotted(t('report.row', { row }), code, detail)}
-      trailing={
-        unitPrice !== null && (
-          <Words type="strong" figures>
-            {format.money(unitPrice)}
-          </Words>
-        )
-      }
-    >
+    <Row lines={2} title={name} body={dotted(t('report.row', { row }), code, detail)}>
+      {unitPrice !== null && !changes.some(({ field }) => field === 'unitPrice') && (
+        <Words type="link" figures>
+          {format.money(unitPrice)}
+        </Words>
+      )}
       {changes.map(({ field, before, after }) => (
         <Words key={field} type="detail" color="accentText" numberOfLines={4}>
           {t('report.change', {

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminGuard } from '../../components/AdminGuard';
 import { RowSlice } from '../../components/Card';
+import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
+import { space } from '../../theme/tokens';
 import { useImportAction } from '../imports/useImportAction';
 import { useScreens } from '../navigation';
 import { ProductRow } from './ProductRow';
@@ -54,7 +56,14 @@ function ProductList(): ReactNode {
       title={t('title')}
       status={status}
       actions={<RoundButton look="accent" {...addAction} />}
-      pinned={<SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />}
+      pinned={
+        <View style={styles.toolbar}>
+          <View style={styles.search}>
+            <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
+          </View>
+          <RoundButton {...importAction} />
+        </View>
+      }
     >
       <PageList
         data={products}
@@ -67,9 +76,19 @@ function ProductList(): ReactNode {
         initialNumToRender={14}
         onEndReached={loadMore}
         ListEmptyComponent={
-          <EmptyNote icon={SearchNormal1} title={t('noMatch.title')} body={t('noMatch.body')} />
+          <EmptyNote
+            icon={SearchNormal1}
+            title={t('noMatch.title')}
+            body={t('noMatch.body')}
+            action={addAction}
+          />
         }
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: space.cards },
+  search: { flex: 1 },
+});

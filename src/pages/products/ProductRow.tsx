@@ -23,10 +23,15 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
       onPress={() => screens.navigate('ProductForm', { productId: product.id })}
     >
       <View style={styles.details}>
-        <Words type="link" color={product.active ? 'accentText' : 'secondary'} figures>
+        <Words
+          type="link"
+          color={product.active ? 'accentText' : 'secondary'}
+          figures
+          style={styles.detail}
+        >
           {formats.money(product.unitPrice)}
         </Words>
-        <Words type="detail" color="secondary">
+        <Words type="detail" color="secondary" style={styles.detail}>
           {dotted(product.unit, product.sku)}
         </Words>
         {!product.active && <StateChip tone="neutral" label={t('inactive')} />}
@@ -38,4 +43,5 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  detail: { maxWidth: '100%' },
 });
