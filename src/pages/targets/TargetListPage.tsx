@@ -56,6 +56,9 @@ export function TargetListPage({
   const BulkSheet = bulkAction === 'copy' ? CopyTargetsSheet : TargetFormSheet;
 
   function renderEmptyState(): ReactNode {
+    // Every member is deactivated and has no figures in `month`.
+    if (rows && search === '')
+      return <EmptyNote icon={People} {...t('empty', { returnObjects: true })} />;
     if (rows)
       return (
         <EmptyNote

@@ -33,7 +33,7 @@ export function TargetsScreen({ route, navigation }: ScreenProps<'Targets'>): Re
   const title = t('common:sections.targets');
   return (
     <ManagerGuard title={title}>
-      <Page title={title}>
+      <Page title={title} status="">
         {members ? (
           <EmptyNote icon={People} {...t('empty', { returnObjects: true })} />
         ) : (
