@@ -7,21 +7,20 @@ import { RowGroup } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { useScreens } from '../navigation';
 import { FlagRow } from './FlagRow';
-import { useFlagList } from './useFlagList';
+import type { FlagListState } from './useFlagList';
 
 const PREVIEW_ROW_COUNT = 2;
 
-/** The number of unseen flags and the newest of them, with a link to the full list. */
-export function FlagsSection(): ReactNode {
-  const { t } = useTranslation(['flags', 'common']);
+/** The number of unseen flags and the newest of them. `flags` must have loaded or failed. */
+export function FlagsSection({ flags }: { flags: FlagListState }): ReactNode {
+  const { t } = useTranslation('flags');
   const format = useFormats();
   const screens = useScreens();
-  const { items, totalCount, isStale } = useFlagList({ status: 'unseen' }, { isPreview: true });
+  const { items, totalCount } = flags;
   const newestItems = items
     ?.filter(({ status }) => status === 'unseen')
     .slice(0, PREVIEW_ROW_COUNT);
@@ -47,11 +46,8 @@ export function FlagsSection(): ReactNode {
             title={t('empty.unseen.title')}
           />
         )}
-        {!items && isStale && (
+        {!items && (
           <Row leading={<IconWell icon={CloudCross} tone="warning" />} title={t('unavailable')} />
-        )}
-        {!items && !isStale && (
-          <Row leading={<Spinner />} title={t('common:loading')} titleColor="secondary" />
         )}
       </RowGroup>
     </Section>

@@ -12,6 +12,7 @@ import { calculateTeamTotals } from '../../domain/teamOverview';
 import { useIdentity } from '../../hooks/contexts';
 import { dotted } from '../../i18n/formats';
 import { FlagsSection } from '../flags/FlagsSection';
+import { useFlagList } from '../flags/useFlagList';
 import { useScreens } from '../navigation';
 import { EMPTY_FILTER, MemberList } from './MemberList';
 import { StaleDataBanner, useUpdatedText } from './queryStatus';
@@ -30,7 +31,9 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
   const updatedText = useUpdatedText(query);
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
-  const members = query.data?.items;
+  const flags = useFlagList({ status: 'unseen' }, { isPreview: true });
+  // The flags are rendered above the members, and would shift them during a tap if they came later.
+  const members = flags.items || flags.isStale ? query.data?.items : undefined;
   if (!members?.length)
     return (
       <Page title={t('title')}>
@@ -78,7 +81,7 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
         summary={
           <>
             <TeamTotalsStrip totals={totals} />
-            <FlagsSection />
+            <FlagsSection flags={flags} />
           </>
         }
         onFilterChange={setFilter}
