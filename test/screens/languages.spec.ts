@@ -4,6 +4,13 @@ import { test } from './support/sampleFixtures';
 
 const selectOption = (page, name) => page.getByRole('radio', { name }).click();
 
+function setBrowserLanguages(page, languageTags) {
+  return page.evaluate((value) => {
+    Object.defineProperty(navigator, 'languages', { value });
+    dispatchEvent(new Event('languagechange'));
+  }, languageTags);
+}
+
 async function openSpanishSection(page, name) {
   await button(page, 'Menú').click();
   await button(page.getByRole('navigation'), name).click();
@@ -11,10 +18,7 @@ async function openSpanishSection(page, name) {
 
 test('the language follows the browser while the app runs', async ({ openApp }) => {
   const page = await openApp();
-  await page.evaluate(() => {
-    Object.defineProperty(navigator, 'languages', { value: ['ca-ES', 'es', 'en'] });
-    dispatchEvent(new Event('languagechange'));
-  });
+  await setBrowserLanguages(page, ['ca-ES', 'es', 'en']);
   await expect(button(page, 'Iniciar sesión')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es-ES');
 });
@@ -57,4 +61,12 @@ test('dense screens pass the audit after a switch to Spanish in Settings', async
   await openSpanishSection(page, /^Equipo/);
   await expect(shown(page, 'Visitas hoy')).toBeVisible();
   await auditScreen(page, 'es-team');
+});
+
+test('a prefilled price has the decimal comma of the locale', async ({ openSampleApp }) => {
+  const page = await openSampleApp('maya');
+  await page.goto('/app/products');
+  await button(page, /^Aloe shampoo/).click();
+  await setBrowserLanguages(page, ['es-AR']);
+  await expect(field(page, 'Precio')).toHaveValue('16,40');
 });

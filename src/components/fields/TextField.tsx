@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../RoundButton';
 import { FieldFrame, type FieldNotes } from './FieldFrame';
 import { InputBox, type InputBoxProps } from './InputBox';
+import { useDecimalInput } from './useDecimalInput';
 
 type TextFieldProps = FieldNotes & InputBoxProps;
 
@@ -19,6 +20,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
+  const valueProps = useDecimalInput(input);
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <InputBox
@@ -36,6 +38,7 @@ export function TextField({
           )
         }
         {...input}
+        {...valueProps}
       />
     </FieldFrame>
   );
