@@ -23,6 +23,9 @@ export function isInaccurate(accuracyM: number | null): boolean {
 
 export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
+/** The length of one degree of latitude. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * radians(1);
+
 /** The distance along the earth's surface, by the haversine formula. */
 export function metresBetween(a: Point, b: Point): number {
   const h =

@@ -2,7 +2,7 @@ import type { Backend } from '../api/backend';
 import { isRemoval } from '../domain/fields';
 import type { Membership, NewTeam, Team } from '../domain/teams';
 import type { Reader } from './store/database';
-import { readNote } from './store/notes';
+import { hasCompletedFirstPull } from './store/notes';
 import { getRecord } from './store/records';
 
 /** Pages through the sync feed until the team record appears. */
@@ -58,7 +58,7 @@ export async function readTeamSummary(sql: Reader, managerId: string | null): Pr
     'SELECT 1 FROM customers UNION ALL SELECT 1 FROM products UNION ALL SELECT 1 FROM attendance LIMIT 1',
   );
   const manager = await getRecord(sql, 'members', managerId ?? '');
-  const hasCompletedPull = (await readNote(sql, 'filled')) !== undefined;
+  const hasCompletedPull = await hasCompletedFirstPull(sql);
   return {
     memberCount: await countRows("members WHERE data ->> 'active'"),
     customerCount: await countRows('customers WHERE archived = 0'),

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, radians, type Point } from '../../domain/geo';
+import { METRES_PER_DEGREE, radians, type Point } from '../../domain/geo';
 import type { MapCamera, MapCircle, MapSize } from '../../services/mapView';
 import type { MapContent } from './mapContent';
 
@@ -60,7 +60,7 @@ export function getZoomForSpan(spanDegrees: number, lengthPoints: number): numbe
 }
 
 function getCircleCorners({ center, radiusM }: MapCircle): Point[] {
-  const latOffset = radiusM / (EARTH_RADIUS_M * radians(1));
+  const latOffset = radiusM / METRES_PER_DEGREE;
   const lngOffset = latOffset / Math.cos(radians(center.lat));
   return [
     { lat: center.lat - latOffset, lng: center.lng - lngOffset },

@@ -1,6 +1,6 @@
 import type { Attendance } from '../../domain/attendance';
 import { monthSpan, type Month } from '../../domain/days';
-import { EARTH_RADIUS_M, metresBetween, radians, type Point } from '../../domain/geo';
+import { METRES_PER_DEGREE, metresBetween, radians, type Point } from '../../domain/geo';
 import type { Reader } from '../store/database';
 import { findRecords } from '../store/records';
 import { periodKey } from '../store/tables';
@@ -27,7 +27,7 @@ export async function readNearbyCustomerName(
 ): Promise<string | null> {
   if (!position) return null;
   const { lat, lng } = position;
-  const radiusDegrees = NEARBY_RADIUS_M / (EARTH_RADIUS_M * radians(1));
+  const radiusDegrees = NEARBY_RADIUS_M / METRES_PER_DEGREE;
   const [nearest] = await sql.all<Point & { name: string }>(
     `SELECT data ->> 'name' AS name, lat, lng FROM customers WHERE lat BETWEEN ? AND ? AND NOT archived
      ORDER BY (lat - ?) * (lat - ?) + (lng - ?) * (lng - ?) * ? LIMIT 1`,

@@ -1,8 +1,8 @@
 import type { Customer, PinMove } from '../../domain/customers';
 import type { Visit } from '../../domain/visits';
-import { readUnsent, subjectOf, type OutboxEntry } from '../outbox/entries';
+import { readFailedOperation, type OutboxEntry } from '../outbox/entries';
 import type { Reader } from '../store/database';
-import { readNote } from '../store/notes';
+import { hasCompletedFirstPull } from '../store/notes';
 import { findRecords, getRecord } from '../store/records';
 
 /** Why this phone has no such customer: it was deleted, or the first pull has not brought it yet. */
@@ -20,7 +20,7 @@ export async function readCustomerDetails(
   id: string,
 ): Promise<CustomerDetails | Absence> {
   const customer = await getRecord(sql, 'customers', id);
-  if (!customer) return (await readNote(sql, 'filled')) ? 'gone' : 'awaited';
+  if (!customer) return (await hasCompletedFirstPull(sql)) ? 'gone' : 'awaited';
   const its = 'WHERE customer_id = ?';
   return {
     customer,
@@ -35,9 +35,6 @@ export function hasVisits({ customer, visits }: CustomerDetails): boolean {
 }
 
 /** The change to this customer that the server refused, if there is one. */
-export async function readRefusal(sql: Reader, id: string): Promise<OutboxEntry | null> {
-  const [refused] = await readUnsent(sql, "state = 'failed' AND subject = ?", [
-    subjectOf('customers', id),
-  ]);
-  return refused ?? null;
+export function readRefusal(sql: Reader, id: string): Promise<OutboxEntry | null> {
+  return readFailedOperation(sql, 'customers', id);
 }

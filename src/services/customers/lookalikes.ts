@@ -6,8 +6,8 @@ import {
   type Likeness,
   type Particulars,
 } from '../../domain/duplicates';
-import { EARTH_RADIUS_M, radians } from '../../domain/geo';
-import { foldText, phoneDigits } from '../../domain/text';
+import { METRES_PER_DEGREE } from '../../domain/geo';
+import { foldText, phoneDigits, uniqueKey } from '../../domain/text';
 import type { SqlValue } from '../platform';
 import type { Reader } from '../store/database';
 import { findRecords } from '../store/records';
@@ -15,7 +15,7 @@ import { findRecords } from '../store/records';
 export type Lookalike = Likeness & { customer: Customer };
 
 const MOST_LOOKALIKES = 5;
-const SAME_PLACE_DEGREES = (SAME_PLACE_M + 1) / (EARTH_RADIUS_M * radians(1));
+const SAME_PLACE_DEGREES = (SAME_PLACE_M + 1) / METRES_PER_DEGREE;
 
 /** The inner query runs on the index alone, which is far smaller than the rows. */
 function others(
@@ -60,5 +60,5 @@ export async function findCodeHolder(
 ): Promise<Customer | null> {
   if (code === '') return null;
   const candidates = await others(sql, id, 'instr(search, ?) > 0', [` ${foldText(code)}`]);
-  return candidates.find((other) => other.code.toLowerCase() === code.toLowerCase()) ?? null;
+  return candidates.find((other) => uniqueKey(other.code) === uniqueKey(code)) ?? null;
 }

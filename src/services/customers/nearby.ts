@@ -1,5 +1,5 @@
 import type { Customer } from '../../domain/customers';
-import { EARTH_RADIUS_M, metresBetween, radians, type Point } from '../../domain/geo';
+import { METRES_PER_DEGREE, metresBetween, radians, type Point } from '../../domain/geo';
 import { IN_LIST, type Reader } from '../store/database';
 import { findRecords } from '../store/records';
 
@@ -14,7 +14,7 @@ export async function findNearbyCustomers(
   center: Point,
   radiusM: number,
 ): Promise<NearbyCustomer[]> {
-  const latOffset = radiusM / (EARTH_RADIUS_M * radians(1));
+  const latOffset = radiusM / METRES_PER_DEGREE;
   const polewardLat = Math.min(90, Math.abs(center.lat) + latOffset);
   const lngOffset = latOffset / Math.cos(radians(polewardLat));
   // The bounding box is tested on the index. Its longitude difference wraps at the antimeridian.

@@ -5,7 +5,7 @@ import { radians, type Point } from '../../domain/geo';
 import { cleanPhone } from '../../domain/text';
 import type { SqlValue } from '../platform';
 import { IN_LIST, type Reader } from '../store/database';
-import { readNote } from '../store/notes';
+import { hasCompletedFirstPull } from '../store/notes';
 import { findRecords, matchingWords } from '../store/records';
 
 export interface CustomerFilter {
@@ -171,7 +171,7 @@ export async function readCustomerStock(
   const any = async (archived: number): Promise<boolean> =>
     (await sql.all('SELECT 1 FROM customers WHERE archived = ? LIMIT 1', [archived])).length > 0;
   return {
-    filled: Boolean(await readNote(sql, 'filled')),
+    filled: await hasCompletedFirstPull(sql),
     anyInUse: await any(0),
     anyArchived: await any(1),
   };

@@ -1,5 +1,5 @@
 import type { Reader } from '../store/database';
-import { readNote } from '../store/notes';
+import { hasCompletedFirstPull } from '../store/notes';
 
 export type SetupSteps = Record<'product' | 'customer' | 'member' | 'clockIn', boolean>;
 
@@ -11,7 +11,7 @@ interface SetupStatus {
 }
 
 export async function readSetupStatus(sql: Reader): Promise<SetupStatus> {
-  if (!(await readNote(sql, 'filled'))) return { isFirstSyncComplete: false, steps: null };
+  if (!(await hasCompletedFirstPull(sql))) return { isFirstSyncComplete: false, steps: null };
   const hasRows = async (table: string, minRowCount = 1): Promise<boolean> =>
     (await sql.all(`SELECT 1 FROM ${table} LIMIT ?`, [minRowCount])).length === minRowCount;
   const steps = {

@@ -60,6 +60,16 @@ export async function readUnsent(
   );
 }
 
+/** Returns the operation on the record `key` that the server rejected, or null. */
+export async function readFailedOperation(
+  sql: Reader,
+  kind: OperationKind,
+  key: string,
+): Promise<OutboxEntry | null> {
+  const [entry] = await readUnsent(sql, "state = 'failed' AND subject = ?", [subjectOf(kind, key)]);
+  return entry ?? null;
+}
+
 /** Each record with something unsent, its photos included. A failure outranks a wait. */
 export async function readUnsentSubjects(sql: Reader): Promise<Map<Subject, OutboxEntry['state']>> {
   const rows = await sql.all<Pick<OutboxEntry, 'subject' | 'state'>>(

@@ -1,5 +1,5 @@
 import type { Product } from '../../domain/catalogue';
-import { readUnsent, subjectOf, type OutboxEntry } from '../outbox/entries';
+import { readFailedOperation, type OutboxEntry } from '../outbox/entries';
 import type { Reader } from '../store/database';
 import { findRecords, getRecord, matchingWords } from '../store/records';
 
@@ -36,8 +36,6 @@ export interface ProductState {
 }
 
 export async function readProduct(sql: Reader, id: string): Promise<ProductState> {
-  const [failedOperation = null] = await readUnsent(sql, "state = 'failed' AND subject = ?", [
-    subjectOf('products', id),
-  ]);
+  const failedOperation = await readFailedOperation(sql, 'products', id);
   return { product: await getRecord(sql, 'products', id), failedOperation };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { applyProduct, productFields, type Product } from '../../domain/catalogue';
 import { changedFields } from '../../domain/edits';
 import { Problem } from '../../domain/problems';
+import { uniqueKey } from '../../domain/text';
 import type { Book } from '../book';
 import type { Reader } from '../store/database';
 import { findRecords, matchingWords } from '../store/records';
@@ -23,9 +24,7 @@ async function assertUniqueSku(sql: Reader, id: string, sku: string): Promise<vo
     id,
     ...params,
   ]);
-  const conflictingProduct = candidates.find(
-    (other) => other.sku.toLowerCase() === sku.toLowerCase(),
-  );
+  const conflictingProduct = candidates.find((other) => uniqueKey(other.sku) === uniqueKey(sku));
   if (conflictingProduct) throw new DuplicateSkuError(conflictingProduct);
 }
 

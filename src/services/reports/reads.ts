@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/days';
 import { isWithinReportWindow, type DailyReport, type ReportText } from '../../domain/reports';
-import { readUnsent, subjectOf } from '../outbox/entries';
+import { readFailedOperation } from '../outbox/entries';
 import type { Reader } from '../store/database';
 import { readDraft } from '../store/drafts';
 import { getRecord } from '../store/records';
@@ -19,9 +19,7 @@ export interface OwnReport {
 export async function readOwnReport(sql: Reader, userId: string, date: Day): Promise<OwnReport> {
   const key = periodKey(userId, date);
   const stored = await getRecord(sql, 'reports', key);
-  const [failedOperation] = await readUnsent(sql, "state = 'failed' AND subject = ?", [
-    subjectOf('reports', key),
-  ]);
+  const failedOperation = await readFailedOperation(sql, 'reports', key);
   const latestText = (await readDraft<ReportText>(sql, 'report', date)) ?? stored;
   const { summary = '', problems = '', tomorrow = '' } = latestText ?? {};
   return {

@@ -34,3 +34,7 @@ export function writeNote(tx: Transaction, name: NoteName, value: string | null)
 export async function readEpoch(sql: Reader): Promise<number> {
   return Number((await readNote(sql, 'epoch')) ?? 0);
 }
+
+export async function hasCompletedFirstPull(sql: Reader): Promise<boolean> {
+  return (await readNote(sql, 'filled')) !== undefined;
+}

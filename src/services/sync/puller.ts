@@ -2,7 +2,7 @@ import { BackendError } from '../../api/backendError';
 import { PULL_PAGE_RECORDS, type PullPage } from '../../domain/feed';
 import { readUnsent } from '../outbox/entries';
 import type { Transaction } from '../store/database';
-import { readEpoch, readNote, writeNote } from '../store/notes';
+import { hasCompletedFirstPull, readEpoch, readNote, writeNote } from '../store/notes';
 import { dropOverlays } from '../store/overlays';
 import { getServerCopy, storeChanges, sweepEarlierEpochs } from '../store/serverCopies';
 import { periodKey } from '../store/tables';
@@ -77,7 +77,7 @@ export class Puller {
     // Pushes and pulls never overlap, so the last page includes the effect of every sent operation.
     await dropOverlays(tx, "state = 'sent'");
     for (const travel of page.travel) await this.storeTravel(tx, travel);
-    if (!(await readNote(tx, 'filled'))) await writeNote(tx, 'filled', 'yes');
+    if (!(await hasCompletedFirstPull(tx))) await writeNote(tx, 'filled', 'yes');
     await this.sweepAfterRestore(tx);
   }
 

@@ -13,7 +13,7 @@ import {
 import { workOutVisit } from '../../domain/visitRecord';
 import { visitInputSchema } from '../../domain/visits';
 import type { Action, Book } from '../book';
-import { readUnsent, subjectOf, type OutboxEntry } from '../outbox/entries';
+import { readFailedOperation, subjectOf, type OutboxEntry } from '../outbox/entries';
 import { readDraft, removeDraft, writeDraft } from '../store/drafts';
 import type { Overlay } from '../store/overlays';
 import { getRecord, recordsById } from '../store/records';
@@ -89,11 +89,9 @@ export function discardVisit(book: Book, id: string): Promise<void> {
     if (draft && isCorrection(draft)) return;
 
     const stored = await getRecord(tx, 'visits', id);
-    const failedEntries = await readUnsent(tx, "state = 'failed' AND subject = ?", [
-      subjectOf('visits', id),
-    ]);
+    const failedOperation = await readFailedOperation(tx, 'visits', id);
     const isUnsubmitted = draft !== null || (stored !== null && stored.status !== 'submitted');
-    if (!isUnsubmitted && failedEntries.length === 0) return;
+    if (!isUnsubmitted && !failedOperation) return;
     await send({
       kind: 'visits',
       key: id,
