@@ -16,6 +16,8 @@
       body {
         overflow: hidden;
         background: #f2f2f7;
+        /* Each weight of Inter is its own family, which must not be made bolder. */
+        font-synthesis: none;
       }
       #root {
         display: flex;

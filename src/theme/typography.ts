@@ -3,7 +3,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const FONT_FILES = {
   Inter_400Regular,
@@ -30,6 +30,8 @@ function face(fontSize: number, weight: keyof typeof fonts): TextStyle {
   return {
     fontSize,
     fontFamily: fonts[weight],
+    // A browser needs it to choose the fallback font of characters that Inter lacks, such as Chinese.
+    ...(Platform.OS === 'web' && { fontWeight: weight }),
     lineHeight: Math.round(fontSize * (large ? 1.2 : 1.35)),
     letterSpacing: large ? -fontSize / 50 : 0,
   };
