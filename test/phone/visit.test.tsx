@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from '@jest/globals';
 import { act, cleanupAsync, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import type { Backend } from '../../src/api/backend';
 import { SECOND } from '../../src/domain/clock';
 import { toInstant } from '../../src/domain/days';
@@ -165,4 +165,18 @@ describe('after the system kills the app in the photo picker', () => {
     await pressElement('tab', 'Order');
     expect(await screen.findByText('Total · 7 lines')).toBeTruthy();
   });
+});
+
+test('the step rail is hidden only while the keyboard is visible', async () => {
+  const emitKeyboardEvent = (name: string) =>
+    act(async () =>
+      DeviceEventEmitter.emit(name, { endCoordinates: { screenY: 400, height: 300 } }),
+    );
+  await renderOpenVisit();
+
+  await emitKeyboardEvent('keyboardDidShow');
+  expect(screen.queryByRole('tab', { name: 'Order' })).toBeNull();
+
+  await emitKeyboardEvent('keyboardDidHide');
+  expect(screen.getByRole('tab', { name: 'Order' })).toBeTruthy();
 });
