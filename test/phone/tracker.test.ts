@@ -6,7 +6,7 @@ import { openBook } from '../../src/services/shelf';
 import { phone, START_POSITION, type FakePosition } from './support/fakePhone';
 import { createClockedInRep } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import { emitPosition } from './support/native/location';
+import * as fakeLocation from './support/native/location';
 import { setConnectivity } from './support/native/netInfo';
 import { runLocationTask } from './support/native/taskManager';
 
@@ -34,7 +34,7 @@ async function startTrackedWorkday() {
 
 async function emitPositionAfter(delayMs: number, position: FakePosition) {
   await phone.clock.advance(delayMs);
-  await emitPosition(position);
+  await fakeLocation.emitPosition(position);
 }
 
 afterEach(() => void jest.restoreAllMocks());
@@ -141,8 +141,7 @@ describe('tracker.start', () => {
   test('logs a warning instead of throwing when the system rejects it', async () => {
     const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     const tracker = await createAuthorizedTracker();
-    phone.isAppInForeground = false;
-    phone.isLocationEnabled = false;
+    jest.spyOn(fakeLocation, 'startLocationUpdatesAsync').mockRejectedValue(new Error('Rejected'));
 
     await tracker.start(NOTIFICATION);
     expect(warnSpy).toHaveBeenCalledTimes(1);
