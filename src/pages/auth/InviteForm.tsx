@@ -7,19 +7,22 @@ import { useStoreDispatch } from '../../redux/storeHooks';
 import { joinOrCreateTeam } from '../../services/membership';
 import { InviteField } from './accountFields';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { useRequestForm } from './useRequestForm';
+import { useRequestForm, type RequestForm } from './useRequestForm';
 
 /** Redeems an invite code and switches the session to the team of the invite. */
-export function InviteForm(): ReactNode {
-  const { t } = useTranslation('auth');
+export function useInviteForm(): RequestForm<{ code: string }> {
   const dispatch = useStoreDispatch();
-  const form = useRequestForm({
+  return useRequestForm({
     schema: redemptionSchema,
     defaultValues: { code: '' },
     send: ({ code }) =>
       dispatch(updateMembership((backend, { user }) => joinOrCreateTeam(backend, user, { code }))),
     fieldByErrorCode: { wrong_invite: 'code' },
   });
+}
+
+export function InviteForm({ form }: { form: RequestForm<{ code: string }> }): ReactNode {
+  const { t } = useTranslation('auth');
   return (
     <>
       <RequestErrorBanner request={form} />

@@ -12,7 +12,7 @@ import { useStoreDispatch, useStoreState } from '../../redux/storeHooks';
 import { fetchMembership } from '../../services/membership';
 import type { GuestProps } from './navigation';
 import { LinkPrompt, GuestPage } from './GuestPage';
-import { InviteForm } from './InviteForm';
+import { InviteForm, useInviteForm } from './InviteForm';
 
 /** Refetches the membership on foreground, to detect a team joined on another device. */
 function useMembershipRefresh(): void {
@@ -29,6 +29,7 @@ export function JoinTeamScreen({ navigation }: GuestProps<'JoinTeam'>): ReactNod
   const { t } = useTranslation('auth');
   const dispatch = useStoreDispatch();
   const email = useStoreState(({ session }) => session.current?.user.email ?? '');
+  const inviteForm = useInviteForm();
   const signOutAction = useAction(() => dispatch(signOut()));
   useMembershipRefresh();
 
@@ -39,7 +40,7 @@ export function JoinTeamScreen({ navigation }: GuestProps<'JoinTeam'>): ReactNod
       footer={<LinkPrompt text={`${email} ·`} label={t('signOut')} onPress={signOutAction.run} />}
     >
       <Card headline>
-        <InviteForm />
+        <InviteForm form={inviteForm} />
       </Card>
       <Section title={t('join.noTeam')}>
         <Row

@@ -10,8 +10,6 @@ import { SideButton } from '../../components/buttons';
 import { RowGroup } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
 import { leadsPeople } from '../../domain/access';
 import { formatServerUrl } from '../../domain/serverAddress';
 import { useIdentity } from '../../hooks/contexts';
@@ -20,12 +18,12 @@ import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { dotted } from '../../i18n/formats';
 import { useStoreState } from '../../redux/storeHooks';
 import { readTeamSummary, type TeamSummary } from '../../services/membership';
-import { InviteForm } from '../auth/InviteForm';
 import { formatZoneName } from '../auth/teamChoices';
 import { LanguageRow } from '../language/LanguageRow';
 import { useScreens } from '../navigation';
 import { AboutGroup } from './AboutGroup';
 import { NameSheet, PasswordSheet } from './accountSheets';
+import { JoinTeamSheet } from './JoinTeamSheet';
 import { CatalogueGroup, PeopleGroup } from './managementGroups';
 import { ProfileCard } from './ProfileCard';
 import { ValueRow, SettingRow } from './rows';
@@ -110,12 +108,7 @@ function TeamGroup({ summary }: { summary?: TeamSummary }): ReactNode {
         <ValueRow label={t('team.zone')} value={formatZoneName(zone)} />
         <ValueRow label={t('team.currency')} value={team.currency} />
       </RowGroup>
-      {isInviteSheetOpen && (
-        <Sheet title={t('team.join')} onClose={() => setInviteSheetOpen(false)}>
-          <Words color="secondary">{t('team.joinDescription', { team: team.name })}</Words>
-          <InviteForm />
-        </Sheet>
-      )}
+      {isInviteSheetOpen && <JoinTeamSheet onClose={() => setInviteSheetOpen(false)} />}
     </Section>
   );
 }
