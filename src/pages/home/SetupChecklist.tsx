@@ -27,7 +27,7 @@ export function SetupChecklist({
   const items = [
     { step: 'product', icon: Box, onPress: () => screens.navigate('ProductForm') },
     { step: 'customer', icon: Shop, onPress: () => screens.navigate('CustomerForm') },
-    { step: 'member', icon: UserAdd, onPress: () => screens.navigate('Invites') },
+    { step: 'member', icon: UserAdd, onPress: () => screens.navigate('Invites', { create: true }) },
     { step: 'clockIn', icon: Clock, onPress: onClockIn },
   ] as const;
   return (

@@ -98,7 +98,7 @@ function NoSubordinates(): ReactNode {
   const inviteAction = {
     label: t('empty.invite'),
     icon: UserAdd,
-    onPress: () => screens.navigate('Invites'),
+    onPress: () => screens.navigate('Invites', { create: true }),
   };
   return (
     <EmptyNote
