@@ -21,7 +21,13 @@ export function PageHeader({ title, status, leading, actions }: PageHeaderProps)
     <View style={styles.header}>
       {leading}
       <View style={styles.words}>
-        <Words role="heading" type="title" color="heading" numberOfLines={1}>
+        <Words
+          role="heading"
+          type="title"
+          color="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Words>
         {status !== undefined && (

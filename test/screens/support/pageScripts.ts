@@ -7,8 +7,8 @@ export function scaleText(scale: number) {
   const rules = [...document.querySelectorAll('[dir="auto"], [dir="auto"] > span')].map(
     (element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      // The labels of tabs have a lower `maxFontSizeMultiplier`, which does not reach the DOM.
-      const factor = element.closest('[role="tab"]') ? Math.min(scale, 1.2) : scale;
+      // Tab labels and page titles have a lower `maxFontSizeMultiplier`, which does not reach the DOM.
+      const factor = element.closest('[role="tab"], h1') ? Math.min(scale, 1.2) : scale;
       element.setAttribute('data-text-index', String(index));
       return `[data-text-index="${index}"] {
         font-size: calc(${fontSize} * ${factor}) !important;
