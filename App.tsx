@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
-import { Appearance } from './src/components/Appearance';
+import { UiProviders } from './src/components/UiProviders';
 import { ToastHost } from './src/components/ToastHost';
 import { PlatformContext } from './src/hooks/contexts';
 import { createAppStore } from './src/redux/createAppStore';
@@ -14,10 +14,10 @@ export function App({ platform }: { platform: AppPlatform }): ReactNode {
     <GestureHandlerRootView>
       <PlatformContext value={platform}>
         <Provider store={appStore}>
-          <Appearance vault={platform.vault}>
+          <UiProviders secureStorage={platform.secureStorage}>
             <RootRoutes />
             <ToastHost />
-          </Appearance>
+          </UiProviders>
         </Provider>
       </PlatformContext>
     </GestureHandlerRootView>

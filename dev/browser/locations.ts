@@ -6,7 +6,7 @@ import type { PlanItem } from '../../src/domain/plans';
 import { readIdentity } from '../../src/services/identity';
 import type { Device } from '../../src/services/platform';
 import { loadSession } from '../../src/services/session';
-import { openBook } from '../../src/services/shelf';
+import { openBook } from '../../src/services/openBook';
 import type { Reader } from '../../src/services/store/database';
 import {
   findRecords,
@@ -44,7 +44,7 @@ async function queryLocations(
   device: Device,
   query: (sql: Reader, todayStops: NamedLocation[]) => Promise<NamedLocation[]>,
 ): Promise<NamedLocation[]> {
-  const session = await loadSession(device.vault);
+  const session = await loadSession(device.secureStorage);
   const localStore = session && (await openBook(device, session));
   if (!localStore) return [];
 

@@ -29,7 +29,7 @@ import { insightRoutes } from './insights/routes';
 import { importRoutes } from './imports/routes';
 import { labelRoutes } from './labels/routes';
 import { mapRoutes } from './maps/routes';
-import type { Parts } from './parts';
+import type { ServerDependencies } from './dependencies';
 import { photoRoutes } from './photos/routes';
 import { planRoutes } from './plans/routes';
 import { reportRoutes } from './reports/routes';
@@ -38,7 +38,7 @@ import { targetRoutes } from './targets/routes';
 import { teamRoutes } from './teams/routes';
 import { visitRoutes } from './visits/routes';
 
-export interface AppOptions extends Parts, Pick<FastifyServerOptions, 'trustProxy'> {
+export interface AppOptions extends ServerDependencies, Pick<FastifyServerOptions, 'trustProxy'> {
   logger?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
   /** The folder of the browser build. Without it only the API is served. */
   webDir?: string;
@@ -73,15 +73,15 @@ const SUBJECTS = [
   reportRoutes,
 ];
 
-const apiRoutes: FastifyPluginAsync<Parts> = async (app, parts) => {
+const apiRoutes: FastifyPluginAsync<ServerDependencies> = async (app, dependencies) => {
   await describeRoutes(app);
-  requireTokens(app, parts);
-  for (const routes of SUBJECTS) await app.register(routes, parts);
+  requireTokens(app, dependencies);
+  for (const routes of SUBJECTS) await app.register(routes, dependencies);
 };
 
 /** The whole server, not yet listening. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { webDir, trustProxy, logger, ...parts } = options;
+  const { webDir, trustProxy, logger, ...dependencies } = options;
   const app = fastify({
     logger: logger && { ...logger, serializers: LOG_SERIALIZERS },
     trustProxy,
@@ -129,7 +129,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     globalDecompression: false,
   });
 
-  await app.register(apiRoutes, parts);
+  await app.register(apiRoutes, dependencies);
   if (webDir) {
     await app.register(serveBrowserBuild, { webDir, prefix: BROWSER_BUILD_PATH });
     app.get('/', (_request, reply) => reply.redirect(`${BROWSER_BUILD_PATH}/`));

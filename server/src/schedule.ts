@@ -2,17 +2,17 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { MINUTE } from '../../src/domain/clock';
 import { toInstant } from '../../src/domain/days';
-import { oldestLivingUse } from './accounts/tokens';
+import { getTokenExpiryCutoff } from './accounts/tokens';
 import { closeForgottenDays, forgottenDaysByTeam } from './attendance/closing';
 import { logFault } from './http/refusals';
 import { deleteExpiredRuns } from './imports/runs';
-import type { Parts } from './parts';
+import type { ServerDependencies } from './dependencies';
 
 const LOCK = sql`hashtext('roundbook scheduled work')`;
 
 /** Does what is due, unless another process is at it. It keeps no record of its runs, so it catches up by itself. */
 export async function runScheduledWork(
-  { db, clock }: Pick<Parts, 'db' | 'clock'>,
+  { db, clock }: Pick<ServerDependencies, 'db' | 'clock'>,
   onFault: (error: unknown) => void,
 ): Promise<void> {
   await db.connection().execute(async (session) => {
@@ -24,7 +24,7 @@ export async function runScheduledWork(
         await closeForgottenDays(db, teamId, ids, now).catch(onFault);
       await session.deleteFrom('mailedCodes').where('expiresAt', '<=', now).execute();
       await session.deleteFrom('throttles').where('expiresAt', '<=', now).execute();
-      await session.deleteFrom('tokens').where('usedAt', '<', oldestLivingUse(now)).execute();
+      await session.deleteFrom('tokens').where('usedAt', '<', getTokenExpiryCutoff(now)).execute();
       await deleteExpiredRuns(session, now);
     } finally {
       await sql`select pg_advisory_unlock(${LOCK})`.execute(session);
@@ -34,7 +34,7 @@ export async function runScheduledWork(
 
 /** Runs the scheduled work now and every minute, and answers with how to stop it. */
 export async function startSchedule(
-  parts: Parts,
+  dependencies: ServerDependencies,
   log: FastifyBaseLogger,
 ): Promise<() => Promise<void>> {
   const onFault = (error: unknown): void => logFault(log, error, 'scheduled work');
@@ -43,12 +43,12 @@ export async function startSchedule(
   let cancel: () => void;
 
   function tick(): void {
-    cancel = parts.clock.after(MINUTE, tick);
+    cancel = dependencies.clock.after(MINUTE, tick);
     if (queued) return;
     queued = true;
     runs = runs.then(() => {
       queued = false;
-      return runScheduledWork(parts, onFault).catch(onFault);
+      return runScheduledWork(dependencies, onFault).catch(onFault);
     });
   }
 

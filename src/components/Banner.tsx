@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { radii, space, tones, type Tone } from '../theme/tokens';
 import { LinkButton } from './buttons';
 import { NATIVE_DRIVER, useMotionValue } from './motion';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface BannerProps {
   tone: Tone;
@@ -42,9 +42,9 @@ export function Banner({
       style={[styles.banner, { backgroundColor: wash, transform: [{ translateX: shift }] }]}
     >
       <Glyph size={20} color={text} />
-      <Words type="status" style={[styles.message, { color: text }]}>
+      <ThemedText type="status" style={[styles.message, { color: text }]}>
         {message}
-      </Words>
+      </ThemedText>
       {action && <LinkButton {...action} />}
     </Animated.View>
   );

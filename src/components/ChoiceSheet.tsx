@@ -8,7 +8,7 @@ import { colors } from '../theme/tokens';
 import { SearchField } from './fields/SearchField';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export interface Choice<Value> {
   value: Value;
@@ -96,9 +96,9 @@ function SearchedOptions<Value>({
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item, index }) => draw(item, index)}
         ListEmptyComponent={
-          <Words color="secondary" centered>
+          <ThemedText color="secondary" centered>
             {t('noMatch')}
-          </Words>
+          </ThemedText>
         }
       />
     </>

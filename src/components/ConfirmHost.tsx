@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmContext, type Confirm, type Question } from '../hooks/useConfirm';
 import { MainButton, SideButton } from './buttons';
 import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** Draws the questions of `useConfirm`, one at a time. */
 export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
@@ -27,7 +27,7 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
       {children}
       {asked && (
         <Sheet title={asked.title} onClose={answer(false)}>
-          {asked.body ? <Words color="secondary">{asked.body}</Words> : null}
+          {asked.body ? <ThemedText color="secondary">{asked.body}</ThemedText> : null}
           <MainButton
             label={asked.confirm}
             icon={asked.icon ?? TickCircle}

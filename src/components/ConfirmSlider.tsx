@@ -6,7 +6,7 @@ import { usePlatform } from '../hooks/contexts';
 import { colors, radii, sizes } from '../theme/tokens';
 import { springTo, useMotionValue } from './motion';
 import { Spinner } from './Spinner';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 const RIM = 5;
 const KNOB = sizes.button + 4 - 2 * RIM;
@@ -67,9 +67,9 @@ export function ConfirmSlider({ label, busy = false, onConfirm }: ConfirmSliderP
       onResponderTerminate={() => springTo(offset, 0)}
       style={styles.track}
     >
-      <Words type="button" color="onAction" centered numberOfLines={1} selectable={false}>
+      <ThemedText type="button" color="onAction" centered numberOfLines={1} selectable={false}>
         {label}
-      </Words>
+      </ThemedText>
       {busy ? (
         <View style={[styles.knob, styles.atEnd]}>
           <Spinner size={20} color={colors.onAction} />

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../domain/days';
 import { useFormats } from '../hooks/contexts';
 import { colors, radii } from '../theme/tokens';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export function DateBox({ date }: { date: Day }): ReactNode {
   const format = useFormats();
   return (
     <View style={styles.box}>
-      <Words type="button" figures style={styles.day}>
+      <ThemedText type="button" figures style={styles.day}>
         {Number(date.slice(8))}
-      </Words>
-      <Words type="tiny" color="secondary" style={styles.month}>
+      </ThemedText>
+      <ThemedText type="tiny" color="secondary" style={styles.month}>
         {format.day(date, 'monthShort')}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '../theme/tokens';
 import { MainButton, SideButton } from './buttons';
 import { IconWell } from './IconWell';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export interface EmptyNoteProps {
   icon: Icon;
@@ -29,12 +29,12 @@ export function EmptyNote({
     <View style={styles.note}>
       <IconWell icon={icon} tone={tone} size={72} />
       <View style={styles.words}>
-        <Words type="stat" color="heading" centered>
+        <ThemedText type="stat" color="heading" centered>
           {title}
-        </Words>
-        <Words color="secondary" centered>
+        </ThemedText>
+        <ThemedText color="secondary" centered>
           {body}
-        </Words>
+        </ThemedText>
       </View>
       {action && (
         <View style={styles.action}>

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Grade } from '../domain/catalogue';
 import { IconWell, Well } from './IconWell';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** A customer's grade as its letter on a wash of its colour, or a shop where there is none. */
 export const GradeTile = memo(function GradeTile({
@@ -15,9 +15,9 @@ export const GradeTile = memo(function GradeTile({
   if (!grade) return <IconWell icon={Shop} tone="neutral" />;
   return (
     <Well role="img" aria-label={t('grade', { code: grade.code })} color={grade.color}>
-      <Words type="strong" style={{ color: grade.color }}>
+      <ThemedText type="strong" style={{ color: grade.color }}>
         {grade.code}
-      </Words>
+      </ThemedText>
     </Well>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { colors } from '../theme/tokens';
 import { Well } from './IconWell';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** Returns the first letters of the first two words of `name`, in upper case. */
 export function getInitials(name: string): string {
@@ -16,14 +16,14 @@ export function getInitials(name: string): string {
 export function Initials({ name, size = 44 }: { name: string; size?: number }): ReactNode {
   return (
     <Well color={colors.accent} size={size} round>
-      <Words
+      <ThemedText
         aria-hidden
         type={size < 44 ? 'link' : 'button'}
         color="heading"
         allowFontScaling={false}
       >
         {getInitials(name)}
-      </Words>
+      </ThemedText>
     </Well>
   );
 }

@@ -5,7 +5,7 @@ import type { LanguageChoice } from '../domain/languages';
 import { useProvided } from '../hooks/contexts';
 import { i18n } from '../i18n';
 import { applyLanguageChoice, loadLanguageChoice, saveLanguageChoice } from '../services/language';
-import type { Vault } from '../services/platform';
+import type { SecureStorage } from '../services/platform';
 
 interface LanguageSetting {
   choice: LanguageChoice;
@@ -17,22 +17,22 @@ const LanguageContext = createContext<LanguageSetting | null>(null);
 export const useLanguageSetting = (): LanguageSetting => useProvided(LanguageContext);
 
 interface LanguageProviderProps {
-  vault: Vault;
+  secureStorage: SecureStorage;
   children: ReactNode;
 }
 
 /** Renders `children` once the stored choice is loaded, and follows changes of the device's locales. */
-export function LanguageProvider({ vault, children }: LanguageProviderProps): ReactNode {
+export function LanguageProvider({ secureStorage, children }: LanguageProviderProps): ReactNode {
   const preferredLocales = useLocales();
   const [choice, setChoice] = useState<LanguageChoice>();
 
-  useEffect(() => void loadLanguageChoice(vault).then(setChoice), [vault]);
+  useEffect(() => void loadLanguageChoice(secureStorage).then(setChoice), [secureStorage]);
   useLayoutEffect(() => {
     if (choice) applyLanguageChoice(choice, preferredLocales);
   }, [choice, preferredLocales]);
 
   async function changeChoice(newChoice: LanguageChoice): Promise<void> {
-    await saveLanguageChoice(vault, newChoice);
+    await saveLanguageChoice(secureStorage, newChoice);
     setChoice(newChoice);
   }
 

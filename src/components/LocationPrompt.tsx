@@ -7,7 +7,7 @@ import type { FixTaker } from '../hooks/useFix';
 import { Banner } from './Banner';
 import { MainButton, SideButton } from './buttons';
 import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 /** Opens when `fix` got no position: it says why, and leads to the settings or to another try. */
 export function LocationPrompt({
@@ -24,7 +24,7 @@ export function LocationPrompt({
   const needsPermission = obstacle === 'denied' || obstacle === 'blocked';
   return (
     <Sheet title={t(`location.${obstacle}.title`)} onClose={dismiss}>
-      <Words color="secondary">{t(`location.${obstacle}.body`)}</Words>
+      <ThemedText color="secondary">{t(`location.${obstacle}.body`)}</ThemedText>
       {needsPermission && !openSettings && (
         <Banner tone="accent" icon={Setting2} message={t('location.browserHelp')} />
       )}

@@ -3,18 +3,18 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { EmptyNote, type EmptyNoteProps } from './EmptyNote';
-import { Ground } from './Ground';
+import { ScreenBackground } from './ScreenBackground';
 
 /** A whole page that says why the app cannot go on, and what to do. */
 export function Notice(props: EmptyNoteProps): ReactNode {
   // After a failed start, this page is shown instead of a navigator.
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <Ground>
+    <ScreenBackground>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyNote {...props} />
       </ScrollView>
-    </Ground>
+    </ScreenBackground>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../hooks/contexts';
 import { radii } from '../theme/tokens';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface NumberBadgeProps {
   value: number;
@@ -16,9 +16,9 @@ export function NumberBadge({ value, color, size = 30 }: NumberBadgeProps): Reac
   const format = useFormats();
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor: color }]}>
-      <Words type="link" color="onAction" figures allowFontScaling={false}>
+      <ThemedText type="link" color="onAction" figures allowFontScaling={false}>
         {format.number(value)}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

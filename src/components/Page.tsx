@@ -22,7 +22,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { sizes, space } from '../theme/tokens';
-import { Ground } from './Ground';
+import { ScreenBackground } from './ScreenBackground';
 import { BackButton, PageHeader, type PageHeaderProps } from './PageHeader';
 import { Rise } from './Rise';
 import { CloseDetailContext } from './SplitView';
@@ -103,7 +103,7 @@ export function PageFrame({
   const backButton = hasBackButton && <BackButton onPress={closeDetail} />;
 
   return (
-    <Ground>
+    <ScreenBackground>
       {!isDetailPane && <RouteTitle title={title} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
@@ -123,7 +123,7 @@ export function PageFrame({
         </View>
         {children}
       </KeyboardAvoidingView>
-    </Ground>
+    </ScreenBackground>
   );
 }
 

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 export interface PageHeaderProps {
   title: string;
@@ -21,7 +21,7 @@ export function PageHeader({ title, status, leading, actions }: PageHeaderProps)
     <View style={styles.header}>
       {leading}
       <View style={styles.words}>
-        <Words
+        <ThemedText
           role="heading"
           type="title"
           color="heading"
@@ -29,11 +29,11 @@ export function PageHeader({ title, status, leading, actions }: PageHeaderProps)
           maxFontSizeMultiplier={1.2}
         >
           {title}
-        </Words>
+        </ThemedText>
         {status !== undefined && (
-          <Words type="status" color="secondary" numberOfLines={2}>
+          <ThemedText type="status" color="secondary" numberOfLines={2}>
             {status || ' '}
-          </Words>
+          </ThemedText>
         )}
       </View>
       {actions}

@@ -5,7 +5,7 @@ import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../theme/tokens';
 import { NATIVE_DRIVER } from './motion';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface ProgressBarProps {
   label: string;
@@ -36,12 +36,12 @@ export function ProgressBar({ label, valueText, progress, pace }: ProgressBarPro
       style={styles.container}
     >
       <View style={styles.labelRow}>
-        <Words type="detail" color="secondary">
+        <ThemedText type="detail" color="secondary">
           {label}
-        </Words>
-        <Words type="link" figures style={styles.valueText}>
+        </ThemedText>
+        <ThemedText type="link" figures style={styles.valueText}>
           {valueText}
-        </Words>
+        </ThemedText>
       </View>
       <View>
         <Bar

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../theme/tokens';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 const SIZE = 76;
 const STROKE_WIDTH = 9;
@@ -39,9 +39,9 @@ export function Ring({ completed, total, label }: RingProps): ReactNode {
           )}
         </Svg>
       </View>
-      <Words type={total < 10 ? 'button' : 'link'} figures allowFontScaling={false}>
+      <ThemedText type={total < 10 ? 'button' : 'link'} figures allowFontScaling={false}>
         {completed}/{total}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
-import { Touch } from './Touch';
+import { HapticPressable } from './HapticPressable';
 
 const LOOKS = {
   card: { ground: colors.card, glyph: colors.heading },
@@ -30,14 +30,14 @@ export function RoundButton({
   onPress,
 }: RoundButtonProps): ReactNode {
   return (
-    <Touch
+    <HapticPressable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, { backgroundColor: LOOKS[look].ground }, disabled && styles.disabled]}
     >
       <Glyph size={21} color={LOOKS[look].glyph} />
-    </Touch>
+    </HapticPressable>
   );
 }
 

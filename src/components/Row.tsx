@@ -2,14 +2,14 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space, type ColorName } from '../theme/tokens';
-import { Touch, type TouchProps } from './Touch';
-import { Words } from './Words';
+import { HapticPressable, type HapticPressableProps } from './HapticPressable';
+import { ThemedText } from './ThemedText';
 
 /** Unless `lines` is 1, `trailing` moves below the text instead of leaving it less than this width. */
 const MIN_TEXT_WIDTH = 110;
 
 interface RowProps extends Pick<
-  TouchProps,
+  HapticPressableProps,
   'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'onPressIn'
 > {
   title: string;
@@ -50,13 +50,13 @@ export function Row({
   const main = (
     <>
       <View style={styles.words}>
-        <Words type="strong" color={titleColor} numberOfLines={lines}>
+        <ThemedText type="strong" color={titleColor} numberOfLines={lines}>
           {title}
-        </Words>
+        </ThemedText>
         {body ? (
-          <Words type="detail" color="secondary" numberOfLines={lines}>
+          <ThemedText type="detail" color="secondary" numberOfLines={lines}>
             {body}
-          </Words>
+          </ThemedText>
         ) : null}
         {children}
       </View>
@@ -71,7 +71,7 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Touch
+    <HapticPressable
       aria-current={isSelected}
       style={style}
       hoverStyle={card ? styles.hoveredCard : styles.hoveredRow}
@@ -79,7 +79,7 @@ export function Row({
       {...touch}
     >
       {content}
-    </Touch>
+    </HapticPressable>
   ) : (
     <View style={style}>{content}</View>
   );

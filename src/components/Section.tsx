@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface SectionProps {
   title: string;
@@ -14,9 +14,15 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>
       <View style={styles.titleRow}>
-        <Words role="heading" aria-level={2} type="section" color="secondary" style={styles.title}>
+        <ThemedText
+          role="heading"
+          aria-level={2}
+          type="section"
+          color="secondary"
+          style={styles.title}
+        >
           {title}
-        </Words>
+        </ThemedText>
         <View style={styles.action}>{action}</View>
       </View>
       {children}

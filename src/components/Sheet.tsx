@@ -8,7 +8,7 @@ import { colors, radii, space } from '../theme/tokens';
 import { Cover } from './Cover';
 import { Rise } from './Rise';
 import { RoundButton } from './RoundButton';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface SheetProps {
   title: string;
@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
           style={[styles.sheet, isWide && styles.dialog, list && styles.fill]}
         >
           <View style={styles.titleRow}>
-            <Words
+            <ThemedText
               role="heading"
               aria-level={2}
               type="sheetTitle"
@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, list, children }: SheetProps): ReactNode
               style={styles.title}
             >
               {title}
-            </Words>
+            </ThemedText>
             <RoundButton look="bare" icon={CloseCircle} label={t('close')} onPress={onClose} />
           </View>
           {list ? (

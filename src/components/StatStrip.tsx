@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../theme/tokens';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 interface StatStripProps {
   stats: readonly { label: string; value: string }[];
@@ -21,12 +21,12 @@ export function StatStrip({ stats, onCard }: StatStripProps): ReactNode {
           aria-label={`${label}: ${value}`}
           style={styles.stat}
         >
-          <Words type="button" figures>
+          <ThemedText type="button" figures>
             {value}
-          </Words>
-          <Words type="caption" color="secondary">
+          </ThemedText>
+          <ThemedText type="caption" color="secondary">
             {label}
-          </Words>
+          </ThemedText>
         </View>
       ))}
     </View>

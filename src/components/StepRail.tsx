@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
 import { fonts } from '../theme/typography';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { HapticPressable } from './HapticPressable';
+import { ThemedText } from './ThemedText';
 
 const STEP_COLORS = {
   done: { bar: colors.good, text: 'secondary' },
@@ -47,7 +47,7 @@ function StepTab<Step>({
 }: StepItem<Step> & Pick<StepRailProps<Step>, 'onSelect'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touch
+    <HapticPressable
       role="tab"
       aria-selected={state === 'current'}
       aria-label={state === 'invalid' ? t('rail.invalid', { name }) : name}
@@ -61,7 +61,7 @@ function StepTab<Step>({
           state === 'invalid' ? styles.invalidBar : { backgroundColor: STEP_COLORS[state].bar },
         ]}
       />
-      <Words
+      <ThemedText
         type="tiny"
         color={STEP_COLORS[state].text}
         centered
@@ -70,8 +70,8 @@ function StepTab<Step>({
         style={state !== 'current' && styles.inactiveLabel}
       >
         {name}
-      </Words>
-    </Touch>
+      </ThemedText>
+    </HapticPressable>
   );
 }
 

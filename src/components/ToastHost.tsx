@@ -8,7 +8,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { usePlatform } from '../hooks/contexts';
 import { colors, radii, shadows, type Tone } from '../theme/tokens';
 import { IconWell } from './IconWell';
-import { Words } from './Words';
+import { ThemedText } from './ThemedText';
 
 function ToastCard({
   icon,
@@ -22,9 +22,9 @@ function ToastCard({
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.card}>
       <IconWell icon={icon} tone={tone} size={32} round />
-      <Words type="section" style={styles.message}>
+      <ThemedText type="section" style={styles.message}>
         {message}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens';
 import { Spinner } from './Spinner';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { HapticPressable } from './HapticPressable';
+import { ThemedText } from './ThemedText';
 
 interface ButtonProps {
   label: string;
@@ -31,7 +31,7 @@ export function MainButton({
   onPress,
 }: BlockProps & { busy?: boolean }): ReactNode {
   return (
-    <Touch
+    <HapticPressable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -44,9 +44,9 @@ export function MainButton({
         disabled && styles.disabled,
       ]}
     >
-      <Words type="button" color="onAction" numberOfLines={2} style={styles.fill}>
+      <ThemedText type="button" color="onAction" numberOfLines={2} style={styles.fill}>
         {label}
-      </Words>
+      </ThemedText>
       <View style={styles.well}>
         {busy ? (
           <Spinner size={18} color={colors.onAction} />
@@ -54,7 +54,7 @@ export function MainButton({
           <Glyph size={20} color={colors.onAction} />
         )}
       </View>
-    </Touch>
+    </HapticPressable>
   );
 }
 
@@ -71,7 +71,7 @@ export function SideButton({
 }: BlockProps & { iconOnly?: boolean; onCard?: boolean }): ReactNode {
   const color = destructive ? 'error' : 'heading';
   return (
-    <Touch
+    <HapticPressable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
@@ -85,11 +85,11 @@ export function SideButton({
     >
       {Glyph && <Glyph size={22} color={colors[color]} />}
       {!iconOnly && (
-        <Words type="strong" color={color} centered style={styles.shrink}>
+        <ThemedText type="strong" color={color} centered style={styles.shrink}>
           {label}
-        </Words>
+        </ThemedText>
       )}
-    </Touch>
+    </HapticPressable>
   );
 }
 
@@ -103,18 +103,18 @@ export function LinkButton({
   ...rest
 }: ButtonProps & { pill?: boolean; 'aria-label'?: string }): ReactNode {
   return (
-    <Touch
+    <HapticPressable
       disabled={disabled}
       onPress={onPress}
       style={[styles.link, disabled && styles.disabled]}
       {...rest}
     >
       <View style={pill && styles.pill}>
-        <Words type="link" color={destructive ? 'error' : 'accentText'}>
+        <ThemedText type="link" color={destructive ? 'error' : 'accentText'}>
           {label}
-        </Words>
+        </ThemedText>
       </View>
-    </Touch>
+    </HapticPressable>
   );
 }
 

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { colors, radii, sizes, space, tones, type Tone } from '../theme/tokens';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { HapticPressable } from './HapticPressable';
+import { ThemedText } from './ThemedText';
 
 /** A state in a word or two. */
 export function StateChip({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
     <View style={[styles.state, { backgroundColor: tones[tone].wash }]}>
-      <Words type="chip" numberOfLines={1} style={{ color: tones[tone].text }}>
+      <ThemedText type="chip" numberOfLines={1} style={{ color: tones[tone].text }}>
         {label}
-      </Words>
+      </ThemedText>
     </View>
   );
 }
@@ -36,18 +36,18 @@ export function ChoiceChip({
   ...touch
 }: ChoiceChipProps): ReactNode {
   return (
-    <Touch
+    <HapticPressable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       style={styles.target}
       {...touch}
     >
       <View style={[styles.choice, onCard && styles.onCard, selected && styles.selected]}>
-        <Words type="section" color={selected ? 'onAction' : 'ink'} numberOfLines={1}>
+        <ThemedText type="section" color={selected ? 'onAction' : 'ink'} numberOfLines={1}>
           {label}
-        </Words>
+        </ThemedText>
       </View>
-    </Touch>
+    </HapticPressable>
   );
 }
 

@@ -28,7 +28,7 @@ export function visitDay(input: VisitInput, memberZone: string): Day {
   return dayOf(input.checkInAt, input.timeZone ?? memberZone);
 }
 
-export function workOutVisit(input: VisitInput, setting: VisitSetting): Visit {
+export function buildVisitRecord(input: VisitInput, setting: VisitSetting): Visit {
   const { day, customer, products, now } = setting;
   const submitted = input.status === 'submitted';
   const { distanceM, flags: rangeFlags } = checkInRange(input, customer);

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 import type { Query } from '../services/store/queryCache';
-import { takingTurns } from '../services/sync/turns';
+import { coalesceRuns } from '../services/sync/coalesceRuns';
 import { useBook } from './contexts';
 import { useLatestRef } from './useLatestRef';
 
@@ -34,7 +34,7 @@ export function useLocal<Args extends unknown[], T>(
     let isActive = true;
     let isStale = false;
     const readTables = new Set<string>();
-    const refreshResult = takingTurns(async () => {
+    const refreshResult = coalesceRuns(async () => {
       if (!isActive) return;
       isStale = false;
       const nextResult = await queryCache

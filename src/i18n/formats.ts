@@ -107,6 +107,6 @@ export function createFormats({ locale, currency, zone }: Reader, t: TFunction):
 }
 
 /** Joins the parts of a status line, leaving out those that are empty. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -11,7 +11,7 @@ import {
   saveSession,
   type Session,
 } from '../services/session';
-import { openBook } from '../services/shelf';
+import { openBook } from '../services/openBook';
 import { sessionBegan, sessionEnded } from './sessionSlice';
 
 type SessionThunk = ThunkAction<
@@ -24,24 +24,24 @@ type SessionThunk = ThunkAction<
 /** Picks up the stored session. It asks nothing of the network. */
 export const resumeSession =
   (): SessionThunk =>
-  async (dispatch, _, { vault }) => {
-    // A vault that can no longer be decrypted costs a sign-in, not the app.
-    const session = await loadSession(vault).catch(() => null);
+  async (dispatch, _, { secureStorage }) => {
+    // Secure storage that can no longer be decrypted costs a sign-in, not the app.
+    const session = await loadSession(secureStorage).catch(() => null);
     dispatch(session ? sessionBegan(session) : sessionEnded({ expired: false }));
   };
 
 /** Starts a session, or replaces it after a new token or a new team. */
 export const beginSession =
   (session: Session): SessionThunk =>
-  async (dispatch, _, { vault }) => {
-    await saveSession(vault, session);
+  async (dispatch, _, { secureStorage }) => {
+    await saveSession(secureStorage, session);
     dispatch(sessionBegan(session));
   };
 
 const endSession =
   (expired: boolean): SessionThunk =>
-  async (dispatch, _, { vault, tracker }) => {
-    await forgetSession(vault);
+  async (dispatch, _, { secureStorage, tracker }) => {
+    await forgetSession(secureStorage);
     dispatch(sessionEnded({ expired }));
     await tracker.stop();
   };

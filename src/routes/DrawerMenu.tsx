@@ -8,8 +8,8 @@ import { InertView } from '../components/InertView';
 import { Initials } from '../components/Initials';
 import { Mark } from '../components/Mark';
 import { Row } from '../components/Row';
-import { Touch } from '../components/Touch';
-import { Words } from '../components/Words';
+import { HapticPressable } from '../components/HapticPressable';
+import { ThemedText } from '../components/ThemedText';
 import { useIdentity } from '../hooks/contexts';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { colors, radii, space } from '../theme/tokens';
@@ -60,16 +60,16 @@ const SectionMenu = memo(function SectionMenu({
     >
       <View style={styles.brand}>
         <Mark size={38} />
-        <Words type="headline" color="heading">
+        <ThemedText type="headline" color="heading">
           {t('appName')}
-        </Words>
+        </ThemedText>
       </View>
       <View role="navigation" aria-label={t('menu')} style={styles.sections}>
         {getSectionsForRole(user.role).map((section) => {
           const { screen, name, icon: Glyph } = section;
           const isSelected = section === currentSection;
           return (
-            <Touch
+            <HapticPressable
               key={screen}
               aria-label={t(`sections.${name}`)}
               aria-current={isSelected}
@@ -78,11 +78,15 @@ const SectionMenu = memo(function SectionMenu({
               hoverStyle={!isSelected && styles.hovered}
             >
               <Glyph size={21} color={isSelected ? colors.accentText : colors.secondary} />
-              <Words type="strong" color={isSelected ? 'accentText' : 'ink'} style={styles.name}>
+              <ThemedText
+                type="strong"
+                color={isSelected ? 'accentText' : 'ink'}
+                style={styles.name}
+              >
                 {t(`sections.${name}`)}
-              </Words>
+              </ThemedText>
               <CountBadge count={0} {...badges[screen]} />
-            </Touch>
+            </HapticPressable>
           );
         })}
       </View>

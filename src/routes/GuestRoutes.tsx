@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { Ground } from '../components/Ground';
+import { ScreenBackground } from '../components/ScreenBackground';
 import { CreateTeamScreen } from '../pages/auth/CreateTeamScreen';
 import { AuthContext, useAuthState } from '../pages/auth/authContext';
 import type { GuestParams } from '../pages/auth/navigation';
@@ -42,7 +42,7 @@ export function GuestRoutes(): ReactNode {
 
 function SignedOutRoutes(): ReactNode {
   const auth = useAuthState();
-  if (!auth) return <Ground />;
+  if (!auth) return <ScreenBackground />;
   return (
     <AuthContext value={auth}>
       <NavigationFrame linking={SIGNED_OUT_LINKING}>

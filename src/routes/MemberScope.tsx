@@ -2,7 +2,7 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Ground } from '../components/Ground';
+import { ScreenBackground } from '../components/ScreenBackground';
 import { Notice } from '../components/Notice';
 import { getErrorMessage } from '../feedback/getErrorMessage';
 import { BookContext, FormatsContext, IdentityContext, usePlatform } from '../hooks/contexts';
@@ -15,7 +15,7 @@ import { createFormats } from '../i18n/formats';
 import type { Book } from '../services/book';
 import { readIdentity } from '../services/identity';
 import type { Session } from '../services/session';
-import { openBook } from '../services/shelf';
+import { openBook } from '../services/openBook';
 import { NewerDataError } from '../services/store/migrations';
 
 interface ScopeProps {
@@ -40,7 +40,7 @@ export function MemberScope({ session, children }: ScopeProps): ReactNode {
     );
   }, [platform, session, attempt, t]);
 
-  if (!opened) return <Ground />;
+  if (!opened) return <ScreenBackground />;
   if ('failure' in opened) {
     return (
       <Notice
@@ -69,7 +69,7 @@ function IdentityScope({ session, children }: ScopeProps): ReactNode {
     [locale, currency, zone, t],
   );
 
-  if (!identity) return <Ground />;
+  if (!identity) return <ScreenBackground />;
   return (
     <IdentityContext value={identity}>
       <FormatsContext value={formats}>

@@ -4,9 +4,9 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmHost } from '../components/ConfirmHost';
 import { CoverHost } from '../components/CoverHost';
-import { WindowBackground } from '../components/Ground';
+import { WindowBackground } from '../components/ScreenBackground';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
-import { dotted } from '../i18n/formats';
+import { joinWithDots } from '../i18n/formats';
 import { colors } from '../theme/tokens';
 
 const createTheme = (background: string): Theme => ({
@@ -27,7 +27,7 @@ export function NavigationFrame<Params extends object>({
   return (
     <NavigationContainer
       theme={isWide ? TRANSPARENT_THEME : OPAQUE_THEME}
-      documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
+      documentTitle={{ formatter: (options) => joinWithDots(options?.title, t('appName')) }}
       onReady={SplashScreen.hide}
       {...containerProps}
     >

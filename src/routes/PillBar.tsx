@@ -7,8 +7,8 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CountBadge } from '../components/CountBadge';
 import { springTo, useMotionValue } from '../components/motion';
-import { Touch } from '../components/Touch';
-import { Words } from '../components/Words';
+import { HapticPressable } from '../components/HapticPressable';
+import { ThemedText } from '../components/ThemedText';
 import { colors, radii, shadows, sizes } from '../theme/tokens';
 import { SECTIONS } from './sections';
 import { useSectionBadges } from './useSectionBadges';
@@ -46,7 +46,7 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
           ]}
         />
         {TABS.map(({ screen, name, icon: Glyph }, index) => (
-          <Touch
+          <HapticPressable
             key={screen}
             role="tab"
             aria-label={t(`sections.${name}`)}
@@ -62,20 +62,20 @@ export function PillBar({ state, navigation, insets }: BottomTabBarProps): React
               />
               <CountBadge count={0} {...badges[screen]} style={styles.tabBadge} />
             </View>
-            <Words type="tiny" color="onAction" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <ThemedText type="tiny" color="onAction" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`sections.${name}`)}
-            </Words>
-          </Touch>
+            </ThemedText>
+          </HapticPressable>
         ))}
       </View>
-      <Touch
+      <HapticPressable
         aria-label={t('menu')}
         onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         style={styles.menu}
       >
         <HamburgerMenu size={24} color={colors.onAction} />
         {badges.Sync?.urgent && <CountBadge {...badges.Sync} style={styles.menuBadge} />}
-      </Touch>
+      </HapticPressable>
     </View>
   );
 }

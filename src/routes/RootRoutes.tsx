@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashNotice } from '../components/CrashNotice';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Ground } from '../components/Ground';
+import { ScreenBackground } from '../components/ScreenBackground';
 import { resumeSession } from '../redux/sessionThunks';
 import { useStoreDispatch, useStoreState } from '../redux/storeHooks';
 import { GuestRoutes } from './GuestRoutes';
@@ -32,7 +32,7 @@ export function RootRoutes(): ReactNode {
     return <CrashNotice action={{ label, onPress: openHome }} />;
   }
 
-  if (!known) return <Ground />;
+  if (!known) return <ScreenBackground />;
   return (
     <ErrorBoundary renderFallback={renderFallback}>
       {session?.team ? (

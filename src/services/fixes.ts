@@ -1,6 +1,6 @@
 import { MINUTE, SECOND, type Clock } from '../domain/clock';
 import { isInaccurate, type Fix } from '../domain/geo';
-import type { Locator, Sighting } from './platform';
+import type { Locator, LocationReading } from './platform';
 
 /** Why there is no fix: permission can be asked again or only in settings, location is off, or nothing came. */
 export type NoFix = 'denied' | 'blocked' | 'switched_off' | 'no_position';
@@ -31,18 +31,18 @@ export async function takeFix(locator: Locator, clock: Clock): Promise<Fix | NoF
   if (permission === 'blocked' && !(await locator.isEnabled())) return 'switched_off';
   if (permission !== 'granted') return permission === 'blocked' ? 'blocked' : 'denied';
 
-  const isStale = ({ at }: Sighting): boolean => clock.now() - Date.parse(at) > STALE_MS;
-  const seen: Sighting[] = [];
+  const isStale = ({ at }: LocationReading): boolean => clock.now() - Date.parse(at) > STALE_MS;
+  const seen: LocationReading[] = [];
   let timeIsUp = false;
   const search = async (): Promise<Fix | 'switched_off' | null> => {
     if (!(await locator.isEnabled().catch(() => true))) return 'switched_off';
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
       if (attempt > 0) await new Promise<void>((resume) => clock.after(PAUSE_MS, resume));
       if (timeIsUp) break;
-      const sighting = await locator.current().catch(() => null);
-      if (!sighting) continue;
-      if (!isStale(sighting) && !isInaccurate(sighting.accuracyM)) return fixOf(sighting, false);
-      seen.push(sighting);
+      const reading = await locator.current().catch(() => null);
+      if (!reading) continue;
+      if (!isStale(reading) && !isInaccurate(reading.accuracyM)) return fixOf(reading, false);
+      seen.push(reading);
     }
     return null;
   };
@@ -62,6 +62,6 @@ export async function takeFix(locator: Locator, clock: Clock): Promise<Fix | NoF
   return best ? fixOf(best, true) : 'no_position';
 }
 
-function fixOf({ lat, lng, accuracyM, mocked }: Sighting, weak: boolean): Fix {
+function fixOf({ lat, lng, accuracyM, mocked }: LocationReading, weak: boolean): Fix {
   return { lat, lng, accuracyM, mocked, weak };
 }

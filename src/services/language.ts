@@ -5,14 +5,14 @@ import {
   type PreferredLocale,
 } from '../domain/languages';
 import { i18n } from '../i18n';
-import type { Vault } from './platform';
+import type { SecureStorage } from './platform';
 
 const VAULT_KEY = 'language';
 
-/** Returns `device` if no language is stored or `vault` cannot be read. */
-export async function loadLanguageChoice(vault: Vault): Promise<LanguageChoice> {
+/** Returns `device` if no language is stored or `secureStorage` cannot be read. */
+export async function loadLanguageChoice(secureStorage: SecureStorage): Promise<LanguageChoice> {
   try {
-    const storedChoice = await vault.get(VAULT_KEY);
+    const storedChoice = await secureStorage.get(VAULT_KEY);
     return isLanguage(storedChoice) ? storedChoice : 'device';
   } catch (error) {
     console.warn('Failed to read the language choice', error);
@@ -20,8 +20,11 @@ export async function loadLanguageChoice(vault: Vault): Promise<LanguageChoice> 
   }
 }
 
-export function saveLanguageChoice(vault: Vault, choice: LanguageChoice): Promise<void> {
-  return vault.set(VAULT_KEY, choice);
+export function saveLanguageChoice(
+  secureStorage: SecureStorage,
+  choice: LanguageChoice,
+): Promise<void> {
+  return secureStorage.set(VAULT_KEY, choice);
 }
 
 /** Sets the locale of texts, formats and the `Accept-Language` header. */

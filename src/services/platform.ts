@@ -18,7 +18,7 @@ export interface SqlConnection {
 }
 
 /** Small values that outlive the app and that other apps cannot read, also while the phone is locked. */
-export interface Vault {
+export interface SecureStorage {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
@@ -28,7 +28,7 @@ export interface Vault {
 export type Permission = 'granted' | 'undecided' | 'denied' | 'blocked';
 
 /** A position as the system reports it; `at` is when it was taken, which may be long ago. */
-export type Sighting = Ping;
+export type LocationReading = Ping;
 
 export interface Locator {
   /** The permission as it stands, without asking. */
@@ -38,8 +38,8 @@ export interface Locator {
   /** Whether location is switched on for the device. */
   isEnabled(): Promise<boolean>;
   /** One attempt at an accurate position. It may reject, hang, or answer with an old one. */
-  current(): Promise<Sighting>;
-  lastKnown(): Promise<Sighting | null>;
+  current(): Promise<LocationReading>;
+  lastKnown(): Promise<LocationReading | null>;
 }
 
 /** Follows the rep while clocked in. It delivers to the receiver that its entry gave it, with or without a screen. */
@@ -54,16 +54,16 @@ export interface Tracker {
   stop(): Promise<void>;
 }
 
-export type SightingReceiver = (sightings: Sighting[]) => Promise<void>;
+export type LocationReceiver = (readings: LocationReading[]) => Promise<void>;
 
-export interface Shutter {
+export interface ViewfinderHandle {
   /** Takes a picture and answers with its temporary address. */
   capture(): Promise<string>;
 }
 
 export interface ViewfinderProps {
   facing: 'front' | 'back';
-  ref: Ref<Shutter>;
+  ref: Ref<ViewfinderHandle>;
   /** From now on `capture` works. */
   onReady(): void;
   /** There is no camera, or it would not start. */
@@ -151,7 +151,7 @@ export interface Device {
   connect: Connect;
   openDatabase(name: string): Promise<SqlConnection>;
   openPhotoFolder(name: string): PhotoFolder;
-  vault: Vault;
+  secureStorage: SecureStorage;
   tracker: Tracker;
 }
 

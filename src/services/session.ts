@@ -1,7 +1,7 @@
 import type { Connect } from '../api/backend';
 import { BackendError } from '../api/backendError';
 import type { PasswordChange, SignedIn } from '../domain/accounts';
-import type { Vault } from './platform';
+import type { SecureStorage } from './platform';
 
 /** Who is signed in, and where. `user` and `team` are as of signing in; the book has them as they are now. */
 export interface Session extends SignedIn {
@@ -17,26 +17,27 @@ export interface LastSignIn {
 const SESSION = 'session';
 const LAST_SIGN_IN = 'lastSignIn';
 
-async function load<T>(vault: Vault, key: string): Promise<T | null> {
-  return JSON.parse((await vault.get(key)) ?? 'null') as T | null;
+async function load<T>(secureStorage: SecureStorage, key: string): Promise<T | null> {
+  return JSON.parse((await secureStorage.get(key)) ?? 'null') as T | null;
 }
 
-export const loadSession = (vault: Vault): Promise<Session | null> => load(vault, SESSION);
-export const loadLastSignIn = (vault: Vault): Promise<LastSignIn | null> =>
-  load(vault, LAST_SIGN_IN);
+export const loadSession = (secureStorage: SecureStorage): Promise<Session | null> =>
+  load(secureStorage, SESSION);
+export const loadLastSignIn = (secureStorage: SecureStorage): Promise<LastSignIn | null> =>
+  load(secureStorage, LAST_SIGN_IN);
 
-export function saveLastSignIn(vault: Vault, last: LastSignIn): Promise<void> {
-  return vault.set(LAST_SIGN_IN, JSON.stringify(last));
+export function saveLastSignIn(secureStorage: SecureStorage, last: LastSignIn): Promise<void> {
+  return secureStorage.set(LAST_SIGN_IN, JSON.stringify(last));
 }
 
-export async function saveSession(vault: Vault, session: Session): Promise<void> {
-  await vault.set(SESSION, JSON.stringify(session));
-  await saveLastSignIn(vault, { serverUrl: session.serverUrl, email: session.user.email });
+export async function saveSession(secureStorage: SecureStorage, session: Session): Promise<void> {
+  await secureStorage.set(SESSION, JSON.stringify(session));
+  await saveLastSignIn(secureStorage, { serverUrl: session.serverUrl, email: session.user.email });
 }
 
 /** Forgets the token. The user's book stays, unsent work included, for when they return. */
-export function forgetSession(vault: Vault): Promise<void> {
-  return vault.remove(SESSION);
+export function forgetSession(secureStorage: SecureStorage): Promise<void> {
+  return secureStorage.remove(SESSION);
 }
 
 /** Changes the password and returns the session that replaces `session`. */

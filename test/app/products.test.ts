@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readCatalogue, readProduct } from '../../src/services/products/reads';
+import { readProductPage, readProduct } from '../../src/services/products/reads';
 import { DuplicateSkuError, saveProduct } from '../../src/services/products/saveProduct';
 import { feedOf, save } from '../support/calls';
 import { fakeClock } from '../support/fakeClock';
@@ -96,8 +96,9 @@ describe('a SKU conflict that only the server detects', () => {
   });
 });
 
-describe('readCatalogue', () => {
-  const readPage = (search, limit = 10) => book.db.read((sql) => readCatalogue(sql, search, limit));
+describe('readProductPage', () => {
+  const readPage = (search, limit = 10) =>
+    book.db.read((sql) => readProductPage(sql, search, limit));
 
   test.each([
     ['CAFE', COFFEE],

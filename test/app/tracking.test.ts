@@ -59,7 +59,7 @@ async function createClockedOutRep() {
 
 async function createSignedOutRep() {
   const rep = await createClockedInRep();
-  await forgetSession(rep.device.vault);
+  await forgetSession(rep.device.secureStorage);
   return rep;
 }
 

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   visitDay,
   withHoursFlag,
-  workOutVisit,
+  buildVisitRecord,
   type VisitSetting,
 } from '../../src/domain/visitRecord';
 import { orderReference, visitInputSchema } from '../../src/domain/visits';
@@ -25,7 +25,7 @@ const crackers = { ...aProduct({ name: 'Crackers', unitPrice: '4.00' }), active:
 const catalogue = (...products: (typeof tea)[]) => new Map(products.map((one) => [one.id, one]));
 
 const workOut = (fields: Partial<SentVisit>, setting: Partial<VisitSetting> = {}) =>
-  workOutVisit(visitInputSchema.parse(aVisit(fields)), {
+  buildVisitRecord(visitInputSchema.parse(aVisit(fields)), {
     day: dayAfter({}),
     customer: { name: 'Toko Sari', ...SHOP },
     products: catalogue(tea, crackers),

@@ -6,8 +6,8 @@ import { launchApp } from './support/launchApp';
 import { emitPosition } from './support/native/location';
 
 test('the headless task applies the stored language on a locked phone', async () => {
-  const { locator, tracker, vault } = launchApp();
-  await saveLanguageChoice(vault, 'es');
+  const { locator, tracker, secureStorage } = launchApp();
+  await saveLanguageChoice(secureStorage, 'es');
   await locator.requestPermission();
   await tracker.start({ title: 'Title', body: 'Body' });
 

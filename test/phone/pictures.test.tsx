@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { pictures } from '../../src/infrastructure/phone/pictures';
-import type { Shutter } from '../../src/services/platform';
+import type { ViewfinderHandle } from '../../src/services/platform';
 import { CAMERA_IMAGE, decodeImage, encodeImage, type FakeImage } from './support/fakeImage';
 import { phone } from './support/fakePhone';
 import { listCacheFiles, writeCacheFile } from './support/native/fileSystem';
@@ -15,7 +15,11 @@ const convertImage = (image: FakeImage) => pictures.toPhoto(writeCacheFile(encod
 
 async function renderViewfinder() {
   await pictures.requestPermission();
-  const props = { ref: createRef<Shutter>(), onReady: jest.fn(), onUnavailable: jest.fn() };
+  const props = {
+    ref: createRef<ViewfinderHandle>(),
+    onReady: jest.fn(),
+    onUnavailable: jest.fn(),
+  };
   render(<pictures.Viewfinder facing="front" {...props} />);
   return props;
 }

@@ -26,15 +26,15 @@ describe('the database', () => {
 
 describe('a secure store value', () => {
   async function storeToken() {
-    const { vault } = launchApp();
-    await vault.set('session', 'token');
-    return vault;
+    const { secureStorage } = launchApp();
+    await secureStorage.set('session', 'token');
+    return secureStorage;
   }
 
   test('is readable while the phone is locked', async () => {
-    const vault = await storeToken();
+    const secureStorage = await storeToken();
     phone.isLocked = true;
-    expect(await vault.get('session')).toBe('token');
+    expect(await secureStorage.get('session')).toBe('token');
   });
 
   test('is excluded from a restore to another device', async () => {
@@ -43,9 +43,9 @@ describe('a secure store value', () => {
   });
 
   test('is null after removal', async () => {
-    const vault = await storeToken();
-    await vault.remove('session');
-    expect(await vault.get('session')).toBeNull();
+    const secureStorage = await storeToken();
+    await secureStorage.remove('session');
+    expect(await secureStorage.get('session')).toBeNull();
   });
 });
 

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { Platform } from 'react-native';
 import { MINUTE, SECOND } from '../../src/domain/clock';
 import { saveSession } from '../../src/services/session';
-import { openBook } from '../../src/services/shelf';
+import { openBook } from '../../src/services/openBook';
 import { phone, START_POSITION, type FakePosition } from './support/fakePhone';
 import { createClockedInRep } from './support/fixtures';
 import { launchApp } from './support/launchApp';
@@ -24,7 +24,7 @@ async function createAuthorizedTracker() {
 async function startTrackedWorkday() {
   const { api, backend, session } = await createClockedInRep();
   const platform = launchApp(backend);
-  await saveSession(platform.vault, session);
+  await saveSession(platform.secureStorage, session);
   await (await openBook(platform, session))?.sync.run();
   await platform.locator.requestPermission();
   await platform.tracker.start(NOTIFICATION);

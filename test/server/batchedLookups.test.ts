@@ -4,7 +4,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createAuthenticator } from '../../server/src/accounts/callers';
 import { INSTANT_FIELD_PATTERN, MONEY_FIELD_PATTERN } from '../../server/src/ledger/columnJson';
 import { LAYOUTS, sqlName, TABLE_NAMES } from '../../server/src/ledger/layouts';
-import { openSheets } from '../../server/src/ledger/sheet';
+import { openTeamTables } from '../../server/src/ledger/teamTables';
 import { at } from '../support/samples';
 import { createServerFixture } from './support/fixture';
 
@@ -24,7 +24,7 @@ test('each request in a batch of token lookups gets the owner of its own token',
 
 test('concurrent reads of several tables run as one statement', async () => {
   const { rep, customer } = await fixture.createSoloTeam();
-  const { members, customers } = openSheets(fixture.server.db, rep.teamId);
+  const { members, customers } = openTeamTables(fixture.server.db, rep.teamId);
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   onTestFinished(() => querySpy.mockRestore());
   const rows = await Promise.all([members.one({ id: rep.id }), customers.one({ id: customer.id })]);

@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createCustomerRow } from '../../server/src/customers/rows';
 import { writeTeam } from '../../server/src/ledger/ledger';
 import { changesOf } from '../../server/src/ledger/records';
-import { byIds, openSheets } from '../../server/src/ledger/sheet';
+import { byIds, openTeamTables } from '../../server/src/ledger/teamTables';
 import { DAY } from '../../src/domain/clock';
 import { COLLECTIONS, pullPageSchema } from '../../src/domain/feed';
 import { aCustomer, aLine, aProduct, at, northOfShop, TODAY } from '../support/samples';
@@ -58,7 +58,7 @@ describe('content', () => {
     );
 
     const changes = await rep.pullChanges();
-    const sheets = openSheets(fixture.server.db, changes.teams[0].id);
+    const sheets = openTeamTables(fixture.server.db, changes.teams[0].id);
     for (const name of COLLECTIONS) {
       const rows = await sheets[name].findAny(byIds(changes[name].map(({ id }) => id)));
       expect(changes[name]).toEqual(await changesOf(sheets, name, rows));

@@ -5,7 +5,7 @@ import type { Member } from '../../src/domain/teams';
 import type { Book } from '../../src/services/book';
 import { readIdentity } from '../../src/services/identity';
 import { loadSession, saveSession, type Session } from '../../src/services/session';
-import { openBook } from '../../src/services/shelf';
+import { openBook } from '../../src/services/openBook';
 import type { Reader } from '../../src/services/store/database';
 import type { FakeClock } from '../support/fakeClock';
 import { nodeDevice, sqlConnection, type NodeDevice } from '../support/nodeDevice';
@@ -46,14 +46,14 @@ export class SimulatedPhone {
   }
 
   async signIn(session: Session) {
-    await saveSession(this.device.vault, session);
+    await saveSession(this.device.secureStorage, session);
     await openBook(this.device, session);
     this.isTokenRevoked = false;
   }
 
   async launchApp() {
     this.device.newId = this.createId;
-    const session = await loadSession(this.device.vault);
+    const session = await loadSession(this.device.secureStorage);
     this.book = (await openBook(this.device, session!))!;
     this.book.sync.onStatus(({ obstacle }) => {
       if (obstacle === 'device') this.error ??= new Error(`Sync threw on ${this.name}`);

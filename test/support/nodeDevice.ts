@@ -10,7 +10,7 @@ interface Storage {
   databases: Map<string, Database.Database>;
   /** By `<folder>/<id>`. */
   photos: Map<string, Uint8Array>;
-  vault: Map<string, string>;
+  secureStorage: Map<string, string>;
 }
 
 export interface NodeDevice extends Device {
@@ -36,12 +36,12 @@ export function sqlConnection(database = new Database(':memory:')): SqlConnectio
 }
 
 export function nodeDevice(clock: FakeClock, connect: Connect): NodeDevice {
-  const storage: Storage = { databases: new Map(), photos: new Map(), vault: new Map() };
+  const storage: Storage = { databases: new Map(), photos: new Map(), secureStorage: new Map() };
   return startProcess(clock, connect, new Line(), storage);
 }
 
 function startProcess(clock: FakeClock, connect: Connect, line: Line, storage: Storage) {
-  const { databases, photos, vault } = storage;
+  const { databases, photos, secureStorage } = storage;
   let killed = false;
   /** Code of a killed process that is still under way stops at its next step, for good. */
   const step = async <T>(work: () => T | Promise<T>): Promise<T> =>
@@ -77,10 +77,10 @@ function startProcess(clock: FakeClock, connect: Connect, line: Line, storage: S
     connect: radio.carry(line.carry(connect)),
     openDatabase: (name) => step(() => openDatabase(name)),
     openPhotoFolder,
-    vault: {
-      get: (key) => step(() => vault.get(key) ?? null),
-      set: (key, value) => step(() => void vault.set(key, value)),
-      remove: (key) => step(() => void vault.delete(key)),
+    secureStorage: {
+      get: (key) => step(() => secureStorage.get(key) ?? null),
+      set: (key, value) => step(() => void secureStorage.set(key, value)),
+      remove: (key) => step(() => void secureStorage.delete(key)),
     },
     tracker: {
       background: null,

@@ -7,7 +7,7 @@ import type { SignedIn } from '../../src/domain/accounts';
 import type { NewInvite, NewTeam } from '../../src/domain/teams';
 import type { Book } from '../../src/services/book';
 import { loadSession, saveSession, type Session } from '../../src/services/session';
-import { openBook } from '../../src/services/shelf';
+import { openBook } from '../../src/services/openBook';
 import { nodeDevice, type NodeDevice } from './nodeDevice';
 import type { TestBackend } from './testBackend';
 
@@ -82,7 +82,7 @@ export type TestTeam = Awaited<ReturnType<typeof startTeam>>;
 
 /** Signs a person in on a device and opens their book, without syncing. */
 export async function signInOn(device: NodeDevice, { session }: Person): Promise<Phone> {
-  await saveSession(device.vault, session);
+  await saveSession(device.secureStorage, session);
   return launch(device);
 }
 
@@ -99,7 +99,7 @@ export function restartPhone({ device }: Phone): Promise<Phone> {
 }
 
 async function launch(device: NodeDevice): Promise<Phone> {
-  const session = await loadSession(device.vault);
+  const session = await loadSession(device.secureStorage);
   const book = session && (await openBook(device, session));
   if (!book) throw new Error('No member of a team is signed in on this device');
   return { device, book };

@@ -1,6 +1,6 @@
 import { MIGRATIONS } from '../../src/services/store/migrations';
 
-/** Returns every row of the device's only database, its photos as base64, and its vault. */
+/** Returns every row of the device's only database, its photos as base64, and its secure storage. */
 export function dumpPhone({ storage }) {
   const [[databaseName, database]] = storage.databases;
   const tables = database
@@ -10,7 +10,7 @@ export function dumpPhone({ storage }) {
   const readRows = (table) => database.prepare(`SELECT * FROM ${table}`).all();
   return {
     databaseName,
-    vault: Object.fromEntries(storage.vault),
+    vault: Object.fromEntries(storage.secureStorage),
     phoneRows: tables.flatMap((table) => readRows(table).map((row) => [table, row])),
     phonePhotos: Object.fromEntries(
       [...storage.photos].map(([path, jpeg]) => [path, Buffer.from(jpeg).toString('base64')]),
@@ -35,7 +35,7 @@ export async function restorePhone(
       Object.values(row),
     );
   }
-  for (const [key, value] of Object.entries(vault)) await device.vault.set(key, value);
+  for (const [key, value] of Object.entries(vault)) await device.secureStorage.set(key, value);
   for (const [path, base64] of Object.entries(phonePhotos))
     device.storage.photos.set(path, Buffer.from(base64, 'base64'));
 }

@@ -43,7 +43,7 @@ describe.each(readSnapshots())('the data of version $version', (snapshot) => {
     server = await startTestServer({ clock }, (storage) => restoreServer(snapshot, storage));
     backend = createBackend(server, clock);
     phone = await launchApp();
-    session = await loadSession(phone.device.vault);
+    session = await loadSession(phone.device.secureStorage);
     api = apiOf(backend, session.token);
   });
   afterAll(() => server.close());

@@ -5,8 +5,8 @@ import { Problem } from '../../../src/domain/problems';
 import { runPrepared } from '../database/prepared';
 import type { Database } from '../database/tables';
 import { buildColumnValue } from '../ledger/columnJson';
-import type { Parts } from '../parts';
-import { hashToken, noteTokenUse, oldestLivingUse } from './tokens';
+import type { ServerDependencies } from '../dependencies';
+import { hashToken, noteTokenUse, getTokenExpiryCutoff } from './tokens';
 
 interface Caller {
   userId: string;
@@ -86,7 +86,7 @@ export function createAuthenticator<Extra = unknown>(
     const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (!token) throw new Problem('unauthorized');
     const found = await loader.load({ hash: hashToken(token), ...inputs });
-    if (!found || found.usedAt < oldestLivingUse(now)) throw new Problem('unauthorized');
+    if (!found || found.usedAt < getTokenExpiryCutoff(now)) throw new Problem('unauthorized');
     await noteTokenUse(db, { hash: found.tokenHash, usedAt: found.usedAt }, now);
     return found;
   };
@@ -98,7 +98,7 @@ export function inTeam({ userId, teamId }: Caller): TeamCaller {
 }
 
 /** Makes every route of `app` ask for a member's token, before its body is read, unless it says otherwise. */
-export function requireTokens(app: FastifyInstance, { db, clock }: Parts): void {
+export function requireTokens(app: FastifyInstance, { db, clock }: ServerDependencies): void {
   const authenticate = createAuthenticator(db);
   app.decorateRequest('caller');
   app.decorateRequest('now', '');

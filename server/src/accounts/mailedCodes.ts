@@ -9,7 +9,7 @@ import type { Database, Tables } from '../database/tables';
 import { logFault } from '../http/refusals';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { MailTimeoutError } from '../mail/mailer';
-import type { Parts } from '../parts';
+import type { ServerDependencies } from '../dependencies';
 import { getTranslator } from '../wording';
 import { hashSecret, verifySecret } from './secrets';
 import { countAttempt, listMailThrottles, refundAttempt } from './throttles';
@@ -29,7 +29,7 @@ function selectTemplate(purpose: MailedCode['purpose'], hasAccount: boolean): ke
  * Both run the same steps, so neither the response nor its timing reveals an account.
  */
 export async function mailCode(
-  { db, mailer }: Parts,
+  { db, mailer }: ServerDependencies,
   { email, purpose, name }: Pick<MailedCode, 'email' | 'purpose' | 'name'>,
   request: Pick<FastifyRequest, 'now' | 'log' | 'raw'>,
 ): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Account, SignedIn } from '../../../src/domain/accounts';
 import type { Database, Tables } from '../database/tables';
-import { inTeamsTurn, openLedger } from '../ledger/ledger';
+import { runTeamTransaction, openLedger } from '../ledger/ledger';
 import { saveLedger } from '../ledger/save';
-import { openSheets } from '../ledger/sheet';
+import { openTeamTables } from '../ledger/teamTables';
 
 export type AccountRow = Tables['accounts'];
 
@@ -24,10 +24,10 @@ export async function profileOf(
   db: Database,
   { id, teamId, name, email }: AccountRow,
 ): Promise<Omit<SignedIn, 'token'>> {
-  const sheets = teamId === null ? null : openSheets(db, teamId);
-  const member = await sheets?.members.one({ id });
-  if (sheets && member)
-    return { user: member, team: await sheets.teams.one({ id: member.teamId }) };
+  const tables = teamId === null ? null : openTeamTables(db, teamId);
+  const member = await tables?.members.one({ id });
+  if (tables && member)
+    return { user: member, team: await tables.teams.one({ id: member.teamId }) };
   return {
     user: { id, teamId, name, email, role: 'rep', managerId: null, active: true, timeZone: null },
     team: null,
@@ -39,7 +39,7 @@ export function renameAccount(
   { userId, teamId }: { userId: string; teamId: string | null },
   name: string,
 ): Promise<Account> {
-  return inTeamsTurn(db, teamId ?? userId, async (tx) => {
+  return runTeamTransaction(db, teamId ?? userId, async (tx) => {
     const { user } = await profileOf(tx, await lockAccount(tx, userId));
     await tx.updateTable('accounts').set({ name }).where('id', '=', userId).execute();
     if (user.teamId !== null) {

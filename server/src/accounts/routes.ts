@@ -10,7 +10,7 @@ import {
   verificationSchema,
 } from '../../../src/domain/accounts';
 import { emptyAnswerSchema } from '../http/validation';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { mailCode } from './mailedCodes';
 import { profileOf, readAccount, renameAccount } from './profiles';
 import { changeOwnPassword, finishReset, finishSignUp, signInWithPassword } from './signingIn';
@@ -21,8 +21,8 @@ const forAccounts = { access: 'account' } as const;
 const mailed = { 202: emptyAnswerSchema };
 const signedIn = { 200: signedInSchema };
 
-export const accountRoutes: SubjectRoutes = async (app, parts) => {
-  const { db } = parts;
+export const accountRoutes: SubjectRoutes = async (app, dependencies) => {
+  const { db } = dependencies;
 
   app.post(
     '/auth/signup',
@@ -31,7 +31,7 @@ export const accountRoutes: SubjectRoutes = async (app, parts) => {
       schema: { summary: 'Mail a sign-up code', body: signUpSchema, response: mailed },
     },
     async (request, reply) => {
-      await mailCode(parts, { ...request.body, purpose: 'signup' }, request);
+      await mailCode(dependencies, { ...request.body, purpose: 'signup' }, request);
       return reply.status(202).send({});
     },
   );
@@ -58,7 +58,7 @@ export const accountRoutes: SubjectRoutes = async (app, parts) => {
       schema: { summary: 'Mail a reset code', body: forgottenPasswordSchema, response: mailed },
     },
     async (request, reply) => {
-      await mailCode(parts, { ...request.body, purpose: 'reset', name: '' }, request);
+      await mailCode(dependencies, { ...request.body, purpose: 'reset', name: '' }, request);
       return reply.status(202).send({});
     },
   );

@@ -13,7 +13,7 @@ export function hashToken(token: string): string {
 }
 
 /** A token that was last used before this has ended. */
-export function oldestLivingUse(now: Instant): Instant {
+export function getTokenExpiryCutoff(now: Instant): Instant {
   return toInstant(Date.parse(now) - UNUSED_LIFE_MS);
 }
 

@@ -6,8 +6,8 @@ import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
 import { createAddressCache } from '../maps/addressCache';
 import { createStreetIndex } from '../maps/streetIndex';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { readMemberDay } from './memberDay';
 import { readTeamOverview } from './teamOverview';
 
@@ -37,7 +37,7 @@ export const activityRoutes: SubjectRoutes = async (app, { db, tileSource }) => 
     },
     async ({ caller, params, query, now }) => {
       const viewer = inTeam(caller);
-      const member = await new Sight(db, viewer).findMember(params.id);
+      const member = await new AccessScope(db, viewer).findMember(params.id);
       if (!member) throw new Problem('not_found', { field: 'id' });
       const date = query.date ?? dayOf(now, member.timeZone);
       return readMemberDay(db, { teamId: viewer.teamId, member, date }, now);

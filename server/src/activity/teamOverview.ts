@@ -10,7 +10,7 @@ import {
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import type { AddressCache } from '../maps/addressCache';
-import { Sight } from '../teams/access';
+import { AccessScope } from '../teams/access';
 import { asCounted } from '../visits/rows';
 import { readOverviewRows, type ProgressRow } from './overviewQueries';
 
@@ -21,7 +21,7 @@ export async function readTeamOverview(
   viewer: TeamCaller,
   now: Instant,
 ): Promise<TeamOverview> {
-  const subordinates = await new Sight(db, viewer).listSubordinates();
+  const subordinates = await new AccessScope(db, viewer).listSubordinates();
   const members = subordinates
     .filter(({ active }) => active)
     .sort((a, b) => nameCollator.compare(a.name, b.name))

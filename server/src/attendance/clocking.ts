@@ -7,9 +7,9 @@ import {
 } from '../../../src/domain/attendance';
 import { withHoursFlag } from '../../../src/domain/visitRecord';
 import type { Ledger } from '../ledger/ledger';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { claimPhotos } from '../photos/claims';
-import { requireOwn, unusedId, type Handler } from '../sync/work';
+import { requireOwn, unusedId, type Handler } from '../sync/operationContext';
 import { visitsOn } from '../visits/rows';
 import { createPingFilter } from './pings';
 import { daysAround } from './workdays';
@@ -34,24 +34,24 @@ export const attendanceHandler: Handler<'attendance'> = {
     await scope.ledger.attendance.preload(byIds(inputs.map(({ id }) => id)));
   },
 
-  async apply(input, work) {
-    const { ledger, sender, zone, now } = work;
-    requireOwn(input, work);
-    const days = await daysAround(work, [input.inAt]);
+  async apply(input, context) {
+    const { ledger, sender, zone, now } = context;
+    requireOwn(input, context);
+    const days = await daysAround(context, [input.inAt]);
     // The same clock-in is the same day, even if the member's zone has changed since.
     const stored =
       days.find((day) => getRecordedAttendance(day)?.inAt === input.inAt) ??
       days.find(({ date }) => date === attendanceDay(input, zone));
 
     const id = stored?.id ?? (await unusedId(ledger.attendance, input.id));
-    const clockFlags = work.clockFlags(input.outAt ?? input.inAt);
+    const clockFlags = context.clockFlags(input.outAt ?? input.inAt);
     const by = { newId: id, userId: sender.id, memberZone: zone, clockFlags };
     const day = closedIfForgotten(applyAttendance(stored ?? null, { ...input, id }, by), now);
 
     ledger.attendance.put(day);
-    await claimPhotos(work, [input.inPhoto, input.outPhoto]);
+    await claimPhotos(context, [input.inPhoto, input.outPhoto]);
     if (stored) await applyNewHours(ledger, day);
-    work.movedDays.add(day.date);
+    context.movedDays.add(day.date);
     return day;
   },
 };

@@ -2,7 +2,7 @@ import { closedIfForgotten, closingTime } from '../../../src/domain/attendance';
 import type { Instant } from '../../../src/domain/days';
 import type { Database } from '../database/tables';
 import { writeTeam } from '../ledger/ledger';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 
 /** The ids of the days that are still open after their closing time. */
 export async function forgottenDaysByTeam(

@@ -1,6 +1,6 @@
 import { withinHours, type Attendance } from '../../../src/domain/attendance';
 import type { Instant } from '../../../src/domain/days';
-import type { Handler } from '../sync/work';
+import type { Handler } from '../sync/operationContext';
 import { daysAround } from './workdays';
 
 /**
@@ -24,11 +24,11 @@ export const pingsHandler: Handler<'pings'> = {
     await daysAround(scope, pingTimes);
   },
 
-  async apply({ pings }, work) {
-    const { ledger, movedDays } = work;
+  async apply({ pings }, context) {
+    const { ledger, movedDays } = context;
     const keptTimes = new Set<Instant>();
     const pingTimes = pings.map(({ at }) => at);
-    for (const day of await daysAround(work, pingTimes)) {
+    for (const day of await daysAround(context, pingTimes)) {
       const { userId, date } = day;
       const isRetained = createPingFilter(day);
       const dayPings = pings.filter(({ at }) => isRetained(at) && !keptTimes.has(at));

@@ -4,8 +4,8 @@ import { monthSpan } from '../../../src/domain/days';
 import { workedMonthQuerySchema, workedMonthSchema } from '../../../src/domain/history';
 import { inTeam } from '../accounts/callers';
 import { recordOf } from '../ledger/records';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { asCounted } from '../visits/rows';
 
 export const attendanceRoutes: SubjectRoutes = async (app, { db }) => {
@@ -21,7 +21,7 @@ export const attendanceRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, query, now }) => {
       const viewer = inTeam(caller);
       const person = { teamId: viewer.teamId, userId: query.userId ?? viewer.userId };
-      await new Sight(db, viewer).require(person, 'userId');
+      await new AccessScope(db, viewer).require(person, 'userId');
 
       const { from, to } = monthSpan(query.month);
       const days = await db

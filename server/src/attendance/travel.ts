@@ -1,7 +1,7 @@
 import type { Attendance } from '../../../src/domain/attendance';
 import { trailOf, travelAlong, type TrailPoint } from '../../../src/domain/trail';
 import type { Ledger } from '../ledger/ledger';
-import type { Batch } from '../sync/work';
+import type { Batch } from '../sync/operationContext';
 import { visitsOn } from '../visits/rows';
 
 export async function readTrail(ledger: Ledger, day: Attendance): Promise<TrailPoint[]> {

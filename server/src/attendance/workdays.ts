@@ -1,6 +1,6 @@
 import type { Attendance } from '../../../src/domain/attendance';
 import { addDays, type Instant } from '../../../src/domain/days';
-import type { PreloadScope } from '../sync/work';
+import type { PreloadScope } from '../sync/operationContext';
 
 /** The sender's days on which these moments could fall in any time zone, earliest first. */
 export async function daysAround(

@@ -8,18 +8,18 @@ import { Problem } from '../../../src/domain/problems';
 import { travelAlong } from '../../../src/domain/trail';
 import { applyNewHours } from '../attendance/clocking';
 import { readTrail } from '../attendance/travel';
-import { requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { requireManagedRecord, unusedId, type Handler } from '../sync/operationContext';
 import { loadMemberZone } from '../teams/details';
 import { isRedundantCorrection } from './isRedundantCorrection';
 
 export const attendanceCorrectionHandler: Handler<'attendanceCorrections'> = {
   summary: 'Correct the times of someone below you, or add a missing day',
 
-  async apply(record, work) {
-    const { ledger, sender, at, now } = work;
-    const { userId, date } = await requireManagedRecord(record, 'userId', work);
+  async apply(record, context) {
+    const { ledger, sender, at, now } = context;
+    const { userId, date } = await requireManagedRecord(record, 'userId', context);
     const stored = await ledger.attendance.one({ userId, date });
-    if (stored && isRedundantCorrection(stored.corrections, record.id, work)) return stored;
+    if (stored && isRedundantCorrection(stored.corrections, record.id, context)) return stored;
     assertCorrectionLimit(stored?.corrections ?? []);
 
     const timeZone = record.timeZone ?? stored?.timeZone ?? (await loadMemberZone(ledger, userId));

@@ -2,24 +2,24 @@ import { assertCorrectionLimit } from '../../../src/domain/corrections';
 import { applyOrderCorrection, hasSubmittedOrder } from '../../../src/domain/orderCorrections';
 import { Problem } from '../../../src/domain/problems';
 import { withLines } from '../ledger/records';
-import { byIds } from '../ledger/sheet';
-import { requireManagedRecord, type Handler } from '../sync/work';
+import { byIds } from '../ledger/teamTables';
+import { requireManagedRecord, type Handler } from '../sync/operationContext';
 import { storeVisit } from '../visits/rows';
 import { isRedundantCorrection } from './isRedundantCorrection';
 
 export const orderCorrectionHandler: Handler<'orderCorrections'> = {
   summary: 'Correct or cancel the order of someone below you',
 
-  async apply(input, work) {
-    const { ledger, sender, at } = work;
+  async apply(input, context) {
+    const { ledger, sender, at } = context;
     const row = await requireManagedRecord(
       await ledger.visits.one({ id: input.visitId, deleted: false }),
       'visitId',
-      work,
+      context,
     );
     const [visit] = await withLines(ledger, [row]);
     if (!visit || !hasSubmittedOrder(visit)) throw new Problem('not_an_order');
-    if (isRedundantCorrection(visit.orderCorrections, input.id, work)) return visit;
+    if (isRedundantCorrection(visit.orderCorrections, input.id, context)) return visit;
     assertCorrectionLimit(visit.orderCorrections);
 
     const productIds = input.orderLines.map(({ productId }) => productId);

@@ -7,19 +7,19 @@ import { authorizeOwnerChange } from '../handover/customers';
 import { resolveLabelId } from '../labels/removeLabel';
 import type { Ledger } from '../ledger/ledger';
 import { isDeletedWithoutRow, preloadDeletions } from '../sync/deletions';
-import type { Handler, Work } from '../sync/work';
+import type { Handler, OperationContext } from '../sync/operationContext';
 import { currentEdit, isOutdated } from '../sync/replays';
 import { requireRoom } from '../teams/limits';
 import { recordPinMove } from './pins';
 import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 
-async function removeCustomer(customer: CustomerRow, work: Work): Promise<void> {
-  const { ledger } = work;
-  if (Object.values(customer.editTimes).some((editedAt) => isOutdated(work, editedAt))) return;
+async function removeCustomer(customer: CustomerRow, context: OperationContext): Promise<void> {
+  const { ledger } = context;
+  if (Object.values(customer.editTimes).some((editedAt) => isOutdated(context, editedAt))) return;
   const living = { customerId: customer.id, deleted: false };
   if (await ledger.visits.one(living)) {
     // The delete once succeeded, so these visits came after it and brought the customer back.
-    if (work.replay) return;
+    if (context.replay) return;
     throw new Problem('customer_has_visits');
   }
   for (const stop of await ledger.plans.find(living)) ledger.plans.put({ ...stop, deleted: true });
@@ -40,28 +40,28 @@ async function resolveLabels(ledger: Ledger, input: CustomerInput): Promise<Cust
 async function editCustomer(
   stored: CustomerRow | null,
   input: CustomerInput,
-  work: Work,
+  context: OperationContext,
 ): Promise<void> {
-  const { ledger, sender, now } = work;
+  const { ledger, sender, now } = context;
   const editor = { teamId: ledger.teamId, userId: sender.id, now };
   const resolvedInput = await resolveLabels(ledger, input);
-  const { edit, editTimes } = currentEdit(resolvedInput, stored?.editTimes, work);
+  const { edit, editTimes } = currentEdit(resolvedInput, stored?.editTimes, context);
   const customer = applyCustomer(stored, edit, editor);
   let row = { ...(stored ?? createCustomerRow(customer)), ...customer, editTimes };
   let ownerBefore = stored?.ownerId;
 
   if (!stored) {
-    row.deleted = await isDeletedWithoutRow(work, 'customers', input.id);
+    row.deleted = await isDeletedWithoutRow(context, 'customers', input.id);
     if (!row.deleted) requireRoom(ledger, 'customers');
   } else if (stored.fromVisit && input.name !== undefined && pinOf(input)) {
     // The customer's own record has caught up with the visit, and says whose shop it is.
     const { ownerId, createdBy, createdAt } = applyCustomer(null, input, editor);
     row = { ...row, createdBy, createdAt, fromVisit: false };
     if (!stored.editTimes.ownerId) [row.ownerId, ownerBefore] = [ownerId, undefined];
-  } else row = recordPinMove(stored, row, work);
+  } else row = recordPinMove(stored, row, context);
 
-  await authorizeOwnerChange(work.sight, ownerBefore, edit.ownerId);
-  ledger.customers.put(row.deleted ? row : await withCodeClaimed(work, row, stored?.code));
+  await authorizeOwnerChange(context.accessScope, ownerBefore, edit.ownerId);
+  ledger.customers.put(row.deleted ? row : await withCodeClaimed(context, row, stored?.code));
 }
 
 export const customerHandler: Handler<'customers'> = {
@@ -80,10 +80,10 @@ export const customerHandler: Handler<'customers'> = {
     );
   },
 
-  async apply(input, work) {
-    const stored = await work.ledger.customers.one({ id: input.id });
-    if (!input.deleted) await editCustomer(stored, input, work);
-    else if (stored) await removeCustomer(stored, work);
+  async apply(input, context) {
+    const stored = await context.ledger.customers.one({ id: input.id });
+    if (!input.deleted) await editCustomer(stored, input, context);
+    else if (stored) await removeCustomer(stored, context);
     return input;
   },
 };

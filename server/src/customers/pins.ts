@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { notablePinMoveM } from '../../../src/domain/customers';
 import { dayOf, type Instant } from '../../../src/domain/days';
 import { pinOf, type Point } from '../../../src/domain/geo';
-import type { Work } from '../sync/work';
+import type { OperationContext } from '../sync/operationContext';
 import type { CustomerRow } from './rows';
 
 const EARLIER_PINS_KEPT = 10;
@@ -21,7 +21,7 @@ export function appendEarlierPin(
 export function recordPinMove(
   before: CustomerRow,
   after: CustomerRow,
-  { ledger, sender, zone, at }: Work,
+  { ledger, sender, zone, at }: OperationContext,
 ): CustomerRow {
   const [from, to] = [pinOf(before), pinOf(after)];
   if (!from || !to || (from.lat === to.lat && from.lng === to.lng)) return after;

@@ -1,7 +1,7 @@
 import type { Customer } from '../../../src/domain/customers';
 import { uniqueKey } from '../../../src/domain/text';
 import type { Rows } from '../database/tables';
-import type { Batch } from '../sync/work';
+import type { Batch } from '../sync/operationContext';
 import { appendRemark } from './appendRemark';
 
 export type CustomerRow = Rows['customers'];

@@ -1,7 +1,7 @@
 import { applyCustomer } from '../../../src/domain/customers';
 import { pinOf, type Point } from '../../../src/domain/geo';
 import { Problem } from '../../../src/domain/problems';
-import type { Work } from '../sync/work';
+import type { OperationContext } from '../sync/operationContext';
 import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
 
 /**
@@ -10,9 +10,9 @@ import { createCustomerRow, withCodeClaimed, type CustomerRow } from './rows';
  */
 export async function visitedCustomer(
   { id, name, pin }: { id: string; name?: string; pin: Point | null },
-  work: Work,
+  context: OperationContext,
 ): Promise<CustomerRow> {
-  const { ledger, sender, now } = work;
+  const { ledger, sender, now } = context;
   const stored = await ledger.customers.one({ id });
   if (!stored) {
     if (name === undefined || !pin) throw new Problem('not_found', { field: 'customerId' });
@@ -23,5 +23,5 @@ export async function visitedCustomer(
 
   const pinned = pin && !pinOf(stored) ? { ...stored, ...pin, updatedAt: now } : stored;
   if (!stored.deleted) return pinned;
-  return withCodeClaimed(work, { ...pinned, deleted: false, archived: true, updatedAt: now });
+  return withCodeClaimed(context, { ...pinned, deleted: false, archived: true, updatedAt: now });
 }

@@ -8,8 +8,8 @@ import {
 } from '../../../src/domain/exports';
 import { inTeam } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import type { ExportTable } from './exportTable';
 import { sendTable } from './sendTable';
 import { createCustomerTable, createProductTable } from './tables/listTables';
@@ -48,7 +48,7 @@ export const exportRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, params, query, now }, reply) => {
       const viewer = inTeam(caller);
       const { userId, from = '-infinity', to = 'infinity' } = query;
-      const userIds = await new Sight(db, viewer).resolveUserFilter(userId);
+      const userIds = await new AccessScope(db, viewer).resolveUserFilter(userId);
 
       const scope = { teamId: viewer.teamId, userIds, userId, from, to, now };
       return sendTable(reply, TABLE_FACTORIES[params.kind](db, scope), {

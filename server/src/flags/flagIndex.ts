@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { distinctFlags, type Flag } from '../../../src/domain/flags';
 import type { Rows } from '../database/tables';
-import { byIds, type Sheets } from '../ledger/sheet';
+import { byIds, type TeamTables } from '../ledger/teamTables';
 
 type FlagRow = Rows['flags'];
 type FlagSource = Pick<FlagRow, 'recordType' | 'customerId' | 'at'> & { flags: readonly Flag[] };
@@ -74,7 +74,7 @@ export function buildFlagRows<C extends FlaggedCollection>(
 }
 
 async function indexCollection<C extends FlaggedCollection>(
-  tables: Sheets,
+  tables: TeamTables,
   collection: C,
 ): Promise<void> {
   const previousIds: string[] = [];
@@ -98,6 +98,6 @@ async function indexCollection<C extends FlaggedCollection>(
 }
 
 /** Updates `tables.flags` for the pending record changes. Unchanged evidence keeps its review. */
-export async function updateFlagIndex(tables: Sheets): Promise<void> {
+export async function updateFlagIndex(tables: TeamTables): Promise<void> {
   for (const collection of FLAGGED_COLLECTIONS) await indexCollection(tables, collection);
 }

@@ -12,7 +12,7 @@ import type { Flag } from '../../../src/domain/flags';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { buildCursorFilter, buildPage } from '../http/pageCursor';
-import { Sight } from '../teams/access';
+import { AccessScope } from '../teams/access';
 
 const PAGE_SIZE = 50;
 
@@ -106,7 +106,7 @@ export async function listFlags(
   viewer: TeamCaller,
   query: FlagQuery,
 ): Promise<FlagPage> {
-  const userIds = await new Sight(db, viewer).listSubordinateIds();
+  const userIds = await new AccessScope(db, viewer).listSubordinateIds();
   const scope = { teamId: viewer.teamId, userIds, status: query.status };
   const [items, counts] = await Promise.all([
     readItems(db, scope, query),

@@ -2,9 +2,9 @@ import { pinMoveSchema } from '../../../src/domain/customers';
 import { flagPageSchema, flagQuerySchema } from '../../../src/domain/flagReview';
 import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { listFlags } from './listFlags';
 
 export const flagRoutes: SubjectRoutes = async (app, { db }) => {
@@ -31,8 +31,8 @@ export const flagRoutes: SubjectRoutes = async (app, { db }) => {
     },
     async ({ caller, params }) => {
       const viewer = inTeam(caller);
-      const pinMove = await openSheets(db, viewer.teamId).pinMoves.one({ id: params.id });
-      return new Sight(db, viewer).require(pinMove, 'id');
+      const pinMove = await openTeamTables(db, viewer.teamId).pinMoves.one({ id: params.id });
+      return new AccessScope(db, viewer).require(pinMove, 'id');
     },
   );
 };

@@ -3,7 +3,7 @@ import { getEarlierInstant, toInstant, type Instant } from '../../../src/domain/
 import { isReply, type GuidanceInput } from '../../../src/domain/guidance';
 import { LIMITS } from '../../../src/domain/limits';
 import { FieldProblem, Problem } from '../../../src/domain/problems';
-import type { Handler, Work } from '../sync/work';
+import type { Handler, OperationContext } from '../sync/operationContext';
 import { readRoster } from '../teams/roster';
 import { loadThread, type GuidanceRow } from './threads';
 
@@ -18,7 +18,7 @@ function requireField<T>(value: T | undefined, fieldName: string): T {
  */
 async function listReplyRecipients(
   comments: readonly GuidanceRow[],
-  { ledger, sender }: Work,
+  { ledger, sender }: OperationContext,
 ): Promise<string[]> {
   const roster = await readRoster(ledger.tx, ledger.teamId);
   const authorIds = new Set(comments.map(({ authorId }) => authorId));
@@ -33,7 +33,7 @@ async function listReplyRecipients(
 function getCreationTime(
   input: GuidanceInput,
   comments: readonly GuidanceRow[],
-  { now, at, replay }: Work,
+  { now, at, replay }: OperationContext,
 ): Instant {
   const statedTime = getEarlierInstant(input.createdAt ?? at, now);
   if (replay) return statedTime;
@@ -41,8 +41,11 @@ function getCreationTime(
   return toInstant(Math.max(Date.parse(statedTime), ...lowerBounds));
 }
 
-async function createComment(input: GuidanceInput, work: Work): Promise<GuidanceRow> {
-  const { ledger, sender, sight, now } = work;
+async function createComment(
+  input: GuidanceInput,
+  context: OperationContext,
+): Promise<GuidanceRow> {
+  const { ledger, sender, accessScope, now } = context;
   const isReadReceipt = input.read !== undefined && input.text === undefined;
   const hasThreadKey = input.refType !== undefined || input.refId !== undefined;
   if (isReadReceipt || !hasThreadKey) throw new Problem('not_found', { field: 'id' });
@@ -50,7 +53,7 @@ async function createComment(input: GuidanceInput, work: Work): Promise<Guidance
   const refId = requireField(input.refId, 'refId');
   const text = requireField(input.text, 'text');
 
-  const { ownerId, comments } = await loadThread(ledger, sight, { refType, refId });
+  const { ownerId, comments } = await loadThread(ledger, accessScope, { refType, refId });
   const isOwner = ownerId === sender.id;
   if (isOwner && comments.length === 0) throw new Problem('managers_only');
   if (comments.length >= LIMITS.commentsPerThread)
@@ -64,21 +67,29 @@ async function createComment(input: GuidanceInput, work: Work): Promise<Guidance
     refId,
     text,
     read: false,
-    unreadBy: isOwner ? await listReplyRecipients(comments, work) : [],
-    createdAt: getCreationTime(input, comments, work),
+    unreadBy: isOwner ? await listReplyRecipients(comments, context) : [],
+    createdAt: getCreationTime(input, comments, context),
     updatedAt: now,
   };
 }
 
 /** A changed `text` makes the comment unread again. */
-async function updateText(stored: GuidanceRow, text: string, work: Work): Promise<GuidanceRow> {
+async function updateText(
+  stored: GuidanceRow,
+  text: string,
+  context: OperationContext,
+): Promise<GuidanceRow> {
   if (text === stored.text) return stored;
-  const { comments } = await loadThread(work.ledger, work.sight, stored);
-  const unreadBy = isReply(stored) ? await listReplyRecipients(comments, work) : [];
-  return { ...stored, text, read: false, unreadBy, updatedAt: work.now };
+  const { comments } = await loadThread(context.ledger, context.accessScope, stored);
+  const unreadBy = isReply(stored) ? await listReplyRecipients(comments, context) : [];
+  return { ...stored, text, read: false, unreadBy, updatedAt: context.now };
 }
 
-function updateReadState(stored: GuidanceRow, isRead: boolean, { sender, now }: Work): GuidanceRow {
+function updateReadState(
+  stored: GuidanceRow,
+  isRead: boolean,
+  { sender, now }: OperationContext,
+): GuidanceRow {
   return {
     ...stored,
     read: isRead,
@@ -91,27 +102,27 @@ function updateReadState(stored: GuidanceRow, isRead: boolean, { sender, now }: 
 async function updateComment(
   stored: GuidanceRow,
   { text = stored.text, read }: GuidanceInput,
-  work: Work,
+  context: OperationContext,
 ): Promise<GuidanceRow> {
-  const { sender } = work;
-  if (sender.id === stored.authorId) return updateText(stored, text, work);
+  const { sender } = context;
+  if (sender.id === stored.authorId) return updateText(stored, text, context);
   const isRecipient = isReply(stored) || sender.id === stored.userId;
-  return isRecipient && read !== undefined ? updateReadState(stored, read, work) : stored;
+  return isRecipient && read !== undefined ? updateReadState(stored, read, context) : stored;
 }
 
 export const guidanceHandler: Handler<'guidance'> = {
   summary: 'Comment on a visit or report of someone below you, reply on your own, or mark as read',
 
-  async apply(input, work) {
-    const { ledger, sight } = work;
+  async apply(input, context) {
+    const { ledger, accessScope } = context;
     const stored = await ledger.guidance.one({ id: input.id });
-    if (stored && (await sight.hasMember(stored.userId))) {
-      ledger.guidance.put(await updateComment(stored, input, work));
+    if (stored && (await accessScope.hasMember(stored.userId))) {
+      ledger.guidance.put(await updateComment(stored, input, context));
       return input;
     }
 
     // An inaccessible id is validated like an unknown id, so both get the same errors.
-    const comment = await createComment(input, work);
+    const comment = await createComment(input, context);
     if (stored) throw new Problem('not_found', { field: 'id' });
     ledger.guidance.put(comment);
     return input;

@@ -11,16 +11,16 @@ import {
 import { inTeam, type TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { recordOf } from '../ledger/records';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { loadThread } from './threads';
 
 const MAX_REPLY_COUNT = 100;
 
 async function readThread(db: Database, viewer: TeamCaller, key: ThreadKey): Promise<Thread> {
-  const tables = openSheets(db, viewer.teamId);
-  const { ownerId, comments } = await loadThread(tables, new Sight(db, viewer), key);
+  const tables = openTeamTables(db, viewer.teamId);
+  const { ownerId, comments } = await loadThread(tables, new AccessScope(db, viewer), key);
   const unreadComments = comments.filter((comment) =>
     ownerId === viewer.userId ? isUnreadByOwner(comment) : comment.unreadBy.includes(viewer.userId),
   );
@@ -32,7 +32,7 @@ async function readThread(db: Database, viewer: TeamCaller, key: ThreadKey): Pro
 
 async function listUnreadReplies(db: Database, viewer: TeamCaller): Promise<UnreadReplies> {
   const { teamId, userId } = viewer;
-  const subordinateIds = await new Sight(db, viewer).listSubordinateIds();
+  const subordinateIds = await new AccessScope(db, viewer).listSubordinateIds();
   const items = await db
     .selectFrom('guidance')
     .innerJoin('members', (join) =>

@@ -2,9 +2,9 @@ import type { Instant } from '../../../src/domain/days';
 import type { Assignments, AssignmentsQuery } from '../../../src/domain/handover';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { openSheets } from '../ledger/sheet';
+import { openTeamTables } from '../ledger/teamTables';
 import { readSyncTimes } from '../sync/lastSync';
-import { Sight } from '../teams/access';
+import { AccessScope } from '../teams/access';
 import { loadTeam } from '../teams/details';
 import { loadVisibleMember } from './context';
 import { queryOpenStops } from './openStops';
@@ -14,8 +14,8 @@ export async function loadAssignments(
   viewer: TeamCaller,
   { id, now, from, to }: AssignmentsQuery & { id: string; now: Instant },
 ): Promise<Assignments> {
-  const tables = openSheets(db, viewer.teamId);
-  const member = await loadVisibleMember(tables, new Sight(db, viewer), id, 'id');
+  const tables = openTeamTables(db, viewer.teamId);
+  const member = await loadVisibleMember(tables, new AccessScope(db, viewer), id, 'id');
   const team = await loadTeam(tables, viewer.teamId);
   const rowCount = db.fn.countAll<number>().as('rowCount');
   const [customers, stops, syncTimes] = await Promise.all([

@@ -6,14 +6,14 @@ import type { Member, Team } from '../../../src/domain/teams';
 import { inTeam } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { writeTeam, type Ledger } from '../ledger/ledger';
-import type { Sheets } from '../ledger/sheet';
-import { Sight } from '../teams/access';
-import { currentMember } from '../teams/roles';
+import type { TeamTables } from '../ledger/teamTables';
+import { AccessScope } from '../teams/access';
+import { loadActiveMember } from '../teams/roles';
 import { loadTeam } from '../teams/details';
 
 export interface HandoverContext {
   ledger: Ledger;
-  sight: Sight;
+  accessScope: AccessScope;
   team: Team;
   sender: Member;
   now: Instant;
@@ -29,9 +29,9 @@ export async function runHandover(
   const { result } = await writeTeam(db, viewer.teamId, async (ledger) =>
     writeChunk({
       ledger,
-      sight: new Sight(ledger.tx, viewer),
+      accessScope: new AccessScope(ledger.tx, viewer),
       team: await loadTeam(ledger, viewer.teamId),
-      sender: await currentMember(ledger, viewer.userId),
+      sender: await loadActiveMember(ledger, viewer.userId),
       now,
     }),
   );
@@ -40,22 +40,22 @@ export async function runHandover(
 
 /** Returns the member `id`. Throws `not_found` for `field` if the access rule excludes them. */
 export async function loadVisibleMember(
-  tables: Sheets,
-  sight: Sight,
+  tables: TeamTables,
+  accessScope: AccessScope,
   id: string,
   field: string,
 ): Promise<Member> {
-  const member = (await sight.hasMember(id)) ? await tables.members.one({ id }) : null;
+  const member = (await accessScope.hasMember(id)) ? await tables.members.one({ id }) : null;
   if (!member) throw new Problem('not_found', { field });
   return member;
 }
 
 /** Throws unless the member `id` is active and covered by the access rule. */
 export async function requireRecipient(
-  { ledger, sight }: HandoverContext,
+  { ledger, accessScope }: HandoverContext,
   id: string,
   field: string,
 ): Promise<void> {
-  const recipient = await loadVisibleMember(ledger, sight, id, field);
+  const recipient = await loadVisibleMember(ledger, accessScope, id, field);
   if (!recipient.active) throw new Problem('inactive_recipient', { name: recipient.name });
 }

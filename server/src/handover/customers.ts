@@ -1,21 +1,21 @@
 import type { CustomerHandover, HandoverResult } from '../../../src/domain/handover';
 import { Problem } from '../../../src/domain/problems';
 import type { CustomerRow } from '../customers/rows';
-import { byIds } from '../ledger/sheet';
-import type { Sight } from '../teams/access';
+import { byIds } from '../ledger/teamTables';
+import type { AccessScope } from '../teams/access';
 import { requireRecipient, type HandoverContext } from './context';
 import { queryOpenStops } from './openStops';
 import { moveStops } from './stops';
 
 /** Throws unless the access rule covers both owners. `previousOwnerId` is undefined on creation. */
 export async function authorizeOwnerChange(
-  sight: Sight,
+  accessScope: AccessScope,
   previousOwnerId: string | undefined,
   ownerId: string | undefined,
 ): Promise<void> {
   if (ownerId === undefined || ownerId === previousOwnerId) return;
-  await sight.require({ userId: ownerId }, 'ownerId');
-  if (previousOwnerId !== undefined && !(await sight.hasMember(previousOwnerId)))
+  await accessScope.require({ userId: ownerId }, 'ownerId');
+  if (previousOwnerId !== undefined && !(await accessScope.hasMember(previousOwnerId)))
     throw new Problem('managers_only');
 }
 
@@ -40,7 +40,7 @@ export async function handOverCustomers(
   context: HandoverContext,
   { customerIds, ownerId }: CustomerHandover,
 ): Promise<HandoverResult> {
-  const { ledger, sight, team, now } = context;
+  const { ledger, accessScope, team, now } = context;
   await requireRecipient(context, ownerId, 'ownerId');
   const storedCustomers = await ledger.customers.findAny(byIds(customerIds));
   if (storedCustomers.length < new Set(customerIds).size)
@@ -49,7 +49,7 @@ export async function handOverCustomers(
   const customers = storedCustomers.filter((customer) => customer.ownerId !== ownerId);
   const previousOwnerIds = [...new Set(customers.map((customer) => customer.ownerId))];
   for (const previousOwnerId of previousOwnerIds)
-    await authorizeOwnerChange(sight, previousOwnerId, ownerId);
+    await authorizeOwnerChange(accessScope, previousOwnerId, ownerId);
 
   const owners = await ledger.members.findAny(byIds(previousOwnerIds));
   const stopQuery = queryOpenStops(ledger.tx, { team, owners, now })

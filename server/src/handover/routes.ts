@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/handover';
 import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { loadAssignments } from './assignments';
 import { runHandover } from './context';
 import { handOverCustomers } from './customers';

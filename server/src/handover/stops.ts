@@ -102,8 +102,8 @@ export async function handOverStops(
   context: HandoverContext,
   { userId, recipientId, from, to }: StopHandover,
 ): Promise<HandoverResult> {
-  const { ledger, sight, team, now } = context;
-  const owner = await loadVisibleMember(ledger, sight, userId, 'userId');
+  const { ledger, accessScope, team, now } = context;
+  const owner = await loadVisibleMember(ledger, accessScope, userId, 'userId');
   await requireRecipient(context, recipientId, 'recipientId');
   const query = queryOpenStops(ledger.tx, { team, owners: [owner], now, from, to });
   return moveStops(context, query, recipientId);

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { errorBodySchema } from '../../../src/domain/problems';
 import manifest from '../../package.json';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 
 /** Gathers the description of every route that is added after it. */
 export async function describeRoutes(app: FastifyInstance): Promise<void> {

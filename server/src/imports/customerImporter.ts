@@ -1,5 +1,5 @@
 import type { Ledger } from '../ledger/ledger';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { getTranslator } from '../wording';
 import { createCustomer, updateCustomer } from './customerChanges';
 import { loadReferences } from './customerReferences';

@@ -11,7 +11,7 @@ import { foldText } from '../../../src/domain/text';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { openLedger, writeTeam, type Ledger } from '../ledger/ledger';
-import { currentMember, requireAdmin } from '../teams/roles';
+import { loadActiveMember, requireAdmin } from '../teams/roles';
 import { assertTeamLimit } from '../teams/limits';
 import { getTranslator } from '../wording';
 import { decodeChunk } from './chunks';
@@ -74,7 +74,7 @@ async function importChunk(
   { kind, teamId, userId, language, isDryRun, clock }: ImportJob,
 ): Promise<ChunkResult> {
   async function applyChunk(ledger: Ledger): Promise<ChunkResult> {
-    requireAdmin(await currentMember(ledger, userId));
+    requireAdmin(await loadActiveMember(ledger, userId));
     const editor = { teamId, userId, language, now: toInstant(clock.now()) };
     const outcomes = await IMPORTERS[kind](ledger, rows, editor);
     checkRecordLimit(ledger, kind, ledger[kind].growth());

@@ -5,7 +5,7 @@ import type { ImportPreviewRow } from '../../../src/domain/imports';
 import { uniqueKey } from '../../../src/domain/text';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { getTranslator, type Translator } from '../wording';
 import {
   applyEdit,

@@ -15,7 +15,7 @@ import { createImportColumns } from '../exports/tables/listTables';
 import { logFault } from '../http/refusals';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { idParamsSchema } from '../http/validation';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { authorizeAdmin } from '../teams/roles';
 import { importRows } from './importRows';
 import { createParserPool } from './parserPool';

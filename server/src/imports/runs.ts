@@ -5,7 +5,7 @@ import { toInstant, type Instant } from '../../../src/domain/days';
 import type { ImportResult, ImportRun } from '../../../src/domain/imports';
 import { Problem } from '../../../src/domain/problems';
 import type { Database, Tables } from '../database/tables';
-import type { Parts } from '../parts';
+import type { ServerDependencies } from '../dependencies';
 import type { TableSource } from './parser/readTable';
 
 const RETENTION_MS = HOUR;
@@ -23,7 +23,7 @@ export type ProgressReporter = (
 
 /** Calls `runImport`, and stores its progress and its outcome under `key`. */
 export async function trackRun(
-  { db, clock }: Pick<Parts, 'db' | 'clock'>,
+  { db, clock }: Pick<ServerDependencies, 'db' | 'clock'>,
   key: RunKey,
   { kind, file, columns = {} }: TableSource,
   runImport: (reportProgress: ProgressReporter) => Promise<ImportResult>,

@@ -5,7 +5,7 @@ import {
   insightsSchema,
 } from '../../../src/domain/insights';
 import { inTeam } from '../accounts/callers';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { listRecords } from './listRecords';
 import { readInsights } from './readInsights';
 import { resolveScope } from './scope';

@@ -6,7 +6,7 @@ import { Problem } from '../../../src/domain/problems';
 import { getSubtreeIds } from '../../../src/domain/reportingLines';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { Sight } from '../teams/access';
+import { AccessScope } from '../teams/access';
 import type { ZonedMember } from '../teams/roster';
 
 /** The members and the inclusive date range that a request covers. */
@@ -44,7 +44,7 @@ export async function resolveScope(
 ): Promise<InsightScope> {
   const { teamId } = viewer;
   const [members, grades] = await Promise.all([
-    new Sight(db, viewer).listMembers(),
+    new AccessScope(db, viewer).listMembers(),
     db
       .selectFrom('grades')
       .select(['id', 'visitIntervalDays'])

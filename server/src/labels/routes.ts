@@ -7,7 +7,7 @@ import {
   labelRemovalSchema,
 } from '../../../src/domain/labels';
 import { idParamsSchema } from '../http/validation';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { writeAsAdmin } from '../teams/roles';
 import { removeLabel } from './removeLabel';
 import { saveCategory, saveGrade } from './saveLabels';

@@ -2,7 +2,7 @@
 import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
 import type { Database } from '../database/tables';
-import { inTeamsTurn, openLedger, type Ledger, type Mark } from './ledger';
+import { runTeamTransaction, openLedger, type Ledger, type Mark } from './ledger';
 import { runSaveStatement, takeSaveStatement, type SaveStatement } from './save';
 
 /** Bounds a transaction's memory and its time under the lock. A larger request runs alone. */
@@ -13,7 +13,7 @@ export const CHUNK_BYTES = 64 * 1024;
 export interface LedgerWrite<T> {
   /** Runs concurrently with the other preloads of the group. It must not throw a `Problem`. */
   preload(ledger: Ledger): Promise<unknown>;
-  /** Runs in arrival order. The ledger's sheets have the changes of the group's earlier writes. */
+  /** Runs in arrival order. The ledger's tables have the changes of the group's earlier writes. */
   apply(ledger: Ledger): Promise<T>;
 }
 
@@ -48,7 +48,7 @@ class WriteGroup {
 
   /** `onClose` is called when the group has the lock or has failed. `add` must not be called after it. */
   constructor(db: Database, teamId: string, onClose: () => void) {
-    this.committed = inTeamsTurn(db, teamId, async (tx) => {
+    this.committed = runTeamTransaction(db, teamId, async (tx) => {
       this.writes = this.requests.map(createSizedWrite);
       const ledger = await openLedger(tx, teamId);
       onClose();

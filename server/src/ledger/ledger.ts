@@ -7,18 +7,18 @@ import { runPrepared } from '../database/prepared';
 import type { Database, Rows, TeamHead } from '../database/tables';
 import { createKeyedLimit } from '../keyedLimit';
 import { listFeedRows, saveLedger } from './save';
-import { openSheets, type Journal, type Sheets } from './sheet';
+import { openTeamTables, type Journal, type TeamTables } from './teamTables';
 
 /** A point in a team's history. The tag is random, so a history that was rewritten shows. */
 export type Mark = Rows['marks'];
 
-export interface Ledger extends Sheets {
-  /** For statements of one's own. They do not see the sheets' unsaved changes. */
+export interface Ledger extends TeamTables {
+  /** For statements of one's own. They do not see the tables' unsaved changes. */
   tx: Database;
   teamId: string;
   /** Without the unsaved changes. */
   head: TeamHead;
-  /** Runs one step, and takes its changes to the sheets back if it throws. */
+  /** Runs one step, and takes its changes to the tables back if it throws. */
   attempt<T>(step: () => Promise<T>): Promise<T>;
 }
 
@@ -43,7 +43,7 @@ export async function openLedger(tx: Database, teamId: string, lock = true): Pro
   const head = await readHead(tx, teamId, lock);
   const journal: Journal = [];
   return {
-    ...openSheets(tx, teamId, journal, lock),
+    ...openTeamTables(tx, teamId, journal, lock),
     tx,
     teamId,
     head,
@@ -65,7 +65,7 @@ const CONNECTIONS_PER_TEAM = 2;
 const limitPerTeam = createKeyedLimit(CONNECTIONS_PER_TEAM);
 
 /** Runs a transaction that will take the team's lock, once the team has a connection to spare. */
-export function inTeamsTurn<T>(
+export function runTeamTransaction<T>(
   db: Database,
   teamId: string,
   transaction: (tx: Database) => Promise<T>,
@@ -86,7 +86,7 @@ export async function writeTeam<T>(
   write: (ledger: Ledger) => T | Promise<T>,
   { lock = true }: { lock?: boolean } = {},
 ): Promise<{ result: T; mark: Mark }> {
-  const written = await inTeamsTurn(db, teamId, async (tx) => {
+  const written = await runTeamTransaction(db, teamId, async (tx) => {
     const ledger = await openLedger(tx, teamId, lock);
     const result = await write(ledger);
     if (!lock && listFeedRows(ledger).length > 0) return null;

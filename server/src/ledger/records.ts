@@ -8,7 +8,7 @@ import { isRemoval } from '../../../src/domain/fields';
 import type { Visit } from '../../../src/domain/visits';
 import type { Rows } from '../database/tables';
 import { LINE_TABLES } from './layouts';
-import type { Sheets } from './sheet';
+import type { TeamTables } from './teamTables';
 
 /** A row without the columns that only the server needs. A visit needs `withLines` instead. */
 export function recordOf<C extends Collection>(collection: C, row: Rows[C]): Records[C] {
@@ -18,7 +18,10 @@ export function recordOf<C extends Collection>(collection: C, row: Rows[C]): Rec
   return record as Records[C];
 }
 
-export async function withLines(sheets: Sheets, rows: readonly Rows['visits'][]): Promise<Visit[]> {
+export async function withLines(
+  tables: TeamTables,
+  rows: readonly Rows['visits'][],
+): Promise<Visit[]> {
   const visits = new Map<string, Visit>(
     rows.map((row) => [
       row.id,
@@ -27,7 +30,7 @@ export async function withLines(sheets: Sheets, rows: readonly Rows['visits'][])
   );
   const lined = rows.filter((row) => row.linesLength > 0).map(({ id }) => ({ visitId: id }));
   for (const table of LINE_TABLES) {
-    for (const row of await sheets[table].findAny(lined)) {
+    for (const row of await tables[table].findAny(lined)) {
       const { visitId, seq, visitUserId, visitCustomerId, visitDate, visitCheckInAt, ...line } =
         row;
       const lines: object[] | undefined = visits.get(visitId)?.[table];
@@ -39,14 +42,14 @@ export async function withLines(sheets: Sheets, rows: readonly Rows['visits'][])
 
 /** Rows as the API gives them: whole records, and `{ id, deleted: true }` for tombstones. */
 export async function changesOf<C extends Collection>(
-  sheets: Sheets,
+  tables: TeamTables,
   collection: C,
   rows: readonly Rows[C][],
 ): Promise<Changes[C]> {
   const living = rows.filter((row) => !isRemoval(row));
   const records =
     collection === 'visits'
-      ? await withLines(sheets, living as Rows['visits'][])
+      ? await withLines(tables, living as Rows['visits'][])
       : living.map((row) => recordOf(collection, row));
   const removals = rows.filter(isRemoval).map(({ id }) => ({ id, deleted: true }));
   return [...records, ...removals] as Changes[C];

@@ -7,7 +7,7 @@ import {
   reverseGeocodeResultSchema,
 } from '../../../src/domain/mapData';
 import { breaks } from '../../../src/domain/rules';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import { reverseGeocode } from './reverseGeocode';
 import { createStreetIndex } from './streetIndex';
 

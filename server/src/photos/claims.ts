@@ -1,5 +1,5 @@
-import { byIds } from '../ledger/sheet';
-import type { Batch } from '../sync/work';
+import { byIds } from '../ledger/teamTables';
+import type { Batch } from '../sync/operationContext';
 
 /** A photo belongs to whoever first names it in a record. Naming another's photo gives no right to it. */
 export async function claimPhotos(

@@ -3,9 +3,9 @@ import { Problem } from '../../../src/domain/problems';
 import { inTeam } from '../accounts/callers';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { getTranslator } from '../wording';
 import { photoPath, readPhotoFile, writePhotoFile } from './files';
 import { convertToJpeg } from './pictures';
@@ -28,7 +28,7 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
     },
     async ({ caller, params: { id }, body, log, raw }) => {
       const { teamId, userId } = inTeam(caller);
-      if (!(await openSheets(db, teamId).photos.one({ id, userId })))
+      if (!(await openTeamTables(db, teamId).photos.one({ id, userId })))
         throw new Problem('not_found', { field: 'id' });
       if (!Buffer.isBuffer(body)) throw new Problem('not_an_image');
 
@@ -50,8 +50,8 @@ export const photoRoutes: SubjectRoutes = async (app, { db, photoDir }) => {
     { schema: { summary: 'Download a photo as a JPEG', params: idParamsSchema } },
     async ({ caller, params: { id }, log }, reply) => {
       const viewer = inTeam(caller);
-      const photo = await openSheets(db, viewer.teamId).photos.one({ id });
-      await new Sight(db, viewer).require(photo, 'id');
+      const photo = await openTeamTables(db, viewer.teamId).photos.one({ id });
+      await new AccessScope(db, viewer).require(photo, 'id');
       const path = photoPath(photoDir, viewer.teamId, id);
       const jpeg = await readPhotoFile(path);
       if (jpeg) return reply.type('image/jpeg').send(jpeg);

@@ -6,9 +6,14 @@ import {
   type PlanInput,
 } from '../../../src/domain/plans';
 import { Problem } from '../../../src/domain/problems';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { isDeletedWithoutRow } from '../sync/deletions';
-import { unusedId, type Handler, type Receipt, type Work } from '../sync/work';
+import {
+  unusedId,
+  type Handler,
+  type Receipt,
+  type OperationContext,
+} from '../sync/operationContext';
 import { isOutdated } from '../sync/replays';
 import { visitsOn } from '../visits/rows';
 
@@ -17,30 +22,35 @@ type StopRemoval = Extract<CheckedRecords['plans'], { deleted: true }>;
 async function removeStop(
   { id, date, customerId }: StopRemoval,
   userId: string,
-  work: Work,
+  context: OperationContext,
 ): Promise<Receipt> {
-  const { ledger, sight, at } = work;
+  const { ledger, accessScope, at } = context;
   const stop = await ledger.plans.one(date && customerId ? { userId, date, customerId } : { id });
   // Someone else's stop gets the same answer as one that does not exist.
-  if (!stop || (stop.userId !== userId && !(await sight.hasMember(stop.userId)))) return { id };
-  if (stop.status !== 'visited' && !isOutdated(work, stop.editedAt))
+  if (!stop || (stop.userId !== userId && !(await accessScope.hasMember(stop.userId))))
+    return { id };
+  if (stop.status !== 'visited' && !isOutdated(context, stop.editedAt))
     ledger.plans.put({ ...stop, deleted: true, editedAt: at });
   return stop;
 }
 
-async function setStop(input: PlanInput, userId: string, work: Work): Promise<Receipt> {
-  const { ledger, sender, at } = work;
+async function setStop(
+  input: PlanInput,
+  userId: string,
+  context: OperationContext,
+): Promise<Receipt> {
+  const { ledger, sender, at } = context;
   const { date, customerId } = input;
   const customer = await ledger.customers.one({ id: customerId });
   if (!customer) {
-    if (await isDeletedWithoutRow(work, 'customers', customerId))
+    if (await isDeletedWithoutRow(context, 'customers', customerId))
       return { id: await unusedId(ledger.plans, input.id) };
     throw new Problem('not_found', { field: 'customerId' });
   }
 
   const stops = await ledger.plans.find({ userId, date });
   const stored = stops.find((stop) => stop.customerId === customerId);
-  if (stored && isOutdated(work, stored.editedAt)) return stored;
+  if (stored && isOutdated(context, stored.editedAt)) return stored;
   if (stored?.deleted && input.unlessDeleted) return stored;
 
   const activeStops = stops.filter(({ deleted }) => !deleted);
@@ -79,9 +89,9 @@ export const planHandler: Handler<'plans'> = {
     await ledger.customers.preload(byIds(records.map(({ customerId }) => customerId)));
   },
 
-  async apply(record, work) {
-    const userId = record.userId ?? work.sender.id;
-    await work.sight.require({ userId }, 'userId');
-    return record.deleted ? removeStop(record, userId, work) : setStop(record, userId, work);
+  async apply(record, context) {
+    const userId = record.userId ?? context.sender.id;
+    await context.accessScope.require({ userId }, 'userId');
+    return record.deleted ? removeStop(record, userId, context) : setStop(record, userId, context);
   },
 };

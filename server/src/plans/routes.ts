@@ -1,8 +1,8 @@
 import { planListSchema, planQuerySchema } from '../../../src/domain/plans';
 import { inTeam } from '../accounts/callers';
 import { recordOf } from '../ledger/records';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 
 export const planRoutes: SubjectRoutes = async (app, { db }) => {
   app.get(
@@ -17,7 +17,7 @@ export const planRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, query }) => {
       const viewer = inTeam(caller);
       const { userId = viewer.userId, from, to } = query;
-      await new Sight(db, viewer).require({ userId }, 'userId');
+      await new AccessScope(db, viewer).require({ userId }, 'userId');
       const rows = await db
         .selectFrom('plans')
         .selectAll()

@@ -1,7 +1,7 @@
 import { applyProduct } from '../../../src/domain/catalogue';
 import { Problem } from '../../../src/domain/problems';
 import { uniqueKey } from '../../../src/domain/text';
-import type { Handler } from '../sync/work';
+import type { Handler } from '../sync/operationContext';
 import { currentEdit } from '../sync/replays';
 import { requireRoom } from '../teams/limits';
 import { requireAdmin } from '../teams/roles';
@@ -16,11 +16,11 @@ export const productHandler: Handler<'products'> = {
     );
   },
 
-  async apply(input, work) {
-    const { ledger, sender } = work;
+  async apply(input, context) {
+    const { ledger, sender } = context;
     requireAdmin(sender);
     const stored = await ledger.products.one({ id: input.id });
-    const { edit, editTimes } = currentEdit(input, stored?.editTimes, work);
+    const { edit, editTimes } = currentEdit(input, stored?.editTimes, context);
     const product = applyProduct(stored, edit, ledger.teamId);
     if (!stored) requireRoom(ledger, 'products');
 

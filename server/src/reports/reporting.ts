@@ -4,13 +4,18 @@ import { getEarlierInstant, type Instant } from '../../../src/domain/days';
 import { applyReport, type ReportInput } from '../../../src/domain/reports';
 import { travelAlong } from '../../../src/domain/trail';
 import { readTrail } from '../attendance/travel';
-import { requireOwn, unusedId, type Handler, type Work } from '../sync/work';
+import {
+  requireOwn,
+  unusedId,
+  type Handler,
+  type OperationContext,
+} from '../sync/operationContext';
 import { asCounted, visitsOn } from '../visits/rows';
 
 /** The day's counts as they stood when the report was written, even if later work got here first. */
 async function countsFor(
   { date, countedAt }: ReportInput,
-  { ledger, sender, now }: Work,
+  { ledger, sender, now }: OperationContext,
 ): Promise<DayCounts> {
   // The day's records are compared with the report by the phone's own clock, which may be fast.
   const hadHappened = (at: Instant): boolean => countedAt === undefined || at <= countedAt;
@@ -30,9 +35,9 @@ async function countsFor(
 export const reportHandler: Handler<'reports'> = {
   summary: 'Save or submit a daily report',
 
-  async apply(input, work) {
-    const { ledger, sender, now } = work;
-    requireOwn(input, work);
+  async apply(input, context) {
+    const { ledger, sender, now } = context;
+    requireOwn(input, context);
     const stored = await ledger.reports.one({ userId: sender.id, date: input.date });
     const id = stored?.id ?? (await unusedId(ledger.reports, input.id));
     const report = applyReport(
@@ -41,9 +46,9 @@ export const reportHandler: Handler<'reports'> = {
       {
         newId: id,
         userId: sender.id,
-        counts: await countsFor(input, work),
+        counts: await countsFor(input, context),
         countedAt: getEarlierInstant(input.countedAt ?? now, now),
-        clockFlags: work.clockFlags(input.countedAt),
+        clockFlags: context.clockFlags(input.countedAt),
       },
     );
     ledger.reports.put(report);

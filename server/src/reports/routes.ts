@@ -1,9 +1,9 @@
 import { reportSchema } from '../../../src/domain/reports';
 import { inTeam } from '../accounts/callers';
 import { idParamsSchema } from '../http/validation';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 
 export const reportRoutes: SubjectRoutes = async (app, { db }) => {
   app.get(
@@ -17,8 +17,8 @@ export const reportRoutes: SubjectRoutes = async (app, { db }) => {
     },
     async ({ caller, params }) => {
       const viewer = inTeam(caller);
-      const report = await openSheets(db, viewer.teamId).reports.one({ id: params.id });
-      return new Sight(db, viewer).require(report, 'id');
+      const report = await openTeamTables(db, viewer.teamId).reports.one({ id: params.id });
+      return new AccessScope(db, viewer).require(report, 'id');
     },
   );
 };

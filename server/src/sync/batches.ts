@@ -6,11 +6,11 @@ import { Problem } from '../../../src/domain/problems';
 import type { TeamCaller } from '../accounts/callers';
 import type { Rows } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
-import { Sight } from '../teams/access';
+import { AccessScope } from '../teams/access';
 import { loadMemberZone } from '../teams/details';
-import { currentMember } from '../teams/roles';
+import { loadActiveMember } from '../teams/roles';
 import { getWrittenCollection, HANDLERS } from './handlers';
-import type { Batch, PreloadScope } from './work';
+import type { Batch, PreloadScope } from './operationContext';
 
 /** Who sent a push, in which language, and when by both clocks. */
 export interface Delivery extends TeamCaller {
@@ -60,12 +60,12 @@ export async function preloadOperations(
 }
 
 export async function openBatch(ledger: Ledger, delivery: Delivery): Promise<Batch> {
-  const sender = await currentMember(ledger, delivery.userId);
+  const sender = await loadActiveMember(ledger, delivery.userId);
   const zone = await loadMemberZone(ledger, sender.id);
   if (zone === null) throw new Problem('no_team');
-  const sight = new Sight(ledger.tx, delivery);
+  const accessScope = new AccessScope(ledger.tx, delivery);
   const { now, language } = delivery;
-  return { ledger, sender, zone, sight, now, language, movedDays: new Set() };
+  return { ledger, sender, zone, accessScope, now, language, movedDays: new Set() };
 }
 
 /** Applies one operation and notes its id, or throws and changes nothing. */

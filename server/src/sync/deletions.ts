@@ -1,6 +1,6 @@
 // A phone drops the unsent creation of a record that the user deletes. A request that it has given
 // up on may still deliver that creation later, and other queued operations may name the record.
-import type { Batch, PreloadScope } from './work';
+import type { Batch, PreloadScope } from './operationContext';
 
 /** Loads, in one statement, what `isDeletedWithoutRow` needs for each of `recordIds`. */
 export function preloadDeletions(

@@ -13,7 +13,7 @@ import { productHandler } from '../products/editing';
 import { reportHandler } from '../reports/reporting';
 import { targetHandler } from '../targets/setting';
 import { visitHandler } from '../visits/registering';
-import type { Handler } from './work';
+import type { Handler } from './operationContext';
 
 /** Serves both the single-record routes and a push. */
 export const HANDLERS: { [K in OperationKind]: Handler<K> } = {

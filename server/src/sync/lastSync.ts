@@ -1,7 +1,7 @@
 import { MINUTE } from '../../../src/domain/clock';
 import type { Instant } from '../../../src/domain/days';
 import type { Assignments } from '../../../src/domain/handover';
-import { oldestLivingUse } from '../accounts/tokens';
+import { getTokenExpiryCutoff } from '../accounts/tokens';
 import type { Database } from '../database/tables';
 
 /** The minimum interval between writes for one token, which keeps most polls read-only. */
@@ -40,7 +40,7 @@ export function readSyncTimes(
     .selectFrom('tokens')
     .select(({ fn }) => fn.min('lastSyncedAt').as('syncedAt'))
     .where('accountId', '=', userId)
-    .where('usedAt', '>=', oldestLivingUse(now))
+    .where('usedAt', '>=', getTokenExpiryCutoff(now))
     .as('oldestDeviceSyncAt');
   return db
     .selectFrom('accounts')

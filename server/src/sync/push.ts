@@ -26,7 +26,7 @@ import {
 } from './batches';
 import { OPERATION_KINDS } from './handlers';
 import { markText, readMark } from './marks';
-import type { Batch } from './work';
+import type { Batch } from './operationContext';
 
 const kindSchema = z.enum(OPERATION_KINDS);
 

@@ -5,7 +5,7 @@ import { recalculateDistances } from '../attendance/travel';
 import type { Database } from '../database/tables';
 import { writeTeam } from '../ledger/ledger';
 import { changesOf } from '../ledger/records';
-import type { Sheets } from '../ledger/sheet';
+import type { TeamTables } from '../ledger/teamTables';
 import {
   applyOperation,
   lockingFor,
@@ -14,18 +14,18 @@ import {
   type CheckedOperation,
   type Delivery,
 } from './batches';
-import type { Batch } from './work';
+import type { Batch } from './operationContext';
 
 /** Returns the stored record, a tombstone if no row has `id`, or null if the sender may not see it. */
 async function loadVisibleRecord<C extends Collection>(
-  { ledger, sender, sight }: Batch,
+  { ledger, sender, accessScope }: Batch,
   collection: C,
   id: string,
 ): Promise<object | null> {
-  const tables: Sheets = ledger;
+  const tables: TeamTables = ledger;
   const row = await tables[collection].one({ id } as object);
   const ownerId = row && 'userId' in row ? row.userId : sender.id;
-  if (ownerId !== sender.id && !(await sight.hasMember(ownerId))) return null;
+  if (ownerId !== sender.id && !(await accessScope.hasMember(ownerId))) return null;
   const [record] = await changesOf(ledger, collection, row ? [row] : []);
   return record ?? { id, deleted: true };
 }

@@ -20,7 +20,7 @@ import { inTeam } from '../accounts/callers';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema } from '../http/validation';
 import { createGroupCommitter } from '../ledger/groupCommit';
-import type { SubjectRoutes } from '../parts';
+import type { SubjectRoutes } from '../dependencies';
 import type { Delivery } from './batches';
 import { queueJsonBodies } from './bodyQueue';
 import { getWrittenCollection, HANDLERS, OPERATION_KINDS } from './handlers';

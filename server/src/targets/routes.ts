@@ -7,8 +7,8 @@ import {
   ZERO_FIGURES,
 } from '../../../src/domain/targets';
 import { inTeam } from '../accounts/callers';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import type { ZonedMember } from '../teams/roster';
 import { readActualFigures, readTargets } from './monthFigures';
 
@@ -25,7 +25,7 @@ export const targetRoutes: SubjectRoutes = async (app, { db }) => {
     async ({ caller, query: { month } }) => {
       const viewer = inTeam(caller);
       const { teamId } = viewer;
-      const members = await new Sight(db, viewer).listMembers();
+      const members = await new AccessScope(db, viewer).listMembers();
       const [actualFigures, targets, previousTargets] = await Promise.all([
         readActualFigures(db, { teamId, month, members }),
         readTargets(db, { teamId, month, members }),

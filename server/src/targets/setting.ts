@@ -1,5 +1,5 @@
-import { byIds } from '../ledger/sheet';
-import { requireManagedRecord, unusedId, type Handler } from '../sync/work';
+import { byIds } from '../ledger/teamTables';
+import { requireManagedRecord, unusedId, type Handler } from '../sync/operationContext';
 import { isOutdated } from '../sync/replays';
 
 export const targetHandler: Handler<'targets'> = {
@@ -10,12 +10,12 @@ export const targetHandler: Handler<'targets'> = {
     await ledger.targets.preload(byIds(inputs.map(({ id }) => id)));
   },
 
-  async apply(input, work) {
-    const { ledger, at } = work;
-    const { userId, month } = await requireManagedRecord(input, 'userId', work);
+  async apply(input, context) {
+    const { ledger, at } = context;
+    const { userId, month } = await requireManagedRecord(input, 'userId', context);
     const stored = await ledger.targets.one({ userId, month });
     const id = stored?.id ?? (await unusedId(ledger.targets, input.id));
-    if (!isOutdated(work, stored?.editedAt)) ledger.targets.put({ ...input, id, editedAt: at });
+    if (!isOutdated(context, stored?.editedAt)) ledger.targets.put({ ...input, id, editedAt: at });
     return { id };
   },
 };

@@ -18,7 +18,7 @@ function filterVisibleMembers(members: readonly ZonedMember[], viewerId: string)
  * The members whose records `viewer` may access during one request: the viewer and everyone below,
  * deactivated members included.
  */
-export class Sight {
+export class AccessScope {
   private allMembers?: MembersById;
   private firstLookup?: { userId: string; members: MembersById };
 

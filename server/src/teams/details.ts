@@ -3,9 +3,9 @@ import { Problem } from '../../../src/domain/problems';
 import { zoneOf, type Team, type TeamChange } from '../../../src/domain/teams';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/ledger';
-import type { Sheets } from '../ledger/sheet';
+import type { TeamTables } from '../ledger/teamTables';
 
-export async function loadTeam(tables: Sheets, teamId: string): Promise<Team> {
+export async function loadTeam(tables: TeamTables, teamId: string): Promise<Team> {
   const team = await tables.teams.one({ id: teamId });
   if (!team) throw new Problem('no_team');
   return team;

@@ -17,7 +17,7 @@ import {
 import { lockAccount, type AccountRow } from '../accounts/profiles';
 import { countAttempt } from '../accounts/throttles';
 import type { Database } from '../database/tables';
-import { inTeamsTurn, openLedger, type Ledger } from '../ledger/ledger';
+import { runTeamTransaction, openLedger, type Ledger } from '../ledger/ledger';
 import { saveLedger } from '../ledger/save';
 import { getTranslator } from '../wording';
 import { readRoster } from './roster';
@@ -38,7 +38,7 @@ async function enrol(
   return member;
 }
 
-export function foundTeam(
+export function createTeam(
   db: Database,
   userId: string,
   details: NewTeam,
@@ -123,7 +123,7 @@ export async function redeemInvite(
       .executeTakeFirstOrThrow(() => new Problem('wrong_invite'));
   const { teamId } = await readInvite(db);
 
-  return inTeamsTurn(db, teamId, async (tx) => {
+  return runTeamTransaction(db, teamId, async (tx) => {
     const account = await lockAccount(tx, userId);
     const ledger = await openLedger(tx, teamId);
     const invite = await readInvite(tx);

@@ -8,7 +8,7 @@ import {
 import type { Member, MemberChange } from '../../../src/domain/teams';
 import { endAllTokens } from '../accounts/tokens';
 import type { Ledger } from '../ledger/ledger';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { reassignInvites, withdrawOpenInvites } from './invites';
 import { assertTeamLimit } from './limits';
 import { readRoster } from './roster';

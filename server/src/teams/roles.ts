@@ -4,10 +4,10 @@ import type { Member } from '../../../src/domain/teams';
 import { inTeam } from '../accounts/callers';
 import type { Database } from '../database/tables';
 import { writeTeam, type Ledger } from '../ledger/ledger';
-import { openSheets, type Sheets } from '../ledger/sheet';
+import { openTeamTables, type TeamTables } from '../ledger/teamTables';
 
 /** Reads the caller's member record. Throws `unauthorized` if they were deactivated since the token check. */
-export async function currentMember(tables: Sheets, id: string): Promise<Member> {
+export async function loadActiveMember(tables: TeamTables, id: string): Promise<Member> {
   const member = await tables.members.one({ id });
   if (!member?.active) throw new Problem('unauthorized');
   return member;
@@ -22,7 +22,7 @@ export async function authorizeAdmin(
   db: Database,
   caller: FastifyRequest['caller'],
 ): Promise<Member> {
-  const member = await currentMember(openSheets(db, inTeam(caller).teamId), caller.userId);
+  const member = await loadActiveMember(openTeamTables(db, inTeam(caller).teamId), caller.userId);
   requireAdmin(member);
   return member;
 }
@@ -34,7 +34,7 @@ export async function writeAsAdmin<T>(
   write: (ledger: Ledger) => Promise<T>,
 ): Promise<T> {
   const { result } = await writeTeam(db, inTeam(caller).teamId, async (ledger) => {
-    requireAdmin(await currentMember(ledger, caller.userId));
+    requireAdmin(await loadActiveMember(ledger, caller.userId));
     return write(ledger);
   });
   return result;

@@ -14,11 +14,11 @@ import {
 import { inTeam } from '../accounts/callers';
 import { getRequestLanguage } from '../http/requestLanguage';
 import { emptyAnswerSchema, idParamsSchema } from '../http/validation';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
 import { changeTeam, hasOrders, loadTeam } from './details';
 import { listOpenInvites, withdrawInvite } from './invites';
-import { createInvite, foundTeam, redeemInvite } from './joining';
+import { createInvite, createTeam, redeemInvite } from './joining';
 import { changeMember } from './members';
 import { authorizeAdmin, writeAsAdmin } from './roles';
 
@@ -35,7 +35,7 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
     },
     (request) => {
       const { caller, body, now } = request;
-      return foundTeam(db, caller.userId, body, now, getRequestLanguage(request));
+      return createTeam(db, caller.userId, body, now, getRequestLanguage(request));
     },
   );
 
@@ -44,7 +44,7 @@ export const teamRoutes: SubjectRoutes = async (app, { db }) => {
     { schema: { summary: 'Get your team', response: { 200: teamDetailsSchema } } },
     async ({ caller }) => {
       const { teamId } = inTeam(caller);
-      const team = await loadTeam(openSheets(db, teamId), teamId);
+      const team = await loadTeam(openTeamTables(db, teamId), teamId);
       return { ...team, isCurrencyLocked: await hasOrders(db, teamId) };
     },
   );

@@ -5,17 +5,17 @@ import { isRemoval } from '../../../src/domain/fields';
 import { pinOf } from '../../../src/domain/geo';
 import { getOriginalOrderLines } from '../../../src/domain/orderCorrections';
 import { Problem } from '../../../src/domain/problems';
-import { visitDay, workOutVisit } from '../../../src/domain/visitRecord';
+import { visitDay, buildVisitRecord } from '../../../src/domain/visitRecord';
 import type { Visit, VisitInput } from '../../../src/domain/visits';
 import { daysAround } from '../attendance/workdays';
 import { pinAsOf } from '../customers/pins';
 import { visitedCustomer } from '../customers/visited';
 import type { Ledger } from '../ledger/ledger';
 import { withLines } from '../ledger/records';
-import { byIds } from '../ledger/sheet';
+import { byIds } from '../ledger/teamTables';
 import { claimPhotos } from '../photos/claims';
 import { isDeletedWithoutRow } from '../sync/deletions';
-import { requireOwn, type Handler, type Work } from '../sync/work';
+import { requireOwn, type Handler, type OperationContext } from '../sync/operationContext';
 import { loadMemberZone } from '../teams/details';
 import { storeVisit, visitsOn, type VisitRow } from './rows';
 
@@ -49,9 +49,9 @@ async function requireRepeat(ledger: Ledger, stored: VisitRow, input: VisitInput
   if (sent !== submitted) throw new Problem('visit_locked');
 }
 
-async function workdayOf(input: VisitInput, work: Work): Promise<Attendance> {
-  const date = visitDay(input, work.zone);
-  const days = await daysAround(work, [input.checkInAt]);
+async function workdayOf(input: VisitInput, context: OperationContext): Promise<Attendance> {
+  const date = visitDay(input, context.zone);
+  const days = await daysAround(context, [input.checkInAt]);
   const day =
     days.find((one) => one.date === date) ??
     // The member's zone has changed since the clock-in.
@@ -60,7 +60,7 @@ async function workdayOf(input: VisitInput, work: Work): Promise<Attendance> {
   return day;
 }
 
-async function hasVisitedSince({ ledger, now }: Work, visit: Visit): Promise<boolean> {
+async function hasVisitedSince({ ledger, now }: OperationContext, visit: Visit): Promise<boolean> {
   const later = await ledger.tx
     .selectFrom('visits')
     .select('id')
@@ -73,9 +73,9 @@ async function hasVisitedSince({ ledger, now }: Work, visit: Visit): Promise<boo
 }
 
 /** Only a person's newest check-in stays open. Turns older ones into drafts, and answers with this visit's status. */
-async function settleCheckIns(visit: Visit, work: Work): Promise<Visit['status']> {
+async function settleCheckIns(visit: Visit, context: OperationContext): Promise<Visit['status']> {
   if (visit.status === 'draft') return 'draft';
-  const { ledger } = work;
+  const { ledger } = context;
   const isNewer = ({ id, checkInAt }: VisitRow): boolean =>
     id !== visit.id && checkInAt > visit.checkInAt;
 
@@ -86,24 +86,28 @@ async function settleCheckIns(visit: Visit, work: Work): Promise<Visit['status']
 
   const overtaken =
     [...open, ...(await visitsOn(ledger, visit))].some(isNewer) ||
-    (await hasVisitedSince(work, visit));
+    (await hasVisitedSince(context, visit));
   return overtaken ? 'draft' : 'in_progress';
 }
 
-async function register(input: VisitInput, stored: VisitRow | null, work: Work): Promise<void> {
-  const { ledger, now } = work;
-  const day = await workdayOf(input, work);
+async function register(
+  input: VisitInput,
+  stored: VisitRow | null,
+  context: OperationContext,
+): Promise<void> {
+  const { ledger, now } = context;
+  const day = await workdayOf(input, context);
   const pin = pinOf({ lat: input.customerLat, lng: input.customerLng });
   const customer = await visitedCustomer(
     { id: input.customerId, name: input.customerName, pin },
-    work,
+    context,
   );
   const seenPin = pin ?? pinAsOf(customer, input.checkInAt);
   const products = await ledger.products.findAny(productsOf(input));
   const stops = await ledger.plans.find({ userId: day.userId, date: day.date });
   const stop = stops.find(({ customerId, deleted }) => customerId === customer.id && !deleted);
 
-  const visit = workOutVisit(
+  const visit = buildVisitRecord(
     { ...input, customerLat: seenPin?.lat, customerLng: seenPin?.lng },
     {
       day,
@@ -112,13 +116,13 @@ async function register(input: VisitInput, stored: VisitRow | null, work: Work):
       planItemId: stop?.id ?? null,
       now,
       earlierFlags: stored?.flags,
-      clockFlags: work.clockFlags(input.checkOutAt ?? input.checkInAt),
+      clockFlags: context.clockFlags(input.checkOutAt ?? input.checkInAt),
     },
   );
-  const status = await settleCheckIns(visit, work);
+  const status = await settleCheckIns(visit, context);
   await storeVisit(ledger, { ...visit, status, deleted: false }, stored);
-  await claimPhotos(work, photosOf(input));
-  work.movedDays.add(day.date);
+  await claimPhotos(context, photosOf(input));
+  context.movedDays.add(day.date);
 
   if (status !== 'submitted') return ledger.customers.put(customer);
   const lastVisitAt = lastVisitAfter(customer.lastVisitAt, visit.checkInAt, now);
@@ -132,8 +136,12 @@ async function discard(ledger: Ledger, stored: VisitRow): Promise<void> {
   await storeVisit(ledger, { ...stored, ...noLines, status: 'draft', deleted: true }, stored);
 }
 
-async function isDiscarded(work: Work, id: string, stored: VisitRow | null): Promise<boolean> {
-  return stored ? stored.deleted : isDeletedWithoutRow(work, 'visits', id);
+async function isDiscarded(
+  context: OperationContext,
+  id: string,
+  stored: VisitRow | null,
+): Promise<boolean> {
+  return stored ? stored.deleted : isDeletedWithoutRow(context, 'visits', id);
 }
 
 export const visitHandler: Handler<'visits'> = {
@@ -157,30 +165,30 @@ export const visitHandler: Handler<'visits'> = {
     // `daysAround` has locked these days, so no concurrent push can add a ping to them.
     const days = inputs.map((input) => ({ userId: sender.id, date: visitDay(input, zone) }));
     await Promise.all(
-      [ledger.visits, ledger.plans, ledger.pings].map((sheet) => sheet.preload(days)),
+      [ledger.visits, ledger.plans, ledger.pings].map((table) => table.preload(days)),
     );
   },
 
-  async apply(record, work) {
-    const { ledger, sender, sight } = work;
+  async apply(record, context) {
+    const { ledger, sender, accessScope } = context;
     const stored = await ledger.visits.one({ id: record.id });
     if (stored && stored.userId !== sender.id) {
       // Discarding an inaccessible id is a no-op, like discarding an unknown id.
-      const isVisible = await sight.hasMember(stored.userId);
+      const isVisible = await accessScope.hasMember(stored.userId);
       if (isRemoval(record) && !isVisible) return record;
       throw new Problem('not_found', { field: 'id' });
     }
-    if (stored) work.movedDays.add(stored.date);
+    if (stored) context.movedDays.add(stored.date);
 
     if (isRemoval(record)) {
       if (stored) await discard(ledger, stored);
       return record;
     }
-    requireOwn(record, work);
+    requireOwn(record, context);
     if (stored?.status === 'submitted') await requireRepeat(ledger, stored, record);
     // A delayed check-in does not restore a discarded visit, but a submission does.
-    else if (record.status === 'submitted' || !(await isDiscarded(work, record.id, stored)))
-      await register(record, stored, work);
+    else if (record.status === 'submitted' || !(await isDiscarded(context, record.id, stored)))
+      await register(record, stored, context);
     return record;
   },
 };

@@ -11,9 +11,9 @@ import type { Database } from '../database/tables';
 import { buildCursorFilter, buildPage } from '../http/pageCursor';
 import { idParamsSchema } from '../http/validation';
 import { withLines } from '../ledger/records';
-import { openSheets } from '../ledger/sheet';
-import type { SubjectRoutes } from '../parts';
-import { Sight } from '../teams/access';
+import { openTeamTables } from '../ledger/teamTables';
+import type { SubjectRoutes } from '../dependencies';
+import { AccessScope } from '../teams/access';
 import { buildLowerCheckInBound, buildUpperCheckInBound } from './checkInBounds';
 
 const PAGE_SIZE = 50;
@@ -23,7 +23,7 @@ async function listVisits(
   viewer: TeamCaller,
   { userId, customerId, from, to, after }: VisitQuery,
 ): Promise<VisitPage> {
-  const userIds = await new Sight(db, viewer).resolveUserFilter(userId);
+  const userIds = await new AccessScope(db, viewer).resolveUserFilter(userId);
 
   let query = db
     .selectFrom('visits')
@@ -41,7 +41,7 @@ async function listVisits(
   if (after) query = query.where(buildCursorFilter('checkInAt', after));
 
   const { items, next } = buildPage(await query.execute(), PAGE_SIZE, ({ checkInAt }) => checkInAt);
-  return { items: await withLines(openSheets(db, viewer.teamId), items), next };
+  return { items: await withLines(openTeamTables(db, viewer.teamId), items), next };
 }
 
 export const visitRoutes: SubjectRoutes = async (app, { db }) => {
@@ -62,9 +62,11 @@ export const visitRoutes: SubjectRoutes = async (app, { db }) => {
     { schema: { summary: 'Read a visit', params: idParamsSchema, response: { 200: visitSchema } } },
     async ({ caller, params }) => {
       const viewer = inTeam(caller);
-      const sheets = openSheets(db, viewer.teamId);
-      const row = await sheets.visits.one({ id: params.id, deleted: false });
-      const [visit] = await withLines(sheets, [await new Sight(db, viewer).require(row, 'id')]);
+      const tables = openTeamTables(db, viewer.teamId);
+      const row = await tables.visits.one({ id: params.id, deleted: false });
+      const [visit] = await withLines(tables, [
+        await new AccessScope(db, viewer).require(row, 'id'),
+      ]);
       return visit as Visit;
     },
   );

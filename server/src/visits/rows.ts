@@ -3,16 +3,16 @@ import type { Day } from '../../../src/domain/days';
 import type { Visit } from '../../../src/domain/visits';
 import type { LineTable, LineVisitColumns, Rows } from '../database/tables';
 import { LINE_TABLES } from '../ledger/layouts';
-import type { Sheets } from '../ledger/sheet';
+import type { TeamTables } from '../ledger/teamTables';
 
 export type VisitRow = Rows['visits'];
 
 /** One person's visits of one day, without the discarded ones. */
 export async function visitsOn(
-  sheets: Sheets,
+  tables: TeamTables,
   { userId, date }: { userId: string; date: Day },
 ): Promise<VisitRow[]> {
-  return (await sheets.visits.find({ userId, date })).filter(({ deleted }) => !deleted);
+  return (await tables.visits.find({ userId, date })).filter(({ deleted }) => !deleted);
 }
 
 export function asCounted(
@@ -33,33 +33,33 @@ export function getLineVisitColumns(visit: Visit): LineVisitColumns {
 }
 
 async function replaceLines<T extends LineTable>(
-  sheet: Sheets[T],
+  table: TeamTables[T],
   visit: Visit,
   lines: readonly object[],
   hadLines: boolean,
 ): Promise<void> {
   const visitId = visit.id;
   if (hadLines) {
-    for (const line of await sheet.find({ visitId } as object))
-      if (line.seq >= lines.length) sheet.remove(line);
+    for (const line of await table.find({ visitId } as object))
+      if (line.seq >= lines.length) table.remove(line);
   }
   const visitColumns = getLineVisitColumns(visit);
-  lines.forEach((line, seq) => sheet.put({ visitId, seq, ...visitColumns, ...line } as Rows[T]));
+  lines.forEach((line, seq) => table.put({ visitId, seq, ...visitColumns, ...line } as Rows[T]));
 }
 
 /** Writes a visit and its lines in place of `stored`. */
 export async function storeVisit(
-  sheets: Sheets,
+  tables: TeamTables,
   visit: Visit & { deleted: boolean },
   stored: VisitRow | null,
 ): Promise<void> {
   let linesLength = 0;
   for (const table of LINE_TABLES) {
     const lines = visit[table];
-    await replaceLines(sheets[table], visit, lines, Boolean(stored?.linesLength));
+    await replaceLines(tables[table], visit, lines, Boolean(stored?.linesLength));
     if (lines.length > 0) linesLength += JSON.stringify(lines).length;
   }
   if (visit.orderCorrections.length > 0)
     linesLength += JSON.stringify(visit.orderCorrections).length;
-  sheets.visits.put({ ...visit, orderLineCount: visit.orderLines.length, linesLength });
+  tables.visits.put({ ...visit, orderLineCount: visit.orderLines.length, linesLength });
 }

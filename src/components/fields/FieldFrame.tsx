@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../Words';
+import { ThemedText } from '../ThemedText';
 
 export interface FieldNotes {
   label: string;
@@ -17,19 +17,19 @@ export function FieldFrame({
 }: FieldNotes & { children: ReactNode }): ReactNode {
   return (
     <View style={styles.frame}>
-      <Words type="label" color="secondary" style={styles.note}>
+      <ThemedText type="label" color="secondary" style={styles.note}>
         {label}
-      </Words>
+      </ThemedText>
       {children}
       {error ? (
-        <Words role="alert" type="status" color="error" style={styles.note}>
+        <ThemedText role="alert" type="status" color="error" style={styles.note}>
           {error}
-        </Words>
+        </ThemedText>
       ) : null}
       {hint && !error ? (
-        <Words type="detail" color="secondary" style={styles.note}>
+        <ThemedText type="detail" color="secondary" style={styles.note}>
           {hint}
-        </Words>
+        </ThemedText>
       ) : null}
     </View>
   );

@@ -3,8 +3,8 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../../theme/tokens';
-import { Touch } from '../Touch';
-import { Words } from '../Words';
+import { HapticPressable } from '../HapticPressable';
+import { ThemedText } from '../ThemedText';
 import { FieldFrame, type FieldNotes } from './FieldFrame';
 
 interface PickerFieldProps extends FieldNotes {
@@ -30,23 +30,23 @@ export function PickerField({
 }: PickerFieldProps): ReactNode {
   return (
     <FieldFrame {...notes}>
-      <Touch
+      <HapticPressable
         aria-label={`${notes.label}: ${valueText ?? placeholder}`}
         disabled={disabled}
         onPress={onPress}
         style={[styles.box, Boolean(notes.error) && styles.invalid]}
       >
         {Glyph && <Glyph size={20} color={colors.secondary} />}
-        <Words
+        <ThemedText
           type="input"
           color={valueText && !disabled ? 'ink' : 'secondary'}
           numberOfLines={1}
           style={styles.value}
         >
           {valueText ?? placeholder}
-        </Words>
+        </ThemedText>
         {!disabled && <ArrowDown2 size={16} color={colors.secondary} />}
-      </Touch>
+      </HapticPressable>
       {children}
     </FieldFrame>
   );

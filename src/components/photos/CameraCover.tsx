@@ -8,7 +8,7 @@ import { showErrorToast } from '../../feedback/toast';
 import { usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useSavePhotos } from '../../hooks/useSavePhotos';
-import type { Shutter } from '../../services/platform';
+import type { ViewfinderHandle } from '../../services/platform';
 import { colors, radii, space } from '../../theme/tokens';
 import { Banner } from '../Banner';
 import { MainButton, SideButton } from '../buttons';
@@ -16,8 +16,8 @@ import { Cover } from '../Cover';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
 import { Spinner } from '../Spinner';
-import { Touch } from '../Touch';
-import { Words } from '../Words';
+import { HapticPressable } from '../HapticPressable';
+import { ThemedText } from '../ThemedText';
 
 interface CameraCoverProps {
   facing: 'front' | 'back';
@@ -41,7 +41,7 @@ export function CameraCover({
     handoff: { openSettings },
   } = usePlatform();
   const insets = useSafeAreaInsets();
-  const shutter = useRef<Shutter>(null);
+  const shutter = useRef<ViewfinderHandle>(null);
   const [camera, setCamera] = useState<'asking' | 'starting' | 'ready' | 'unavailable'>('asking');
   const [errorMessage, setErrorMessage] = useState<string>();
   // The viewfinder fills the window, so it displays its own errors.
@@ -70,9 +70,9 @@ export function CameraCover({
   if (camera === 'unavailable') {
     return (
       <Sheet title={t('photos.noCamera')} onClose={onClose}>
-        <Words color="secondary">
+        <ThemedText color="secondary">
           {t(libraryLimit > 0 ? 'photos.noCameraLibrary' : 'photos.noCameraBody')}
-        </Words>
+        </ThemedText>
         {libraryLimit > 0 && (
           <MainButton
             label={t('photos.library')}
@@ -116,14 +116,14 @@ export function CameraCover({
             />
           )}
         </View>
-        <Touch
+        <HapticPressable
           aria-label={t('photos.shutter')}
           disabled={waiting}
           onPress={take.run}
           style={styles.shutterRing}
         >
           <View style={styles.shutter}>{waiting && <Spinner />}</View>
-        </Touch>
+        </HapticPressable>
       </View>
     </Cover>
   );

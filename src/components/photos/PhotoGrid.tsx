@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhoto } from '../../hooks/usePhoto';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors, radii, sizes, space } from '../../theme/tokens';
 import { Cover } from '../Cover';
 import { RoundButton } from '../RoundButton';
 import { Spinner } from '../Spinner';
-import { Touch } from '../Touch';
-import { Words } from '../Words';
+import { HapticPressable } from '../HapticPressable';
+import { ThemedText } from '../ThemedText';
 import { PhotoFailureSheet } from './PhotoFailureSheet';
 
 interface PhotoGridProps {
@@ -30,12 +30,12 @@ export function PhotoGrid({ ids, add, onRemove }: PhotoGridProps): ReactNode {
         <PhotoTile key={id} id={id} number={index + 1} onRemove={onRemove} />
       ))}
       {add && (
-        <Touch onPress={add.onPress} style={[styles.tile, styles.addTile]}>
+        <HapticPressable onPress={add.onPress} style={[styles.tile, styles.addTile]}>
           <Camera size={26} color={colors.accent} />
-          <Words type="chip" color="accentText" centered>
+          <ThemedText type="chip" color="accentText" centered>
             {add.label}
-          </Words>
-        </Touch>
+          </ThemedText>
+        </HapticPressable>
       )}
     </View>
   );
@@ -60,8 +60,8 @@ function PhotoTile({
   const failureTitle = failure && t(`photos.failures.${failure}.title`);
   return (
     <View>
-      <Touch
-        aria-label={dotted(label, failureTitle)}
+      <HapticPressable
+        aria-label={joinWithDots(label, failureTitle)}
         disabled={isLoading}
         onPress={() => setIsOpen(true)}
         style={styles.tile}
@@ -70,15 +70,15 @@ function PhotoTile({
         {failure && (
           <>
             <GallerySlash size={24} color={colors.secondary} />
-            <Words type="caption" color="secondary" centered>
+            <ThemedText type="caption" color="secondary" centered>
               {failureTitle}
-            </Words>
+            </ThemedText>
           </>
         )}
         {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
-      </Touch>
+      </HapticPressable>
       {onRemove && (
-        <Touch
+        <HapticPressable
           aria-label={t('photos.remove', { number })}
           onPress={() => onRemove(id)}
           style={styles.remove}
@@ -86,7 +86,7 @@ function PhotoTile({
           <View style={styles.removeDisc}>
             <CloseCircle variant="Bold" size={24} color={colors.action} />
           </View>
-        </Touch>
+        </HapticPressable>
       )}
       {isOpen && failure && (
         <PhotoFailureSheet

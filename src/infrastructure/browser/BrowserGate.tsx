@@ -2,10 +2,10 @@ import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Unlock from 'iconsax-react-nativejs/dist/esm/Unlock';
 import type { ReactNode } from 'react';
 import { Translation } from 'react-i18next';
-import { Appearance } from '../../components/Appearance';
+import { UiProviders } from '../../components/UiProviders';
 import { Notice } from '../../components/Notice';
 import { useOnlyTab } from './useOnlyTab';
-import { vault } from './vault';
+import { secureStorage } from './secureStorage';
 
 const ICONS = { insecure: Unlock, otherTab: Copy };
 
@@ -22,10 +22,10 @@ function OnlyTab({ children }: { children: ReactNode }): ReactNode {
 
 function Obstacle({ kind }: { kind: keyof typeof ICONS }): ReactNode {
   return (
-    <Appearance vault={vault}>
+    <UiProviders secureStorage={secureStorage}>
       <Translation ns="device">
         {(t) => <Notice icon={ICONS[kind]} title={t(`${kind}.title`)} body={t(`${kind}.body`)} />}
       </Translation>
-    </Appearance>
+    </UiProviders>
   );
 }

@@ -15,7 +15,7 @@ import { network } from './network';
 import { openPhotoFolder } from './photoFolder';
 import { pictures } from './pictures';
 import { createTracker } from './tracker';
-import { vault } from './vault';
+import { secureStorage } from './secureStorage';
 
 // Off by default in a browser, where inactive tabs would stay visible and focusable.
 enableScreens();
@@ -43,10 +43,10 @@ export function createBrowserPlatform(parts: Partial<AppPlatform> = {}): AppPlat
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin,
     openDatabase,
     openPhotoFolder,
-    vault,
+    secureStorage,
     locator,
-    tracker: createTracker(locator, basics.clock, (sightings) =>
-      processPositions(platform, sightings),
+    tracker: createTracker(locator, basics.clock, (readings) =>
+      processPositions(platform, readings),
     ),
     DateTimePicker,
     pictures,

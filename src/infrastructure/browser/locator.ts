@@ -1,6 +1,6 @@
 import { SECOND, type Clock } from '../../domain/clock';
-import type { Locator, Sighting } from '../../services/platform';
-import { sightingOf } from '../common/sightings';
+import type { Locator, LocationReading } from '../../services/platform';
+import { toLocationReading } from '../common/locationReadings';
 import { browserPermission } from './permissions';
 
 const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0, timeout: 25 * SECOND };
@@ -26,7 +26,7 @@ function mayLocate(): Promise<boolean> {
 }
 
 export function createLocator(clock: Clock): Locator {
-  let last: Sighting | null = null;
+  let last: LocationReading | null = null;
   return {
     ...browserPermission('geolocation', mayLocate),
     // A page cannot tell; with location off it just gets no position.
@@ -34,7 +34,7 @@ export function createLocator(clock: Clock): Locator {
     async current() {
       const { coords } = await position(FRESH);
       // It is current by request, though a computer that has not moved repeats its first timestamp.
-      last = sightingOf({ coords, timestamp: clock.now() });
+      last = toLocationReading({ coords, timestamp: clock.now() });
       return last;
     },
     lastKnown: async () => last,

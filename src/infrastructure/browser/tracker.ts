@@ -1,21 +1,21 @@
 import { SECOND, type Clock } from '../../domain/clock';
-import type { Locator, Sighting, SightingReceiver, Tracker } from '../../services/platform';
+import type { Locator, LocationReading, LocationReceiver, Tracker } from '../../services/platform';
 
 const LOOK_EVERY_MS = 5 * SECOND;
 
 /** A page gets no positions once it is closed, so this asks the locator while it is open. */
-export function createTracker(locator: Locator, clock: Clock, receive: SightingReceiver): Tracker {
+export function createTracker(locator: Locator, clock: Clock, receive: LocationReceiver): Tracker {
   let cancel: (() => void) | null = null;
 
-  async function sight(): Promise<Sighting[]> {
+  async function readLocation(): Promise<LocationReading[]> {
     // Without permission, asking for a position would prompt the user every few seconds.
     return (await locator.permission()) === 'granted' ? [await locator.current()] : [];
   }
 
   async function look(): Promise<void> {
     cancel = clock.after(LOOK_EVERY_MS, look);
-    const sightings = await sight().catch(() => []);
-    if (cancel !== null) await receive(sightings);
+    const readings = await readLocation().catch(() => []);
+    if (cancel !== null) await receive(readings);
   }
 
   return {

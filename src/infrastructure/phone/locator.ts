@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import type { Locator } from '../../services/platform';
-import { sightingOf } from '../common/sightings';
+import { toLocationReading } from '../common/locationReadings';
 import { permissionOf } from './permissions';
 
 /** iOS marks coordinates that mean nothing with a negative accuracy. */
@@ -28,11 +28,11 @@ export const locator: Locator = {
       mayShowUserSettingsDialog: false,
     });
     if (!isValid(position)) throw new Error('The system reported an invalid position');
-    return sightingOf(position);
+    return toLocationReading(position);
   },
 
   async lastKnown() {
     const position = await Location.getLastKnownPositionAsync();
-    return position && isValid(position) ? sightingOf(position) : null;
+    return position && isValid(position) ? toLocationReading(position) : null;
   },
 };

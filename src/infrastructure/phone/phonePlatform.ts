@@ -14,7 +14,7 @@ import { openPhotoFolder } from './photoFolder';
 import { pictures } from './pictures';
 import { selectMapView } from './selectMapView';
 import { createTracker } from './tracker';
-import { vault } from './vault';
+import { secureStorage } from './secureStorage';
 
 /** Call it once, at the entry's module scope: it defines the background task. `parts` replace adapters. */
 export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatform {
@@ -23,12 +23,12 @@ export function createPhonePlatform(parts: Partial<AppPlatform> = {}): AppPlatfo
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
     openDatabase,
     openPhotoFolder,
-    vault,
+    secureStorage,
     locator,
-    tracker: createTracker(async (sightings) => {
+    tracker: createTracker(async (readings) => {
       // The headless task mounts no LanguageProvider, and its sync stores the server's error messages.
-      applyLanguageChoice(await loadLanguageChoice(platform.vault), getLocales());
-      await processPositions(platform, sightings);
+      applyLanguageChoice(await loadLanguageChoice(platform.secureStorage), getLocales());
+      await processPositions(platform, readings);
     }),
     DateTimePicker,
     pictures,

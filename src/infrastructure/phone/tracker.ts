@@ -2,9 +2,9 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { SECOND } from '../../domain/clock';
-import type { SightingReceiver, Tracker } from '../../services/platform';
+import type { LocationReceiver, Tracker } from '../../services/platform';
 import { createQueue } from '../common/queue';
-import { sightingOf } from '../common/sightings';
+import { toLocationReading } from '../common/locationReadings';
 import { isValid } from './locator';
 import { permissionOf } from './permissions';
 
@@ -22,17 +22,17 @@ const UPDATE_OPTIONS: Location.LocationTaskOptions = {
 };
 
 /** iOS ignores `timeInterval`, and reports every second. */
-const MIN_INTERVAL_MS = 3 * SECOND;
+const MIN_READING_INTERVAL_MS = 3 * SECOND;
 
 /**
  * Must be called while the entry loads: the system also starts the app with no screen, only to
  * run the task. Updates that start in the foreground continue in the background with the foreground
  * permission alone. The background permission lets the system resume them after ending the app.
  */
-export function createTracker(onSightings: SightingReceiver): Tracker {
+export function createTracker(onSightings: LocationReceiver): Tracker {
   let lastAcceptedTimestamp = 0;
   function throttlePosition({ timestamp }: Location.LocationObject): boolean {
-    if (Math.abs(timestamp - lastAcceptedTimestamp) < MIN_INTERVAL_MS) return false;
+    if (Math.abs(timestamp - lastAcceptedTimestamp) < MIN_READING_INTERVAL_MS) return false;
     lastAcceptedTimestamp = timestamp;
     return true;
   }
@@ -40,7 +40,7 @@ export function createTracker(onSightings: SightingReceiver): Tracker {
   defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
     const positions = error ? [] : data.locations.filter(isValid).filter(throttlePosition);
     // An error has no position, but still lets the receiver stop tracking after the workday.
-    if (error || positions.length > 0) await onSightings(positions.map(sightingOf));
+    if (error || positions.length > 0) await onSightings(positions.map(toLocationReading));
   });
 
   // Requested once per process: a request pauses the activity, and resuming calls `start` again.

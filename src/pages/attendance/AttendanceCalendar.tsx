@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PeriodSection } from '../../components/PeriodSection';
 import { Spinner } from '../../components/Spinner';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import type { Attendance } from '../../domain/attendance';
 import { getCalendarWeeks } from '../../domain/calendar';
 import { monthOf, shiftMonth, type Day, type Month } from '../../domain/days';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors, radii, sizes } from '../../theme/tokens';
 
 type DayStatus = 'worked' | 'unconfirmed';
@@ -57,9 +57,9 @@ export function AttendanceCalendar({
       <Card style={styles.card}>
         <View aria-hidden style={styles.week}>
           {weeks[0]?.map((date) => (
-            <Words key={date} type="caption" color="secondary" centered style={styles.weekday}>
+            <ThemedText key={date} type="caption" color="secondary" centered style={styles.weekday}>
               {format.day(date, 'weekdayLetter')}
-            </Words>
+            </ThemedText>
           ))}
         </View>
         {weeks.map((week) => (
@@ -97,21 +97,25 @@ function DayCell({ date, status, isToday, onSelectDate }: DayCellProps): ReactNo
   const color = isToday ? 'onAction' : TEXT_COLORS[status ?? 'absent'];
   const style = [styles.cell, status && styles[status], isToday && styles.today];
   const dayNumber = (
-    <Words type="strong" color={color} figures maxFontSizeMultiplier={1.3}>
+    <ThemedText type="strong" color={color} figures maxFontSizeMultiplier={1.3}>
       {format.number(Number(date.slice(8)))}
-    </Words>
+    </ThemedText>
   );
   if (!status) return <View style={style}>{dayNumber}</View>;
   return (
-    <Touch
-      aria-label={dotted(format.day(date, 'long'), isToday && t('today'), t(`calendar.${status}`))}
+    <HapticPressable
+      aria-label={joinWithDots(
+        format.day(date, 'long'),
+        isToday && t('today'),
+        t(`calendar.${status}`),
+      )}
       hitSlop={2}
       onPress={() => onSelectDate(date)}
       style={style}
     >
       {dayNumber}
       {status === 'worked' && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
-    </Touch>
+    </HapticPressable>
   );
 }
 

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { StateChip } from '../../components/chips';
 import { IconWell } from '../../components/IconWell';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Attendance } from '../../domain/attendance';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
@@ -41,12 +41,12 @@ export function ClockCard({
             label={formatAttendanceState(attendance, t, format)}
             tone={getAttendanceTone(attendance)}
           />
-          <Words type="clock" figures>
+          <ThemedText type="clock" figures>
             {format.time(now)}
-          </Words>
-          <Words type="detail" color="secondary" numberOfLines={2}>
+          </ThemedText>
+          <ThemedText type="detail" color="secondary" numberOfLines={2}>
             {isLocating ? t('locating') : (locationLabel ?? t('noPosition'))}
-          </Words>
+          </ThemedText>
         </View>
         <IconWell
           icon={Clock}
@@ -58,9 +58,9 @@ export function ClockCard({
       {selfieId ? (
         <View style={styles.row}>
           <PhotoGrid ids={[selfieId]} onRemove={onRemoveSelfie} />
-          <Words type="detail" color="secondary" style={styles.textColumn}>
+          <ThemedText type="detail" color="secondary" style={styles.textColumn}>
             {t('selfie.ready')}
-          </Words>
+          </ThemedText>
         </View>
       ) : null}
     </Card>

@@ -8,7 +8,7 @@ import { MainButton, SideButton } from '../../components/buttons';
 import { ConfirmSlider } from '../../components/ConfirmSlider';
 import { DayFigures } from '../../components/DayFigures';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { VisitDraft } from '../../domain/visitDraft';
 import { useBook } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
@@ -59,7 +59,7 @@ export function ClockOutSheet({
   if (!workday || openVisit === undefined || discardOpenVisit.busy) return null;
   return (
     <Sheet title={t('clockOutSheet.title')} onClose={onClose}>
-      <Words color="secondary">{t('clockOutSheet.body')}</Words>
+      <ThemedText color="secondary">{t('clockOutSheet.body')}</ThemedText>
       <DayFigures counts={workday.counts} onCard />
       {failed > 0 && (
         <Banner

@@ -6,7 +6,7 @@ import { useBook, useFormats, usePlatform } from '../../hooks/contexts';
 import { useAction, type Task } from '../../hooks/useAction';
 import { useFix, type FixTaker } from '../../hooks/useFix';
 import { useOfferBackgroundTracking } from '../../hooks/useTrackingDriver';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { clockIn, clockOut } from '../../services/attendance/actions';
 import { readNearbyCustomerName } from '../../services/attendance/reads';
 import { readOwnReport } from '../../services/reports/reads';
@@ -51,7 +51,7 @@ export function useClockActions({ selfieId, onClocked }: ClockActionOptions = {}
     const attendance = await clockIn(book, position, selfieId);
     haptic('success');
     showSuccessToast(
-      dotted(
+      joinWithDots(
         formatAttendanceState(attendance, t, format),
         position.weak ? t('weakFix') : formatLocation(position, customerName, t),
       ),

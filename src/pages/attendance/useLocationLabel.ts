@@ -4,7 +4,7 @@ import { useTileSource } from '../../components/map/useTileSource';
 import type { Point } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useReverseGeocodeQuery } from '../../redux/mapQueries';
 import { readNearbyCustomerName } from '../../services/attendance/reads';
 import { formatLocation } from './attendanceLabels';
@@ -29,7 +29,7 @@ export function useLocationLabel(
   const address = useStreetAddress(position);
   return (
     position &&
-    dotted(
+    joinWithDots(
       address ?? formatLocation(position, customerName, t),
       accuracyM !== null &&
         t('accuracy', { distance: format.distance(accuracyM).replace(' ', NO_BREAK_SPACE) }),

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinkButton } from '../../components/buttons';
-import { Ground } from '../../components/Ground';
+import { ScreenBackground } from '../../components/ScreenBackground';
 import { Mark } from '../../components/Mark';
 import { BackButton } from '../../components/PageHeader';
 import { Rise } from '../../components/Rise';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { sizes, space } from '../../theme/tokens';
 import { LanguageButton } from '../language/LanguageButton';
 
@@ -31,7 +31,7 @@ export function GuestPage({
 }: GuestPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Ground>
+    <ScreenBackground>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -40,17 +40,17 @@ export function GuestPage({
           <Rise style={styles.column}>
             {onBack ? <BackButton onPress={onBack} /> : <Brand />}
             <View style={styles.heading}>
-              <Words role="heading" type="greeting">
+              <ThemedText role="heading" type="greeting">
                 {title}
-              </Words>
-              <Words color="secondary">{subtitle}</Words>
+              </ThemedText>
+              <ThemedText color="secondary">{subtitle}</ThemedText>
             </View>
             <View style={styles.content}>{children}</View>
             {footer}
           </Rise>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Ground>
+    </ScreenBackground>
   );
 }
 
@@ -64,9 +64,9 @@ function Brand(): ReactNode {
       </View>
       <View style={styles.brand}>
         <Mark size={76} />
-        <Words type="brand" color="heading" maxFontSizeMultiplier={1}>
+        <ThemedText type="brand" color="heading" maxFontSizeMultiplier={1}>
           {t('appName')}
-        </Words>
+        </ThemedText>
       </View>
       <View style={styles.bottomSpacer} />
     </>
@@ -84,9 +84,9 @@ export function LinkPrompt({
 }): ReactNode {
   return (
     <View style={styles.prompt}>
-      <Words type="detail" color="secondary" numberOfLines={1} style={styles.promptText}>
+      <ThemedText type="detail" color="secondary" numberOfLines={1} style={styles.promptText}>
         {text}
-      </Words>
+      </ThemedText>
       <LinkButton {...link} />
     </View>
   );

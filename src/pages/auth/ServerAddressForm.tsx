@@ -5,7 +5,7 @@ import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { serverAddressSchema } from '../../domain/serverAddress';
 import { usePlatform } from '../../hooks/contexts';
 import { useAuth } from './authContext';
@@ -35,7 +35,9 @@ export function ServerSheet({ onClose }: { onClose(): void }): ReactNode {
   const form = useServerForm(onClose);
   return (
     <FormSheet title={t('server.change')} isDirty={form.formState.isDirty} onClose={onClose}>
-      <Words color="secondary">{t(openServer ? 'server.redirectNotice' : 'server.subtitle')}</Words>
+      <ThemedText color="secondary">
+        {t(openServer ? 'server.redirectNotice' : 'server.subtitle')}
+      </ThemedText>
       <ServerAddressForm form={form} />
     </FormSheet>
   );

@@ -21,12 +21,12 @@ export const useAuth = (): AuthState => useProvided(AuthContext);
 
 /** Initializes from the last sign-in, falling back to `defaultServerUrl`. Returns null while loading. */
 export function useAuthState(): AuthState | null {
-  const { vault, connect, handoff, defaultServerUrl } = usePlatform();
+  const { secureStorage, connect, handoff, defaultServerUrl } = usePlatform();
   const dispatch = useStoreDispatch();
   const [lastSignIn, setLastSignIn] = useState<LastSignIn | null>();
   useEffect(
-    () => void loadLastSignIn(vault).then(setLastSignIn, () => setLastSignIn(null)),
-    [vault],
+    () => void loadLastSignIn(secureStorage).then(setLastSignIn, () => setLastSignIn(null)),
+    [secureStorage],
   );
   if (lastSignIn === undefined) return null;
 
@@ -39,7 +39,7 @@ export function useAuthState(): AuthState | null {
     email,
     server: connect({ serverUrl }),
     async saveServerUrl(newUrl) {
-      await saveLastSignIn(vault, { serverUrl: newUrl, email });
+      await saveLastSignIn(secureStorage, { serverUrl: newUrl, email });
       setLastSignIn({ serverUrl: newUrl, email });
     },
     setEmail: (newEmail) => setLastSignIn({ serverUrl, email: newEmail }),

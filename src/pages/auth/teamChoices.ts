@@ -1,6 +1,6 @@
 import type { Choice } from '../../components/ChoiceSheet';
 import { listCurrencies, listTimeZones } from '../../domain/teamOptions';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 
 /** A currency used in more countries than this is listed without them. */
 const MAX_LISTED_COUNTRIES = 4;
@@ -14,7 +14,7 @@ export function buildZoneChoices(defaultZone: string): Choice<string>[] {
 export function buildCurrencyChoices(defaultCode: string): Choice<string>[] {
   return listCurrencies(defaultCode).map(({ code, name, countries }) => ({
     value: code,
-    label: dotted(code, name),
+    label: joinWithDots(code, name),
     detail:
       countries.length > MAX_LISTED_COUNTRIES ? '' : countries.join(', ').replaceAll(' (The)', ''),
   }));

@@ -7,10 +7,10 @@ import { MainButton } from '../../components/buttons';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
 import { ReasonField } from '../../components/fields/ReasonField';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { CorrectableDay } from '../../domain/attendanceCorrectionForm';
 import { useFormats, useIdentity } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { TimeField } from './TimeField';
 import { useAttendanceCorrectionForm } from './useAttendanceCorrectionForm';
 
@@ -49,9 +49,9 @@ export function AttendanceCorrectionSheet({
       isDirty={isDirty}
       onClose={onClose}
     >
-      <Words color="secondary">
-        {dotted(format.day(day.date, 'long'), day.timeZone !== zone && day.timeZone)}
-      </Words>
+      <ThemedText color="secondary">
+        {joinWithDots(format.day(day.date, 'long'), day.timeZone !== zone && day.timeZone)}
+      </ThemedText>
       <TimeField control={control} name="inAt" placeholder={t('attendance.chooseTime')} />
       <TimeField
         control={control}

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Correction } from '../../domain/corrections';
 import { dayOf } from '../../domain/days';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Subject } from '../../services/outbox/entries';
 
 interface CorrectionRowProps {
@@ -38,12 +38,12 @@ export function CorrectionRow({
     <Row
       leading={<IconWell icon={Edit2} />}
       title={formatTitle(author.name ?? t('unknownAuthor'))}
-      body={dotted(format.day(dayOf(correctedAt, zone), 'dated'), format.time(correctedAt))}
+      body={joinWithDots(format.day(dayOf(correctedAt, zone), 'dated'), format.time(correctedAt))}
     >
-      <Words type="link">{changeText}</Words>
-      <Words type="status" selectable>
+      <ThemedText type="link">{changeText}</ThemedText>
+      <ThemedText type="status" selectable>
         {reason}
-      </Words>
+      </ThemedText>
       {subject && (
         <View style={styles.chip}>
           <SyncChip subject={subject} />

@@ -11,7 +11,7 @@ import { Spinner } from '../../components/Spinner';
 import { hasSubmittedOrder } from '../../domain/orderCorrections';
 import { sumOrderLines } from '../../domain/visitValidation';
 import { isOrder, orderReference, type Visit } from '../../domain/visits';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ScreenProps } from '../navigation';
 import { useVisit } from '../visit/record/useVisit';
 import { OrderRow } from '../visit/steps/OrderRow';
@@ -53,7 +53,7 @@ function OrderEditor({ visit }: { visit: Visit }): ReactNode {
     <Page
       list
       title={t(isOrder(visit) ? 'order.correct' : 'order.reinstate')}
-      status={dotted(visit.customerName, orderReference(visit))}
+      status={joinWithDots(visit.customerName, orderReference(visit))}
       pinned={
         <>
           <SearchField

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton } from '../../components/buttons';
 import { isCustomReason, ReasonField } from '../../components/fields/ReasonField';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { correctionReasonSchema } from '../../domain/corrections';
 import { calculateOrderTotal } from '../../domain/money';
 import { getCorrectionType, type OrderCorrectionInput } from '../../domain/orderCorrections';
@@ -59,14 +59,14 @@ export function OrderReasonSheet({
       isDirty={isCustomReason(reasonText, presets)}
       onClose={onClose}
     >
-      <Words color="secondary">
+      <ThemedText color="secondary">
         {isCancellation
           ? t('order.cancelBody', { total: currentTotal })
           : t('order.correctBody', {
               from: currentTotal,
               to: format.money(calculateOrderTotal(orderLines)),
             })}
-      </Words>
+      </ThemedText>
       <ReasonField control={form.control} name="reason" hint={t('reasonHint')} presets={presets} />
       <MainButton
         label={t(isCancellation ? 'order.cancel' : 'save')}

@@ -9,7 +9,7 @@ import { useLocal } from '../../hooks/useLocal';
 import { readCatalogue } from '../../services/visits/reads';
 import { useScreens } from '../navigation';
 import { useOrderLineActions, type OrderLineActions } from '../visit/steps/useOrderLineActions';
-import { useProductList, type ProductListView } from '../visit/steps/useProductList';
+import { useProductGroups, type ProductListView } from '../visit/steps/useProductGroups';
 
 const NO_PRODUCT_IDS: readonly string[] = [];
 
@@ -62,7 +62,7 @@ export function useOrderCorrection(visit: Visit): OrderCorrectionView {
   return {
     draftLines,
     orderLines,
-    products: useProductList(
+    products: useProductGroups(
       useLocal(readCatalogue),
       NO_PRODUCT_IDS,
       draftLines,

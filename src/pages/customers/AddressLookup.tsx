@@ -9,7 +9,7 @@ import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Point } from '../../domain/geo';
 import { useReverseGeocodeQuery } from '../../redux/mapQueries';
 
@@ -66,9 +66,9 @@ function AddressOptions({ pin: { lat, lng }, onSelect }: AddressOptionsProps): R
           />
         ))}
       </DividedRows>
-      <Words type="caption" color="secondary" centered>
+      <ThemedText type="caption" color="secondary" centered>
         {t('lookup.credit')}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

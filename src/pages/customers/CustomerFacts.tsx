@@ -16,7 +16,7 @@ import { pinOf } from '../../domain/geo';
 import { showErrorToast } from '../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { CustomerDetails } from '../../services/customers/details';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
@@ -85,7 +85,7 @@ export function CustomerFacts({
           key={id}
           leading={<IconWell icon={Routing} tone="warning" />}
           title={t('detail.pinMoved', { distance: format.distance(distanceM) })}
-          body={dotted(format.day(date, 'short'), t('detail.pinMoveSeen'))}
+          body={joinWithDots(format.day(date, 'short'), t('detail.pinMoveSeen'))}
           onPress={() => screens.navigate('PinMove', { pinMoveId: id })}
         />
       ))}

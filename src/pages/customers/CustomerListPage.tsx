@@ -8,7 +8,7 @@ import { RoundButton } from '../../components/RoundButton';
 import type { Customer } from '../../domain/customers';
 import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { CustomerFilterBar } from './CustomerFilterBar';
@@ -56,7 +56,7 @@ export function CustomerListPage({
     <Page
       list
       title={t('common:sections.customers')}
-      status={dotted(matchCount !== undefined && countText, t(`list.orders.${order}`))}
+      status={joinWithDots(matchCount !== undefined && countText, t(`list.orders.${order}`))}
       actions={
         <>
           <RoundButton

@@ -5,12 +5,12 @@ import { StateChip } from '../../components/chips';
 import { GradeTile } from '../../components/GradeTile';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
 import { pinOf, type Point } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
 import { distanceTo } from './distanceTo';
@@ -48,13 +48,13 @@ export const CustomerRow = memo(function CustomerRow({
       isSelected={isOpen}
       lines={1}
       title={customer.name}
-      body={dotted(labels?.categories.get(customer.categoryId)?.name, customer.address)}
+      body={joinWithDots(labels?.categories.get(customer.categoryId)?.name, customer.address)}
       leading={<GradeTile grade={grade} />}
       trailing={
         distance !== null && (
-          <Words type="section" figures>
+          <ThemedText type="section" figures>
             {distance}
-          </Words>
+          </ThemedText>
         )
       }
       onPressIn={() => onPressIn?.(id)}

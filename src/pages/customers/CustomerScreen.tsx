@@ -7,7 +7,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
 import { usePosition } from '../../hooks/usePosition';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useScreens, type ScreenProps } from '../navigation';
 import { AddToPlanButton } from '../plan/AddToPlanButton';
 import { useStartVisit } from '../visit/useStartVisit';
@@ -49,7 +49,7 @@ export function CustomerPage({ customerId, onDeleted }: CustomerPageProps): Reac
   return (
     <Page
       title={customer.name}
-      status={dotted(
+      status={joinWithDots(
         labels?.categories.get(customer.categoryId)?.name,
         grade && t('detail.grade', { code: grade.code }),
         distance && t('detail.away', { distance }),

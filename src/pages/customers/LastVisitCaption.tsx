@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Grade } from '../../domain/catalogue';
 import type { Customer } from '../../domain/customers';
 import { dayOf, type Day } from '../../domain/days';
@@ -30,15 +30,15 @@ export function LastVisitCaption({
 
   if (isCustomerDue(customer, grade, { day: dueDate, zone }))
     return (
-      <Words type="caption" color="accentText">
+      <ThemedText type="caption" color="accentText">
         {when ? t('dueVisited', { when }) : t('dueNeverVisited')}
-      </Words>
+      </ThemedText>
     );
 
   const isVisitedToday = lastVisitAt !== null && dayOf(lastVisitAt, zone) >= today;
   return (
-    <Words type="caption" color={isVisitedToday ? 'good' : 'secondary'}>
+    <ThemedText type="caption" color={isVisitedToday ? 'good' : 'secondary'}>
       {when ? t('visited', { when }) : t('neverVisited')}
-    </Words>
+    </ThemedText>
   );
 }

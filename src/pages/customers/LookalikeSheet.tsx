@@ -6,9 +6,9 @@ import { MainButton } from '../../components/buttons';
 import { GradeTile } from '../../components/GradeTile';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
 import type { Lookalike } from '../../services/customers/lookalikes';
 
@@ -32,21 +32,25 @@ export function LookalikeSheet({
   const format = useFormats();
   return (
     <Sheet title={t('duplicate.title')} onClose={onClose}>
-      <Words color="secondary">{t('duplicate.body')}</Words>
+      <ThemedText color="secondary">{t('duplicate.body')}</ThemedText>
       <View>
         {lookalikes.map(({ customer, ...likeness }) => (
           <Row
             key={customer.id}
             leading={<GradeTile grade={labels?.grades.get(customer.gradeId)} />}
             title={customer.name}
-            body={dotted(customer.archived && t('archived'), customer.address, customer.phone)}
+            body={joinWithDots(
+              customer.archived && t('archived'),
+              customer.address,
+              customer.phone,
+            )}
             onPress={() => onOpen(customer.id)}
           >
-            <Words type="status" color="warning">
+            <ThemedText type="status" color="warning">
               {likeness.by === 'phone'
                 ? t('duplicate.phone')
                 : t('duplicate.name', { distance: format.distance(likeness.distanceM) })}
-            </Words>
+            </ThemedText>
           </Row>
         ))}
       </View>

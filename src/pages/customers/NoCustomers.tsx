@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../../components/EmptyNote';
 import { Spinner } from '../../components/Spinner';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useStoreState } from '../../redux/storeHooks';
-import { NO_FILTER, readCustomerStock } from '../../services/customers/search';
+import { NO_FILTER, readCustomerPresence } from '../../services/customers/search';
 import { useImportAction } from '../imports/useImportAction';
 import type { CustomerSearch } from './useCustomerSearch';
 
@@ -24,7 +24,7 @@ export function NoCustomers({
   onAdd(): void;
 }): ReactNode {
   const { t } = useTranslation('customers');
-  const stock = useLocal(readCustomerStock);
+  const stock = useLocal(readCustomerPresence);
   const isAdmin = useIdentity().user.role === 'admin';
   const importAction = useImportAction('customers');
   if (!stock) return <Spinner />;
@@ -58,9 +58,9 @@ export function AwaitingCustomers(): ReactNode {
   return (
     <View style={styles.awaiting}>
       <Spinner />
-      <Words color="secondary" centered>
+      <ThemedText color="secondary" centered>
         {t(hindered ? 'list.waitingForSignal' : 'list.filling')}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

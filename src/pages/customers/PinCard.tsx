@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
 import { useFormats } from '../../hooks/contexts';
 import { usePosition } from '../../hooks/usePosition';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Tone } from '../../theme/tokens';
 import { createCustomerMarker } from './createCustomerMarker';
 import { distanceTo } from './distanceTo';
@@ -46,7 +46,7 @@ export function PinCard({
       return {
         tone: isWeak ? 'warning' : 'good',
         title: t(isWeak ? 'pin.weak' : 'pin.here'),
-        body: dotted(accuracy, isWeak && t('pin.weakBody')),
+        body: joinWithDots(accuracy, isWeak && t('pin.weakBody')),
       };
     }
     const distance = distanceTo(point, position, format);

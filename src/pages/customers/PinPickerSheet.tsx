@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointPicker } from '../../components/map/PointPicker';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Point } from '../../domain/geo';
 import { useLocal } from '../../hooks/useLocal';
 import { readAnyCustomerPin } from '../../services/customers/nearby';
@@ -24,9 +24,9 @@ export function PinPickerSheet({
   const teamAreaPoint = useLocal(readAnyCustomerPin) ?? null;
   return (
     <Sheet list title={t('pin.pickerTitle')} onClose={onClose}>
-      <Words type="detail" color="secondary">
+      <ThemedText type="detail" color="secondary">
         {t('pin.pickerHint')}
-      </Words>
+      </ThemedText>
       <PointPicker
         initialPoint={pin ?? position ?? teamAreaPoint}
         position={position}

@@ -10,12 +10,12 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { daysBetween, type Day, type Instant } from '../../domain/days';
 import { isOrder, type Visit } from '../../domain/visits';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
 import { getOrderCorrectionKey } from '../../services/corrections/actions';
 import { subjectOf } from '../../services/outbox/entries';
@@ -69,9 +69,9 @@ export function VisitHistory({
         ))}
       </RowGroup>
       {failure && (
-        <Words role="status" type="detail" color="secondary" style={styles.quiet}>
+        <ThemedText role="status" type="detail" color="secondary" style={styles.quiet}>
           {failure.code ? failure.message : t('history.offline')}
-        </Words>
+        </ThemedText>
       )}
       {hasHiddenVisits ? (
         <LinkButton label={t('history.older')} onPress={() => setIsExpanded(true)} />
@@ -99,7 +99,7 @@ function VisitRow({ visit, today, rep }: { visit: Visit; today: Day; rep?: strin
       leading={<DateBox date={visit.date} />}
       title={title}
       titleColor={visit.status === 'in_progress' ? 'accentText' : 'ink'}
-      body={dotted(
+      body={joinWithDots(
         longAgo && format.day(visit.date, 'dated'),
         rep,
         formatCorrectionStatus(visit, i18n),

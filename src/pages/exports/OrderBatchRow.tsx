@@ -7,12 +7,12 @@ import { DateBox } from '../../components/DateBox';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { dayOf } from '../../domain/days';
 import type { OrderBatch } from '../../domain/orderBatches';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { sizes } from '../../theme/tokens';
 
 const COUNT_FIELDS = ['newCount', 'correctedCount', 'cancelledCount'] as const;
@@ -36,8 +36,8 @@ export function OrderBatchRow({ batch, onDownload }: OrderBatchRowProps): ReactN
     <>
       <Row
         leading={<DateBox date={dayOf(createdAt, zone)} />}
-        title={dotted(t('name', { number }), format.time(createdAt))}
-        body={dotted(...countTexts)}
+        title={joinWithDots(t('name', { number }), format.time(createdAt))}
+        body={joinWithDots(...countTexts)}
         trailing={
           <View style={styles.action}>
             {download.busy ? (
@@ -60,12 +60,12 @@ export function OrderBatchRow({ batch, onDownload }: OrderBatchRowProps): ReactN
         )}
       </Row>
       <View style={styles.footer}>
-        <Words type="detail" color="secondary" numberOfLines={1} style={styles.author}>
+        <ThemedText type="detail" color="secondary" numberOfLines={1} style={styles.author}>
           {batch.authorName}
-        </Words>
-        <Words type="strong" figures>
+        </ThemedText>
+        <ThemedText type="strong" figures>
           {format.money(batch.orderTotal)}
-        </Words>
+        </ThemedText>
       </View>
     </>
   );

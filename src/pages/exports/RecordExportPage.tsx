@@ -11,7 +11,7 @@ import { ChoiceField } from '../../components/fields/ChoiceField';
 import { Page } from '../../components/Page';
 import { daysBetween } from '../../domain/days';
 import { exportKindSchema, hasDateFilter, hasMemberFilter } from '../../domain/exports';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 import { FileFormatField, type FileFormatProps } from './FileFormatField';
 import { PeriodFields } from './PeriodFields';
@@ -31,7 +31,7 @@ export function RecordExportPage({
   return (
     <Page
       title={t('title')}
-      status={dotted(
+      status={joinWithDots(
         t(`records.kinds.${kind}.label`),
         hasDateFilter(kind) && t('records.dayCount', { count: daysBetween(from, to) + 1 }),
         t(`formats.${formatProps.fileFormat}`),

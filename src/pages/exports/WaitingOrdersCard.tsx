@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
 import { StatStrip } from '../../components/StatStrip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { countBatchOrders, type BatchTotals, type OrderBatch } from '../../domain/orderBatches';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
@@ -33,17 +33,17 @@ export function WaitingOrdersCard({
     <Card headline style={styles.card}>
       <View style={styles.headline}>
         <View style={styles.text}>
-          <Words type="figure" color="heading" figures>
+          <ThemedText type="figure" color="heading" figures>
             {hasOrders ? t('waiting', { count: orderCount }) : t('nothingWaiting')}
-          </Words>
-          <Words type="detail" color="secondary">
+          </ThemedText>
+          <ThemedText type="detail" color="secondary">
             {lastBatch
               ? t('sinceBatch', {
                   number: lastBatch.number,
                   when: format.ago(lastBatch.createdAt, now),
                 })
               : t('sinceStart')}
-          </Words>
+          </ThemedText>
         </View>
         <IconWell
           round

@@ -14,7 +14,7 @@ import { useAction, type Task } from '../../hooks/useAction';
 import { useDownloadFile } from '../../hooks/useDownloadFile';
 import { useLocal } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readVisibleMembers } from '../../services/members';
 import { buildMemberChoice } from '../members/memberChoices';
 
@@ -62,7 +62,7 @@ export function useRecordExport(format: ExportFormat): RecordExportState {
       { value: undefined, label: t(isTeamWide ? 'records.everyone' : 'records.myTeam') },
       ...members.map((member) => ({
         ...buildMemberChoice(member),
-        detail: dotted(!member.active && t('records.deactivated'), member.email),
+        detail: joinWithDots(!member.active && t('records.deactivated'), member.email),
       })),
     ],
     download,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
 import { FLAG_CATEGORIES } from '../../domain/flagReview';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { FlagReviewState } from './useFlagReview';
 
 /** A chip with a count for each category that has flags or is selected. */
@@ -19,7 +19,7 @@ export function FlagCategoryChips({ review }: { review: FlagReviewState }): Reac
     <ChipStrip>
       <ChoiceChip
         role="radio"
-        label={dotted(t('all'), format.number(totalCount))}
+        label={joinWithDots(t('all'), format.number(totalCount))}
         selected={selectedCategory === undefined}
         onPress={() => selectCategory(undefined)}
       />
@@ -27,7 +27,7 @@ export function FlagCategoryChips({ review }: { review: FlagReviewState }): Reac
         <ChoiceChip
           key={category}
           role="radio"
-          label={dotted(t(`categories.${category}`), format.number(counts[category] ?? 0))}
+          label={joinWithDots(t(`categories.${category}`), format.number(counts[category] ?? 0))}
           selected={category === selectedCategory}
           onPress={() => selectCategory(category)}
         />

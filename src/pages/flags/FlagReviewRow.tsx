@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { RoundButton } from '../../components/RoundButton';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { CATEGORY_BY_KIND, type FlagItem } from '../../domain/flagReview';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { FlagRow } from './FlagRow';
 
@@ -23,15 +23,19 @@ export function FlagReviewRow({
   const { t } = useTranslation('flags');
   const { id, flag, reason, userName, customerName, reviewerName } = item;
   const isSeen = item.status === 'seen';
-  const flagName = dotted(t(`categories.${CATEGORY_BY_KIND[flag.kind]}`), userName, customerName);
+  const flagName = joinWithDots(
+    t(`categories.${CATEGORY_BY_KIND[flag.kind]}`),
+    userName,
+    customerName,
+  );
   return (
     <View style={styles.row}>
       <View style={styles.flag}>
         <FlagRow item={item} chevron={false}>
           {reason ? (
-            <Words type="status" numberOfLines={3}>
+            <ThemedText type="status" numberOfLines={3}>
               {t('reason', { reason })}
-            </Words>
+            </ThemedText>
           ) : null}
           <View style={styles.status}>
             <SyncChip

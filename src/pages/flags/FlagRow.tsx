@@ -11,11 +11,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { CATEGORY_BY_KIND, type FlagCategory, type FlagItem } from '../../domain/flagReview';
 import { useFormats } from '../../hooks/contexts';
 import { flagText } from '../../i18n/flagText';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Tone } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 
@@ -71,12 +71,12 @@ export function FlagRow({
       chevron={chevron}
       onPress={openRecord}
     >
-      <Words type="detail" color="secondary" numberOfLines={1}>
+      <ThemedText type="detail" color="secondary" numberOfLines={1}>
         {item.customerName ?? t(`recordTypes.${recordType}`)}
-      </Words>
-      <Words type="detail" color="secondary" numberOfLines={2}>
-        {dotted(format.day(date, 'short'), time, item.userName)}
-      </Words>
+      </ThemedText>
+      <ThemedText type="detail" color="secondary" numberOfLines={2}>
+        {joinWithDots(format.day(date, 'short'), time, item.userName)}
+      </ThemedText>
       {children}
     </Row>
   );

@@ -8,7 +8,7 @@ import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useScreens } from '../navigation';
 import { FlagRow } from './FlagRow';
 import type { FlagListState } from './useFlagList';
@@ -27,7 +27,7 @@ export function FlagsSection({ flags }: { flags: FlagListState }): ReactNode {
 
   return (
     <Section
-      title={dotted(t('title.unseen'), totalCount > 0 && format.number(totalCount))}
+      title={joinWithDots(t('title.unseen'), totalCount > 0 && format.number(totalCount))}
       action={
         <LinkButton
           label={t('seeAll')}

@@ -8,12 +8,12 @@ import { MapCard } from '../../components/map/MapCard';
 import type { MapMarker } from '../../components/map/mapContent';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { PinMove } from '../../domain/customers';
 import { useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { getRecord } from '../../services/store/records';
 import { colors } from '../../theme/tokens';
 import { useScreens } from '../navigation';
@@ -47,7 +47,7 @@ export function PinMoveDetails({ pinMove }: { pinMove: PinMove }): ReactNode {
   return (
     <Page
       title={customer?.name ?? t('recordTypes.pinMove')}
-      status={dotted(format.day(date, 'dated'), time, member.name)}
+      status={joinWithDots(format.day(date, 'dated'), time, member.name)}
       dock={
         customer && (
           <MainButton
@@ -66,7 +66,7 @@ export function PinMoveDetails({ pinMove }: { pinMove: PinMove }): ReactNode {
               key={id}
               leading={
                 <Well color={color}>
-                  <Words type="strong">{label}</Words>
+                  <ThemedText type="strong">{label}</ThemedText>
                 </Well>
               }
               title={accessibleName}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Instant } from '../../domain/days';
 import { useFormats, useIdentity } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ThreadComment } from '../../services/guidance/reads';
 import { subjectOf } from '../../services/outbox/entries';
 
@@ -22,10 +22,10 @@ export function CommentRow({ comment, now }: { comment: ThreadComment; now: Inst
     <View style={styles.row}>
       <Initials name={authorName} size={38} />
       <View style={styles.content}>
-        <Words type="section" color="secondary">
-          {dotted(isOwn ? t('you') : authorName, format.ago(createdAt, now))}
-        </Words>
-        <Words selectable>{text}</Words>
+        <ThemedText type="section" color="secondary">
+          {joinWithDots(isOwn ? t('you') : authorName, format.ago(createdAt, now))}
+        </ThemedText>
+        <ThemedText selectable>{text}</ThemedText>
         {isOwn && (
           <View style={styles.status}>
             <SyncChip

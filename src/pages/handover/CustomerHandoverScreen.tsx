@@ -11,7 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLocal } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readVisibleMembers } from '../../services/members';
 import { useCustomerSearch, type CustomerSearchOptions } from '../customers/useCustomerSearch';
 import { useInviteAction } from '../members/useInviteAction';
@@ -62,7 +62,7 @@ function CustomerHandoverPage(searchOptions: CustomerSearchOptions): ReactNode {
     <Page
       list
       title={t('action')}
-      status={dotted(t('common:sections.customers'), sync.text)}
+      status={joinWithDots(t('common:sections.customers'), sync.text)}
       pinned={<CustomerSelectionBar search={search} selection={selection} />}
       dock={
         <MainButton

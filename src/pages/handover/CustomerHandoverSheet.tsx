@@ -8,7 +8,7 @@ import { customerHandoverSchema } from '../../domain/handover';
 import { LIMITS } from '../../domain/limits';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { handOverCustomers } from '../../services/handover';
 import { RequestSheet } from '../auth/RequestSheet';
 import { useRequestForm } from '../auth/useRequestForm';
@@ -47,7 +47,7 @@ export function CustomerHandoverSheet({
         (totals) => setMovedCount(totals.customerCount),
       );
       showSuccessToast(
-        dotted(
+        joinWithDots(
           t('customers.done', { count: customerCount }),
           stopCount > 0 && t('stops.done', { count: stopCount }),
         ),

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconWell } from '../../components/IconWell';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
 import { colors, radii, space, type Tone } from '../../theme/tokens';
 import { formatAttendanceState, getAttendanceTone } from '../attendance/attendanceLabels';
@@ -64,17 +64,17 @@ export function DayTiles({
 
 function Tile({ icon, tone, title, caption, onPress }: TileProps): ReactNode {
   return (
-    <Touch aria-label={`${title} ${caption}`} onPress={onPress} style={styles.tile}>
+    <HapticPressable aria-label={`${title} ${caption}`} onPress={onPress} style={styles.tile}>
       <IconWell icon={icon} tone={tone} round />
       <View style={styles.textColumn}>
-        <Words type="strong" figures>
+        <ThemedText type="strong" figures>
           {title}
-        </Words>
-        <Words type="caption" color="secondary">
+        </ThemedText>
+        <ThemedText type="caption" color="secondary">
           {caption}
-        </Words>
+        </ThemedText>
       </View>
-    </Touch>
+    </HapticPressable>
   );
 }
 

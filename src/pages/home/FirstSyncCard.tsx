@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useStoreState } from '../../redux/storeHooks';
 
 /** Progress of the first pull, shown instead of the targets and the plan until it completes. */
@@ -17,9 +17,9 @@ export function FirstSyncCard(): ReactNode {
         valueText={pulled > 0 ? t('firstSync.received', { count: pulled }) : ''}
         progress={isPaused ? 0 : undefined}
       />
-      <Words type="detail" color="secondary">
+      <ThemedText type="detail" color="secondary">
         {t(isPaused ? 'firstSync.paused' : 'firstSync.body')}
-      </Words>
+      </ThemedText>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { Ring } from '../../components/Ring';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useNextActionContent, type NextActionProps } from './useNextActionContent';
 
 export function NextActionCard(props: NextActionProps): ReactNode {
@@ -18,16 +18,16 @@ export function NextActionCard(props: NextActionProps): ReactNode {
     <Card headline>
       <View style={styles.header}>
         <View style={styles.textColumn}>
-          <Words type="section" color="secondary">
+          <ThemedText type="section" color="secondary">
             {overline}
-          </Words>
-          <Words role="heading" aria-level={2} type="headline" numberOfLines={2}>
+          </ThemedText>
+          <ThemedText role="heading" aria-level={2} type="headline" numberOfLines={2}>
             {title}
-          </Words>
+          </ThemedText>
           {body ? (
-            <Words type="detail" color="secondary" numberOfLines={2}>
+            <ThemedText type="detail" color="secondary" numberOfLines={2}>
               {body}
-            </Words>
+            </ThemedText>
           ) : null}
         </View>
         {stopCounts.total > 0 && <Ring {...stopCounts} label={t('next.ring', stopCounts)} />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
 import type { MonthProgress } from '../../services/home/monthProgress';
 import { TargetBars } from '../targets/TargetBars';
@@ -17,9 +17,9 @@ export function TargetCard({ progress, timeZone }: TargetCardProps): ReactNode {
   const format = useFormats();
   return (
     <Card headline style={styles.card}>
-      <Words role="heading" aria-level={2} type="strong">
+      <ThemedText role="heading" aria-level={2} type="strong">
         {t('targets.title', { month: format.day(progress.month, 'month') })}
-      </Words>
+      </ThemedText>
       <TargetBars {...progress} timeZone={timeZone} />
     </Card>
   );

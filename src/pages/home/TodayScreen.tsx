@@ -12,7 +12,7 @@ import { Spinner } from '../../components/Spinner';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { ClockSheets } from '../attendance/ClockSheets';
 import { useClockActions } from '../attendance/useClockActions';
 import { useScreens } from '../navigation';
@@ -39,7 +39,7 @@ export function TodayScreen(): ReactNode {
     <Page
       leading={<Initials name={name} size={52} />}
       title={t('hello', { name: getFirstName(name) })}
-      status={dotted(format.day(today, waiting > 0 ? 'short' : 'long'), text)}
+      status={joinWithDots(format.day(today, waiting > 0 ? 'short' : 'long'), text)}
       actions={
         waiting > 0 && <RoundButton icon={Refresh2} label={t('openSync')} onPress={openSync} />
       }

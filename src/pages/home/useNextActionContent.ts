@@ -4,7 +4,7 @@ import LoginCurve from 'iconsax-react-nativejs/dist/esm/LoginCurve';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ClockActions } from '../attendance/useClockActions';
 import { useScreens } from '../navigation';
 import { useStartVisit } from '../visit/useStartVisit';
@@ -71,7 +71,10 @@ export function useNextActionContent({
     case 'stop': {
       const { customer, distanceM } = nextAction.stop;
       return {
-        overline: dotted(t('next.stop.overline'), distanceM !== null && format.distance(distanceM)),
+        overline: joinWithDots(
+          t('next.stop.overline'),
+          distanceM !== null && format.distance(distanceM),
+        ),
         title: customer.name,
         body: customer.address,
         primaryButton: { label: t('next.stop.action'), onPress: () => startVisit(customer.id) },

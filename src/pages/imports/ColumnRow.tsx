@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateChip } from '../../components/chips';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ImportField } from '../../domain/imports';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ImportDraft } from './useImportWizard';
 
 interface ColumnRowProps {
@@ -45,9 +45,9 @@ export function ColumnRow({
         aria-label={`${title}: ${t('columns.none')}`}
         title={title}
         trailing={
-          <Words type="detail" color="secondary">
+          <ThemedText type="detail" color="secondary">
             {t('columns.none')}
-          </Words>
+          </ThemedText>
         }
         onPress={onPress}
       />
@@ -60,12 +60,12 @@ export function ColumnRow({
   );
   return (
     <Row aria-label={`${title}: ${headerText}`} title={title} onPress={onPress}>
-      <Words type="detail" color="secondary" numberOfLines={2}>
-        <Words type="link" color="accentText">
+      <ThemedText type="detail" color="secondary" numberOfLines={2}>
+        <ThemedText type="link" color="accentText">
           {headerText}
-        </Words>
-        {` · ${dotted(...samples) || t('report.emptyValue')}`}
-      </Words>
+        </ThemedText>
+        {` · ${joinWithDots(...samples) || t('report.emptyValue')}`}
+      </ThemedText>
     </Row>
   );
 }

@@ -9,13 +9,13 @@ import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { UncheckedCircle } from '../../components/UncheckedCircle';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import {
   MULTI_COLUMN_IMPORT_FIELDS,
   type ImportField,
   type ImportInspection,
 } from '../../domain/imports';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors } from '../../theme/tokens';
 import type { ImportDraft } from './useImportWizard';
 
@@ -32,7 +32,7 @@ function listColumnChoices(inspection: ImportInspection, field: ImportField): Ch
   const choices = inspection.headers.map(({ header, samples }) => ({
     value: header,
     label: header,
-    detail: dotted(...samples),
+    detail: joinWithDots(...samples),
   }));
   return [
     ...choices.filter(({ value }) => suggestedHeaders.includes(value)),
@@ -68,7 +68,7 @@ export function ColumnSheet({ field, draft, onChange, onClose }: ColumnSheetProp
 
   return (
     <Sheet list title={title} onClose={onClose}>
-      <Words color="secondary">{t('columns.joinHint')}</Words>
+      <ThemedText color="secondary">{t('columns.joinHint')}</ThemedText>
       <FlatList
         data={choices}
         keyExtractor={({ value }) => value}

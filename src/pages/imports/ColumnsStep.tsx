@@ -5,14 +5,14 @@ import { MainButton } from '../../components/buttons';
 import { Card, RowGroup } from '../../components/Card';
 import { PageContent } from '../../components/Page';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import {
   hasCodeColumn,
   listImportFields,
   REQUIRED_IMPORT_FIELDS,
   type ImportField,
 } from '../../domain/imports';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { ColumnRow } from './ColumnRow';
 import { ColumnSheet } from './ColumnSheet';
 import { FileSummary } from './FileSummary';
@@ -68,9 +68,9 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
       <Section title={t(isUpdateOnly ? `${wizard.kind}.updateOnly.title` : 'columns.required')}>
         <RowGroup>{requiredFields.map(renderRow)}</RowGroup>
         {isUpdateOnly && (
-          <Words type="detail" color="secondary" style={styles.hint}>
+          <ThemedText type="detail" color="secondary" style={styles.hint}>
             {t(`${wizard.kind}.updateOnly.body`)}
-          </Words>
+          </ThemedText>
         )}
       </Section>
       <Section title={t('columns.optional')}>
@@ -79,9 +79,9 @@ export function ColumnsStep({ wizard, draft }: ColumnsStepProps): ReactNode {
       {unusedHeaders.length > 0 && (
         <Section title={t('columns.unused', { count: unusedHeaders.length })}>
           <Card>
-            <Words type="detail" color="secondary">
-              {dotted(...unusedHeaders)}
-            </Words>
+            <ThemedText type="detail" color="secondary">
+              {joinWithDots(...unusedHeaders)}
+            </ThemedText>
           </Card>
         </Section>
       )}

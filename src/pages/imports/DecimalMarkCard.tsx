@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChoiceChip } from '../../components/chips';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { DECIMAL_MARKS, type DecimalMark } from '../../domain/imports';
 
 const MARK_NAMES = { '.': 'point', ',': 'comma' } as const;
@@ -23,11 +23,11 @@ export function DecimalMarkCard({
   const { t } = useTranslation('imports');
   return (
     <Card style={styles.card}>
-      <Words type="strong">{t('decimalMark.title')}</Words>
+      <ThemedText type="strong">{t('decimalMark.title')}</ThemedText>
       {ambiguousNumber !== null && (
-        <Words type="detail" color="warning">
+        <ThemedText type="detail" color="warning">
           {t('decimalMark.body', { number: ambiguousNumber })}
-        </Words>
+        </ThemedText>
       )}
       <View role="radiogroup" aria-label={t('decimalMark.title')} style={styles.choices}>
         {DECIMAL_MARKS.map((mark) => (

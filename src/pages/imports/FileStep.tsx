@@ -9,7 +9,7 @@ import { IconWell } from '../../components/IconWell';
 import { PageContent } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { LIMITS } from '../../domain/limits';
 import { DownloadRow } from './DownloadRow';
 import { FileSummary } from './FileSummary';
@@ -46,10 +46,10 @@ export function FileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
       ) : (
         <Card headline>
           <IconWell icon={DocumentUpload} size={52} />
-          <Words type="headline" color="heading">
+          <ThemedText type="headline" color="heading">
             {t(`${kind}.headline`)}
-          </Words>
-          <Words color="secondary">{t('file.body', FILE_LIMITS)}</Words>
+          </ThemedText>
+          <ThemedText color="secondary">{t('file.body', FILE_LIMITS)}</ThemedText>
         </Card>
       )}
       <DownloadRow

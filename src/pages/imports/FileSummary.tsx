@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ImportDraft } from './useImportWizard';
 
 interface FileSummaryProps {
@@ -20,7 +20,7 @@ export function FileSummary({ draft: { file, inspection }, onPress }: FileSummar
       lines={2}
       leading={<IconWell icon={DocumentText} />}
       title={file.name}
-      body={dotted(
+      body={joinWithDots(
         t('file.rowCount', { count: rowCount }),
         sheetName && t('file.sheet', { name: sheetName }),
         t('file.headerRow', { row: headerRow }),

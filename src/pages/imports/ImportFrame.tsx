@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PageFrame } from '../../components/Page';
 import { StepRail, type StepState } from '../../components/StepRail';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { IMPORT_STEPS, type ImportWizard } from './useImportWizard';
 
 interface ImportFrameProps {
@@ -29,8 +29,8 @@ export function ImportFrame({ wizard, children }: ImportFrameProps): ReactNode {
     isDisabled: isRailLocked || index >= currentIndex,
   }));
   const status = isFinished
-    ? dotted(t('result.status'), sync.text)
-    : dotted(
+    ? joinWithDots(t('result.status'), sync.text)
+    : joinWithDots(
         t('stepNumber', { number: currentIndex + 1, total: steps.length }),
         state.draft?.file.name,
       );

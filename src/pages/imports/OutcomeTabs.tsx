@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
 import { colors, radii, sizes } from '../../theme/tokens';
 
@@ -33,7 +33,7 @@ export function OutcomeTabs({ rowCounts, value, onChange }: OutcomeTabsProps): R
         const countText = format.number(rowCounts[outcome]);
         const countColor = rowCounts[outcome] > 0 ? COUNT_COLORS[outcome] : 'secondary';
         return (
-          <Touch
+          <HapticPressable
             key={outcome}
             role="tab"
             aria-selected={isSelected}
@@ -41,13 +41,13 @@ export function OutcomeTabs({ rowCounts, value, onChange }: OutcomeTabsProps): R
             onPress={() => onChange(outcome)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Words type="button" figures color={isSelected ? 'onAction' : countColor}>
+            <ThemedText type="button" figures color={isSelected ? 'onAction' : countColor}>
               {countText}
-            </Words>
-            <Words type="caption" color={isSelected ? 'onAction' : 'secondary'}>
+            </ThemedText>
+            <ThemedText type="caption" color={isSelected ? 'onAction' : 'secondary'}>
               {name}
-            </Words>
-          </Touch>
+            </ThemedText>
+          </HapticPressable>
         );
       })}
     </View>

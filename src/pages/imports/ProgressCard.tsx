@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ImportProgress } from './useImportRequest';
 
 interface ProgressCardProps {
@@ -24,18 +24,18 @@ export function ProgressCard({
     : { valueText: t('progress.reading') };
   return (
     <Card headline>
-      <Words role="heading" aria-level={2} type="stat" color="heading">
+      <ThemedText role="heading" aria-level={2} type="stat" color="heading">
         {t(`progress.${step}.title`)}
-      </Words>
+      </ThemedText>
       <ProgressBar
         label={t('progress.upload')}
         valueText={t('progress.percent', { value: Math.floor(sentFraction * 100) })}
         progress={sentFraction}
       />
       {sentFraction === 1 && <ProgressBar label={t('progress.rows')} {...rowProgress} />}
-      <Words type="detail" color="secondary">
+      <ThemedText type="detail" color="secondary">
         {t(`progress.${step}.body`)}
-      </Words>
+      </ThemedText>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ImportKind, ImportResult } from '../../domain/imports';
 import { useFormats } from '../../hooks/contexts';
 
@@ -28,19 +28,19 @@ export function RunHeadline({ kind, result, stage }: RunHeadlineProps): ReactNod
   return (
     <Card headline style={styles.card}>
       <View role="status" style={styles.text}>
-        <Words type="stat" color="heading">
+        <ThemedText type="stat" color="heading">
           {t(`${kind}.${stage}`, { count: created + updated })}
-        </Words>
-        <Words type="detail" color="secondary">
+        </ThemedText>
+        <ThemedText type="detail" color="secondary">
           {t(`${stage}.problemCount`, { count: problems.length })}
-        </Words>
+        </ThemedText>
         {newCategories.length > 0 && (
-          <Words type="detail" color="secondary" numberOfLines={3}>
+          <ThemedText type="detail" color="secondary" numberOfLines={3}>
             {t('report.newCategories', {
               count: newCategories.length,
               names: format.list(newCategories),
             })}
-          </Words>
+          </ThemedText>
         )}
       </View>
       <IconWell round size={52} {...STAGE_ICONS[stage]} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getProblemRowsPath } from '../../api/importCalls';
 import { RowSlice } from '../../components/Card';
 import { PageList } from '../../components/Page';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ImportKind, ImportPreviewRow, ImportRowMessage } from '../../domain/imports';
 import { space } from '../../theme/tokens';
 import { DownloadRow } from './DownloadRow';
@@ -57,9 +57,9 @@ export function RunReport({ kind, run: { runId, result }, children }: RunReportP
         </View>
       }
       ListEmptyComponent={
-        <Words color="secondary" centered style={styles.empty}>
+        <ThemedText color="secondary" centered style={styles.empty}>
           {t(`outcomes.${outcome}.empty`)}
-        </Words>
+        </ThemedText>
       }
       ListFooterComponent={
         <TruncationNote shownCount={rows.length} totalCount={rowCounts[outcome]} />

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ImportField, ImportPreviewRow, ImportRowMessage } from '../../domain/imports';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 
 export function MessageRow({ row, message }: ImportRowMessage): ReactNode {
@@ -34,20 +34,20 @@ export function RecordRow({
   }
 
   return (
-    <Row lines={2} title={name} body={dotted(t('report.row', { row }), code, detail)}>
+    <Row lines={2} title={name} body={joinWithDots(t('report.row', { row }), code, detail)}>
       {unitPrice !== null && !changes.some(({ field }) => field === 'unitPrice') && (
-        <Words type="link" figures>
+        <ThemedText type="link" figures>
           {format.money(unitPrice)}
-        </Words>
+        </ThemedText>
       )}
       {changes.map(({ field, before, after }) => (
-        <Words key={field} type="detail" color="accentText" numberOfLines={4}>
+        <ThemedText key={field} type="detail" color="accentText" numberOfLines={4}>
           {t('report.change', {
             field: t(`fields.${field as ImportField}`),
             before: formatValue(field, before),
             after: formatValue(field, after),
           })}
-        </Words>
+        </ThemedText>
       ))}
     </Row>
   );
@@ -63,9 +63,9 @@ export function TruncationNote({
   const { t } = useTranslation('imports');
   if (shownCount === totalCount) return null;
   return (
-    <Words type="detail" color="secondary" centered style={styles.note}>
+    <ThemedText type="detail" color="secondary" centered style={styles.note}>
       {t('report.truncated', { shownCount, totalCount })}
-    </Words>
+    </ThemedText>
   );
 }
 

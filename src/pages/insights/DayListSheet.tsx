@@ -9,7 +9,7 @@ import type { Day } from '../../domain/days';
 import type { SeriesPoint } from '../../domain/insightFigures';
 import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 
 interface DayListSheetProps {
   points: readonly SeriesPoint[];
@@ -30,7 +30,7 @@ export function DayListSheet({ points, onSelect, onClose }: DayListSheetProps): 
               key={date}
               leading={<DateBox date={date} />}
               title={format.money(orderTotal)}
-              body={dotted(
+              body={joinWithDots(
                 t('chart.dayTotal', { amount: format.money(runningTotal) }),
                 expectedTotal !== NO_MONEY &&
                   t('chart.dayPace', { amount: format.money(expectedTotal) }),

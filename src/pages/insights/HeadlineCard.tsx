@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { StateChip } from '../../components/chips';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import type { Day } from '../../domain/days';
 import { buildOrderSeries, getPaceResult, type PaceResult } from '../../domain/insightFigures';
 import type { InsightQuery, Insights } from '../../domain/insights';
@@ -13,7 +13,7 @@ import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { DayListSheet } from './DayListSheet';
@@ -55,30 +55,30 @@ export function HeadlineCard({
 
   return (
     <Card headline>
-      <Touch style={styles.summary} onPress={() => openOrders()}>
+      <HapticPressable style={styles.summary} onPress={() => openOrders()}>
         <View style={styles.titleRow}>
-          <Words type="section" color="secondary">
+          <ThemedText type="section" color="secondary">
             {t('metrics.orderTotal')}
-          </Words>
+          </ThemedText>
           <ArrowRight2 size={16} color={colors.secondary} />
         </View>
-        <Words type={isFullSize ? 'figure' : 'button'} figures>
+        <ThemedText type={isFullSize ? 'figure' : 'button'} figures>
           {totalText}
-        </Words>
+        </ThemedText>
         <View style={styles.wrappingRow}>
-          <Words type="status" color="secondary">
-            {dotted(
+          <ThemedText type="status" color="secondary">
+            {joinWithDots(
               hasTarget
                 ? t('headline.ofTarget', { target: format.money(orderTarget) })
                 : t('headline.noTarget'),
               t('records.counts.orders', { count: orderCount }),
             )}
-          </Words>
+          </ThemedText>
           {pace && <PaceStatus {...pace} />}
         </View>
-      </Touch>
-      <Touch
-        aria-label={dotted(t('chart.title'), bestDayText, t('chart.open'))}
+      </HapticPressable>
+      <HapticPressable
+        aria-label={joinWithDots(t('chart.title'), bestDayText, t('chart.open'))}
         disabled={series.points.length === 0}
         style={styles.chart}
         onPress={() => setIsDayListOpen(true)}
@@ -89,12 +89,12 @@ export function HeadlineCard({
           {hasTarget && <LegendItem label={t('chart.pace')} swatchStyle={styles.paceSwatch} />}
           <LegendItem label={t('chart.daily')} swatchStyle={styles.barSwatch} />
           {series.points.length > 0 && (
-            <Words type="link" color="accentText" style={styles.chartLink}>
+            <ThemedText type="link" color="accentText" style={styles.chartLink}>
               {t('chart.open')}
-            </Words>
+            </ThemedText>
           )}
         </View>
-      </Touch>
+      </HapticPressable>
       {isDayListOpen && (
         <DayListSheet
           points={series.points}
@@ -113,9 +113,9 @@ function PaceStatus({ status, difference }: PaceResult): ReactNode {
   const label = t(`headline.pace.${status}`, { difference: format.money(difference) });
   if (status === 'reached' || status === 'ahead') return <StateChip tone="good" label={label} />;
   return (
-    <Words type="link" color="warning" style={styles.shortfall}>
+    <ThemedText type="link" color="warning" style={styles.shortfall}>
       {label}
-    </Words>
+    </ThemedText>
   );
 }
 
@@ -123,9 +123,9 @@ function LegendItem({ label, swatchStyle }: { label: string; swatchStyle: ViewSt
   return (
     <View style={styles.legendItem}>
       <View style={swatchStyle} />
-      <Words type="caption" color="secondary">
+      <ThemedText type="caption" color="secondary">
         {label}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { RowSlice } from '../../components/Card';
 import { Page, PageList } from '../../components/Page';
 import { sortMembers } from '../../domain/insightFigures';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { sizes } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
 import { StaleDataBanner, useUpdatedText } from '../team/queryStatus';
@@ -21,7 +21,7 @@ export function InsightMembersScreen({ route }: ScreenProps<'InsightMembers'>): 
   const { filter, query } = useInsights(route.params);
   const [sort, setSort] = useState(DEFAULT_MEMBER_SORT);
   const members = useMemo(() => sortMembers(query.data?.members ?? [], sort), [query.data, sort]);
-  const status = dotted(
+  const status = joinWithDots(
     useScopeLabel(filter),
     format.day(filter.month, 'monthAndYear'),
     useUpdatedText(query),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { sizes } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
 import { MonthStepper } from '../targets/MonthStepper';
@@ -15,7 +15,7 @@ import { useScopeLabel } from './useScopeLabel';
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>): ReactNode {
   const { t } = useTranslation();
   const { filter, query } = useInsights(route.params);
-  const status = dotted(useScopeLabel(filter), useUpdatedText(query));
+  const status = joinWithDots(useScopeLabel(filter), useUpdatedText(query));
 
   return (
     <Page

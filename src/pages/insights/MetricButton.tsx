@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { getMetricValue, type Metric } from '../../domain/insightFigures';
 import type { InsightFigures, InsightQuery, RecordKind } from '../../domain/insights';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors, radii, sizes } from '../../theme/tokens';
 import type { TypeName } from '../../theme/typography';
 import { useScreens } from '../navigation';
@@ -59,27 +59,27 @@ export function MetricButton({
   const label = t(`metrics.${metric}`);
   const valueText = formatValue();
   return (
-    <Touch
-      aria-label={dotted(figures.name, `${label}: ${valueText}`)}
+    <HapticPressable
+      aria-label={joinWithDots(figures.name, `${label}: ${valueText}`)}
       style={[styles.button, style]}
       hoverStyle={styles.hovered}
       onPress={() =>
         navigation.push('InsightRecords', { ...filter, kind: RECORD_KIND_BY_METRIC[metric] })
       }
     >
-      <Words
+      <ThemedText
         type={valueText.length > MAX_FULL_SIZE_LENGTH ? 'section' : valueType}
         figures
         style={styles.value}
       >
         {valueText}
-      </Words>
+      </ThemedText>
       {hasCaption && (
-        <Words type="caption" color="secondary">
+        <ThemedText type="caption" color="secondary">
           {label}
-        </Words>
+        </ThemedText>
       )}
-    </Touch>
+    </HapticPressable>
   );
 }
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StateChip } from '../../components/chips';
 import { DateBox } from '../../components/DateBox';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { InsightRecord } from '../../domain/insights';
 import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useScreens } from '../navigation';
 
 /** One record behind a figure. Opens the visit, the member's day or the customer. */
@@ -21,7 +21,7 @@ export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
   function formatDetail(): string {
     switch (record.type) {
       case 'visit':
-        return dotted(
+        return joinWithDots(
           record.outcome !== 'visited' && t(`visit:outcomes.${record.outcome}`),
           record.correctionType
             ? t(`corrections:order.${record.correctionType}`)
@@ -70,13 +70,13 @@ export function RecordRow({ record }: { record: InsightRecord }): ReactNode {
       }
       onPress={openRecord}
     >
-      <Words type="caption" color="secondary" numberOfLines={1}>
+      <ThemedText type="caption" color="secondary" numberOfLines={1}>
         {record.userName}
-      </Words>
+      </ThemedText>
       {record.amount !== NO_MONEY && (
-        <Words type="link" figures>
+        <ThemedText type="link" figures>
           {format.money(record.amount)}
-        </Words>
+        </ThemedText>
       )}
     </Row>
   );

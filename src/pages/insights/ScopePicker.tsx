@@ -8,7 +8,7 @@ import { RoundButton } from '../../components/RoundButton';
 import type { InsightQuery } from '../../domain/insights';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readVisibleMembers } from '../../services/members';
 import { buildMemberChoice } from '../members/memberChoices';
 
@@ -50,7 +50,7 @@ export function ScopePicker({
     const memberOptions = members.map((member) => ({
       ...buildMemberChoice(member),
       value: formatScopeKey({ userId: member.id }),
-      detail: dotted(!member.active && t('scope.leaver'), member.email),
+      detail: joinWithDots(!member.active && t('scope.leaver'), member.email),
     }));
     return [
       {

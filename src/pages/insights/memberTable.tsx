@@ -4,12 +4,12 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { Row } from '../../components/Row';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { MEMBER_METRICS, type MemberMetric, type MemberSort } from '../../domain/insightFigures';
 import type { InsightQuery, MemberFigures } from '../../domain/insights';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { sizes, space } from '../../theme/tokens';
 import { useScreens } from '../navigation';
 import { MetricButton } from './MetricButton';
@@ -39,7 +39,7 @@ export function MemberTableHeader({
     const name = t(`metrics.${metric}`);
     const label = isCurrent ? `${name} ${sort.isAscending ? '↑' : '↓'}` : name;
     const touchProps = {
-      'aria-label': dotted(
+      'aria-label': joinWithDots(
         t('people.sortBy', { metric: name }),
         isCurrent && t(sort.isAscending ? 'people.ascending' : 'people.descending'),
       ),
@@ -48,20 +48,24 @@ export function MemberTableHeader({
     if (!isWide)
       return <ChoiceChip key={metric} label={label} selected={isCurrent} {...touchProps} />;
     return (
-      <Touch key={metric} style={[styles.cell, { width: WIDTH_BY_METRIC[metric] }]} {...touchProps}>
-        <Words type="chip" color={isCurrent ? 'accentText' : 'secondary'}>
+      <HapticPressable
+        key={metric}
+        style={[styles.cell, { width: WIDTH_BY_METRIC[metric] }]}
+        {...touchProps}
+      >
+        <ThemedText type="chip" color={isCurrent ? 'accentText' : 'secondary'}>
           {label}
-        </Words>
-      </Touch>
+        </ThemedText>
+      </HapticPressable>
     );
   });
 
   if (!isWide) return <ChipStrip>{controls}</ChipStrip>;
   return (
     <View style={[styles.row, styles.header]}>
-      <Words type="chip" color="secondary" style={styles.name}>
+      <ThemedText type="chip" color="secondary" style={styles.name}>
         {t('people.name')}
-      </Words>
+      </ThemedText>
       {controls}
     </View>
   );

@@ -6,12 +6,12 @@ import { Card, RowGroup } from '../../components/Card';
 import { GradeTile } from '../../components/GradeTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { sortMembers } from '../../domain/insightFigures';
 import type { InsightQuery, Insights } from '../../domain/insights';
 import { useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readLabels } from '../../services/customers/labels';
 import { colors, radii, space } from '../../theme/tokens';
 import { useScreens } from '../navigation';
@@ -67,7 +67,7 @@ export function TopProductSection({ insights: { topProducts }, filter }: Section
           <Row
             key={productId}
             title={name}
-            body={dotted(format.money(amount), t('products.qty', { count: qty }))}
+            body={joinWithDots(format.money(amount), t('products.qty', { count: qty }))}
             lines={2}
             onPress={() =>
               navigation.push('InsightRecords', { ...filter, kind: 'productSales', productId })
@@ -136,7 +136,7 @@ function RowList({ emptyText, children }: { emptyText: string; children: ReactNo
   if (children.length > 0) return <RowGroup>{children}</RowGroup>;
   return (
     <Card>
-      <Words color="secondary">{emptyText}</Words>
+      <ThemedText color="secondary">{emptyText}</ThemedText>
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { NO_MONEY } from '../../domain/money';
 import { useFormats } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useListInsightRecordsInfiniteQuery } from '../../redux/insightQueries';
 import type { Reader } from '../../services/store/database';
 import { getRecord } from '../../services/store/records';
@@ -69,12 +69,12 @@ export function useInsightRecords(params: Partial<InsightRecordFilter>): Insight
 
   return {
     title: t(`records.titles.${kind}`),
-    status: dotted(
+    status: joinWithDots(
       date ? format.day(date, 'dated') : format.day(filter.month, 'monthAndYear'),
       useScopeLabel(filter),
       useUpdatedText(query),
     ),
-    summary: dotted(
+    summary: joinWithDots(
       names?.productName,
       names?.gradeCode && t('customers:grade', { code: names.gradeCode }),
       t(`records.counts.${COUNT_UNIT_BY_KIND[kind]}`, { count }),

@@ -8,7 +8,7 @@ import { Page } from '../../components/Page';
 import type { LabelCollection } from '../../domain/labels';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { Labels } from '../../services/customers/labels';
 import { countCustomersByLabel } from '../../services/labels/reads';
 import { RequestErrorBanner } from '../auth/RequestErrorBanner';
@@ -47,7 +47,7 @@ export function LabelFormPage({
   return (
     <Page
       title={t(labelId ? `${collection}.edit` : `${collection}.new`)}
-      status={dotted(
+      status={joinWithDots(
         isRemovable ? t('customerCount', { count: customerCount }) : t(`${collection}.title`),
         sync.text,
       )}

@@ -10,7 +10,7 @@ import { Spinner } from '../../components/Spinner';
 import type { LabelCollection } from '../../domain/labels';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { countCustomersByLabel } from '../../services/labels/reads';
 import { LABEL_ICONS } from './labelIcons';
 
@@ -41,7 +41,10 @@ export function LabelListPage<Label extends { id: string }>({
       <Page
         list
         title={t(`${collection}.title`)}
-        status={dotted(labels && t(`${collection}.count`, { count: labels.length }), sync.text)}
+        status={joinWithDots(
+          labels && t(`${collection}.count`, { count: labels.length }),
+          sync.text,
+        )}
         actions={labels && !isFull && <RoundButton look="accent" {...addAction} />}
       >
         {labels && customerCounts ? (

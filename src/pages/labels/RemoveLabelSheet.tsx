@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MainButton, SideButton } from '../../components/buttons';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { LABEL_FIELDS, labelRemovalSchema, type LabelCollection } from '../../domain/labels';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook } from '../../hooks/contexts';
@@ -65,9 +65,9 @@ export function RemoveLabelSheet({
         if (!form.busy) onClose();
       }}
     >
-      <Words color="secondary">
+      <ThemedText color="secondary">
         {isInUse ? t('removal.inUse', { count: customerCount }) : t('removal.unused')}
-      </Words>
+      </ThemedText>
       <RequestErrorBanner request={form} />
       {(isInUse || fieldState.invalid) && (
         <ChoiceField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceChip } from '../../components/chips';
 import { FieldFrame } from '../../components/fields/FieldFrame';
-import { Touch } from '../../components/Touch';
+import { HapticPressable } from '../../components/HapticPressable';
 import { GRADE_COLORS } from '../../domain/catalogue';
 import type { GradeCode } from '../../domain/labels';
 import { colors, radii, sizes } from '../../theme/tokens';
@@ -49,7 +49,7 @@ export function GradeColorField({ value, onChange }: FieldProps<string>): ReactN
         {COLOR_NAMES.map((name) => {
           const color = GRADE_COLORS[name];
           return (
-            <Touch
+            <HapticPressable
               key={name}
               role="radio"
               aria-label={t(`colors.${name}`)}
@@ -60,7 +60,7 @@ export function GradeColorField({ value, onChange }: FieldProps<string>): ReactN
               <View style={[styles.swatch, { backgroundColor: color }]}>
                 {color === value && <TickCircle variant="Bold" size={22} color={colors.onAction} />}
               </View>
-            </Touch>
+            </HapticPressable>
           );
         })}
       </View>

@@ -11,7 +11,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { RetryBanner } from '../../components/RetryBanner';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { SECOND } from '../../domain/clock';
 import type { Invite } from '../../domain/teams';
 import { useLocal } from '../../hooks/useLocal';
@@ -141,9 +141,9 @@ function InviteRow({ invite, position, onPress }: InviteRowProps): ReactNode {
       body={position}
       onPress={onPress}
     >
-      <Words type="caption" color="secondary">
+      <ThemedText type="caption" color="secondary">
         {t('invites.until', { expiry })}
-      </Words>
+      </ThemedText>
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Invite } from '../../domain/teams';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useIdentity, usePlatform } from '../../hooks/contexts';
@@ -60,16 +60,16 @@ export function InviteSheet({
   return (
     <Sheet title={t('invites.code')} onClose={onClose}>
       <View style={styles.codeBox}>
-        <Words testID="invite-code" type="brand" color="heading" centered selectable>
+        <ThemedText testID="invite-code" type="brand" color="heading" centered selectable>
           {code}
-        </Words>
-        <Words type="status" color="secondary" centered>
+        </ThemedText>
+        <ThemedText type="status" color="secondary" centered>
           {position}
-        </Words>
+        </ThemedText>
       </View>
-      <Words color="secondary" centered>
+      <ThemedText color="secondary" centered>
         {t('invites.validity', { expiry })}
-      </Words>
+      </ThemedText>
       <MainButton icon={Share} label={t('invites.share')} onPress={shareTask.run} />
       <SideButton onCard destructive label={t('invites.withdraw')} onPress={withdrawTask.run} />
     </Sheet>

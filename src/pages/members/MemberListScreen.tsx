@@ -14,7 +14,7 @@ import { Spinner } from '../../components/Spinner';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readMembers } from '../../services/members';
 import type { ScreenProps } from '../navigation';
 import { useFormatPosition } from './useFormatPosition';
@@ -36,7 +36,7 @@ export function MemberListScreen({ navigation }: ScreenProps<'Members'>): ReactN
       <Page
         list
         title={t('list.title')}
-        status={dotted(team.name, sync.text)}
+        status={joinWithDots(team.name, sync.text)}
         actions={<RoundButton look="accent" {...inviteAction} />}
         pinned={
           <>

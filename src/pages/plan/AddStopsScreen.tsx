@@ -8,7 +8,7 @@ import { showErrorToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { addStops } from '../../services/plans/actions';
 import { useCustomerSearch } from '../customers/useCustomerSearch';
 import type { ScreenProps } from '../navigation';
@@ -41,7 +41,10 @@ export function AddStopsScreen({ route, navigation }: ScreenProps<'AddStops'>): 
     <Page
       list
       title={t('add.title')}
-      status={dotted(format.day(date, 'long'), subordinates.find(({ id }) => id === userId)?.name)}
+      status={joinWithDots(
+        format.day(date, 'long'),
+        subordinates.find(({ id }) => id === userId)?.name,
+      )}
       pinned={<CustomerSelectionBar search={search} selection={selection} />}
       dock={
         <MainButton

@@ -9,13 +9,13 @@ import { ChoiceChip } from '../../components/chips';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Day } from '../../domain/days';
 import { getRecurrenceDates, type PlanKey } from '../../domain/plans';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { copyStops } from '../../services/plans/actions';
 import type { Stop } from '../../services/plans/reads';
 import { WeekStrip } from './WeekStrip';
@@ -110,10 +110,10 @@ export function CopySheet({ userId, date, stops, today, onClose }: CopySheetProp
           }
         />
       )}
-      <Words type="status">{dotted(...dateLabels) || t('copy.noDates')}</Words>
-      <Words type="detail" color="secondary">
+      <ThemedText type="status">{joinWithDots(...dateLabels) || t('copy.noDates')}</ThemedText>
+      <ThemedText type="detail" color="secondary">
         {t('copy.note')}
-      </Words>
+      </ThemedText>
       <MainButton
         icon={Copy}
         label={t('copy.confirm', { count: dates.length })}

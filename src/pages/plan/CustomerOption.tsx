@@ -9,7 +9,7 @@ import { UncheckedCircle } from '../../components/UncheckedCircle';
 import type { Grade } from '../../domain/catalogue';
 import type { Customer } from '../../domain/customers';
 import type { Day } from '../../domain/days';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors } from '../../theme/tokens';
 import { LastVisitCaption } from '../customers/LastVisitCaption';
 
@@ -50,7 +50,7 @@ export function CustomerOption({
       lines={1}
       leading={<GradeTile grade={grade} />}
       title={customer.name}
-      body={dotted(detail, customer.address)}
+      body={joinWithDots(detail, customer.address)}
       trailing={isPlanned ? <StateChip tone="neutral" label={t('add.inPlan')} /> : checkbox}
       chevron={false}
       onPress={() => onToggle(customer.id)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { ExpandableMapCard } from '../../components/map/ExpandableMapCard';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { pinOf, type Point } from '../../domain/geo';
 import { estimateFullRoute, estimateRemainingRoute, getWaypoints } from '../../domain/planRoute';
 import { estimateTravelMinutes, MAX_OPTIMIZED_STOPS } from '../../domain/routeOrder';
@@ -79,9 +79,9 @@ export function PlanMapCard({
                 )
               }
             >
-              <Words type="caption" color="secondary">
+              <ThemedText type="caption" color="secondary">
                 {t(`route.start.${estimate.startType}`)}
-              </Words>
+              </ThemedText>
             </Row>
           )}
         </ExpandableMapCard>

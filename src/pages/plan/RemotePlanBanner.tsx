@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { PlanState } from './usePlan';
 
 /** Shows the owner and the age of a plan that was read from the server. */
@@ -24,7 +24,7 @@ export function RemotePlanBanner({
   return (
     <Banner
       tone={hasError ? 'warning' : 'accent'}
-      message={dotted(
+      message={joinWithDots(
         owner ? t('owner.name', { name: owner.name }) : t('owner.fromServer'),
         updatedAt &&
           t(hasError ? 'owner.outdated' : 'owner.updated', { when: format.ago(updatedAt, now) }),

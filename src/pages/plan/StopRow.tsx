@@ -8,7 +8,7 @@ import { SyncChip } from '../../components/SyncChip';
 import type { Day } from '../../domain/days';
 import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { stopKey } from '../../services/store/tables';
 import { formatVisitResult } from '../report/formatVisitResult';
@@ -36,7 +36,7 @@ export function StopRow({
   const format = useFormats();
   const { customer, visit, distanceM, displayStatus, skipReason } = stop;
   const { tone, color } = STATUS_STYLES[displayStatus];
-  const customerSummary = dotted(
+  const customerSummary = joinWithDots(
     !pinOf(customer) && t('customers:needsPin'),
     distanceM !== null && format.distance(distanceM),
     customer.lastVisitAt

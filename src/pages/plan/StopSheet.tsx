@@ -17,7 +17,7 @@ import type { Day } from '../../domain/days';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { removeStop, reorderStops, undoSkip } from '../../services/plans/actions';
 import type { Stop } from '../../services/plans/reads';
 import { useScreens } from '../navigation';
@@ -69,7 +69,7 @@ export function StopSheet({
       <View>
         <Row
           title={t('stop.position', { number: index + 1, stopCount: stops.length })}
-          body={dotted(format.day(date, 'short'), t(`status.${status}`), stop.skipReason)}
+          body={joinWithDots(format.day(date, 'short'), t(`status.${status}`), stop.skipReason)}
           trailing={
             isReorderable &&
             status === 'planned' && (

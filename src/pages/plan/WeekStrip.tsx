@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
 import { PeriodSection } from '../../components/PeriodSection';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { getWeekDates } from '../../domain/calendar';
 import { addDays, type Day } from '../../domain/days';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors, radii } from '../../theme/tokens';
 
 interface WeekStripProps {
@@ -47,11 +47,11 @@ export function WeekStrip({
     const unselectedColor = day === today ? 'accentText' : 'ink';
     const color = isSelected ? 'onAction' : unselectedColor;
     return (
-      <Touch
+      <HapticPressable
         key={day}
         role={selectedDates ? 'checkbox' : 'radio'}
         aria-checked={isSelected}
-        aria-label={dotted(
+        aria-label={joinWithDots(
           format.day(day, 'long'),
           day === today && t('week.today'),
           hasStops && t('week.hasStops'),
@@ -67,14 +67,14 @@ export function WeekStrip({
           isDisabled(day) && styles.disabled,
         ]}
       >
-        <Words type="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <ThemedText type="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {format.day(day, 'weekday')}
-        </Words>
-        <Words type="button" color={color} figures maxFontSizeMultiplier={1.2}>
+        </ThemedText>
+        <ThemedText type="button" color={color} figures maxFontSizeMultiplier={1.2}>
           {format.number(Number(day.slice(8)))}
-        </Words>
+        </ThemedText>
         {hasStops && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
-      </Touch>
+      </HapticPressable>
     );
   }
 

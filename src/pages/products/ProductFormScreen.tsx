@@ -20,7 +20,7 @@ import { Spinner } from '../../components/Spinner';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { readProduct, type ProductState } from '../../services/products/reads';
 import type { ScreenProps } from '../navigation';
 import { useProductForm } from './useProductForm';
@@ -65,7 +65,7 @@ function ProductForm({ product, failedOperation }: ProductState): ReactNode {
   return (
     <Page
       title={t(product ? 'form.edit' : 'form.new')}
-      status={dotted(t('title'), sync.text)}
+      status={joinWithDots(t('title'), sync.text)}
       dock={
         <>
           {!product && (

@@ -28,14 +28,14 @@ export function ProductListScreen(): ReactNode {
 function ProductList(): ReactNode {
   const { t } = useTranslation('products');
   const screens = useScreens();
-  const { catalogue, status, search, setSearch, loadMore } = useProductList();
+  const { productPage, status, search, setSearch, loadMore } = useProductList();
   const importAction = useImportAction('products');
   const addAction = { icon: Add, label: t('add'), onPress: () => screens.navigate('ProductForm') };
 
-  if (!catalogue?.totalCount) {
+  if (!productPage?.totalCount) {
     return (
       <Page title={t('title')} status={status}>
-        {catalogue ? (
+        {productPage ? (
           <EmptyNote
             icon={Box}
             title={t('empty.title')}
@@ -49,7 +49,7 @@ function ProductList(): ReactNode {
       </Page>
     );
   }
-  const { products } = catalogue;
+  const { products } = productPage;
   return (
     <Page
       list

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Product } from '../../domain/catalogue';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
 
@@ -23,17 +23,17 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
       onPress={() => screens.navigate('ProductForm', { productId: product.id })}
     >
       <View style={styles.details}>
-        <Words
+        <ThemedText
           type="link"
           color={product.active ? 'accentText' : 'secondary'}
           figures
           style={styles.detail}
         >
           {formats.money(product.unitPrice)}
-        </Words>
-        <Words type="detail" color="secondary" style={styles.detail}>
-          {dotted(product.unit, product.sku)}
-        </Words>
+        </ThemedText>
+        <ThemedText type="detail" color="secondary" style={styles.detail}>
+          {joinWithDots(product.unit, product.sku)}
+        </ThemedText>
         {!product.active && <StateChip tone="neutral" label={t('inactive')} />}
         <SyncChip subject={subjectOf('products', product.id)} />
       </View>

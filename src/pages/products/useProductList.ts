@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
-import { readCatalogue, type Catalogue } from '../../services/products/reads';
+import { joinWithDots } from '../../i18n/formats';
+import { readProductPage, type ProductPage } from '../../services/products/reads';
 
 const INITIAL_ROW_LIMIT = 100;
 
 interface ProductList {
-  catalogue: Catalogue | undefined;
+  productPage: ProductPage | undefined;
   status: string;
   search: string;
   setSearch(text: string): void;
@@ -18,20 +18,20 @@ interface ProductList {
 export function useProductList(): ProductList {
   const { t } = useTranslation('products');
   const [{ search, limit }, setQuery] = useState({ search: '', limit: INITIAL_ROW_LIMIT });
-  const catalogue = useLocal(readCatalogue, search, limit);
+  const productPage = useLocal(readProductPage, search, limit);
   const sync = useSyncSummary();
-  const { totalCount = 0, inactiveCount = 0 } = catalogue ?? {};
+  const { totalCount = 0, inactiveCount = 0 } = productPage ?? {};
   return {
-    catalogue,
-    status: dotted(
-      catalogue && t('count', { count: totalCount }),
+    productPage,
+    status: joinWithDots(
+      productPage && t('count', { count: totalCount }),
       inactiveCount > 0 && t('inactiveCount', { count: inactiveCount }),
       sync.text,
     ),
     search,
     setSearch: (text) => setQuery({ search: text, limit: INITIAL_ROW_LIMIT }),
     loadMore() {
-      if (catalogue?.products.length === limit) setQuery({ search, limit: limit * 2 });
+      if (productPage?.products.length === limit) setQuery({ search, limit: limit * 2 });
     },
   };
 }

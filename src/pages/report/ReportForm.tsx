@@ -8,7 +8,7 @@ import { DayFigures } from '../../components/DayFigures';
 import { FormField } from '../../components/fields/TextField';
 import { Page } from '../../components/Page';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { OwnReport } from '../../services/reports/reads';
 import { REPORT_FIELDS } from './reportFields';
 import { useReportForm } from './useReportForm';
@@ -21,7 +21,7 @@ export function ReportForm({ report }: { report: OwnReport }): ReactNode {
   return (
     <Page
       title={t('common:sections.report')}
-      status={dotted(format.day(report.date, 'long'), t('draft'))}
+      status={joinWithDots(format.day(report.date, 'long'), t('draft'))}
       dock={
         <MainButton fill label={t('submit')} icon={Send2} busy={submit.busy} onPress={submit.run} />
       }

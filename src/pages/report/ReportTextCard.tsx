@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/Card';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { ReportText } from '../../domain/reports';
 import { REPORT_FIELDS } from './reportFields';
 
@@ -12,12 +12,12 @@ export function ReportTextCard({ text }: { text: ReportText }): ReactNode {
     <RowGroup>
       {REPORT_FIELDS.map((name) => (
         <View key={name} style={styles.field}>
-          <Words type="label" color="secondary">
+          <ThemedText type="label" color="secondary">
             {t(`fields.${name}`)}
-          </Words>
-          <Words selectable color={text[name] ? 'ink' : 'secondary'}>
+          </ThemedText>
+          <ThemedText selectable color={text[name] ? 'ink' : 'secondary'}>
             {text[name] || t('blank')}
-          </Words>
+          </ThemedText>
         </View>
       ))}
     </RowGroup>

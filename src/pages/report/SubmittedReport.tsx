@@ -12,7 +12,7 @@ import { dayOf } from '../../domain/days';
 import type { DailyReport } from '../../domain/reports';
 import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { periodKey } from '../../services/store/tables';
 import { useScreens } from '../navigation';
@@ -33,7 +33,7 @@ export function SubmittedReport({ report }: { report: DailyReport }): ReactNode 
   return (
     <Page
       title={t('common:sections.report')}
-      status={dotted(format.day(date, 'long'), !isOwnReport && name)}
+      status={joinWithDots(format.day(date, 'long'), !isOwnReport && name)}
     >
       <RowGroup>
         <Row

@@ -5,8 +5,8 @@ import { SideButton } from '../../components/buttons';
 import { DividedRows } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
-import { dotted } from '../../i18n/formats';
+import { ThemedText } from '../../components/ThemedText';
+import { joinWithDots } from '../../i18n/formats';
 
 const CREDITS = [
   {
@@ -32,10 +32,10 @@ export function CreditsSheet({ onClose }: { onClose(): void }): ReactNode {
       <View>
         <DividedRows>
           {CREDITS.map(({ subject, source, license, url }) => (
-            <Row key={subject} title={source} body={dotted(t(`credits.${subject}`), license)}>
-              <Words type="detail" color="secondary" selectable>
+            <Row key={subject} title={source} body={joinWithDots(t(`credits.${subject}`), license)}>
+              <ThemedText type="detail" color="secondary" selectable>
                 {url}
-              </Words>
+              </ThemedText>
             </Row>
           ))}
         </DividedRows>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useIdentity } from '../../hooks/contexts';
 import { InviteForm, useInviteForm } from '../auth/InviteForm';
 
@@ -11,7 +11,7 @@ export function JoinTeamSheet({ onClose }: { onClose(): void }): ReactNode {
   const form = useInviteForm();
   return (
     <FormSheet title={t('team.join')} isDirty={form.formState.isDirty} onClose={onClose}>
-      <Words color="secondary">{t('team.joinDescription', { team: team.name })}</Words>
+      <ThemedText color="secondary">{t('team.joinDescription', { team: team.name })}</ThemedText>
       <InviteForm form={form} />
     </FormSheet>
   );

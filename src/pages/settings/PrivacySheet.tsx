@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SideButton } from '../../components/buttons';
 import { IconWell } from '../../components/IconWell';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 
 const TOPICS = [
   { name: 'location', icon: Location },
@@ -26,10 +26,10 @@ export function PrivacySheet({ onClose }: { onClose(): void }): ReactNode {
         <View key={name} style={styles.topic}>
           <IconWell icon={icon} />
           <View style={styles.text}>
-            <Words type="strong">{t(`privacy.${name}.title`)}</Words>
-            <Words type="detail" color="secondary">
+            <ThemedText type="strong">{t(`privacy.${name}.title`)}</ThemedText>
+            <ThemedText type="detail" color="secondary">
               {t(`privacy.${name}.body`)}
-            </Words>
+            </ThemedText>
           </View>
         </View>
       ))}

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { StatStrip } from '../../components/StatStrip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Member } from '../../domain/teams';
 import { useFormats } from '../../hooks/contexts';
 
@@ -23,12 +23,12 @@ export function ProfileCard({ member, counts }: ProfileCardProps): ReactNode {
       <View style={styles.person}>
         <Initials name={member.name} size={64} />
         <View style={styles.text}>
-          <Words role="heading" aria-level={2} type="stat" numberOfLines={4}>
+          <ThemedText role="heading" aria-level={2} type="stat" numberOfLines={4}>
             {member.name}
-          </Words>
-          <Words type="detail" color="secondary" selectable>
+          </ThemedText>
+          <ThemedText type="detail" color="secondary" selectable>
             {member.email}
-          </Words>
+          </ThemedText>
           <View style={styles.chips}>
             <StateChip tone="accent" label={t(`roles.${member.role}`)} />
             {!member.active && <StateChip tone="error" label={t('deactivated')} />}

@@ -15,7 +15,7 @@ import { formatServerUrl } from '../../domain/serverAddress';
 import { useIdentity } from '../../hooks/contexts';
 import { useLocal } from '../../hooks/useLocal';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useStoreState } from '../../redux/storeHooks';
 import { readTeamSummary, type TeamSummary } from '../../services/membership';
 import { formatZoneName } from '../auth/teamChoices';
@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
   const signOut = useSignOut();
   const isAdmin = user.role === 'admin';
   return (
-    <Page title={t('common:sections.settings')} status={dotted(team.name, sync.text)}>
+    <Page title={t('common:sections.settings')} status={joinWithDots(team.name, sync.text)}>
       <ProfileCard
         member={user}
         counts={COUNT_KEYS.map((key) => ({ label: t(`stats.${key}`), count: summary?.[key] }))}

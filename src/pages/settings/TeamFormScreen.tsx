@@ -5,14 +5,14 @@ import { AdminGuard } from '../../components/AdminGuard';
 import { MainButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { changedFields } from '../../domain/edits';
 import { newTeamSchema, type NewTeam } from '../../domain/teams';
 import { showSuccessToast } from '../../feedback/toast';
 import { useIdentity } from '../../hooks/contexts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useGetTeamDetailsQuery } from '../../redux/adminQueries';
 import { updateMembership } from '../../redux/sessionThunks';
 import { useStoreDispatch } from '../../redux/storeHooks';
@@ -60,7 +60,7 @@ function TeamForm(): ReactNode {
   return (
     <Page
       title={t('teamForm.title')}
-      status={dotted(t('title'), sync.text)}
+      status={joinWithDots(t('title'), sync.text)}
       pinned={<RequestErrorBanner request={form} />}
       dock={
         <MainButton
@@ -79,9 +79,9 @@ function TeamForm(): ReactNode {
           currencyHint={t(isCurrencyLocked ? 'teamForm.currencyLocked' : 'teamForm.currencyHint')}
         />
       </Card>
-      <Words type="detail" color="secondary" centered>
+      <ThemedText type="detail" color="secondary" centered>
         {t('teamForm.zoneNote')}
-      </Words>
+      </ThemedText>
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { passwordChangeSchema, profileChangeSchema } from '../../domain/accounts';
 import { showSuccessToast } from '../../feedback/toast';
 import { useIdentity } from '../../hooks/contexts';
@@ -64,7 +64,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
       isDirty={form.formState.isDirty}
       onClose={onClose}
     >
-      <Words color="secondary">{t('account.passwordDescription')}</Words>
+      <ThemedText color="secondary">{t('account.passwordDescription')}</ThemedText>
       <PasswordField
         control={form.control}
         name="currentPassword"

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Tone } from '../../theme/tokens';
 
 /** A pressable row that opens a screen or a sheet. */
@@ -19,10 +19,10 @@ export function SettingRow({
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
-      <Words color="secondary">{label}</Words>
-      <Words type="strong" selectable style={styles.value}>
+      <ThemedText color="secondary">{label}</ThemedText>
+      <ThemedText type="strong" selectable style={styles.value}>
         {value}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

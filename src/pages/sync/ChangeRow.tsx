@@ -14,9 +14,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { ChangeSummary, ChangeType } from '../../services/queue/summaries';
 import type { Tone } from '../../theme/tokens';
 import { formatChangeType } from './queueText';
@@ -65,7 +65,7 @@ export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNod
     <Row
       leading={<IconWell icon={ICONS[type]} tone={tone} />}
       title={name ?? typeText}
-      body={dotted(
+      body={joinWithDots(
         name && typeText,
         orderTotal && format.money(orderTotal),
         month && format.day(month, 'monthAndYear'),
@@ -74,9 +74,9 @@ export function ChangeRow({ summary, tone, children }: ChangeRowProps): ReactNod
       )}
     >
       {text ? (
-        <Words type="detail" selectable>
+        <ThemedText type="detail" selectable>
           {text}
-        </Words>
+        </ThemedText>
       ) : null}
       {children}
     </Row>

@@ -5,7 +5,7 @@ import { MainButton, SideButton } from '../../components/buttons';
 import { ExpandableRows } from '../../components/ExpandableRows';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Dependents } from '../../services/queue/actions';
 import type { ChangeSummary } from '../../services/queue/summaries';
 import { ChangeRow } from './ChangeRow';
@@ -33,7 +33,7 @@ export function DiscardSheet({
   return (
     <Sheet title={t('discard.title')} onClose={onClose}>
       <ChangeRow summary={summary} tone="error" />
-      <Words color="secondary">{t('discard.body')}</Words>
+      <ThemedText color="secondary">{t('discard.body')}</ThemedText>
       {GROUPS.filter(({ name }) => dependents[name].length > 0).map(({ name, tone }) => (
         <Section key={name} title={t(`discard.${name}`)}>
           <ExpandableRows>

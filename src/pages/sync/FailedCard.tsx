@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { LinkButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
 import type { QueueItem } from '../../services/queue/items';
 import { space } from '../../theme/tokens';
@@ -29,9 +29,9 @@ export function FailedCard({ item }: { item: QueueItem }): ReactNode {
       <ChangeRow summary={item.summary} tone="error" />
       <Banner tone="error" message={formatQueueError(item.error, i18n)} />
       {isBeingEdited && (
-        <Words type="detail" color="secondary">
+        <ThemedText type="detail" color="secondary">
           {t('beingEdited')}
-        </Words>
+        </ThemedText>
       )}
       <View style={styles.actions}>
         {edit && <LinkButton pill {...getLabels(t('common:edit'))} onPress={edit} />}

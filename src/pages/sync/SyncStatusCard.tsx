@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { space, type Tone } from '../../theme/tokens';
 import type { OverallState } from './useSyncScreen';
 
@@ -29,11 +29,11 @@ export function SyncStatusCard({ state }: { state: OverallState }): ReactNode {
     <Card headline role="status" style={styles.card}>
       <View style={styles.titleRow}>
         <IconWell round size={48} {...ICONS[state]} />
-        <Words type="headline" style={styles.title}>
+        <ThemedText type="headline" style={styles.title}>
           {t(`states.${state}.title`)}
-        </Words>
+        </ThemedText>
       </View>
-      <Words color="secondary">{t(`states.${state}.body`)}</Words>
+      <ThemedText color="secondary">{t(`states.${state}.body`)}</ThemedText>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { useFormats } from '../../hooks/contexts';
 import type { QueueItem } from '../../services/queue/items';
 import { ChangeRow } from './ChangeRow';
@@ -23,9 +23,9 @@ export function WaitingRow({
     <ChangeRow summary={summary}>
       <View style={styles.state}>
         {delayReason ? (
-          <Words type="detail" color="warning">
+          <ThemedText type="detail" color="warning">
             {delayReason}
-          </Words>
+          </ThemedText>
         ) : null}
         <StateChip tone="warning" label={t('common:syncState.pending')} />
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { MainButton, SideButton } from '../../components/buttons';
 import { Sheet } from '../../components/Sheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { shiftMonth, type Month } from '../../domain/days';
 import { groupCopyableTargets, type MemberTargets } from '../../domain/targets';
 import { showSuccessToast } from '../../feedback/toast';
@@ -38,7 +38,9 @@ export function CopyTargetsSheet({ month, rows, onClose }: CopyTargetsSheetProps
     <Sheet title={t('copy.title', monthNames)} onClose={onClose}>
       {unset.length > 0 && (
         <>
-          <Words color="secondary">{t('copy.body', { ...monthNames, count: unset.length })}</Words>
+          <ThemedText color="secondary">
+            {t('copy.body', { ...monthNames, count: unset.length })}
+          </ThemedText>
           <MainButton
             label={t('copy.fill', { count: unset.length })}
             icon={Copy}

@@ -7,7 +7,7 @@ import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { RoundButton } from '../../components/RoundButton';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Month } from '../../domain/days';
 import { zoneOf } from '../../domain/teams';
 import { useIdentity } from '../../hooks/contexts';
@@ -36,9 +36,9 @@ export const MemberTargetCard = memo(function MemberTargetCard({
       <View style={styles.header}>
         <Initials name={name} size={38} />
         <View style={styles.name}>
-          <Words type="strong" numberOfLines={2}>
+          <ThemedText type="strong" numberOfLines={2}>
             {name}
-          </Words>
+          </ThemedText>
           {!row.active && <StateChip tone="neutral" label={t('insights:scope.leaver')} />}
           <SyncChip subject={subjectOf('targets', periodKey(userId, month))} />
         </View>

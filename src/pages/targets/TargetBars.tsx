@@ -5,7 +5,7 @@ import { dayOf } from '../../domain/days';
 import { getMonthPace, TARGET_METRICS, targetShare } from '../../domain/targets';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import type { MonthProgress } from '../../services/home/monthProgress';
 import { formatFigure } from './formatFigure';
 
@@ -31,7 +31,7 @@ export function TargetBars({ month, actual, target, timeZone }: TargetBarsProps)
         valueText={
           target && ratio !== null
             ? t('targets.of', { actual: actualText, target: formatFigure(target[metric], format) })
-            : dotted(Number(actual[metric]) > 0 && actualText, t('targets.none'))
+            : joinWithDots(Number(actual[metric]) > 0 && actualText, t('targets.none'))
         }
       />
     );

@@ -7,14 +7,14 @@ import { MainButton } from '../../components/buttons';
 import { getNextFieldProps } from '../../components/fields/getNextFieldProps';
 import { FormField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/FormSheet';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import type { Month } from '../../domain/days';
 import { createTargetFormSchema, getTargetFormValues } from '../../domain/targetForm';
 import { TARGET_METRICS, ZERO_FIGURES } from '../../domain/targets';
 import { showSuccessToast } from '../../feedback/toast';
 import { useBook, useFormats } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { setTargets } from '../../services/targets/actions';
 import type { TargetRow } from '../../services/targets/reads';
 import { formatFigure } from './formatFigure';
@@ -59,9 +59,9 @@ export function TargetFormSheet({ month, rows, onClose }: TargetFormSheetProps):
       onClose={onClose}
     >
       {singleRow ? (
-        <Words type="strong">{singleRow.name}</Words>
+        <ThemedText type="strong">{singleRow.name}</ThemedText>
       ) : (
-        <Words color="secondary">{dotted(monthText, t('apply.body'))}</Words>
+        <ThemedText color="secondary">{joinWithDots(monthText, t('apply.body'))}</ThemedText>
       )}
       {TARGET_METRICS.map((metric, index) => {
         const previousValue = singleRow?.previousTarget[metric] ?? 0;

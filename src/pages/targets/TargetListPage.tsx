@@ -9,13 +9,13 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page, PageList } from '../../components/Page';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import { monthOf, type Month } from '../../domain/days';
 import { groupCopyableTargets, hasAnyFigure } from '../../domain/targets';
 import type { Member } from '../../domain/teams';
 import { useFormats } from '../../hooks/contexts';
 import { useNow, useToday } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 import { CopyTargetsSheet } from './CopyTargetsSheet';
 import { MemberTargetCard } from './MemberTargetCard';
@@ -76,7 +76,7 @@ export function TargetListPage({
     <Page
       list
       title={t('common:sections.targets')}
-      status={dotted(
+      status={joinWithDots(
         memberCount > 0 && t('status', { targetCount, memberCount }),
         updatedAt && t('updated', { when: format.ago(updatedAt, now) }),
       )}
@@ -119,9 +119,9 @@ export function TargetListPage({
         ListHeaderComponentStyle={styles.listHeader}
         ListFooterComponent={
           isCurrentMonth && targetCount > 0 ? (
-            <Words type="detail" color="secondary" centered>
+            <ThemedText type="detail" color="secondary" centered>
               {t('paceLegend')}
-            </Words>
+            </ThemedText>
           ) : null
         }
         ListEmptyComponent={<View style={styles.emptyState}>{renderEmptyState()}</View>}

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import type { MatchedStop } from '../../domain/memberDay';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { useScreens } from '../navigation';
 import { STATUS_STYLES } from '../plan/stopViews';
 
@@ -56,7 +56,7 @@ export function DayPlan({ stops, timeZone, hasEnded, action }: DayPlanProps): Re
 
   return (
     <Section
-      title={dotted(
+      title={joinWithDots(
         t('day.plan'),
         stopCount > 0 && t('plan:progress', { visitedCount, stopCount }),
       )}

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { Initials } from '../../components/Initials';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Touch } from '../../components/Touch';
-import { Words } from '../../components/Words';
+import { HapticPressable } from '../../components/HapticPressable';
+import { ThemedText } from '../../components/ThemedText';
 import { monthOf } from '../../domain/days';
 import { getMonthPace, targetShare } from '../../domain/targets';
 import type { MemberSummary } from '../../domain/teamOverview';
 import { useFormats } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { colors, radii, shadows, space } from '../../theme/tokens';
 import { formatMemberLocation } from './formatMemberLocation';
 import { MEMBER_STATUS_TONES } from './statusStyles';
@@ -40,8 +40,8 @@ export const MemberCard = memo(function MemberCard({
   });
 
   return (
-    <Touch
-      aria-label={dotted(name, statusText, locationText, todayText, monthText)}
+    <HapticPressable
+      aria-label={joinWithDots(name, statusText, locationText, todayText, monthText)}
       aria-current={isSelected}
       onPress={() => onSelect(member.userId)}
       style={[styles.card, isSelected && styles.selected]}
@@ -51,15 +51,15 @@ export const MemberCard = memo(function MemberCard({
         <View style={styles.fill}>
           <View style={styles.nameRow}>
             <View style={styles.name}>
-              <Words type="strong" numberOfLines={2}>
+              <ThemedText type="strong" numberOfLines={2}>
                 {name}
-              </Words>
+              </ThemedText>
             </View>
             <StateChip tone={MEMBER_STATUS_TONES[status]} label={statusText} />
           </View>
-          <Words type="detail" color="secondary">
+          <ThemedText type="detail" color="secondary">
             {locationText}
-          </Words>
+          </ThemedText>
         </View>
       </View>
       <ProgressBar
@@ -68,7 +68,7 @@ export const MemberCard = memo(function MemberCard({
         progress={progress ?? 0}
         pace={progress === null ? undefined : getMonthPace(monthOf(date), date)}
       />
-    </Touch>
+    </HapticPressable>
   );
 });
 

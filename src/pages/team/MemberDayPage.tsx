@@ -13,7 +13,7 @@ import { useFormats, usePlatform } from '../../hooks/contexts';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
 import { useNow } from '../../hooks/useNow';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { correctMemberDay } from '../../services/corrections/correctMemberDay';
 import { formatAttendanceState } from '../attendance/attendanceLabels';
 import { useLocalCorrections } from '../corrections/useLocalCorrections';
@@ -75,7 +75,7 @@ export function MemberDayPage({
       <Page
         list={day !== undefined}
         title={day?.name ?? profile.name ?? t('title')}
-        status={dotted(
+        status={joinWithDots(
           day && formatAttendanceState(day.attendance, translateAttendance, format),
           updatedText,
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipStrip, ChoiceChip } from '../../components/chips';
 import { MEMBER_STATUSES, type MemberStatus, type MemberSummary } from '../../domain/teamOverview';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 
 interface StatusFilterProps {
   members: readonly MemberSummary[];
@@ -29,7 +29,7 @@ export function StatusFilter({ members, value, onChange }: StatusFilterProps): R
         <ChoiceChip
           key={label}
           role="radio"
-          label={dotted(label, format.number(count))}
+          label={joinWithDots(label, format.number(count))}
           selected={status === value}
           onPress={() => onChange(status)}
         />

@@ -11,7 +11,7 @@ import type { MapMarker } from '../../components/map/mapContent';
 import { Page, PageBody } from '../../components/Page';
 import { QueryFallback } from '../../components/QueryFallback';
 import { filterMembers, type MemberStatus, type MemberSummary } from '../../domain/teamOverview';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { tones } from '../../theme/tokens';
 import type { ScreenProps } from '../navigation';
 import { MemberCard } from './MemberCard';
@@ -28,7 +28,7 @@ function createMarkers(members: readonly MemberSummary[], t: TFunction<'team'>):
       point: lastPosition,
       label: getInitials(name),
       color: tones[MEMBER_STATUS_TONES[status]].text,
-      accessibleName: dotted(name, t(`status.${status}`)),
+      accessibleName: joinWithDots(name, t(`status.${status}`)),
     };
   });
 }
@@ -78,7 +78,7 @@ function TeamMapPage({ navigation }: ScreenProps<'TeamMap'>): ReactNode {
     <Page
       list
       title={t('map.title')}
-      status={dotted(t('map.positioned', counts), updatedText)}
+      status={joinWithDots(t('map.positioned', counts), updatedText)}
       pinned={
         <>
           <StaleDataBanner query={query} />

@@ -10,7 +10,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { RoundButton } from '../../components/RoundButton';
 import { calculateTeamTotals } from '../../domain/teamOverview';
 import { useIdentity } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { FlagsSection } from '../flags/FlagsSection';
 import { useFlagList } from '../flags/useFlagList';
 import { useScreens } from '../navigation';
@@ -55,7 +55,10 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
     <Page
       list
       title={t('title')}
-      status={dotted(t('clockedIn', { clockedInCount, memberCount: members.length }), updatedText)}
+      status={joinWithDots(
+        t('clockedIn', { clockedInCount, memberCount: members.length }),
+        updatedText,
+      )}
       actions={
         <RoundButton
           icon={Map1}

@@ -8,7 +8,7 @@ import type { Attendance } from '../../domain/attendance';
 import type { Instant } from '../../domain/days';
 import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
-import { dotted } from '../../i18n/formats';
+import { joinWithDots } from '../../i18n/formats';
 import { getAttendanceTone } from '../attendance/attendanceLabels';
 import { useLocationLabel } from '../attendance/useLocationLabel';
 
@@ -43,7 +43,7 @@ export function TimelineClockRow({
         )
       }
       title={isClockIn ? t('day.clockedIn') : clockOutTitle}
-      body={dotted(format.time(at, timeZone), locationLabel)}
+      body={joinWithDots(format.time(at, timeZone), locationLabel)}
       lines={2}
       onPress={onPress}
     />

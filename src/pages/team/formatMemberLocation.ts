@@ -1,7 +1,7 @@
 import type { Instant } from '../../domain/days';
 import type { MemberSummary } from '../../domain/teamOverview';
 import { i18n } from '../../i18n';
-import { dotted, type Formats } from '../../i18n/formats';
+import { joinWithDots, type Formats } from '../../i18n/formats';
 
 /** Returns "At Toko Sari since 10:42", "Jl. Merdeka · 4 min ago" or "Last seen 4 h ago". */
 export function formatMemberLocation(
@@ -17,7 +17,9 @@ export function formatMemberLocation(
   if (status === 'in_visit' && openVisit) {
     const time = format.time(openVisit.checkInAt, timeZone);
     const visitText = i18n.t('team:location.atShop', { shop: openVisit.customerName, time });
-    return dotted(isStale && lastSeenText, visitText);
+    return joinWithDots(isStale && lastSeenText, visitText);
   }
-  return status === 'in' && address ? dotted(address, ageText) : dotted(lastSeenText, address);
+  return status === 'in' && address
+    ? joinWithDots(address, ageText)
+    : joinWithDots(lastSeenText, address);
 }

@@ -6,7 +6,7 @@ import { IconWell } from '../../components/IconWell';
 import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
 import { SyncChip } from '../../components/SyncChip';
-import { Words } from '../../components/Words';
+import { ThemedText } from '../../components/ThemedText';
 import {
   isOutsidePlan,
   type DayReport,
@@ -16,7 +16,7 @@ import {
 import { useFormats } from '../../hooks/contexts';
 import { i18n } from '../../i18n';
 import { flagText } from '../../i18n/flagText';
-import { dotted, type Formats } from '../../i18n/formats';
+import { joinWithDots, type Formats } from '../../i18n/formats';
 import { getOrderCorrectionKey } from '../../services/corrections/actions';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
@@ -30,11 +30,11 @@ function formatVisitSummary(visit: DayVisit, timeZone: string, format: Formats):
   const { status, outcome, checkOutAt, displayScore: score } = visit;
   const from = format.time(visit.checkInAt, timeZone);
   if (status === 'in_progress') return i18n.t('team:day.since', { time: from });
-  if (status === 'draft') return dotted(from, i18n.t('visit:status.draft'));
+  if (status === 'draft') return joinWithDots(from, i18n.t('visit:status.draft'));
 
   const to = checkOutAt && format.time(checkOutAt, timeZone);
   const photoCount = visit.displayPhotos.length + (visit.checkInPhoto ? 1 : 0);
-  return dotted(
+  return joinWithDots(
     to ? i18n.t('team:day.timeRange', { from, to }) : from,
     outcome !== 'visited' && i18n.t(`visit:outcomes.${outcome}`),
     visit.orderLineCount > 0 && format.money(visit.orderTotal),
@@ -53,17 +53,17 @@ function RecordAnnotations({ record }: { record: DayVisit | DayReport }): ReactN
   return (
     <>
       {firstFlag && (
-        <Words type="status" color="warning" numberOfLines={2}>
-          {dotted(
+        <ThemedText type="status" color="warning" numberOfLines={2}>
+          {joinWithDots(
             flagText(firstFlag, translateCommon, format),
             otherFlags.length > 0 && t('day.moreFlags', { count: otherFlags.length }),
           )}
-        </Words>
+        </ThemedText>
       )}
       {record.commentCount > 0 && (
-        <Words type="link" color="accentText">
+        <ThemedText type="link" color="accentText">
           {t('day.comments', { count: record.commentCount })}
-        </Words>
+        </ThemedText>
       )}
     </>
   );
@@ -88,7 +88,7 @@ export function TimelineVisitRow({
         <NumberBadge value={markerNumber} color={VISIT_STATUS_COLORS[visit.status]} size={38} />
       }
       title={visit.customerName}
-      body={dotted(
+      body={joinWithDots(
         formatVisitSummary(visit, day.timeZone, format),
         isOutsidePlan(visit, day.stops) && t('day.outsidePlan'),
       )}
@@ -120,7 +120,7 @@ export function TimelineReportRow({
     <Row
       leading={<IconWell icon={DocumentText} />}
       title={t('day.report')}
-      body={dotted(format.time(report.countedAt, day.timeZone), report.summary)}
+      body={joinWithDots(format.time(report.countedAt, day.timeZone), report.summary)}
       lines={2}
       onPress={() => screens.navigate('DailyReport', { reportId: report.id })}
     >

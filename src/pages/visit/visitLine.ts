@@ -3,7 +3,7 @@ import { MINUTE } from '../../domain/clock';
 import type { DayVisit } from '../../domain/memberDay';
 import type { Visit } from '../../domain/visits';
 import { i18n } from '../../i18n';
-import { dotted, type Formats } from '../../i18n/formats';
+import { joinWithDots, type Formats } from '../../i18n/formats';
 
 /** Formats the time from check-in to check-out, at least 1 minute. Null without `checkOutAt`. */
 export function formatVisitDuration(
@@ -29,7 +29,7 @@ export function visitLine(visit: Visit, format: Formats): string {
   if (visit.status !== 'submitted') return i18n.t(`visit:status.${visit.status}`);
   if (visit.outcome !== 'visited') return i18n.t(`visit:outcomes.${visit.outcome}`);
   const score = visit.displayScore;
-  return dotted(
+  return joinWithDots(
     score !== null && i18n.t('visit:display.line', { score }),
     formatVisitDuration(visit, format),
   );

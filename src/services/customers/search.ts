@@ -165,7 +165,7 @@ export async function searchCustomerIds(
 }
 
 /** What an empty list needs to know to say why it is empty. */
-export async function readCustomerStock(
+export async function readCustomerPresence(
   sql: Reader,
 ): Promise<{ filled: boolean; anyInUse: boolean; anyArchived: boolean }> {
   const any = async (archived: number): Promise<boolean> =>

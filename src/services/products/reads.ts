@@ -3,7 +3,7 @@ import { readFailedOperation, type OutboxEntry } from '../outbox/entries';
 import type { Reader } from '../store/database';
 import { findRecords, getRecord, matchingWords } from '../store/records';
 
-export interface Catalogue {
+export interface ProductPage {
   /** Up to `limit` products that match `search`, sorted by name. */
   products: Product[];
   /** Counts over all products, regardless of `search`. */
@@ -11,11 +11,11 @@ export interface Catalogue {
   inactiveCount: number;
 }
 
-export async function readCatalogue(
+export async function readProductPage(
   sql: Reader,
   search: string,
   limit: number,
-): Promise<Catalogue> {
+): Promise<ProductPage> {
   const { condition, params } = matchingWords(search);
   const products = await findRecords(
     sql,
@@ -23,7 +23,7 @@ export async function readCatalogue(
     `WHERE ${condition} ORDER BY sort_name LIMIT ?`,
     [...params, limit],
   );
-  const [counts] = await sql.all<Omit<Catalogue, 'products'>>(
+  const [counts] = await sql.all<Omit<ProductPage, 'products'>>(
     'SELECT count(*) AS totalCount, count(nullif(active, 1)) AS inactiveCount FROM products',
   );
   return { products, totalCount: 0, inactiveCount: 0, ...counts };

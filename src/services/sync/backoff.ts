@@ -5,28 +5,32 @@ export function backoffMs(failures: number, capMs: number): number {
   return Math.min(capMs, SECOND * 2 ** failures) * (0.5 + Math.random() / 2);
 }
 
-const LONGEST_REST_MS = 5 * MINUTE;
+const MAX_BACKOFF_MS = 5 * MINUTE;
 
-/** Operations or photos that keep failing, set aside for a while so that the rest can pass. */
-export class RestList {
-  private readonly rests = new Map<string, { failures: number; from: number; until: number }>();
+/** Operations or photos that keep failing, set aside for a while so that the others can pass. */
+export class BackoffList {
+  private readonly backoffs = new Map<string, { failures: number; from: number; until: number }>();
 
   constructor(private readonly clock: Clock) {}
 
   add(id: string): void {
-    const failures = (this.rests.get(id)?.failures ?? 0) + 1;
+    const failures = (this.backoffs.get(id)?.failures ?? 0) + 1;
     const from = this.clock.now();
-    this.rests.set(id, { failures, from, until: from + backoffMs(failures + 1, LONGEST_REST_MS) });
+    this.backoffs.set(id, {
+      failures,
+      from,
+      until: from + backoffMs(failures + 1, MAX_BACKOFF_MS),
+    });
   }
 
-  /** A clock that is set back ends a rest instead of stretching it. */
+  /** A clock that is set back ends a backoff instead of stretching it. */
   has(id: string): boolean {
-    const rest = this.rests.get(id);
+    const backoff = this.backoffs.get(id);
     const now = this.clock.now();
-    return rest !== undefined && now >= rest.from && now < rest.until;
+    return backoff !== undefined && now >= backoff.from && now < backoff.until;
   }
 
   clear(): void {
-    this.rests.clear();
+    this.backoffs.clear();
   }
 }

@@ -3,14 +3,14 @@ import { toInstant } from '../../domain/days';
 import type { ErrorBody } from '../../domain/problems';
 import { UNSENT } from '../outbox/entries';
 import { IN_LIST } from '../store/database';
-import type { RestList } from './backoff';
+import type { BackoffList } from './backoff';
 import type { SyncLink } from './link';
 
 /** The error of a photo whose file is gone from this device. The app puts it into words. */
 export const PHOTO_MISSING: ErrorBody = { code: 'photo_missing', message: '' };
 
 /** Uploads, one at a time, each waiting photo whose record is on the server. */
-export async function uploadPhotos(link: SyncLink, resting: RestList): Promise<void> {
+export async function uploadPhotos(link: SyncLink, backoffList: BackoffList): Promise<void> {
   const attemptedIds = new Set<string>();
   for (;;) {
     // An upload can take minutes, in which the next photo's record may be discarded or queued again.
@@ -21,18 +21,20 @@ export async function uploadPhotos(link: SyncLink, resting: RestList): Promise<v
       ),
     );
     const pendingIds = pendingRows.map((row) => row.id);
-    const id = pendingIds.find((photoId) => !attemptedIds.has(photoId) && !resting.has(photoId));
+    const id = pendingIds.find(
+      (photoId) => !attemptedIds.has(photoId) && !backoffList.has(photoId),
+    );
     if (!id) return;
     attemptedIds.add(id);
 
     const { state, error } = await upload(link, id).catch((uploadError: unknown) => {
       // The error may be specific to this photo, so the next sync starts with another.
-      resting.add(id);
+      backoffList.add(id);
       throw uploadError;
     });
     // A server without free space rejects every photo, so the others back off without an upload.
     const affectedIds = error?.code === 'storage_full' ? pendingIds : [id];
-    if (state === 'waiting') affectedIds.forEach((photoId) => resting.add(photoId));
+    if (state === 'waiting') affectedIds.forEach((photoId) => backoffList.add(photoId));
     await link.db.write((tx) =>
       tx.run(
         `UPDATE photos SET state = ?, error = ?, kept_at = ? WHERE state = 'waiting' AND id IN ${IN_LIST}`,

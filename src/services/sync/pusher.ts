@@ -6,7 +6,7 @@ import { dependenciesOf, heldBack } from '../outbox/dependencies';
 import { readUnsent, type OutboxEntry } from '../outbox/entries';
 import { IN_LIST, type Transaction } from '../store/database';
 import { readNote, writeNote } from '../store/notes';
-import type { RestList } from './backoff';
+import type { BackoffList } from './backoff';
 import type { SyncLink } from './link';
 
 /** A character of JSON takes at most three bytes; the rest is room for the operations' own fields. */
@@ -18,7 +18,7 @@ export class Pusher {
 
   constructor(
     private readonly link: SyncLink,
-    private readonly resting: RestList,
+    private readonly backoffList: BackoffList,
   ) {}
 
   /** Offers each operation that can go once, and reports how many of each batch the server took. */
@@ -57,7 +57,7 @@ export class Pusher {
   private nextBatch(entries: readonly OutboxEntry[], offered: ReadonlySet<string>): Operation[] {
     // A refused replay was accepted once, and may only lack what a colleague's phone has yet to give back.
     const isStuck = ({ id, state, replay }: OutboxEntry): boolean =>
-      (state === 'failed' && !replay) || offered.has(id) || this.resting.has(id);
+      (state === 'failed' && !replay) || offered.has(id) || this.backoffList.has(id);
     const stuck = new Set(entries.filter(isStuck));
     const held = heldBack(entries, (entry) => stuck.has(entry));
     const batch: Operation[] = [];
@@ -106,7 +106,7 @@ export class Pusher {
     { id, replay }: Operation,
     { isFinal, body }: BackendError,
   ): Promise<void> {
-    if (!isFinal || replay) this.resting.add(id);
+    if (!isFinal || replay) this.backoffList.add(id);
     return tx.run('UPDATE outbox SET state = ?, error = ? WHERE id = ?', [
       isFinal ? 'failed' : 'waiting',
       body ? JSON.stringify(body) : null,

@@ -10,7 +10,7 @@ import { readClockLagMs, RETENTION_MS } from './clockLag';
 import type { SyncLink } from './link';
 
 /** Lines up everything kept to go again, and starts the feed from its beginning. */
-export async function startOver(tx: Transaction): Promise<void> {
+export async function prepareReplay(tx: Transaction): Promise<void> {
   await tx.run("UPDATE outbox SET state = 'waiting', replay = 1 WHERE state = 'sent'");
   await tx.run(
     "UPDATE photos SET state = 'waiting', error = NULL WHERE state IN ('sent', 'failed')",

@@ -1,13 +1,13 @@
 import { BackendError } from '../../api/backendError';
 import { DAY, SECOND } from '../../domain/clock';
-import { backoffMs, RestList } from './backoff';
+import { backoffMs, BackoffList } from './backoff';
 import type { SyncLink } from './link';
 import { uploadPhotos } from './photoUploads';
 import { queuePings } from './pingBatches';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
-import { deleteExpiredData, startOver } from './retention';
-import { takingTurns } from './turns';
+import { deleteExpiredData, prepareReplay } from './retention';
+import { coalesceRuns } from './coalesceRuns';
 
 export interface SyncStatus {
   running: boolean;
@@ -36,19 +36,19 @@ export class Syncer {
   status = NOT_SYNCED_YET;
 
   private readonly listeners = new Set<(status: SyncStatus) => void>();
-  private readonly resting: RestList;
+  private readonly backoffList: BackoffList;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
-  private readonly syncRecords = takingTurns(() => this.round());
-  private readonly syncPhotos = takingTurns(() => this.photoRound());
+  private readonly syncRecords = coalesceRuns(() => this.round());
+  private readonly syncPhotos = coalesceRuns(() => this.photoRound());
   private failures = 0;
   private tidiedAt = -Infinity;
   private polling = false;
   private cancelPoll?: () => void;
 
   constructor(private readonly link: SyncLink) {
-    this.resting = new RestList(link.clock);
-    this.pusher = new Pusher(link, this.resting);
+    this.backoffList = new BackoffList(link.clock);
+    this.pusher = new Pusher(link, this.backoffList);
     this.puller = new Puller(link);
   }
 
@@ -60,7 +60,7 @@ export class Syncer {
 
   /** Like `run`, but the user asked, so what was set aside goes too. */
   runAll(): Promise<void> {
-    this.resting.clear();
+    this.backoffList.clear();
     return this.run();
   }
 
@@ -76,7 +76,7 @@ export class Syncer {
 
   /** Forgets what stood in the way of the token before this one. */
   reset(): void {
-    this.resting.clear();
+    this.backoffList.clear();
     this.report({ obstacle: null });
     if (this.polling) void this.run();
   }
@@ -89,7 +89,7 @@ export class Syncer {
   private async round(): Promise<void> {
     this.cancelPoll?.();
     this.report({ running: true, pulled: 0 });
-    const obstacle = await this.attempt(() => this.exchangeOrStartOver());
+    const obstacle = await this.attempt(() => this.syncOrReplay());
     this.failures = obstacle ? this.failures + 1 : 0;
     this.report({
       running: false,
@@ -105,16 +105,16 @@ export class Syncer {
   }
 
   private async photoRound(): Promise<void> {
-    const obstacle = await this.attempt(() => uploadPhotos(this.link, this.resting));
+    const obstacle = await this.attempt(() => uploadPhotos(this.link, this.backoffList));
     if (obstacle) this.report({ obstacle });
   }
 
-  private async exchangeOrStartOver(): Promise<void> {
+  private async syncOrReplay(): Promise<void> {
     try {
       await this.pushAndPull();
     } catch (error) {
       if (!(error instanceof BackendError) || error.body?.code !== 'history_changed') throw error;
-      await this.link.db.write(startOver);
+      await this.link.db.write(prepareReplay);
       await this.pushAndPull();
     }
   }

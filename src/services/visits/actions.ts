@@ -10,7 +10,7 @@ import {
   type VisitDraft,
   type VisitPayload,
 } from '../../domain/visitDraft';
-import { workOutVisit } from '../../domain/visitRecord';
+import { buildVisitRecord } from '../../domain/visitRecord';
 import { visitInputSchema } from '../../domain/visits';
 import type { Action, Book } from '../book';
 import { readFailedOperation, subjectOf, type OutboxEntry } from '../outbox/entries';
@@ -139,7 +139,7 @@ async function enqueueVisit({ tx, send, user, now }: Action, visit: VisitPayload
   // The attendance record or the customer may have been deleted locally; the visit is still sent.
   const overlays: Overlay[] = [];
   if (day) {
-    const put = workOutVisit(record, {
+    const put = buildVisitRecord(record, {
       day,
       customer: customer ?? { name: visit.customerName, lat: null, lng: null },
       products: await recordsById(tx, 'products', productIds),

@@ -1,6 +1,6 @@
 import type { DraftUpdater, VisitDraft } from '../../domain/visitDraft';
 import type { LocalDatabase } from '../store/database';
-import { takingTurns } from '../sync/turns';
+import { coalesceRuns } from '../sync/coalesceRuns';
 
 interface DraftSnapshot {
   draft: VisitDraft;
@@ -26,7 +26,7 @@ export function createDraftStore(db: LocalDatabase, draft: VisitDraft): DraftSto
     listeners.forEach((listener) => listener());
   };
 
-  const saveDraft = takingTurns(async () => {
+  const saveDraft = coalesceRuns(async () => {
     try {
       // UPDATE, not upsert: a late save must not recreate the draft of a submitted visit.
       await db.write((tx) =>

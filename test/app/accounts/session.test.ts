@@ -49,7 +49,7 @@ describe('signOut', () => {
   test('removes the stored session offline', async () => {
     device.line.fail('unreachable');
     await store.dispatch(signOut());
-    expect(await loadSession(device.vault)).toBeNull();
+    expect(await loadSession(device.secureStorage)).toBeNull();
   });
 
   test('revokes the token on the server', async () => {
@@ -79,7 +79,7 @@ describe('expireSession', () => {
 describe('changePassword', () => {
   test('stores a valid token', async () => {
     await store.dispatch(changePassword(PASSWORD_CHANGE));
-    expect(await isTokenValid((await loadSession(device.vault)).token)).toBe(true);
+    expect(await isTokenValid((await loadSession(device.secureStorage)).token)).toBe(true);
   });
 
   test('obtains a valid token when the response is lost', async () => {

@@ -1,7 +1,7 @@
 // What a rep does on a phone, in as few words as the sync tests need.
 import { applyCustomer, type CustomerInput } from '../../../src/domain/customers';
 import type { Fix } from '../../../src/domain/geo';
-import { workOutVisit } from '../../../src/domain/visitRecord';
+import { buildVisitRecord } from '../../../src/domain/visitRecord';
 import { visitInputSchema } from '../../../src/domain/visits';
 import * as attendance from '../../../src/services/attendance/actions';
 import type { Action } from '../../../src/services/book';
@@ -68,7 +68,7 @@ export function deleteCustomer({ book }: Phone, key: string) {
 
 async function sendVisit({ tx, send, user, today, now }: Action, record: SentVisit) {
   const dayKey = periodKey(user.id, today);
-  const put = workOutVisit(visitInputSchema.parse(record), {
+  const put = buildVisitRecord(visitInputSchema.parse(record), {
     day: (await getRecord(tx, 'attendance', dayKey))!,
     customer: (await getRecord(tx, 'customers', record.customerId))!,
     products: new Map(),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readIdentity } from '../../../src/services/identity';
 import { forgetSession, loadSession } from '../../../src/services/session';
-import { openBook } from '../../../src/services/shelf';
+import { openBook } from '../../../src/services/openBook';
 import { feedOf } from '../../support/calls';
 import { openPhone, restartPhone, signInAgain, signInOn, startTeam } from '../../support/people';
 import { addCustomer, clockIn, takePhoto, visit } from './fieldWork';
@@ -38,8 +38,8 @@ test("the next person on a phone neither sees nor sends the last one's queue", a
     await clockIn(phone);
     await visit(phone, await addCustomer(phone, 'Toko Baru'), [photo]);
   });
-  await forgetSession(phone.device.vault);
-  expect(await loadSession(phone.device.vault)).toBeNull();
+  await forgetSession(phone.device.secureStorage);
+  expect(await loadSession(phone.device.secureStorage)).toBeNull();
 
   const colleague = await team.join();
   const lent = await signInOn(phone.device, colleague);

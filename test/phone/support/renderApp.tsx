@@ -17,7 +17,7 @@ export const advanceClock = (durationMs: number) => act(() => phone.clock.advanc
 export async function renderApp(backend: TestBackend, session?: Session) {
   const platform = launchApp(backend);
   await cleanupAsync();
-  if (session) await saveSession(platform.vault, session);
+  if (session) await saveSession(platform.secureStorage, session);
   render(<App platform={platform} />);
   await advanceClock(0);
 }

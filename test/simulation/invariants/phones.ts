@@ -49,7 +49,7 @@ export async function assertPhonesEqualFreshPull(context: Context) {
 
   const pagesByUserId = new Map();
   for (const { name, user, device, sql, clock } of context.phones) {
-    const api = httpConnector(clock)((await loadSession(device.vault))!);
+    const api = httpConnector(clock)((await loadSession(device.secureStorage))!);
     const page = pagesByUserId.get(user.id) ?? (await api.pull({}));
     pagesByUserId.set(user.id, page);
     for (const collection of COLLECTIONS) {

@@ -14,7 +14,7 @@ import type { CheckedRecords } from '../../../src/domain/operations';
 import { Problem } from '../../../src/domain/problems';
 import { applyReport } from '../../../src/domain/reports';
 import { trailOf, travelAlong } from '../../../src/domain/trail';
-import { visitDay, withHoursFlag, workOutVisit } from '../../../src/domain/visitRecord';
+import { visitDay, withHoursFlag, buildVisitRecord } from '../../../src/domain/visitRecord';
 import type { Visit, VisitInput } from '../../../src/domain/visits';
 import type { Ledger } from './ledger';
 import { claimPhotos, mustBeOwn, type Write } from './write';
@@ -100,7 +100,7 @@ export function visits(write: Write, input: CheckedRecords['visits']) {
   if (!day) throw new Problem('not_clocked_in', { date: own.date });
   const customer = customerOf(write, input);
   const stop = ledger.find('plans', { ...own, customerId: customer.id });
-  const visit = workOutVisit(input, {
+  const visit = buildVisitRecord(input, {
     day,
     customer,
     products: new Map(ledger.all('products').map((product) => [product.id, product])),

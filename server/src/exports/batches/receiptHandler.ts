@@ -1,4 +1,4 @@
-import type { Handler } from '../../sync/work';
+import type { Handler } from '../../sync/operationContext';
 import { requireAdmin } from '../../teams/roles';
 
 export const batchReceiptHandler: Handler<'orderBatchReceipts'> = {

@@ -10,7 +10,7 @@ import {
   orderBatchSchema,
 } from '../../../../src/domain/orderBatches';
 import { idParamsSchema } from '../../http/validation';
-import type { SubjectRoutes } from '../../parts';
+import type { SubjectRoutes } from '../../dependencies';
 import { authorizeAdmin } from '../../teams/roles';
 import { sendTable } from '../sendTable';
 import { createBatchTable } from './batchTable';

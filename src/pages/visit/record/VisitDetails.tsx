@@ -12,11 +12,11 @@ import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SyncChip } from '../../../components/SyncChip';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { isOrder, type Visit } from '../../../domain/visits';
 import { useFormats } from '../../../hooks/contexts';
 import { useMemberProfile } from '../../../hooks/useMemberProfile';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { subjectOf } from '../../../services/outbox/entries';
 import { space } from '../../../theme/tokens';
 import { GuidanceThread } from '../../guidance/GuidanceThread';
@@ -40,9 +40,9 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
     <View style={styles.cards}>
       <Card headline style={styles.headline}>
         <View style={styles.outcome}>
-          <Words type="section" color="secondary">
+          <ThemedText type="section" color="secondary">
             {t(`outcomes.${visit.outcome}`)}
-          </Words>
+          </ThemedText>
           <SyncChip
             subject={subjectOf('visits', visit.id)}
             otherwise={
@@ -53,9 +53,9 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
             }
           />
         </View>
-        <Words type={headline.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
+        <ThemedText type={headline.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
           {headline}
-        </Words>
+        </ThemedText>
         <OrderCorrectionButtons visit={visit} />
       </Card>
       <OrderCorrectionHistory visit={visit} />
@@ -65,7 +65,7 @@ export function VisitDetails({ visit }: { visit: Visit }): ReactNode {
       {visit.summary ? (
         <Section title={t('steps.summary')}>
           <Card>
-            <Words selectable>{visit.summary}</Words>
+            <ThemedText selectable>{visit.summary}</ThemedText>
           </Card>
         </Section>
       ) : null}
@@ -105,12 +105,12 @@ function TimeAndLocation({ visit }: { visit: Visit }): ReactNode {
           />
         }
         title={t('checkIn.distance', { distance: format.distance(visit.checkInDistanceM) })}
-        body={dotted(
+        body={joinWithDots(
           `${visit.checkInLat.toFixed(5)}, ${visit.checkInLng.toFixed(5)}`,
           formatAccuracy(visit.checkInAccuracyM, format),
         )}
       >
-        {reason ? <Words type="status">{t('record.reason', { reason })}</Words> : null}
+        {reason ? <ThemedText type="status">{t('record.reason', { reason })}</ThemedText> : null}
       </Row>
     </RowGroup>
   );
@@ -124,7 +124,7 @@ function Photos({ title, ids }: { title: string; ids: readonly string[] }): Reac
         {ids.length > 0 ? (
           <PhotoGrid ids={ids} />
         ) : (
-          <Words color="secondary">{t('summary.photos', { count: 0 })}</Words>
+          <ThemedText color="secondary">{t('summary.photos', { count: 0 })}</ThemedText>
         )}
       </Card>
     </Section>

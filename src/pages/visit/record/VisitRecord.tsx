@@ -6,10 +6,10 @@ import { MainButton } from '../../../components/buttons';
 import { RowSlice } from '../../../components/Card';
 import { Page, PageList } from '../../../components/Page';
 import { Section } from '../../../components/Section';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { isOrder, type Visit } from '../../../domain/visits';
 import { useFormats } from '../../../hooks/contexts';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { space } from '../../../theme/tokens';
 import { useVisitRecord, type RecordEntry } from './useVisitRecord';
 import { VisitDetails } from './VisitDetails';
@@ -22,7 +22,7 @@ export function VisitRecord({ visit }: { visit: Visit }): ReactNode {
     <Page
       list
       title={visit.customerName}
-      status={dotted(format.day(visit.date, 'dated'), repName)}
+      status={joinWithDots(format.day(visit.date, 'dated'), repName)}
       dock={
         isOrder(visit) && (
           <MainButton
@@ -58,16 +58,16 @@ function Entry({ entry }: { entry: RecordEntry }): ReactNode {
     <RowSlice first={entry.first} last={entry.last}>
       <View style={styles.row}>
         <View style={styles.textColumn}>
-          <Words type="strong">{entry.title}</Words>
+          <ThemedText type="strong">{entry.title}</ThemedText>
           {entry.body ? (
-            <Words type="detail" color="secondary">
+            <ThemedText type="detail" color="secondary">
               {entry.body}
-            </Words>
+            </ThemedText>
           ) : null}
         </View>
-        <Words type="strong" figures>
+        <ThemedText type="strong" figures>
           {entry.value}
-        </Words>
+        </ThemedText>
       </View>
     </RowSlice>
   );

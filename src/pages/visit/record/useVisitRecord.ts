@@ -6,7 +6,7 @@ import { showSuccessToast } from '../../../feedback/toast';
 import { useFormats, useIdentity, usePlatform } from '../../../hooks/contexts';
 import { useAction, type Task } from '../../../hooks/useAction';
 import { useLocal } from '../../../hooks/useLocal';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { readVisitNames } from '../../../services/visits/reads';
 
 interface RecordRow {
@@ -58,7 +58,7 @@ export function useVisitRecord(visit: Visit): {
     lineTotal,
   }: OrderLine): RecordRow => ({
     title: productName,
-    body: dotted(
+    body: joinWithDots(
       t('record.times', { qty, price: format.money(unitPrice) }),
       names?.products.get(productId)?.unit,
     ),
@@ -80,8 +80,8 @@ export function useVisitRecord(visit: Visit): {
         total: format.money(lineTotal),
       });
     });
-    const header = [orderTitle, dotted(visit.customerName, format.day(visit.date, 'dated'))];
-    const footer = [t('share.total', { total }), dotted(names?.repName, team.name)];
+    const header = [orderTitle, joinWithDots(visit.customerName, format.day(visit.date, 'dated'))];
+    const footer = [t('share.total', { total }), joinWithDots(names?.repName, team.name)];
     const text = [header, lines, footer].map((part) => part.join('\n')).join('\n\n');
     if ((await handoff.shareText(text)) === 'copied') showSuccessToast(t('share.copied'));
   });

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { StateChip } from '../../../components/chips';
 import { FlagList } from '../../../components/FlagList';
 import { IconWell } from '../../../components/IconWell';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { fixFlags } from '../../../domain/flags';
 import {
   checkInDay,
@@ -17,7 +17,7 @@ import {
 } from '../../../domain/visitDraft';
 import { useFormats } from '../../../hooks/contexts';
 import { useToday } from '../../../hooks/useNow';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { formatAccuracy } from '../visitLine';
 
 /** The check-in's time and distance, with the flags of its fix. */
@@ -37,16 +37,16 @@ export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
             tone={tone}
             label={t(isBeyondRange ? 'checkIn.outOfRange' : 'checkIn.inRange')}
           />
-          <Words type="headline">
+          <ThemedText type="headline">
             {t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) })}
-          </Words>
-          <Words type="detail" color="secondary">
-            {dotted(
+          </ThemedText>
+          <ThemedText type="detail" color="secondary">
+            {joinWithDots(
               t('checkIn.at', { time: format.time(draft.checkInAt) }),
               day !== today && format.day(day, 'short'),
               formatAccuracy(accuracyM, format),
             )}
-          </Words>
+          </ThemedText>
         </View>
         <IconWell round size={56} tone={tone} icon={isBeyondRange ? LocationCross : LocationTick} />
       </Card>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Touch } from '../../../components/Touch';
-import { Words } from '../../../components/Words';
+import { HapticPressable } from '../../../components/HapticPressable';
+import { ThemedText } from '../../../components/ThemedText';
 import { colors, radii, type ColorName } from '../../../theme/tokens';
 
 interface ChoiceTilesProps<Choice> {
@@ -28,7 +28,7 @@ export function ChoiceTiles<Choice extends string | number>({
       {choices.map((choice) => {
         const isChecked = choice === value;
         return (
-          <Touch
+          <HapticPressable
             key={choice}
             role="radio"
             aria-checked={isChecked}
@@ -36,10 +36,10 @@ export function ChoiceTiles<Choice extends string | number>({
             style={[styles.tile, isChecked && styles.checked]}
           >
             {renderIcon(choice, isChecked ? 'onAction' : 'heading')}
-            <Words type="chip" color={isChecked ? 'onAction' : 'secondary'} centered>
+            <ThemedText type="chip" color={isChecked ? 'onAction' : 'secondary'} centered>
               {getCaption(choice)}
-            </Words>
-          </Touch>
+            </ThemedText>
+          </HapticPressable>
         );
       })}
     </View>

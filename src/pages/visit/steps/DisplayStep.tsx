@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { CameraCover } from '../../../components/photos/CameraCover';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Section } from '../../../components/Section';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { LIMITS } from '../../../domain/limits';
 import { addDisplayPhotos } from '../../../domain/visitDraft';
 import { usePlatform } from '../../../hooks/contexts';
@@ -57,9 +57,9 @@ export function DisplayStep({ visit }: StepProps): ReactNode {
           value={SCORES.find((score) => score === displayScore) ?? null}
           getCaption={(score) => t(`display.scores.${SCORE_LABEL_KEYS[score]}`)}
           renderIcon={(score, color) => (
-            <Words type="headline" color={color}>
+            <ThemedText type="headline" color={color}>
               {score}
-            </Words>
+            </ThemedText>
           )}
           onChange={(score) => visit.setFields({ displayScore: score })}
         />

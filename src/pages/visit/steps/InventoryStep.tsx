@@ -5,11 +5,11 @@ import { Banner } from '../../../components/Banner';
 import { RowSlice } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import type { ProductRow } from '../../../domain/productGroups';
 import { isInvalidStockLine, parseStockLine } from '../../../domain/visitValidation';
 import type { DraftProductLine } from '../../../domain/visitDraft';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
 import type { StepProps } from '../useOpenVisit';
 import { QuantityInput, QuantityError } from './QuantityInput';
@@ -33,9 +33,9 @@ export function InventoryStep({ visit }: StepProps): ReactNode {
             message={t('inventory.invalid', { name: invalidLine.productName })}
           />
         ) : (
-          <Words type="detail" color="secondary" centered>
+          <ThemedText type="detail" color="secondary" centered>
             {t('inventory.hint')}
-          </Words>
+          </ThemedText>
         )
       }
       renderHeading={(group) => <Section title={t(`inventory.groups.${group}`)} />}
@@ -72,7 +72,7 @@ const StockRow = memo(function StockRow({
     <RowSlice first={first} last={last}>
       <Row
         title={name}
-        body={dotted(
+        body={joinWithDots(
           qty === 0 && t('inventory.soldOut'),
           unit,
           lastCount === undefined ? product.sku : t('inventory.lastCount', { count: lastCount }),

@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { RowSlice } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
 import { RoundButton } from '../../../components/RoundButton';
-import { Touch } from '../../../components/Touch';
-import { Words } from '../../../components/Words';
+import { HapticPressable } from '../../../components/HapticPressable';
+import { ThemedText } from '../../../components/ThemedText';
 import type { ProductRow } from '../../../domain/productGroups';
 import { parseOrderLine } from '../../../domain/visitValidation';
 import type { DraftOrderLine } from '../../../domain/visitDraft';
 import { useFormats } from '../../../hooks/contexts';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import { colors, sizes } from '../../../theme/tokens';
 import { QuantityInput, QuantityError } from './QuantityInput';
 import type { OrderLineActions } from './useOrderLineActions';
@@ -56,7 +56,7 @@ export const OrderRow = memo(function OrderRow({
     lastQty !== undefined && t('order.lastTime', { qty: lastQty }),
     lastStockCount !== undefined && t('order.onShelf', { count: lastStockCount }),
   ];
-  const notes = dotted(
+  const notes = joinWithDots(
     product.unit,
     format.list(historyNotes.filter((note) => note !== false)),
     !product.active && t('products.inactive'),
@@ -65,33 +65,37 @@ export const OrderRow = memo(function OrderRow({
   return (
     <RowSlice first={first} last={last}>
       {!isNameInline && (
-        <Words type="strong" style={styles.longName}>
+        <ThemedText type="strong" style={styles.longName}>
           {name}
-        </Words>
+        </ThemedText>
       )}
       <View style={styles.row}>
         {line ? (
-          <Touch
-            aria-label={dotted(name, price, total, notes)}
+          <HapticPressable
+            aria-label={joinWithDots(name, price, total, notes)}
             aria-expanded={isEditingPrice}
             accessibilityHint={t('order.changePrice')}
             onPress={() => setIsEditingPrice(!isEditingPrice)}
             style={styles.text}
           >
-            {isNameInline && <Words type="strong">{name}</Words>}
+            {isNameInline && <ThemedText type="strong">{name}</ThemedText>}
             <LinePrice price={price} total={isTotalInline ? total : ''} />
             {notes ? (
-              <Words type="caption" color="secondary">
+              <ThemedText type="caption" color="secondary">
                 {notes}
-              </Words>
+              </ThemedText>
             ) : null}
-          </Touch>
+          </HapticPressable>
         ) : (
           <View style={styles.text}>
-            {isNameInline && <Words type="strong">{name}</Words>}
-            <Words type="detail" color="secondary">
-              {dotted(format.money(product.unitPrice), notes, lastQty === undefined && product.sku)}
-            </Words>
+            {isNameInline && <ThemedText type="strong">{name}</ThemedText>}
+            <ThemedText type="detail" color="secondary">
+              {joinWithDots(
+                format.money(product.unitPrice),
+                notes,
+                lastQty === undefined && product.sku,
+              )}
+            </ThemedText>
           </View>
         )}
         {hasLine && (
@@ -126,9 +130,9 @@ export const OrderRow = memo(function OrderRow({
         />
       </View>
       {!isTotalInline && (
-        <Words type="link" figures style={styles.longTotal}>
+        <ThemedText type="link" figures style={styles.longTotal}>
           {total}
-        </Words>
+        </ThemedText>
       )}
       <QuantityError message={parsed?.qtyError} />
       {line && (isEditingPrice || parsed?.priceError) ? (
@@ -158,13 +162,13 @@ export const OrderRow = memo(function OrderRow({
 function LinePrice({ price, total }: { price: string; total: string }): ReactNode {
   return (
     <View style={styles.figures}>
-      <Words type="section" color="accentText" figures>
+      <ThemedText type="section" color="accentText" figures>
         {price}
-      </Words>
+      </ThemedText>
       <Edit2 size={12} color={colors.accentText} />
-      <Words type="link" figures>
+      <ThemedText type="link" figures>
         {total}
-      </Words>
+      </ThemedText>
     </View>
   );
 }

@@ -15,7 +15,7 @@ import {
 import type { DraftProductLine } from '../../../domain/visitDraft';
 import { findLine } from '../../../domain/visitLines';
 import { space } from '../../../theme/tokens';
-import type { ProductListView } from './useProductList';
+import type { ProductListView } from './useProductGroups';
 
 /** The entries that fill a phone's screen. */
 const INITIAL_ENTRY_COUNT = 8;

@@ -1,6 +1,6 @@
 import { useState, type ComponentPropsWithRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { colors, radii, sizes } from '../../../theme/tokens';
 import { fonts } from '../../../theme/typography';
 
@@ -48,9 +48,9 @@ export function QuantityInput({
 /** The validation message of a <QuantityInput>, rendered below its row. */
 export function QuantityError({ message }: { message?: string }): ReactNode {
   return message ? (
-    <Words role="alert" type="status" color="error" style={styles.error}>
+    <ThemedText role="alert" type="status" color="error" style={styles.error}>
       {message}
-    </Words>
+    </ThemedText>
   ) : null;
 }
 

@@ -12,7 +12,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { IconWell } from '../../../components/IconWell';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import { LIMITS } from '../../../domain/limits';
 import type { StepProps } from '../useOpenVisit';
 import { StepPage } from './StepPage';
@@ -72,17 +72,17 @@ export function SummaryStep({ visit }: StepProps): ReactNode {
               onPress={() => (isValid ? visit.goToStep(step) : visit.showStepErrors(step))}
             >
               {!isValid && (
-                <Words type="section" color="error">
+                <ThemedText type="section" color="error">
                   {t('summary.unfinished')}
-                </Words>
+                </ThemedText>
               )}
             </Row>
           ))}
         </RowGroup>
       </Section>
-      <Words type="detail" color="secondary" centered>
+      <ThemedText type="detail" color="secondary" centered>
         {t('summary.final')}
-      </Words>
+      </ThemedText>
     </StepPage>
   );
 }

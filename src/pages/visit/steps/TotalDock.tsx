@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../../components/Words';
+import { ThemedText } from '../../../components/ThemedText';
 import type { LineTotals } from '../../../domain/visitValidation';
 import { useFormats } from '../../../hooks/contexts';
 import { colors, radii, shadows } from '../../../theme/tokens';
@@ -20,12 +20,12 @@ export function TotalDock({
   return (
     <View style={styles.dock}>
       <View accessible role="status" style={styles.total}>
-        <Words type="detail" color="secondary">
+        <ThemedText type="detail" color="secondary">
           {t('totalOf', { count })}
-        </Words>
-        <Words type={amount.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
+        </ThemedText>
+        <ThemedText type={amount.length > MAX_FULL_SIZE_LENGTH ? 'stat' : 'figure'} figures>
           {amount}
-        </Words>
+        </ThemedText>
       </View>
       <View style={styles.next}>{children}</View>
     </View>

@@ -5,7 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { PageFrame } from '../../../components/Page';
 import { RoundButton } from '../../../components/RoundButton';
 import { STEPS_BY_OUTCOME } from '../../../domain/visitDraft';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 import type { StepProps } from '../useOpenVisit';
 import { VisitStepRail } from './VisitStepRail';
 import { useDiscard } from './useDiscard';
@@ -19,7 +19,7 @@ export function VisitFrame({ visit, children }: StepProps & { children: ReactNod
   return (
     <PageFrame
       title={draft.customerName}
-      status={dotted(
+      status={joinWithDots(
         t('progress', { number: steps.indexOf(draft.step) + 1, total: steps.length }),
         t(saveErrorMessage ? 'notSaved' : 'saved'),
       )}

@@ -8,7 +8,7 @@ import type { DraftProductLine } from '../../../domain/visitDraft';
 import { findLine, setStockCount } from '../../../domain/visitLines';
 import { showErrorToast } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
-import { useProductList, type ProductListView } from './useProductList';
+import { useProductGroups, type ProductListView } from './useProductGroups';
 
 /** Referentially stable during typing, so that an edit re-renders only its own row. */
 export interface StockLineActions {
@@ -33,7 +33,7 @@ export function useInventory({ draft, catalogue, history, updateDraft }: OpenVis
       ],
     [history, orderLines],
   );
-  const products = useProductList(
+  const products = useProductGroups(
     catalogue,
     previousProductIds,
     draft.stockLines,

@@ -7,7 +7,7 @@ import { findLine, repeatOrder } from '../../../domain/visitLines';
 import { showErrorToast } from '../../../feedback/toast';
 import type { OpenVisit } from '../useOpenVisit';
 import { useOrderLineActions, type OrderLineActions } from './useOrderLineActions';
-import { useProductList, type ProductListView } from './useProductList';
+import { useProductGroups, type ProductListView } from './useProductGroups';
 
 interface OrderView {
   products: ProductListView<DraftOrderLine>;
@@ -24,7 +24,7 @@ export function useOrder({ draft, catalogue, history, updateDraft }: OpenVisit):
     () => history && [...history.lastOrderQuantities.keys()],
     [history],
   );
-  const products = useProductList(
+  const products = useProductGroups(
     catalogue,
     previousProductIds,
     draft.orderLines,

@@ -13,7 +13,7 @@ import {
   type VisitStep,
 } from '../../../domain/visitDraft';
 import { useFormats } from '../../../hooks/contexts';
-import { dotted } from '../../../i18n/formats';
+import { joinWithDots } from '../../../i18n/formats';
 
 interface StepSummary {
   step: Exclude<VisitStep, 'summary'>;
@@ -28,21 +28,21 @@ export function useStepSummaries(draft: VisitDraft): StepSummary[] {
   const stockCounts = draft.stockLines.flatMap((line) => parseStockLine(line).qty ?? []);
   const soldOut = stockCounts.filter((qty) => qty === 0).length;
   const formatTotals = ({ count, total }: LineTotals, emptyText: string): string =>
-    count === 0 ? emptyText : dotted(format.money(total), t('lines', { count }));
+    count === 0 ? emptyText : joinWithDots(format.money(total), t('lines', { count }));
 
   const bodies: Record<StepSummary['step'], string> = {
-    checkIn: dotted(
+    checkIn: joinWithDots(
       draft.outcome !== 'visited' && t(`outcomes.${draft.outcome}`),
       format.time(draft.checkInAt),
       t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) }),
     ),
-    display: dotted(
+    display: joinWithDots(
       t('summary.photos', { count: draft.displayPhotos.length }),
       draft.displayScore !== null && t('summary.score', { score: draft.displayScore }),
     ),
     expenses: formatTotals(sumExpenseLines(draft.expenseLines), t('expenses.none')),
     order: formatTotals(sumOrderLines(draft.orderLines), t('order.none')),
-    inventory: dotted(
+    inventory: joinWithDots(
       t('summary.counted', { count: stockCounts.length }),
       soldOut > 0 && t('summary.soldOut', { soldOut }),
     ),

@@ -8,7 +8,7 @@ import type { CheckedRecords, OperationKind } from '../../../src/domain/operatio
 import { Problem } from '../../../src/domain/problems';
 import type { Member } from '../../../src/domain/teams';
 import type { Ledger } from '../ledger/ledger';
-import type { Sight } from '../teams/access';
+import type { AccessScope } from '../teams/access';
 
 /** What is known of a push before its first read. */
 export interface PreloadScope {
@@ -22,13 +22,13 @@ export interface Batch extends PreloadScope {
   /** The sender's time zone. */
   zone: string;
   language: Language;
-  sight: Sight;
+  accessScope: AccessScope;
   now: Instant;
   /** The sender's days whose distance must be worked out again before saving. */
   movedDays: Set<Day>;
 }
 
-export interface Work extends Batch {
+export interface OperationContext extends Batch {
   /** When the user did it; never later than `now`. */
   at: Instant;
   replay: boolean;
@@ -43,8 +43,8 @@ export interface Handler<K extends OperationKind> {
   summary: string;
   /** Reads at once what these records will need, so that a backlog takes few statements. */
   preload?(records: CheckedRecords[K][], scope: PreloadScope): Promise<void>;
-  /** Changes only the ledger's sheets, so that a refusal can be taken back. */
-  apply(record: CheckedRecords[K], work: Work): Promise<Receipt>;
+  /** Changes only the ledger's tables, so that a refusal can be taken back. */
+  apply(record: CheckedRecords[K], context: OperationContext): Promise<Receipt>;
 }
 
 /** Nobody clocks in, visits or reports in another's name. */
@@ -57,9 +57,9 @@ export function requireOwn({ userId }: { userId?: string }, { sender }: Batch): 
 export async function requireManagedRecord<T extends { userId: string }>(
   record: T | null,
   field: string,
-  { sender, sight }: Batch,
+  { sender, accessScope }: Batch,
 ): Promise<T> {
-  const visibleRecord = await sight.require(record, field);
+  const visibleRecord = await accessScope.require(record, field);
   if (visibleRecord.userId === sender.id && !canManageOwnRecords(sender))
     throw new Problem('managers_only');
   return visibleRecord;
@@ -67,8 +67,8 @@ export async function requireManagedRecord<T extends { userId: string }>(
 
 /** The id for a new record that is matched by what it is: the phone's, unless another record has it. */
 export async function unusedId(
-  sheet: { one(match: { id: string }): Promise<object | null> },
+  table: { one(match: { id: string }): Promise<object | null> },
   id?: string,
 ): Promise<string> {
-  return id !== undefined && !(await sheet.one({ id })) ? id : randomUUID();
+  return id !== undefined && !(await table.one({ id })) ? id : randomUUID();
 }

@@ -5,7 +5,7 @@ import type { Mailer } from './mail/mailer';
 import type { TileSource } from './maps/tileSource';
 
 /** What the server needs from outside. */
-export interface Parts {
+export interface ServerDependencies {
   db: Database;
   mailer: Mailer;
   clock: Clock;
@@ -16,4 +16,4 @@ export interface Parts {
   tileSource?: TileSource;
 }
 
-export type SubjectRoutes = FastifyPluginAsyncZod<Parts>;
+export type SubjectRoutes = FastifyPluginAsyncZod<ServerDependencies>;

@@ -3,17 +3,23 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import type { Vault } from '../services/platform';
+import type { SecureStorage } from '../services/platform';
 import { paperTheme } from '../theme/paperTheme';
 import { FONT_FILES } from '../theme/typography';
 import { LanguageProvider } from './LanguageProvider';
 
 /** Fonts, theme, language and safe areas: what any screen needs to be drawn. */
-export function Appearance({ vault, children }: { vault: Vault; children: ReactNode }): ReactNode {
+export function UiProviders({
+  secureStorage,
+  children,
+}: {
+  secureStorage: SecureStorage;
+  children: ReactNode;
+}): ReactNode {
   const [loaded, failed] = useFonts(FONT_FILES);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <LanguageProvider vault={vault}>
+      <LanguageProvider secureStorage={secureStorage}>
         <PaperProvider theme={paperTheme}>{(loaded || failed) && children}</PaperProvider>
       </LanguageProvider>
       <StatusBar style="dark" />

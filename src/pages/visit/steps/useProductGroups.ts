@@ -16,7 +16,7 @@ export interface ProductListView<Line> {
  * Groups a step's products, with invalid lines first. Groups are recomputed only on mount and when
  * the search changes, so that a row never moves while it is being edited.
  */
-export function useProductList<Line extends DraftProductLine>(
+export function useProductGroups<Line extends DraftProductLine>(
   catalogue: Catalogue | undefined,
   previousProductIds: readonly string[] | undefined,
   currentLines: readonly Line[],

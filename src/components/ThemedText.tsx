@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../theme/tokens';
 import { MAX_FONT_SCALE, typeScale, type TypeName } from '../theme/typography';
 
-interface WordsProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   type?: TypeName;
   color?: ColorName;
   /** Digits of equal width, for amounts and counts. */
@@ -12,14 +12,14 @@ interface WordsProps extends TextProps {
 }
 
 /** All text in the app, in one of the theme's sizes and colours. */
-export function Words({
+export function ThemedText({
   type = 'body',
   color = 'ink',
   figures,
   centered,
   style,
   ...rest
-}: WordsProps): ReactNode {
+}: ThemedTextProps): ReactNode {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

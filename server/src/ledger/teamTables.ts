@@ -11,7 +11,7 @@ interface Change<Row> {
 /** Columns and the values that they must equal. */
 type Match<T extends TableName> = Partial<Rows[T]>;
 
-/** Finds a sheet's rows by their values in `columns`. */
+/** Finds a table's rows by their values in `columns`. */
 interface ColumnIndex<T extends TableName> {
   columns: Column<T>[];
   /** The values whose rows have been read from the database. */
@@ -27,7 +27,7 @@ export type Journal = (() => void)[];
  * One team's rows of one table, as a transaction sees them. Each question goes to the database
  * once, and changes wait in memory, where later questions find them, until the ledger saves.
  */
-export class TableSheet<T extends TableName> {
+export class TeamTable<T extends TableName> {
   private readonly stored = new Map<string, Rows[T]>();
   private readonly pending = new Map<string, Change<Rows[T]>>();
   private readonly indexes = new Map<string, ColumnIndex<T>>();
@@ -40,7 +40,7 @@ export class TableSheet<T extends TableName> {
 
   /**
    * Loads the rows for `matches`, which must all name the same columns. Concurrent loads of one
-   * ledger's sheets run as one statement.
+   * ledger's tables run as one statement.
    */
   async preload(matches: readonly Match<T>[]): Promise<void> {
     if (matches.length > 0) await this.loadMatches(this.getIndex(matches), matches);
@@ -101,7 +101,7 @@ export class TableSheet<T extends TableName> {
     return [...this.pending.keys()].every((key) => !this.stored.has(key));
   }
 
-  /** Turns the pending changes into stored rows, and empties the journal that all sheets share. */
+  /** Turns the pending changes into stored rows, and empties the journal that all tables share. */
   markSaved(): void {
     for (const [key, { action, row }] of this.pending) {
       if (action === 'remove') this.stored.delete(key);
@@ -206,18 +206,18 @@ function valuesOf<T extends TableName>(row: Match<T>, columns: readonly Column<T
   return columns.map((column) => row[column]).join('\0');
 }
 
-export type Sheets = { [T in TableName]: TableSheet<T> };
+export type TeamTables = { [T in TableName]: TeamTable<T> };
 
-export function openSheets(
+export function openTeamTables(
   db: Database,
   teamId: string,
   journal: Journal = [],
   hasTeamLock = false,
-): Sheets {
+): TeamTables {
   const loader = createRowLoader(db, teamId, hasTeamLock);
   return Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, new TableSheet(loader, name, journal)]),
-  ) as Sheets;
+    TABLE_NAMES.map((name) => [name, new TeamTable(loader, name, journal)]),
+  ) as TeamTables;
 }
 
 /** Matches for those of the ids that are given. */

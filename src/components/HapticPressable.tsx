@@ -7,10 +7,14 @@ import type { FeedbackPressableProps } from './pressable/pressFeedback';
 
 const FeedbackPressable = Platform.OS === 'web' ? BrowserPressable : PhonePressable;
 
-export type TouchProps = FeedbackPressableProps;
+export type HapticPressableProps = FeedbackPressableProps;
 
 /** A pressable with haptic feedback. A press scales it down, or dims it under reduced motion. */
-export function Touch({ role = 'button', onPress, ...pressableProps }: TouchProps): ReactNode {
+export function HapticPressable({
+  role = 'button',
+  onPress,
+  ...pressableProps
+}: HapticPressableProps): ReactNode {
   // The context is null in notices that are rendered outside <App>.
   const platform = useContext(PlatformContext);
 

@@ -1,5 +1,5 @@
 import { toInstant } from '../../domain/days';
-import type { Sighting } from '../../services/platform';
+import type { LocationReading } from '../../services/platform';
 
 interface Position {
   coords: { latitude: number; longitude: number; accuracy: number | null };
@@ -7,7 +7,7 @@ interface Position {
   mocked?: boolean;
 }
 
-export function sightingOf({ coords, timestamp, mocked }: Position): Sighting {
+export function toLocationReading({ coords, timestamp, mocked }: Position): LocationReading {
   return {
     lat: coords.latitude,
     lng: coords.longitude,

@@ -12,7 +12,7 @@ const GLOWS = [
 const HasWindowBackgroundContext = createContext(false);
 
 /** A screen's background. It is transparent where a <WindowBackground> is already drawn. */
-export function Ground({ children }: { children?: ReactNode }): ReactNode {
+export function ScreenBackground({ children }: { children?: ReactNode }): ReactNode {
   const hasWindowBackground = useContext(HasWindowBackgroundContext);
   return (
     <View style={styles.screen}>

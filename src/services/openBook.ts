@@ -6,7 +6,7 @@ import { LocalDatabase } from './store/database';
 import { migrate } from './store/migrations';
 import { getRecord } from './store/records';
 
-const shelves = new WeakMap<Device, Map<string, Promise<Book>>>();
+const booksByDevice = new WeakMap<Device, Map<string, Promise<Book>>>();
 
 /** Names the database and the photo folder. Stored data is found by it, so it must never change. */
 function bookName({ serverUrl, user }: Session): string {
@@ -38,16 +38,16 @@ export async function openBook(device: Device, session: Session): Promise<Book |
     return book;
   };
 
-  const shelf = shelves.get(device) ?? new Map<string, Promise<Book>>();
-  shelves.set(device, shelf);
-  const opening = shelf.get(name) ?? open();
-  shelf.set(name, opening);
+  const booksByName = booksByDevice.get(device) ?? new Map<string, Promise<Book>>();
+  booksByDevice.set(device, booksByName);
+  const opening = booksByName.get(name) ?? open();
+  booksByName.set(name, opening);
   try {
     const book = await opening;
     book.connectAs({ serverUrl, token });
     return book;
   } catch (error) {
-    shelf.delete(name);
+    booksByName.delete(name);
     throw error;
   }
 }
