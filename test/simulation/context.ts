@@ -8,7 +8,7 @@ import { aCustomer, aProduct, at } from '../support/samples';
 import { ReferenceModel } from './model';
 import { SimulatedNetwork } from './network';
 import { SimulatedPhone } from './phone';
-import { createSession, createTeam, type SimulationServer } from './team';
+import { createSession, createSimulationTeam, type SimulationServer } from './team';
 
 export type Context = Awaited<ReturnType<typeof createContext>>;
 
@@ -20,7 +20,7 @@ export async function createContext(server: SimulationServer, seed: number) {
   const random = createRandomGenerator(seed);
   const startTime = at(random.pickItem(['08:00', '08:00', '23:15']));
   server.clock.set(startTime);
-  const { team, admin, manager, reps } = await createTeam(server.db, startTime);
+  const { team, admin, manager, reps } = await createSimulationTeam(server.db, startTime);
   const adminApi = httpConnector(server.clock)(await createSession(server, team, admin));
 
   const products = ['Tea', 'Rice', 'Soap'].map((name) => aProduct({ id: random.nextUuid(), name }));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { issueToken } from '../../server/src/accounts/tokens';
 import type { Database } from '../../server/src/database/tables';
 import { writeTeam } from '../../server/src/ledger/ledger';
-import { foundTeam } from '../../server/src/teams/joining';
+import { createTeam } from '../../server/src/teams/joining';
 import { toInstant } from '../../src/domain/days';
 import type { Member, Team } from '../../src/domain/teams';
 import type { Session } from '../../src/services/session';
@@ -20,7 +20,7 @@ export async function startSimulationServer() {
 }
 
 /** Creates an admin, a manager and the manager's two reps. They have no password, to avoid Argon2. */
-export async function createTeam(db: Database, now: string) {
+export async function createSimulationTeam(db: Database, now: string) {
   const accounts = ['admin', 'manager', 'rep1', 'rep2'].map((name) => ({
     id: randomUUID(),
     name,
@@ -33,7 +33,7 @@ export async function createTeam(db: Database, now: string) {
 
   const [adminAccount, managerAccount, ...repAccounts] = accounts;
   const details = { name: 'Nusantara Snacks', timeZone: ZONE, currency: 'USD' };
-  const { team, user: admin } = await foundTeam(db, adminAccount.id, details, now, 'en');
+  const { team, user: admin } = await createTeam(db, adminAccount.id, details, now, 'en');
   const manager: Member = { ...admin, ...managerAccount, role: 'manager' };
   const reps = repAccounts.map((account): Member => ({
     ...admin,
