@@ -16,6 +16,9 @@ export interface PreferredLocale {
 /** Without the script, Intl writes Traditional Chinese for the regions TW, HK and MO. */
 const LANGUAGE_TAGS: Record<Language, string> = { en: 'en', es: 'es', zh: 'zh-Hans' };
 
+/** Some Android vendors report a code of their own, for which Intl would throw. */
+const REGION_PATTERN = /^([a-z]{2}|\d{3})$/i;
+
 export function isLanguage(code: string | null): code is Language {
   return LANGUAGES.includes(code as Language);
 }
@@ -32,5 +35,7 @@ export function resolveLocale(
     preferredLocales[0]?.regionCode ||
     preferredLocales.find((locale) => locale.languageCode === language && locale.regionCode)
       ?.regionCode;
-  return region ? `${LANGUAGE_TAGS[language]}-${region}` : LANGUAGE_TAGS[language];
+  return region && REGION_PATTERN.test(region)
+    ? `${LANGUAGE_TAGS[language]}-${region}`
+    : LANGUAGE_TAGS[language];
 }

@@ -20,3 +20,7 @@ test.each([
 ])('the choice %s with the device locales %s resolves to %s', (choice, tags, expectedLocale) => {
   expect(resolveLocale(choice, parseLocales(tags))).toBe(expectedLocale);
 });
+
+test('a region code that is not valid in a language tag is omitted', () => {
+  expect(resolveLocale('device', [{ languageCode: 'es', regionCode: 'EEA' }])).toBe('es');
+});
