@@ -16,6 +16,7 @@ import type { Member } from '../../domain/teams';
 import { useFormats } from '../../hooks/contexts';
 import { useNow, useToday } from '../../hooks/useNow';
 import { joinWithDots } from '../../i18n/formats';
+import type { TargetRow } from '../../services/targets/reads';
 import { space } from '../../theme/tokens';
 import { CopyTargetsSheet } from './CopyTargetsSheet';
 import { MemberTargetCard } from './MemberTargetCard';
@@ -47,7 +48,10 @@ export function TargetListPage({
   );
   const [editedUserId, setEditedUserId] = useState(initialEditedUserId);
   const [bulkAction, setBulkAction] = useState<'copy' | 'apply' | null>(null);
-  const editedRow = rows?.find(({ userId }) => userId === editedUserId);
+  // Held in state, so that the open form keeps its input while `rows` is reloaded.
+  const [editedRow, setEditedRow] = useState<TargetRow>();
+  const requestedRow = rows?.find(({ userId }) => userId === editedUserId);
+  if (editedRow?.userId !== editedUserId && editedRow !== requestedRow) setEditedRow(requestedRow);
   const activeRows = rows?.filter(({ active }) => active) ?? [];
   const memberCount = activeRows.length;
   const targetCount = activeRows.filter(({ target }) => hasAnyFigure(target)).length;
