@@ -101,7 +101,12 @@ export function problemMessage(problem: Problem, say: Wording): string {
 }
 
 /** The body of every error answer. */
-export const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** The request field that caused the error, for the codes whose `message` does not name it. */
+  field: z.string().optional(),
+});
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** Every answer of the server carries this header, which tells it from a proxy's or a Wi-Fi login page's. */

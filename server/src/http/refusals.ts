@@ -7,6 +7,7 @@ import {
   problemMessage,
   SERVER_HEADER,
   type ErrorBody,
+  type ProblemCode,
 } from '../../../src/domain/problems';
 import { DatabaseUnavailable } from '../database/connect';
 import { getTranslator } from '../wording';
@@ -14,13 +15,17 @@ import { getRequestLanguage } from './requestLanguage';
 
 export const OWN_HEADERS = { [SERVER_HEADER]: '1', 'x-content-type-options': 'nosniff' };
 
+/** The app shows these codes' messages to users, so the field's name goes in `field` instead. */
+const CODES_WITH_FIELD: readonly ProblemCode[] = ['not_found', 'not_a_manager', 'taken'];
+
 export function refusalOf(
   problem: Problem,
   language: Language,
 ): { status: number; error: ErrorBody } {
-  const { code } = problem;
+  const { code, values } = problem;
   const message = problemMessage(problem, getTranslator(language));
-  return { status: PROBLEM_STATUS[code], error: { code, message } };
+  const field = CODES_WITH_FIELD.includes(code) ? values.field?.toString() : undefined;
+  return { status: PROBLEM_STATUS[code], error: { code, message, field } };
 }
 
 /** Logs `error` under the key `err`, whose serializer omits request data. */
