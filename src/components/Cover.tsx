@@ -53,8 +53,10 @@ function useCloseOnNavigation(onClose: () => void): void {
 
 /** The browser's Modal traps the focus and closes on Escape. */
 function BrowserCover({ label, onClose, children }: CoverProps): ReactNode {
+  // A Modal under another one loses its dialog role, but would stay in the accessibility tree.
+  const { isObscured } = useCoverRegistration();
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} aria-hidden={isObscured} onRequestClose={onClose}>
       {children}
     </Modal>
   );

@@ -8,6 +8,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { InertView } from './InertView';
 
@@ -17,14 +18,16 @@ const CoverStackContext = createContext<[string[], Dispatch<SetStateAction<strin
   () => undefined,
 ]);
 
-/** The portal host of every <Cover>. `children` are inert while a cover is registered. */
+/** The portal host of every <Cover>. On a phone, `children` are inert while a cover is registered. */
 export function CoverHost({ children }: { children: ReactNode }): ReactNode {
   const coverStack = useState<string[]>([]);
   const [coverIds] = coverStack;
+  // In a browser, Modal's focus trap and `aria-modal` have the same effect.
+  const isInert = Platform.OS !== 'web' && coverIds.length > 0;
   return (
     <CoverStackContext value={coverStack}>
       <Portal.Host>
-        <InertView isInert={coverIds.length > 0}>{children}</InertView>
+        <InertView isInert={isInert}>{children}</InertView>
       </Portal.Host>
     </CoverStackContext>
   );

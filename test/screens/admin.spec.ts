@@ -116,6 +116,11 @@ test('the invite screens pass the audit', async ({ openApp, team }) => {
   await button(page, 'Create invite').click();
   await page.getByTestId('invite-code').waitFor();
   await auditScreen(page, 'invite-sheet');
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw invite').waitFor();
+  await auditScreen(page, 'invite-withdrawal');
+  await button(page, 'Cancel').click();
+  await button(page, 'Withdraw invite').waitFor({ state: 'hidden' });
   await button(page, 'Close').click();
   await shown(page, '1 waiting to be used').waitFor();
   await auditScreen(page, 'invites');
