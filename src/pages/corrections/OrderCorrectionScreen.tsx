@@ -6,8 +6,8 @@ import { MainButton } from '../../components/buttons';
 import { EmptyNote } from '../../components/EmptyNote';
 import { SearchField } from '../../components/fields/SearchField';
 import { Page } from '../../components/Page';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Section } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
 import { hasSubmittedOrder } from '../../domain/orderCorrections';
 import { sumOrderLines } from '../../domain/visitValidation';
 import { isOrder, orderReference, type Visit } from '../../domain/visits';
@@ -22,26 +22,33 @@ import { useManagedMemberIds } from './useManagedMemberIds';
 import { useOrderCorrection } from './useOrderCorrection';
 
 export function OrderCorrectionScreen({ route }: ScreenProps<'OrderCorrection'>): ReactNode {
-  const { t } = useTranslation(['corrections', 'problems']);
-  const { visit, error } = useVisit(route.params.visitId);
+  const { t } = useTranslation(['corrections', 'problems', 'visit']);
+  const { visit, error, isNotFound, isFetching, refetch } = useVisit(route.params.visitId);
   const managedMemberIds = useManagedMemberIds();
 
-  function renderPlaceholder(errorMessage: string | undefined): ReactNode {
+  function renderUnavailable(reason: string): ReactNode {
     return (
       <Page title={t('order.correct')}>
-        {errorMessage ? (
-          <EmptyNote icon={Lock} title={t('order.unavailable')} body={errorMessage} />
-        ) : (
-          <Spinner />
-        )}
+        <EmptyNote icon={Lock} title={t('order.unavailable')} body={reason} />
       </Page>
     );
   }
 
-  if (!visit || !managedMemberIds) return renderPlaceholder(visit ? undefined : error?.message);
+  if (!visit && isNotFound) return renderUnavailable(t('visit:record.not_found.body'));
+  if (!visit || !managedMemberIds) {
+    return (
+      <Page title={t('order.correct')}>
+        <QueryFallback
+          errorTitle={t('visit:record.notHere')}
+          errorMessage={visit || isFetching ? undefined : error?.message}
+          onRetry={refetch}
+        />
+      </Page>
+    );
+  }
   // A deep link can name the user's own visit, or one without an order.
-  if (!managedMemberIds.has(visit.userId)) return renderPlaceholder(t('problems:managers_only'));
-  if (!hasSubmittedOrder(visit)) return renderPlaceholder(t('problems:not_an_order'));
+  if (!managedMemberIds.has(visit.userId)) return renderUnavailable(t('problems:managers_only'));
+  if (!hasSubmittedOrder(visit)) return renderUnavailable(t('problems:not_an_order'));
   return <OrderEditor key={visit.id} visit={visit} />;
 }
 
