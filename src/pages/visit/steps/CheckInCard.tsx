@@ -31,24 +31,33 @@ export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
   const tone = isBeyondRange ? 'warning' : 'good';
   return (
     <>
-      <Card headline style={styles.card}>
-        <View style={styles.text}>
-          <StateChip
+      <Card headline>
+        {/* The page header truncates a long name. */}
+        <ThemedText type="strong">{draft.customerName}</ThemedText>
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <StateChip
+              tone={tone}
+              label={t(isBeyondRange ? 'checkIn.outOfRange' : 'checkIn.inRange')}
+            />
+            <ThemedText type="headline">
+              {t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) })}
+            </ThemedText>
+            <ThemedText type="detail" color="secondary">
+              {joinWithDots(
+                t('checkIn.at', { time: format.time(draft.checkInAt) }),
+                day !== today && format.day(day, 'short'),
+                formatAccuracy(accuracyM, format),
+              )}
+            </ThemedText>
+          </View>
+          <IconWell
+            round
+            size={56}
             tone={tone}
-            label={t(isBeyondRange ? 'checkIn.outOfRange' : 'checkIn.inRange')}
+            icon={isBeyondRange ? LocationCross : LocationTick}
           />
-          <ThemedText type="headline">
-            {t('checkIn.distance', { distance: format.distance(checkInDistanceM(draft)) })}
-          </ThemedText>
-          <ThemedText type="detail" color="secondary">
-            {joinWithDots(
-              t('checkIn.at', { time: format.time(draft.checkInAt) }),
-              day !== today && format.day(day, 'short'),
-              formatAccuracy(accuracyM, format),
-            )}
-          </ThemedText>
         </View>
-        <IconWell round size={56} tone={tone} icon={isBeyondRange ? LocationCross : LocationTick} />
       </Card>
       <FlagList flags={fixFlags({ accuracyM, mocked, weak })} />
     </>
@@ -56,6 +65,6 @@ export function CheckInCard({ draft }: { draft: VisitDraft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, alignItems: 'flex-start', gap: 5 },
 });
