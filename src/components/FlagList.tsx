@@ -11,11 +11,13 @@ export function FlagList({ flags }: { flags: readonly Flag[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormats();
   if (flags.length === 0) return null;
+  // Bullets separate the flags when their texts wrap.
+  const bullet = flags.length > 1 ? '• ' : '';
   return (
     <Banner
       tone="warning"
       icon={FlagIcon}
-      message={flags.map((flag) => flagText(flag, t, format)).join('\n')}
+      message={flags.map((flag) => bullet + flagText(flag, t, format)).join('\n')}
     />
   );
 }

@@ -1,5 +1,5 @@
 export const labels = {
-  title: 'Categories and grades',
+  title: 'Team lists',
   adminsOnly: {
     title: 'Only admins keep these lists',
     body: 'Ask your admin to add or change a category or a grade.',

@@ -1,5 +1,5 @@
 export const labels = {
-  title: 'Categorías y clases',
+  title: 'Listas del equipo',
   adminsOnly: {
     title: 'Solo los administradores editan estas listas',
     body: 'Pide a tu administrador que agregue o cambie una categoría o clase.',

@@ -1,5 +1,5 @@
 export const labels = {
-  title: '类别和等级',
+  title: '团队列表',
   adminsOnly: {
     title: '仅管理员可维护这些列表',
     body: '如需添加或修改类别、等级，请联系管理员。',
