@@ -22,7 +22,8 @@ export async function purgeRevokedData(book: Book, store: Store<StoreState>): Pr
     findOwnerIds(query?.data),
   );
   const previousIds = await book.db.read(readSavedAccessScope);
-  const currentIds = new Set(await book.db.read((sql) => readAccessScope(sql, book.userId)));
+  const scope = await book.queryCache.read(readAccessScope, (): [string] => [book.userId]);
+  const currentIds = new Set(scope.value);
   const isRevoked = [...previousIds, ...cachedIds].some((id) => !currentIds.has(id));
   if (isRevoked) {
     store.dispatch(serverReads.util.resetApiState());
