@@ -34,7 +34,6 @@ export const team = {
     title: 'Nobody reports to you yet',
     body: 'People show here once they have joined and an admin has put them below you.',
     adminBody: 'Invite your team, and follow their day here as it happens.',
-    invite: 'Invite someone',
   },
   noMatch: { title: 'Nobody matches', body: 'Try another name or state.', action: 'Show everyone' },
   map: {

@@ -35,7 +35,6 @@ export const team = {
     title: 'Aún no tienes personas a cargo',
     body: 'Aparecerán aquí cuando se unan y un administrador las ponga a tu cargo.',
     adminBody: 'Invita a tu equipo y sigue aquí su día en tiempo real.',
-    invite: 'Invitar a alguien',
   },
   noMatch: { title: 'Nadie coincide', body: 'Prueba otro nombre o estado.', action: 'Ver a todos' },
   map: {

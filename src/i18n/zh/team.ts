@@ -33,7 +33,6 @@ export const team = {
     title: '你还没有下属',
     body: '成员加入并由管理员分配给你后，会显示在这里。',
     adminBody: '邀请团队成员，在这里实时了解他们的工作。',
-    invite: '邀请成员',
   },
   noMatch: { title: '没有匹配的人员', body: '请换个姓名或状态。', action: '查看所有人' },
   map: {

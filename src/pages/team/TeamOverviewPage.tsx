@@ -1,6 +1,5 @@
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import People from 'iconsax-react-nativejs/dist/esm/People';
-import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
@@ -13,6 +12,7 @@ import { useIdentity } from '../../hooks/contexts';
 import { joinWithDots } from '../../i18n/formats';
 import { FlagsSection } from '../flags/FlagsSection';
 import { useFlagList } from '../flags/useFlagList';
+import { useInviteAction } from '../members/useInviteAction';
 import { useScreens } from '../navigation';
 import { EMPTY_FILTER, MemberList } from './MemberList';
 import { StaleDataBanner, useUpdatedText } from './queryStatus';
@@ -97,12 +97,7 @@ export function TeamOverviewPage({ selectedUserId, onSelect }: TeamOverviewPageP
 function NoSubordinates(): ReactNode {
   const { t } = useTranslation('team');
   const isAdmin = useIdentity().user.role === 'admin';
-  const screens = useScreens();
-  const inviteAction = {
-    label: t('empty.invite'),
-    icon: UserAdd,
-    onPress: () => screens.navigate('Invites', { create: true }),
-  };
+  const inviteAction = useInviteAction();
   return (
     <EmptyNote
       icon={People}
