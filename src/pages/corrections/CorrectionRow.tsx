@@ -1,10 +1,8 @@
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { SyncChip } from '../../components/SyncChip';
 import { ThemedText } from '../../components/ThemedText';
 import type { Correction } from '../../domain/corrections';
 import { dayOf } from '../../domain/days';
@@ -12,6 +10,7 @@ import { useFormats, useIdentity } from '../../hooks/contexts';
 import { useMemberProfile } from '../../hooks/useMemberProfile';
 import { joinWithDots } from '../../i18n/formats';
 import type { Subject } from '../../services/outbox/entries';
+import { SyncChipLine } from '../sync/SyncChipLine';
 
 interface CorrectionRowProps {
   correction: Correction;
@@ -44,13 +43,7 @@ export function CorrectionRow({
       <ThemedText type="status" selectable>
         {reason}
       </ThemedText>
-      {subject && (
-        <View style={styles.chip}>
-          <SyncChip subject={subject} />
-        </View>
-      )}
+      {subject && <SyncChipLine subject={subject} />}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

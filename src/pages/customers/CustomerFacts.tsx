@@ -5,12 +5,10 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import User from 'iconsax-react-nativejs/dist/esm/User';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/buttons';
 import { GradeTile } from '../../components/GradeTile';
 import { IconWell } from '../../components/IconWell';
 import { Row } from '../../components/Row';
-import { SyncChip } from '../../components/SyncChip';
 import { leadsPeople } from '../../domain/access';
 import { pinOf } from '../../domain/geo';
 import { showErrorToast } from '../../feedback/toast';
@@ -22,6 +20,7 @@ import type { Labels } from '../../services/customers/labels';
 import { subjectOf } from '../../services/outbox/entries';
 import { CustomerHandoverButton } from '../handover/CustomerHandoverButton';
 import { useScreens } from '../navigation';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { CustomerMapCard } from './CustomerMapCard';
 import { DirectionsButton } from './DirectionsButton';
 
@@ -58,9 +57,7 @@ export function CustomerFacts({
         }
         trailing={leadsPeople(user) && <CustomerHandoverButton customer={customer} />}
       >
-        <View style={styles.chip}>
-          <SyncChip subject={subjectOf('customers', customer.id)} />
-        </View>
+        <SyncChipLine subject={subjectOf('customers', customer.id)} />
       </Row>
       <Row
         leading={<IconWell icon={Location} />}
@@ -92,5 +89,3 @@ export function CustomerFacts({
     </CustomerMapCard>
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

@@ -1,7 +1,7 @@
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LinkButton } from '../../components/buttons';
 import { RowGroup } from '../../components/Card';
 import { DateBox } from '../../components/DateBox';
@@ -20,6 +20,7 @@ import type { Labels } from '../../services/customers/labels';
 import { getOrderCorrectionKey } from '../../services/corrections/actions';
 import { subjectOf } from '../../services/outbox/entries';
 import { useScreens } from '../navigation';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { formatCorrectionStatus, visitLine } from '../visit/visitLine';
 import type { History } from './useVisitHistory';
 
@@ -107,19 +108,16 @@ function VisitRow({ visit, today, rep }: { visit: Visit; today: Day; rep?: strin
       )}
       onPress={() => screens.navigate('VisitRecord', { visitId: visit.id })}
     >
-      <View style={styles.chip}>
-        <SyncChip
-          subject={subjectOf('visits', visit.id)}
-          otherwise={
-            <SyncChip subject={subjectOf('orderCorrections', getOrderCorrectionKey(visit))} />
-          }
-        />
-      </View>
+      <SyncChipLine
+        subject={subjectOf('visits', visit.id)}
+        otherwise={
+          <SyncChip subject={subjectOf('orderCorrections', getOrderCorrectionKey(visit))} />
+        }
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   quiet: { paddingTop: 8, paddingHorizontal: 4 },
-  chip: { alignItems: 'flex-start' },
 });

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { StateChip } from '../../components/chips';
 import { NumberBadge } from '../../components/NumberBadge';
 import { Row } from '../../components/Row';
-import { SyncChip } from '../../components/SyncChip';
 import type { Day } from '../../domain/days';
 import { pinOf } from '../../domain/geo';
 import { useFormats } from '../../hooks/contexts';
@@ -12,6 +10,7 @@ import { joinWithDots } from '../../i18n/formats';
 import { subjectOf } from '../../services/outbox/entries';
 import { stopKey } from '../../services/store/tables';
 import { formatVisitResult } from '../report/formatVisitResult';
+import { SyncChipLine } from '../sync/SyncChipLine';
 import { STATUS_STYLES, type StopView } from './stopViews';
 
 interface StopRowProps {
@@ -54,15 +53,9 @@ export function StopRow({
       chevron={false}
       onPress={() => onSelect(customer.id)}
     >
-      <View style={styles.syncState}>
-        <SyncChip
-          subject={visit ? subjectOf('visits', visit.id) : subjectOf('plans', stopKey(stop))}
-        />
-      </View>
+      <SyncChipLine
+        subject={visit ? subjectOf('visits', visit.id) : subjectOf('plans', stopKey(stop))}
+      />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  syncState: { alignItems: 'flex-start' },
-});

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncChip } from '../../components/SyncChip';
-import type { Subject } from '../../services/outbox/entries';
 
 /** A <SyncChip> on its own line below a row's text, where it does not narrow that text. */
-export function SyncChipLine({ subject }: { subject: Subject }): ReactNode {
+export function SyncChipLine(props: ComponentProps<typeof SyncChip>): ReactNode {
   return (
     <View style={styles.line}>
-      <SyncChip subject={subject} />
+      <SyncChip {...props} />
     </View>
   );
 }
